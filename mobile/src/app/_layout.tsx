@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { AppFrame } from '@/components/navigation/app-frame';
+import { ScreenStack } from '@/components/navigation/screen-stack';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppFrame>
+      <ScreenStack />
+    </AppFrame>
+  );
+}

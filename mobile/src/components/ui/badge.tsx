@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, tones, type Tone } from '@/constants/colors';
+import { radius, space } from '@/constants/metrics';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  testID?: string;
+}
+
+export function Badge({ label, tone = 'neutral', icon, testID }: Props): ReactElement {
+  const { ink, fill } = tones[tone];
+  return (
+    // The outer row keeps the badge as wide as its words in a parent that stretches children.
+    <View style={styles.fit}>
+      <View testID={testID} style={[styles.badge, { backgroundColor: colors[fill] }]}>
+        {icon && <Icon name={icon} size={16} color={ink} />}
+        <Text variant="label" color={ink} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fit: { flexDirection: 'row', maxWidth: '100%' },
+  badge: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.ms,
+    paddingVertical: space.xxs,
+    borderRadius: radius.md,
+  },
+  label: { flexShrink: 1 },
+});

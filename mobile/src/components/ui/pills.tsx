@@ -1,0 +1,173 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type PressableProps } from 'react-native';
+import { colors } from '@/constants/colors';
+import { radius, space, target } from '@/constants/metrics';
+import { fonts } from '@/constants/typography';
+import { toggled, type Choice } from './choice';
+import { Field } from './field';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface PillsProps<Value> {
+  /** Names the strip for screen readers. */
+  label: string;
+  options: readonly (Choice<Value> & { done?: boolean })[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A strip of tabs that scrolls under the page's gutters and keeps the chosen one in view. */
+export function Pills<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: PillsProps<Value>): ReactElement {
+  const strip = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const chosenOffset: number | undefined = offsets[value];
+
+  useEffect(() => {
+    if (chosenOffset === undefined) return;
+    strip.current?.scrollTo({ x: Math.max(0, chosenOffset - 2 * space.xxl), animated: false });
+  }, [chosenOffset]);
+
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      <View role="tablist" aria-label={label} style={styles.strip}>
+        {options.map((option) => (
+          <Pill
+            key={option.value}
+            role="tab"
+            aria-selected={option.value === value}
+            aria-label={option.done ? `${option.label}, done` : undefined}
+            label={option.label}
+            chosen={option.value === value}
+            ticked={option.done}
+            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets((known) => ({ ...known, [option.value]: layout.x }))
+            }
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+interface ChipsProps<Value> {
+  label: string;
+  options: readonly Choice<Value>[];
+  error?: string;
+  hint?: string;
+  disabled?: boolean;
+}
+
+/** A form field for one choice among a few. */
+export function RadioChips<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  disabled,
+  ...field
+}: ChipsProps<Value> & {
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}): ReactElement {
+  return (
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} style={styles.chips}>
+        {options.map((option) => (
+          <Pill
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            label={option.label}
+            chosen={option.value === value}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+/** A form field for any number of choices among a few. */
+export function CheckChips<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  disabled,
+  ...field
+}: ChipsProps<Value> & {
+  value: readonly Value[];
+  onChange: (value: Value[]) => void;
+}): ReactElement {
+  return (
+    <Field {...field}>
+      <View role="group" aria-label={field.label} style={styles.chips}>
+        {options.map((option) => {
+          const chosen = value.includes(option.value);
+          return (
+            <Pill
+              key={option.value}
+              role="checkbox"
+              aria-checked={chosen}
+              label={option.label}
+              chosen={chosen}
+              ticked={chosen}
+              disabled={disabled}
+              onPress={() => onChange(toggled(value, option.value))}
+            />
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+interface PillProps extends Omit<PressableProps, 'style'> {
+  label: string;
+  chosen: boolean;
+  ticked?: boolean;
+}
+
+function Pill({ label, chosen, ticked, ...rest }: PillProps): ReactElement {
+  const ink = chosen ? 'inverse' : 'secondary';
+  return (
+    <Touchable {...rest} style={[styles.pill, chosen && styles.chosen]}>
+      <Text color={ink} style={styles.label}>
+        {label}
+      </Text>
+      {ticked && <Icon name="checkmark" size={16} color={ink} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, alignSelf: 'stretch', marginHorizontal: -space.md },
+  strip: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: target.min,
+    minWidth: target.min,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    backgroundColor: colors.quiet,
+  },
+  chosen: { backgroundColor: colors.secondary },
+  label: { flexShrink: 1, fontFamily: fonts.medium, fontSize: 15 },
+});

@@ -1,0 +1,1 @@
+export { RefreshControl as PullDown } from 'react-native';

@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '@/constants/colors';
+import { columnWidth, space } from '@/constants/metrics';
+import { useDocumentTitle } from '@/lib/document-title';
+import { useRefreshControl } from './refresh-control';
+import { useScreenChrome } from './screen-chrome';
+import { ScreenHeader, type HeaderProps } from './screen-header';
+
+interface Props extends HeaderProps {
+  /** A white block under the header that stays put while the body scrolls. */
+  pinned?: ReactNode;
+  /** `fixed` fills the screen without scrolling. `list` is bare, for a child that scrolls itself. */
+  body?: 'scroll' | 'fixed' | 'list';
+  /** Pull to refresh, for a body that scrolls. */
+  onRefresh?: () => unknown;
+  /** Buttons, in a row along the bottom. */
+  bottomBar?: ReactNode;
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({
+  pinned,
+  body = 'scroll',
+  onRefresh,
+  bottomBar,
+  wide,
+  children,
+  ...header
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { notice, aboveTabBar } = useScreenChrome();
+  const refreshControl = useRefreshControl(onRefresh);
+  useDocumentTitle(header.title);
+
+  const column = [styles.column, wide && styles.wide];
+  const clearOfHomeBar = { paddingBottom: aboveTabBar ? 0 : insets.bottom };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View role="banner" style={[styles.band, { paddingTop: insets.top }]}>
+        <View style={column}>
+          <ScreenHeader {...header} />
+          {notice}
+        </View>
+      </View>
+      <View role="main" style={[styles.fill, !bottomBar && clearOfHomeBar]}>
+        {pinned ? (
+          <View style={styles.band}>
+            <View style={[column, styles.pinned]}>{pinned}</View>
+          </View>
+        ) : null}
+        {body === 'scroll' ? (
+          <ScrollView
+            tabIndex={0}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.padded, styles.scrolling]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill, body === 'fixed' && styles.padded]}>{children}</View>
+        )}
+        {bottomBar ? (
+          <View style={[styles.bottomBand, clearOfHomeBar]}>
+            <View style={[column, styles.bottomBar]}>{bottomBar}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { alignSelf: 'center', width: '100%', maxWidth: columnWidth.regular },
+  wide: { maxWidth: columnWidth.wide },
+  band: { borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
+  pinned: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.ms },
+  padded: { gap: space.ms, padding: space.md },
+  scrolling: { flexGrow: 1 },
+  bottomBand: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
+  bottomBar: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.ms,
+  },
+});

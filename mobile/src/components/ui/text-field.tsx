@@ -1,0 +1,67 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { colors } from '@/constants/colors';
+import { space } from '@/constants/metrics';
+import { Field, inputStyles, type FieldProps } from './field';
+
+const kinds = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+  password: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false },
+  integer: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+  code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+} satisfies Record<string, TextInputProps>;
+
+interface Props extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
+  value: string;
+  onChange: (value: string) => void;
+  /** Chooses the keypad and how typing is corrected. */
+  kind?: keyof typeof kinds;
+  /** Counts characters against this. Unlike `maxLength`, it never cuts pasted text short. */
+  limit?: number;
+  disabled?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  grow,
+  onChange,
+  kind = 'text',
+  limit,
+  disabled,
+  ...input
+}: Props): ReactElement {
+  const counter = limit === undefined ? undefined : `${input.value.length} / ${limit}`;
+  return (
+    <Field label={label} error={error} hint={hint} grow={grow} counter={counter}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-disabled={disabled}
+        accessibilityHint={error ?? hint}
+        readOnly={disabled}
+        placeholderTextColor={colors.muted}
+        onChangeText={onChange}
+        {...kinds[kind]}
+        {...input}
+        style={[
+          inputStyles.box,
+          inputStyles.text,
+          input.multiline && styles.multiline,
+          Boolean(error) && inputStyles.invalid,
+          disabled && inputStyles.disabled,
+        ]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 104, paddingVertical: space.ms, textAlignVertical: 'top' },
+});

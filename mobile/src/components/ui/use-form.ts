@@ -1,0 +1,97 @@
+import { useRef, useState } from 'react';
+import type { ZodType } from 'zod';
+
+type Errors<Values> = Partial<Record<keyof Values, string>>;
+
+export interface Form<Values, Parsed> {
+  values: Values;
+  /** Props to spread on a field component. */
+  field: <Name extends keyof Values>(
+    name: Name,
+  ) => { value: Values[Name]; onChange: (value: Values[Name]) => void; error: string | undefined };
+  set: (changes: Partial<Values>) => void;
+  setError: (name: keyof Values, message: string) => void;
+  /** Makes a handler that validates and then saves. Whatever `save` throws becomes `error`. */
+  submit: (save: (parsed: Parsed) => unknown) => () => Promise<void>;
+  reset: (values?: Values) => void;
+  /** A failed save, or a problem that belongs to no one field. */
+  error: string | undefined;
+  busy: boolean;
+  dirty: boolean;
+}
+
+/** Holds what was typed, and checks it against `schema` on submit. A failure clears nothing. */
+export function useForm<Values extends object, Parsed>(
+  schema: ZodType<Parsed>,
+  initial: Values,
+): Form<Values, Parsed> {
+  const [start, setStart] = useState(initial);
+  const [values, setValues] = useState(initial);
+  const [errors, setErrors] = useState<Errors<Values>>({});
+  const [error, setFormError] = useState<string>();
+  const [busy, setBusy] = useState(false);
+  // A second tap can arrive before `busy` has been drawn.
+  const saving = useRef(false);
+
+  const set = (changes: Partial<Values>) => {
+    setValues((current) => ({ ...current, ...changes }));
+    const cleared = Object.fromEntries(Object.keys(changes).map((name) => [name, undefined]));
+    setErrors((current) => ({ ...current, ...cleared }));
+  };
+
+  const submit = async (save: (parsed: Parsed) => unknown) => {
+    if (saving.current) return;
+    const result = schema.safeParse(values);
+    const { byField, other } = placeIssues(result.error?.issues ?? [], values);
+    setErrors(byField);
+    setFormError(other);
+    if (!result.success) return;
+
+    saving.current = true;
+    setBusy(true);
+    try {
+      await save(result.data);
+    } catch (failure) {
+      setFormError(failure instanceof Error ? failure.message : 'Not saved. Try again.');
+    }
+    saving.current = false;
+    setBusy(false);
+  };
+
+  return {
+    values,
+    field: (name) => ({
+      value: values[name],
+      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+      error: errors[name],
+    }),
+    set,
+    setError: (name, message) => setErrors((current) => ({ ...current, [name]: message })),
+    submit: (save) => () => submit(save),
+    reset: (next = initial) => {
+      setStart(next);
+      setValues(next);
+      setErrors({});
+      setFormError(undefined);
+    },
+    error,
+    busy,
+    dirty: JSON.stringify(values) !== JSON.stringify(start),
+  };
+}
+
+function placeIssues<Values extends object>(
+  issues: readonly { path: PropertyKey[]; message: string }[],
+  values: Values,
+): { byField: Errors<Values>; other?: string } {
+  const byField: Errors<Values> = {};
+  let other: string | undefined;
+  for (const {
+    path: [name],
+    message,
+  } of issues) {
+    if (name !== undefined && name in values) byField[name as keyof Values] ??= message;
+    else other ??= message;
+  }
+  return { byField, other };
+}
