@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { id, instant, text } from '../protocol/fields';
+import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
+import { rule, type RuleContext, type Table } from '../protocol/table';
+import { standardId, standardOf } from '../standard/standard';
+import { defaultBands, subAttributeMeans } from './band-means';
+import { bandLevel, byKey, COMMENT_LIMIT } from './score-sheet';
+import { ALREADY_SEALED, statusAt, type EvaluationWindow } from './window';
+
+export const OVERRIDE_REASON_LIMIT = 500;
+
+/** A seal has its window's id, so a window can have only one. */
+const sealRequestSchema = z.object({
+  id,
+  playerId: id,
+  /** The submissions that the lead had in view. */
+  basedOn: z.array(id).max(250),
+  finalBands: byKey(bandLevel),
+  overrideReasons: byKey(text(OVERRIDE_REASON_LIMIT)),
+  summary: text(COMMENT_LIMIT),
+});
+
+const sealSchema = sealRequestSchema.extend({
+  standardVersion: z.int().min(1),
+  defaultBands: byKey(bandLevel.nullable()),
+  subAttributeMeans: byKey(z.number().min(1).max(5)),
+  sealedAt: instant,
+  sealedBy: id,
+  publishedAt: instant.nullable(),
+});
+export type Seal = z.infer<typeof sealSchema>;
+
+function save(seal: Seal, window: EvaluationWindow): Outcome {
+  const status = seal.publishedAt === null ? 'sealed' : 'published';
+  return apply({ table: 'seals', row: seal }, { table: 'windows', row: { ...window, status } });
+}
+
+function seal(
+  request: z.infer<typeof sealRequestSchema>,
+  { rows, userId, stamp, now }: RuleContext,
+  current: Seal | undefined,
+): Outcome {
+  const window = rows.get('windows', request.id);
+  if (!window) return waitFor('windows', request.id);
+  if (window.playerId !== request.playerId) return refuse('invalid', 'This is another player.');
+  if (current) return refuse('sealed', ALREADY_SEALED);
+  const { standardVersion } = window;
+  const pillars = standardOf(rows, standardVersion)?.pillars;
+  if (!pillars) return waitFor('standards', standardId(standardVersion));
+  if (window.leadCoachId !== userId) return refuse('forbidden', 'Only the lead coach can seal.');
+  if (statusAt(window, now) !== 'closed') return refuse('invalid', 'Close the window first.');
+
+  const submissions = rows.under('staffScores', window.id).flatMap((each) => each.submission ?? []);
+  if (submissions.length === 0) return refuse('invalid', 'Nobody has submitted a score.');
+  const sawAll = submissions.every((submission) => request.basedOn.includes(submission.id));
+  if (!sawAll || submissions.length !== request.basedOn.length) {
+    return refuse('outOfDate', 'The staff scores changed before this seal arrived. Review them.');
+  }
+
+  const unchosen = pillars.find(({ key }) => !Object.hasOwn(request.finalBands, key));
+  if (unchosen) return refuse('invalid', `Choose a final band for ${unchosen.name}.`);
+
+  const sheets = submissions.map(({ sheet }) => sheet);
+  const defaults = defaultBands(sheets, pillars);
+  const finals = Object.entries(request.finalBands).filter(([key]) => Object.hasOwn(defaults, key));
+  const reasons = Object.entries(request.overrideReasons).filter(
+    ([key]) => Object.hasOwn(defaults, key) && request.finalBands[key] !== defaults[key],
+  );
+  const sealed: Seal = {
+    ...request,
+    standardVersion,
+    finalBands: Object.fromEntries(finals),
+    overrideReasons: Object.fromEntries(reasons),
+    defaultBands: defaults,
+    subAttributeMeans: subAttributeMeans(sheets, pillars),
+    sealedAt: stamp,
+    sealedBy: userId,
+    publishedAt: null,
+  };
+  return save(sealed, window);
+}
+
+function publish(_: unknown, { rows, userId, stamp }: RuleContext, current: Seal): Outcome {
+  const window = rows.get('windows', current.id);
+  if (!window) return waitFor('windows', current.id);
+  if (current.publishedAt !== null) return apply();
+  if (window.leadCoachId !== userId) return refuse('forbidden', 'Only the lead coach can publish.');
+  return save({ ...current, publishedAt: stamp }, window);
+}
+
+function restore(held: Seal, { rows, userId }: RuleContext, current: Seal | undefined): Outcome {
+  const window = rows.get('windows', held.id);
+  if (!window) return waitFor('windows', held.id);
+  if (held.sealedBy !== userId || held.playerId !== window.playerId) {
+    return refuse('forbidden', 'This is not your seal.');
+  }
+  if (!current) return save(held, window);
+  if (current.sealedAt !== held.sealedAt) return refuse('sealed', ALREADY_SEALED);
+  return current.publishedAt === null && held.publishedAt !== null
+    ? save({ ...current, publishedAt: held.publishedAt }, window)
+    : apply();
+}
+
+export const seals = {
+  row: sealSchema,
+  parent: { table: 'players', key: 'playerId' },
+  sharedIds: true,
+  needs: (row) => [{ table: 'windows', id: row.id }],
+  history: { shardOf: (row) => row.id.slice(-2), touchedAt: (row) => row.sealedAt },
+  insert: rule(sealRequestSchema, seal),
+  update: rule(z.object({ id, published: z.literal(true) }), publish),
+  restore: rule(sealSchema, restore),
+} satisfies Table<Seal>;

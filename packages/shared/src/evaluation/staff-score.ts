@@ -1,0 +1,148 @@
+import { z } from 'zod';
+import { derivedId } from '../protocol/derived-id';
+import { id, instant } from '../protocol/fields';
+import { apply, refuse, supersede, waitFor, type Outcome } from '../protocol/outcome';
+import { rule, type RuleContext, type Table } from '../protocol/table';
+import { standardId, standardOf } from '../standard/standard';
+import { fitsStandard, scoreSheetSchema, unscoredPillars, type ScoreSheet } from './score-sheet';
+import { isSealed, statusAt, type EvaluationWindow } from './window';
+
+const stampedSheet = z.object({ sheet: scoreSheetSchema, at: instant });
+
+const setAsideReason = z.enum(['afterSeal', 'afterReveal', 'changedAfterClose', 'cancelled']);
+export type SetAsideReason = z.infer<typeof setAsideReason>;
+
+/** One coach's work on one window. The three parts are apart, so none can replace another. */
+const staffScoreSchema = z.object({
+  id,
+  windowId: id,
+  coachId: id,
+  /** Goes to nobody but its author. */
+  draft: stampedSheet.nullable(),
+  /** The score that counts. `late` means that it arrived after the close. */
+  submission: stampedSheet.extend({ id, late: z.boolean() }).nullable(),
+  /** A submission that is kept but does not count. */
+  setAside: stampedSheet.extend({ reason: setAsideReason }).nullable(),
+});
+export type StaffScore = z.infer<typeof staffScoreSchema>;
+
+const nothingScored = { draft: null, submission: null, setAside: null };
+
+export function staffScoreId(windowId: string, coachId: string): string {
+  return derivedId('staffScore', windowId, coachId);
+}
+
+function reasonToSetAside(
+  window: EvaluationWindow,
+  score: StaffScore,
+  { stamp, now }: RuleContext,
+): SetAsideReason | undefined {
+  if (isSealed(window)) return 'afterSeal';
+  if (window.status === 'cancelled') return 'cancelled';
+  if (statusAt(window, now) === 'open') return undefined;
+  if (window.revealedTo.includes(score.coachId)) return 'afterReveal';
+  return score.submission && stamp > window.closesAt ? 'changedAfterClose' : undefined;
+}
+
+function save(score: StaffScore, window: EvaluationWindow): Outcome {
+  if (!score.submission || window.submittedBy.includes(score.coachId)) {
+    return apply({ table: 'staffScores', row: score });
+  }
+  const submittedBy = [...window.submittedBy, score.coachId];
+  return apply(
+    { table: 'staffScores', row: score },
+    { table: 'windows', row: { ...window, submittedBy } },
+  );
+}
+
+function submit(
+  sheet: ScoreSheet,
+  score: StaffScore,
+  window: EvaluationWindow,
+  context: RuleContext,
+): Outcome {
+  const { entryId, stamp: at, now } = context;
+  if (score.submission?.id === entryId) return apply();
+  const reason = reasonToSetAside(window, score, context);
+  if (at < Math.max(score.submission?.at ?? 0, (reason && score.setAside?.at) || 0)) {
+    return supersede('You submitted later scores on another device.');
+  }
+  if (reason) return save({ ...score, setAside: { sheet, at, reason } }, window);
+  const late = score.submission?.late ?? statusAt(window, now) !== 'open';
+  return save({ ...score, submission: { id: entryId, sheet, at, late } }, window);
+}
+
+const scoreWriteSchema = z.object({
+  id,
+  windowId: id,
+  sheet: scoreSheetSchema,
+  submitted: z.boolean(),
+});
+
+function score(
+  { id, windowId, sheet, submitted }: z.infer<typeof scoreWriteSchema>,
+  context: RuleContext,
+  current: StaffScore | undefined,
+): Outcome {
+  const { rows, userId, stamp } = context;
+  if (id !== staffScoreId(windowId, userId)) return refuse('forbidden', 'This is not your score.');
+  const window = rows.get('windows', windowId);
+  if (!window) return waitFor('windows', windowId);
+  const standard = standardOf(rows, window.standardVersion);
+  if (!standard) return waitFor('standards', standardId(window.standardVersion));
+  if (!window.raterIds.includes(userId)) {
+    return refuse('forbidden', 'You are not one of the coaches scoring this evaluation.');
+  }
+  if (!fitsStandard(sheet, standard.pillars)) {
+    return refuse('invalid', 'These scores do not fit the standard of this evaluation.');
+  }
+
+  const mine = current ?? { id, windowId, coachId: userId, ...nothingScored };
+  if (!submitted) {
+    return stamp < (mine.draft?.at ?? 0)
+      ? supersede('You saved a later draft on another device.')
+      : save({ ...mine, draft: { sheet, at: stamp } }, window);
+  }
+  const [unscored] = unscoredPillars(sheet, standard.pillars);
+  return unscored
+    ? refuse('invalid', `Pick a band for ${unscored.name}, or mark it not observed.`)
+    : submit(sheet, mine, window, context);
+}
+
+function later<Part extends { at: number }>(held: Part | null, stored?: Part | null): Part | null {
+  return stored && (!held || stored.at >= held.at) ? stored : held;
+}
+
+function restore(held: StaffScore, { rows, userId }: RuleContext, current?: StaffScore): Outcome {
+  if (held.coachId !== userId || held.id !== staffScoreId(held.windowId, userId)) {
+    return refuse('forbidden', 'This is not your score.');
+  }
+  const window = rows.get('windows', held.windowId);
+  if (!window) return waitFor('windows', held.windowId);
+
+  const merged: StaffScore = {
+    ...held,
+    draft: later(held.draft, current?.draft),
+    submission: later(held.submission, current?.submission),
+    setAside: later(held.setAside, current?.setAside),
+  };
+  const { submission } = merged;
+  const basis = rows.get('seals', window.id)?.basedOn;
+  if (!basis || !submission || basis.includes(submission.id)) return save(merged, window);
+
+  // The window was sealed without it.
+  const setAside = { sheet: submission.sheet, at: submission.at, reason: 'afterSeal' as const };
+  return save({ ...merged, submission: current?.submission ?? null, setAside }, window);
+}
+
+export const staffScores = {
+  row: staffScoreSchema,
+  parent: { table: 'windows', key: 'windowId' },
+  sharedIds: true,
+  history: {
+    shardOf: ({ windowId }) => windowId.slice(-2),
+    touchedAt: ({ draft, submission }) => Math.max(draft?.at ?? 0, submission?.at ?? 0),
+  },
+  insert: rule(scoreWriteSchema, score),
+  restore: rule(staffScoreSchema, restore),
+} satisfies Table<StaffScore>;

@@ -1,0 +1,139 @@
+import { z } from 'zod';
+import { id, instant, requiredText } from '../protocol/fields';
+import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
+import type { TableRow } from '../protocol/rows';
+import { rule, type RuleContext, type Table } from '../protocol/table';
+import { standardId, standardOf } from '../standard/standard';
+
+const coachIds = z.array(id).max(250);
+
+const newWindowSchema = z.object({
+  id,
+  playerId: id,
+  /** Windows opened together for a squad share a round's id and name. */
+  roundId: id.nullable(),
+  roundName: requiredText(60, 'Name the round.').nullable(),
+  requestId: id.nullable(),
+  closesAt: instant,
+  leadCoachId: id,
+  raterIds: coachIds.min(1, 'Choose at least one coach to score.'),
+  standardVersion: z.int().min(1),
+});
+
+const windowSchema = newWindowSchema.extend({
+  raterIds: coachIds,
+  status: z.enum(['open', 'closed', 'sealed', 'published', 'cancelled']),
+  opensAt: instant,
+  openedBy: id,
+  /** Coaches with a submitted score that counts: all that colleagues learn while it is open. */
+  submittedBy: coachIds,
+  /** Coaches whom the server has sent the submitted scores. They are no longer blind. */
+  revealedTo: coachIds,
+  updatedAt: instant,
+});
+export type EvaluationWindow = z.infer<typeof windowSchema>;
+export type WindowStatus = EvaluationWindow['status'];
+
+/** A window closes at its time even on a phone that has not heard from the server. */
+export function statusAt(window: EvaluationWindow, now: number): WindowStatus {
+  return window.status === 'open' && now >= window.closesAt ? 'closed' : window.status;
+}
+
+export function isSealed({ status }: EvaluationWindow): boolean {
+  return status === 'sealed' || status === 'published';
+}
+
+export const ALREADY_SEALED = 'This evaluation is sealed and cannot be changed.';
+
+function open(window: z.infer<typeof newWindowSchema>, context: RuleContext): Outcome {
+  const { rows, userId, stamp } = context;
+  const player = rows.get('players', window.playerId);
+  if (!player) return waitFor('players', window.playerId);
+  if (!standardOf(rows, window.standardVersion)) {
+    return waitFor('standards', standardId(window.standardVersion));
+  }
+  if (window.closesAt <= stamp) return refuse('invalid', 'Choose a closing time in the future.');
+
+  // A colleague may have left the team since the tap. That must not cost the others their scores.
+  const staff = rows.get('teams', player.teamId)?.coachIds ?? [];
+  const request = window.requestId ? rows.get('requests', window.requestId) : undefined;
+  const answered: TableRow[] =
+    request?.playerId === player.id
+      ? [{ table: 'requests', row: { ...request, status: 'scheduled' } }]
+      : [];
+  const row: EvaluationWindow = {
+    ...window,
+    raterIds: staff.filter((coachId) => window.raterIds.includes(coachId)),
+    leadCoachId: staff.includes(window.leadCoachId) ? window.leadCoachId : userId,
+    status: 'open',
+    opensAt: stamp,
+    openedBy: userId,
+    submittedBy: [],
+    revealedTo: [],
+    updatedAt: stamp,
+  };
+  return apply({ table: 'windows', row }, ...answered);
+}
+
+const windowChangeSchema = z.discriminatedUnion('change', [
+  z.object({ id, change: z.enum(['close', 'cancel', 'takeOver']) }),
+  z.object({ id, change: z.literal('extend'), closesAt: instant }),
+]);
+
+function steer(
+  request: z.infer<typeof windowChangeSchema>,
+  { userId, stamp, now }: RuleContext,
+  window: EvaluationWindow,
+): Outcome {
+  const status = statusAt(window, now);
+  const updatedAt = Math.max(stamp, window.updatedAt);
+  const save = (fields: Partial<EvaluationWindow>): Outcome =>
+    apply({ table: 'windows', row: { ...window, ...fields, updatedAt } });
+
+  if (request.change === 'takeOver') return save({ leadCoachId: userId });
+  if (request.change === 'close' && status !== 'open') return apply();
+  if (window.leadCoachId !== userId) return refuse('forbidden', 'Only the lead coach can do this.');
+  if (isSealed(window)) return refuse('sealed', ALREADY_SEALED);
+
+  switch (request.change) {
+    case 'close':
+      return save({ status: 'closed', closesAt: Math.min(stamp, window.closesAt) });
+    case 'cancel':
+      return window.submittedBy.length > 0
+        ? refuse('outOfDate', 'A coach has submitted a score, so this cannot be cancelled.')
+        : save({ status: 'cancelled' });
+    case 'extend':
+      if (status !== 'open') return refuse('outOfDate', 'This window has closed for good.');
+      return request.closesAt > window.closesAt
+        ? save({ closesAt: request.closesAt })
+        : refuse('invalid', 'Choose a later closing time.');
+  }
+}
+
+/** Submissions and the seal come back with their own rows, which set what follows from them. */
+function restore(held: EvaluationWindow, _: RuleContext, current?: EvaluationWindow): Outcome {
+  if (current && isSealed(current)) return apply();
+  const latest = current && current.updatedAt >= held.updatedAt ? current : held;
+  const hasClosed = [held, current].some((copy) => copy && copy.status !== 'open');
+  const submittedBy = current?.submittedBy ?? [];
+  const stillCancelled = latest.status === 'cancelled' && submittedBy.length === 0;
+  const row: EvaluationWindow = {
+    ...(current ?? held),
+    leadCoachId: latest.leadCoachId,
+    closesAt: latest.closesAt,
+    updatedAt: latest.updatedAt,
+    status: stillCancelled ? 'cancelled' : hasClosed ? 'closed' : 'open',
+    submittedBy,
+    revealedTo: hasClosed ? [...new Set([...held.revealedTo, ...(current?.revealedTo ?? [])])] : [],
+  };
+  return apply({ table: 'windows', row });
+}
+
+export const windows = {
+  row: windowSchema,
+  parent: { table: 'players', key: 'playerId' },
+  needs: (window) => [{ table: 'standards', id: standardId(window.standardVersion) }],
+  insert: rule(newWindowSchema, open),
+  update: rule(windowChangeSchema, steer),
+  restore: rule(windowSchema, restore),
+} satisfies Table<EvaluationWindow>;

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { id, instant } from '../protocol/fields';
+import { apply, refuse } from '../protocol/outcome';
+import { rule, type Table } from '../protocol/table';
+
+export const notificationSchema = z.object({
+  id,
+  /** A coach or a player. */
+  recipientId: id,
+  /** Text, not an enum, so that an app can list a kind that is newer than itself. */
+  kind: z.string(),
+  refId: id,
+  title: z.string(),
+  /** The player whom the title names. Erasing them erases this too. */
+  aboutPlayerId: id.nullable(),
+  read: z.boolean(),
+  createdAt: instant,
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+export const notifications = {
+  row: notificationSchema,
+  update: rule(
+    z.object({ id, read: z.literal(true) }),
+    ({ read }, { userId }, notification: Notification) =>
+      notification.recipientId === userId
+        ? apply({ table: 'notifications', row: { ...notification, read } })
+        : refuse('forbidden', 'This is not your notification.'),
+  ),
+} satisfies Table<Notification>;

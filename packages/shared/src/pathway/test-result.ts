@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { day, id, requiredText } from '../protocol/fields';
+import { apply } from '../protocol/outcome';
+import { rule, type Table } from '../protocol/table';
+
+export const testDetailsSchema = z.object({
+  name: requiredText(80, 'Name the test.'),
+  value: z.number('Enter a number.').min(-1e6).max(1e6, 'Enter a number below a million.'),
+  unit: requiredText(20, 'Enter the unit.'),
+  date: day,
+});
+
+export const testResultSchema = testDetailsSchema.extend({ id, playerId: id });
+export type TestResult = z.infer<typeof testResultSchema>;
+
+export const testResults = {
+  row: testResultSchema,
+  parent: { table: 'players', key: 'playerId' },
+  insert: rule(testResultSchema, (row) => apply({ table: 'testResults', row })),
+  update: rule(testDetailsSchema.partial().extend({ id }), (change, _, result: TestResult) =>
+    apply({ table: 'testResults', row: { ...result, ...change } }),
+  ),
+} satisfies Table<TestResult>;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { email, id, text } from '../protocol/fields';
+import { programSchema } from './program';
+import { teamSchema } from './team';
+import { userSchema } from './user';
+
+export const newPassword = text(200).min(10, 'Use at least 10 characters.');
+
+/** The web version gets an HttpOnly cookie; a phone gets a token for its keychain. */
+export const clientKind = z.enum(['web', 'phone']);
+export type ClientKind = z.infer<typeof clientKind>;
+
+export const credentialsSchema = z.object({
+  email,
+  password: text(200).min(1, 'Enter your password.'),
+});
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const setupSchema = z.object({
+  programName: programSchema.shape.name,
+  timeZone: programSchema.shape.timeZone.refine(isTimeZone, 'Enter a zone like Europe/London.'),
+  teamName: teamSchema.shape.name,
+  name: userSchema.shape.name,
+  email,
+  password: newPassword,
+});
+export type Setup = z.infer<typeof setupSchema>;
+
+export const signedInSchema = z.object({
+  userId: id,
+  name: z.string(),
+  email: z.string(),
+  token: z.string().optional(),
+});
+export type SignedIn = z.infer<typeof signedInSchema>;

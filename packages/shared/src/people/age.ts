@@ -1,0 +1,20 @@
+const ADULT_AGE = 18;
+
+/** The calendar day, YYYY-MM-DD, that it is in `timeZone` at `time`. */
+export function dayIn(timeZone: string, time: number): string {
+  const digits = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  const [month, day, year] = new Date(time)
+    .toLocaleDateString('en-US', { timeZone, ...digits })
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Compared as text, so a 29 February birthday falls on 1 March in other years. */
+export function ageOn(today: string, dob: string): number {
+  const years = Number(today.slice(0, 4)) - Number(dob.slice(0, 4));
+  return today.slice(5) < dob.slice(5) ? years - 1 : years;
+}
+
+export function isAdult(dob: string, timeZone: string, now: number): boolean {
+  return ageOn(dayIn(timeZone, now), dob) >= ADULT_AGE;
+}

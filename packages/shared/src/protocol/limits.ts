@@ -1,0 +1,9 @@
+/** What one sync request may hold. Devices stay within these, so an honest queue never sticks. */
+export const syncLimits = {
+  /** After decompression. */
+  bodyBytes: 16 * 1024 * 1024,
+  entries: 12_000,
+  entriesInGroup: 200,
+  rowsInPage: 12_000,
+  requestsPerMinute: 1_200,
+};

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { id, requiredText, text } from '../protocol/fields';
+import { apply, supersede } from '../protocol/outcome';
+import { rule, type Table } from '../protocol/table';
+import { basedOnField, editedBy, editedFields, isLater } from './latest-wins';
+
+const MINUTES = 'Enter minutes from 1 to 90.';
+
+export const drillSchema = z.object({
+  id,
+  name: requiredText(80, 'Name the drill.'),
+  minutes: z.int(MINUTES).min(1, MINUTES).max(90, MINUTES),
+  points: text(1000),
+  equipment: text(200).nullable(),
+});
+export type Drill = z.infer<typeof drillSchema>;
+
+/** Blocks and drills run in the order of their arrays. */
+export const blockSchema = z.object({
+  id,
+  name: requiredText(80, 'Name the block.'),
+  drills: z.array(drillSchema).max(12, 'A block holds at most 12 drills.'),
+});
+export type Block = z.infer<typeof blockSchema>;
+
+/** A session has its event's id, so two coaches who plan one offline write the same row. */
+const planSchema = z.object({
+  id,
+  eventId: id,
+  title: requiredText(80, 'Enter a title.'),
+  blocks: z.array(blockSchema).max(12, 'A session holds at most 12 blocks.'),
+});
+
+const sessionSchema = planSchema.extend(editedFields);
+export type Session = z.infer<typeof sessionSchema>;
+
+export const sessions = {
+  row: sessionSchema,
+  parent: { table: 'events', key: 'eventId' },
+  sharedIds: true,
+  history: { shardOf: (session) => session.id.slice(-2), touchedAt: (row) => row.updatedAt },
+  insert: rule(
+    planSchema.extend(basedOnField).refine((plan) => plan.id === plan.eventId),
+    ({ basedOn, ...plan }, context, current: Session | undefined) =>
+      !current || isLater(editedBy(context), current)
+        ? apply({ table: 'sessions', row: { ...plan, ...editedBy(context) } })
+        : supersede('A later change to this session replaced yours.'),
+  ),
+} satisfies Table<Session>;

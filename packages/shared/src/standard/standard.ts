@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { id, instant } from '../protocol/fields';
+import { apply } from '../protocol/outcome';
+import type { RowReader } from '../protocol/rows';
+import { rule, type Table } from '../protocol/table';
+import { pillarsSchema } from './pillar';
+
+/** One version of the program's standard. It never changes: an edit makes the next version. */
+const standardSchema = z.object({
+  id,
+  version: z.int().min(1),
+  pillars: pillarsSchema,
+  publishedAt: instant,
+});
+export type Standard = z.infer<typeof standardSchema>;
+
+export function standardId(version: number): string {
+  return `00000000-0000-4000-8000-${String(version).padStart(12, '0')}`;
+}
+
+export function standardOf(rows: RowReader, version: number): Standard | undefined {
+  return rows.get('standards', standardId(version));
+}
+
+export const standards = {
+  row: standardSchema,
+  // It comes back for the evaluations that used it. Only an admin makes a version current.
+  restore: rule(
+    standardSchema.refine((standard) => standard.id === standardId(standard.version)),
+    (row, _, current: Standard | undefined) =>
+      current ? apply() : apply({ table: 'standards', row }),
+  ),
+} satisfies Table<Standard>;
