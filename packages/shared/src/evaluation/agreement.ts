@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/group-by';
 import { ordinalAlpha } from './ordinal-alpha';
 import { mean } from './statistics';
 
@@ -168,9 +169,3 @@ const meanGapIn = (unit: Unit): number => mean(gapsIn(unit));
 
 /** Drops floating-point dust, which would let the order of the ratings break a tie. */
 const tidy = (value: number): number => Math.round(value * 1e6) / 1e6 || 0;
-
-function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
-  return groups;
-}

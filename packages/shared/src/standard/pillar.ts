@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requiredText } from '../protocol/fields';
 
 export const PILLAR_COUNT = 6;
 export const BAND_COUNT = 5;
@@ -6,9 +7,6 @@ export const MAX_SUB_ATTRIBUTES = 8;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_LABEL_LENGTH = 30;
 export const MAX_DESCRIPTOR_LENGTH = 400;
-
-const requiredText = (max: number, message: string): z.ZodString =>
-  z.string().trim().min(1, message).max(max, `Use at most ${max} characters.`);
 
 const keySchema = z
   .string()

@@ -1,5 +1,5 @@
 import type { DateOrder, RosterColumn, RosterPlayer } from '@gainline/shared/people/roster';
-import { z } from 'zod';
+import { email as emailSchema } from '@gainline/shared/protocol/fields';
 import { readBirthDate } from './birth-dates';
 import { type Field, isHeadingRow, isSomeoneElses } from './headings';
 
@@ -10,7 +10,6 @@ const MAX_AGE = 100;
 const NOTHING = /^(-+|\?+|n\/?a|none|null|nil|tbc|tbd|unknown|no e-?mail)$/i;
 const LABEL =
   /^((grand |sub-?)?totals?|count|number of|\d+ players|forwards|backs|(u|under )-?\d+s?|exported|generated|printed|(last )?updated)\b/i;
-const emailSchema = z.email().max(254);
 
 /** One row of the list, as it was typed. */
 export interface Entry extends Record<Field, string> {
@@ -71,6 +70,8 @@ export function readEntry(
     problems.push(`Some letters of ${quote(name)} have been lost. Type the name again.`);
   else if (entry.name && name !== entry.name)
     notes.push(`${quote(entry.name)} is read as ${quote(name)}.`);
+  else if (!entry.name && !(entry.firstName && entry.lastName))
+    notes.push(`${quote(name)} has only one of a first and a last name.`);
 
   const dob = readBirthDate(entry.dob, order, today);
   const age = Number(today.slice(0, 4)) - Number(dob?.slice(0, 4));

@@ -106,6 +106,16 @@ describe('a squad list', () => {
     expect(roster).toMatchObject({ players: [{ email: null }], notes: [saying(2, /parent/)] });
   });
 
+  it('finds two columns under a title, with spaces round the separator', async () => {
+    const { players } = await read('Colts\nAutumn, 2026\nName ; DOB\n"Mere Hall" ; 2010-05-02');
+    expect(players).toMatchObject([{ row: 4, name: 'Mere Hall', dob: '2010-05-02' }]);
+  });
+
+  it('points out half a name', async () => {
+    const { notes } = await read('First name,Last name,DOB\nMere,,2010-05-02');
+    expect(notes).toEqual([saying(2, /only one of/)]);
+  });
+
   it('names each problem by the row that a spreadsheet shows', async () => {
     const { problems } = await read(
       [
@@ -150,7 +160,7 @@ describe('a squad list', () => {
     ['has no birth dates', 'Name,Age\nMere Hall,16', /birth dates/],
     ['has no players', 'Name,DOB\n', /no players/],
     ['has two e-mail columns', 'Name,DOB,Email,E-mail\nMere Hall,2010-05-02', /same thing/],
-    ['leaves a quote open', 'Name,DOB\n"Mere Hall,2010-05-02\nKit', /row 2 is never closed/],
+    ['leaves a quote open', 'Name,DOB\n"Mere Hall,2010-05-02\nKit', /quotation mark in row 2/],
     ['is an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /\.xls/],
     ['is cut short', workbook({ Squad: [['Name']] }).subarray(0, 99), /damaged/],
     ['is too large', new Uint8Array(MAX_ROSTER_BYTES + 1), /2 MB/],

@@ -44,8 +44,8 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   } catch (cause) {
     if (cause instanceof UnreadableRoster) throw cause;
     const message =
-      cause instanceof CsvError && cause.code === 'CSV_QUOTE_NOT_CLOSED'
-        ? `A quotation mark in row ${Number(cause.records) + 1} is never closed.`
+      cause instanceof CsvError
+        ? `A quotation mark in row ${Number(cause.records) + 1} is out of place or never closed.`
         : `The file is damaged or is not a spreadsheet. ${SAVE_AGAIN}`;
     throw new UnreadableRoster(message, { cause });
   }
@@ -54,19 +54,20 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
 function readText(bytes: Uint8Array): unknown[][] {
   const text = iconv.decode(Buffer.from(bytes), chardet.detect(bytes) as iconv.Encoding);
   // Papa Parse is the better judge of a separator, and csv-parse of quotes and line ends.
-  const { delimiter } = Papa.parse(text, {
-    preview: 1,
-    skipEmptyLines: 'greedy',
-    comments: 'sep=',
-  }).meta;
+  const { delimiter } = Papa.parse(belowTitle(text), { preview: 1, skipEmptyLines: 'greedy' }).meta;
   return parse(text, {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
-    ltrim: true,
+    trim: true,
     to: MAX_ROWS + 1,
   });
+}
+
+/** A title above the headings has no separators to judge by. */
+function belowTitle(text: string): string {
+  return text.slice(Math.max(0, text.search(/^.*(of\s+birth|birth|\bborn\b|\bd\W?o\W?b\b)/im)));
 }
 
 async function readXlsx(bytes: Uint8Array): Promise<{ sheet: string; data: unknown[][] }[]> {
