@@ -50,7 +50,7 @@ module.exports = {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^(packages|services|mobile)/[^/]*/?dist/' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: 'mobile/tsconfig.json' },
+    tsConfig: { fileName: 'tsconfig.imports.json' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
   },
 };

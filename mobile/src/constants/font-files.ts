@@ -9,6 +9,5 @@ export const fontFiles = {
   [fonts.regular]: WorkSans_400Regular,
   [fonts.medium]: WorkSans_500Medium,
   [fonts.semibold]: WorkSans_600SemiBold,
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro loads assets this way.
   [fonts.icons]: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
 };

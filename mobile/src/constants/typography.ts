@@ -8,12 +8,12 @@ export const fonts = {
   icons: 'ionicons',
 } as const;
 
-const numerals: TextStyle = { fontFamily: fonts.display, fontVariant: ['tabular-nums'] };
+const numerals: TextStyle = { fontFamily: fonts.display };
 const capitals: TextStyle = { fontFamily: fonts.display, textTransform: 'uppercase' };
 
 export const typography = {
   score: { ...numerals, fontSize: 68, lineHeight: 78 },
-  clock: { ...numerals, fontSize: 44, lineHeight: 50 },
+  clock: { ...numerals, fontSize: 44, lineHeight: 50, fontVariant: ['tabular-nums'] },
   numeral: { ...numerals, fontSize: 24, lineHeight: 28 },
   value: { ...numerals, fontSize: 18, lineHeight: 22, textTransform: 'uppercase' },
   display: { ...capitals, fontSize: 28, lineHeight: 34 },

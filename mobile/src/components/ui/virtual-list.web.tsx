@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
-/** The router ships FlatList anyway, whereas FlashList would join the code that Home waits for. */
+/** In a browser FlatList is far less code than FlashList, which brings Animated with it. */
 export function VirtualList<Item>(props: FlatListProps<Item>): ReactElement {
   return <FlatList initialNumToRender={10} maxToRenderPerBatch={6} windowSize={7} {...props} />;
 }

@@ -1,0 +1,17 @@
+const shippedAsModules = ['uuid', '@shopify/flash-list'];
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/{src,testing}/**/*.test.{ts,tsx}'],
+    cacheDirectory: '<rootDir>/../.cache/jest',
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFiles: [...preset.setupFiles, '<rootDir>/testing/native-stand-ins.js'],
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${shippedAsModules.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,40 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { Sheet } from './sheet';
+import { showToast, ToastHost } from './toast';
+
+const pressAndroidBack = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+test('the back button and the backdrop both close a sheet', () => {
+  const onClose = jest.fn();
+  render(<Sheet title="Add a player" onClose={onClose} />);
+  pressAndroidBack();
+  fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+  expect(onClose).toHaveBeenCalledTimes(2);
+});
+
+test('a sheet with typed text asks before it closes', () => {
+  const onClose = jest.fn();
+  render(<Sheet dirty title="Add a player" onClose={onClose} />);
+  pressAndroidBack();
+  fireEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+  expect(onClose).not.toHaveBeenCalled();
+
+  pressAndroidBack();
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a toast shows once over a sheet, and outlasts it', () => {
+  const app = (visible: boolean) => (
+    <>
+      <ToastHost />
+      <Sheet visible={visible} title="Add a player" onClose={jest.fn()} />
+    </>
+  );
+  render(app(true));
+  act(() => showToast('Player added'));
+  expect(screen.getAllByText('Player added')).toHaveLength(1);
+  screen.rerender(app(false));
+  expect(screen.getAllByText('Player added')).toHaveLength(1);
+});

@@ -1,0 +1,33 @@
+/* global jest */
+// Stand-ins for the native modules that jest-expo does not cover.
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+jest.mock('react-native-keychain', () => {
+  const saved = new Map();
+  return {
+    ACCESSIBLE: {
+      AFTER_FIRST_UNLOCK: 'AccessibleAfterFirstUnlock',
+      AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly',
+    },
+    setGenericPassword: jest.fn(async (username, password, options) => {
+      saved.set(options?.service, { username, password, service: options?.service });
+      return { service: options?.service };
+    }),
+    getGenericPassword: jest.fn(async (options) => saved.get(options?.service) ?? false),
+    resetGenericPassword: jest.fn(async (options) => saved.delete(options?.service)),
+  };
+});

@@ -1,0 +1,1 @@
+export const laterRoutes = require.context('../src/app', true, /\.tsx?$/, 'sync');

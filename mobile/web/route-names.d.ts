@@ -1,0 +1,4 @@
+declare module 'gainline:route-names' {
+  const names: string[];
+  export default names;
+}

@@ -1,0 +1,35 @@
+import routeNames from 'gainline:route-names';
+
+const firstRoutes = require.context(
+  '../src/app',
+  true,
+  /\/(_layout|\(home\)\/index)\.tsx$/,
+  'sync',
+);
+const firstNames = new Set(firstRoutes.keys());
+
+/** Long enough for Home to be drawn first, and shorter than it takes to read it. */
+const PRELOAD_DELAY_MS = 500;
+
+let laterRoutes: ((name: string) => unknown) | undefined;
+
+async function loadLaterRoutes(): Promise<(name: string) => unknown> {
+  laterRoutes ??= (await import('./later-routes')).laterRoutes;
+  return laterRoutes;
+}
+
+// A route that has arrived is handed over at once. Given a promise, React would suspend and
+// hold the screen back for 300 ms.
+function loadRoute(name: string): unknown {
+  if (firstNames.has(name)) return firstRoutes(name);
+  return laterRoutes ? laterRoutes(name) : loadLaterRoutes().then((routes) => routes(name));
+}
+
+// If this fails, opening a screen tries again and reports the failure.
+setTimeout(
+  () => requestAnimationFrame(() => void loadLaterRoutes().catch(() => {})),
+  PRELOAD_DELAY_MS,
+);
+
+/** The routes, in the form that expo-router reads them. */
+export const ctx = Object.assign(loadRoute, { keys: () => routeNames });
