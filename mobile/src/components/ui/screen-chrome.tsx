@@ -12,6 +12,8 @@ interface Chrome {
   homeHref: Href;
   /** Whether a tab bar already keeps the screen clear of the home bar. */
   aboveTabBar: boolean;
+  /** Whether another screen is in front. */
+  covered: boolean;
 }
 
 const ChromeContext = createContext<Chrome>({
@@ -21,6 +23,7 @@ const ChromeContext = createContext<Chrome>({
   avatarHref: '/settings',
   homeHref: '/',
   aboveTabBar: false,
+  covered: false,
 });
 
 /** Changes the given parts of the chrome, and inherits the rest. */

@@ -14,6 +14,7 @@ import { columnWidth, radius, space } from '@/constants/metrics';
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { HStack } from './layout';
+import { useScreenChrome } from './screen-chrome';
 import { Text } from './text';
 import { ToastHost } from './toast';
 
@@ -32,7 +33,9 @@ interface Props {
 }
 
 export function Sheet({ visible = true, ...sheet }: Props): ReactElement | null {
-  return visible ? <OpenSheet {...sheet} /> : null;
+  // A sheet lies outside its screen, so it would otherwise stay on top of the next one.
+  const { covered } = useScreenChrome();
+  return visible && !covered ? <OpenSheet {...sheet} /> : null;
 }
 
 function OpenSheet({ title, onClose, children, footer, dirty, large }: Props): ReactElement {
