@@ -1,24 +1,109 @@
 import { z } from 'zod';
 import { id, instant } from '../protocol/fields';
-import { apply, refuse } from '../protocol/outcome';
-import { rule, type Authorship, type Table } from '../protocol/table';
+import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
+import type { RowReader } from '../protocol/rows';
+import { rule, type Authorship, type RuleContext, type Table } from '../protocol/table';
+import { clockKinds, MAX_CLOCK_SECONDS } from './clock';
+import { formatOf } from './match';
+import { cardTypes, isCard, isScore, scoreTypes, sides } from './scoring';
+import { subFault, subFaults } from './substitution';
+import { MAX_SHEET_PLAYERS } from './team-sheet';
+
+/** Some twenty times a real match, and small enough for one value in a phone's storage. */
+export const MAX_ACTIONS_IN_MATCH = 2_000;
+
+/** An undo names one tap a device, and a team has at most this many coaches. */
+const MAX_TWINS = 250;
 
 const tapSchema = z.object({
   id,
   matchId: id,
-  type: z.enum(['try', 'conversion', 'penalty', 'dropGoal', 'sub', 'clock', 'undo']),
-  side: z.enum(['us', 'them']),
+  type: z.enum([...scoreTypes, ...cardTypes, 'sub', 'clock', 'undo', 'countBoth']),
+  side: z.enum(sides),
+  /** The player who is replaced, or shown the card. */
   playerOffId: id.optional(),
   playerOnId: id.optional(),
+  /** A conversion's try, the tap that is undone, or the twin that is to count on its own. */
   targetActionId: id.optional(),
-  atSec: z.int().min(0),
+  /** The other taps of the same event that the author of an undo could see. */
+  twinIds: z.array(id).min(1).max(MAX_TWINS).optional(),
+  clockKind: z.enum(clockKinds).optional(),
+  /** Set only on an action added from the timeline, which belongs at `atSec` of this half. */
+  half: z.literal([1, 2]).optional(),
+  /** What the phone's clock showed, or what a correction sets it to. */
+  atSec: z.int().min(0).max(MAX_CLOCK_SECONDS),
   deviceId: id,
 });
+export type Tap = z.infer<typeof tapSchema>;
+export type ActionType = Tap['type'];
+
+const playerIds = z.array(id).max(MAX_SHEET_PLAYERS);
+
+/** A sub carries the pitch as its phone knew it. The rule checks that, and the row drops it. */
+const newTapSchema = tapSchema.extend({
+  seen: z.object({ lineup: playerIds, sentOff: playerIds }).optional(),
+});
+export type NewTap = z.infer<typeof newTapSchema>;
 
 const matchActionSchema = tapSchema.extend({ createdAt: instant, coachId: id });
 export type MatchAction = z.infer<typeof matchActionSchema>;
 
-function actionOf(tap: z.infer<typeof tapSchema>, { stamp, userId }: Authorship): MatchAction {
+export function targetsOf({ targetActionId, twinIds = [] }: Tap): string[] {
+  return targetActionId ? [targetActionId, ...twinIds] : [];
+}
+
+/** Whether the tap has every field that its type needs, and none that belongs to another. */
+function isWellFormed(tap: Tap): boolean {
+  const { type } = tap;
+  const isSub = type === 'sub';
+  const namesTap = type === 'conversion' || type === 'undo' || type === 'countBoth';
+  return (
+    namesTap === Boolean(tap.targetActionId) &&
+    (type === 'clock') === Boolean(tap.clockKind) &&
+    isSub === Boolean(tap.playerOnId) &&
+    (tap.playerOffId ? tap.side === 'us' && (isSub || isCard(type)) : !isSub) &&
+    (!tap.twinIds || type === 'undo') &&
+    (!tap.half || isScore(type) || isCard(type) || isSub)
+  );
+}
+
+function checkTarget(tap: Tap, targetId: string, rows: RowReader): Outcome | undefined {
+  const target = rows.get('matchActions', targetId);
+  if (!target) return waitFor('matchActions', targetId);
+  const sameMatch = target.matchId === tap.matchId;
+  if (tap.type === 'conversion') {
+    const isItsTry = sameMatch && target.type === 'try' && target.side === tap.side;
+    return isItsTry ? undefined : refuse('invalid', 'A conversion needs a try by the same side.');
+  }
+  const isPlay = sameMatch && target.type !== 'undo' && target.type !== 'countBoth';
+  return isPlay ? undefined : refuse('invalid', 'This names nothing that happened in the match.');
+}
+
+function checkSub({ playerOffId, playerOnId, seen }: NewTap): Outcome | undefined {
+  if (!playerOffId || !playerOnId) return undefined;
+  const fault = seen ? subFault(seen, playerOffId, playerOnId) : 'notInLineup';
+  return fault && refuse('invalid', subFaults[fault]);
+}
+
+function append(row: MatchAction, { rows }: RuleContext): Outcome {
+  if (!isWellFormed(row)) return refuse('invalid', 'This is not a complete match action.');
+  const match = rows.get('matches', row.matchId);
+  if (!match) return waitFor('matches', row.matchId);
+  for (const targetId of targetsOf(row)) {
+    const objection = checkTarget(row, targetId, rows);
+    if (objection) return objection;
+  }
+  if (rows.under('matchActions', match.id).length >= MAX_ACTIONS_IN_MATCH) {
+    return refuse('invalid', `A match holds at most ${MAX_ACTIONS_IN_MATCH} actions.`);
+  }
+  if (match.format) return apply({ table: 'matchActions', row });
+
+  // From here on, a change to the team's format must not rewrite this match's clock or minutes.
+  const pinned = { ...match, format: formatOf(rows, match) };
+  return apply({ table: 'matches', row: pinned }, { table: 'matchActions', row });
+}
+
+function actionOf({ seen, ...tap }: NewTap, { stamp, userId }: Authorship): MatchAction {
   return { ...tap, createdAt: stamp, coachId: userId };
 }
 
@@ -26,12 +111,13 @@ export const matchActions = {
   row: matchActionSchema,
   parent: { table: 'matches', key: 'matchId' },
   history: { shardOf: (action) => action.matchId, touchedAt: (action) => action.createdAt },
-  rowFromInsert: (payload, author) => actionOf(tapSchema.parse(payload), author),
-  insert: rule(tapSchema, (tap, context) =>
-    apply({ table: 'matchActions', row: actionOf(tap, context) }),
+  rowFromInsert: (payload, author) => actionOf(newTapSchema.parse(payload), author),
+  insert: rule(
+    newTapSchema,
+    (tap, context) => checkSub(tap) ?? append(actionOf(tap, context), context),
   ),
-  restore: rule(matchActionSchema, (row, { userId }, current: MatchAction | undefined) => {
-    if (row.coachId !== userId) return refuse('forbidden', 'This is not your action.');
-    return current ? apply() : apply({ table: 'matchActions', row });
+  restore: rule(matchActionSchema, (row, context, current: MatchAction | undefined) => {
+    if (row.coachId !== context.userId) return refuse('forbidden', 'This is not your action.');
+    return current ? apply() : append(row, context);
   }),
 } satisfies Table<MatchAction>;

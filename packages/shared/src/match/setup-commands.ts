@@ -1,0 +1,70 @@
+import type { MatchFormat } from '../people/team';
+import { Refusal, type Command, type TapContext, type Write } from '../protocol/command';
+import type { RowReader } from '../protocol/rows';
+import { formatOf, type Match } from './match';
+import { NO_SUCH_MATCH } from './tap';
+import { sheetProblem, type SheetPlace, type TeamSheet } from './team-sheet';
+
+/** Made on the phone from a random uuid, so the link works before any sync. */
+function newSlug({ newId }: Pick<TapContext, 'newId'>): string {
+  return newId().replaceAll('-', '');
+}
+
+/** The match that goes with a new match event. Put it after the event's insert, in its group. */
+export function newMatchWrite(
+  context: Pick<TapContext, 'newId'>,
+  eventId: string,
+  opponent: string,
+): Write {
+  const payload = { id: eventId, eventId, opponent, liveSlug: newSlug(context) };
+  return { table: 'matches', op: 'insert', payload };
+}
+
+function matchIn(rows: RowReader, matchId: string): Match {
+  const match = rows.get('matches', matchId);
+  if (!match) throw new Refusal(NO_SUCH_MATCH);
+  return match;
+}
+
+export function saveTeamSheet(matchId: string, sheet: TeamSheet): Command {
+  return ({ rows }) => {
+    const problem = sheetProblem(sheet, formatOf(rows, matchIn(rows, matchId)));
+    if (problem) throw new Refusal(problem);
+    return [[{ table: 'matches', op: 'update', payload: { id: matchId, sheet: [...sheet] } }]];
+  };
+}
+
+/** The sheet of the team's latest earlier match that has one, less the players who have left. */
+export function lastTeamSheet(
+  rows: RowReader,
+  matchId: string,
+): { opponent: string; sheet: SheetPlace[] } | undefined {
+  const event = rows.get('events', matchId);
+  if (!event) return undefined;
+  const last = rows
+    .under('events', event.teamId)
+    .filter((other) => other.start < event.start && !other.cancelled)
+    .sort((a, b) => b.start - a.start)
+    .map((other) => rows.get('matches', other.id))
+    .find((match) => match?.sheet.length);
+  const isInSquad = ({ playerId }: SheetPlace): boolean =>
+    rows.get('players', playerId)?.archived === false;
+  return last && { opponent: last.opponent, sheet: last.sheet.filter(isInSquad) };
+}
+
+/** Before its first action a match follows its team, so this sets the team's. Later, its own. */
+export function setMatchFormat(matchId: string, format: MatchFormat): Command {
+  return ({ rows }) => {
+    const teamId = rows.get('events', matchId)?.teamId;
+    return matchIn(rows, matchId).format || !teamId
+      ? [[{ table: 'matches', op: 'update', payload: { id: matchId, format } }]]
+      : [[{ table: 'teams', op: 'update', payload: { id: teamId, format } }]];
+  };
+}
+
+/** The old link stops working once this reaches the server. */
+export function replaceLiveLink(matchId: string): Command {
+  return (context) => [
+    [{ table: 'matches', op: 'update', payload: { id: matchId, liveSlug: newSlug(context) } }],
+  ];
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import type { MatchFormat } from '../people/team';
+import { id } from '../protocol/fields';
+
+export const MAX_SHEET_PLAYERS = 60;
+
+const SHIRT_RANGE = 'Enter a shirt number from 1 to 99.';
+export const shirtSchema = z.int(SHIRT_RANGE).min(1, SHIRT_RANGE).max(99, SHIRT_RANGE);
+
+const placeSchema = z.object({ playerId: id, shirt: shirtSchema, starts: z.boolean() });
+export type SheetPlace = z.infer<typeof placeSchema>;
+
+const allDiffer = (values: unknown[]): boolean => new Set(values).size === values.length;
+
+export const teamSheetSchema = z
+  .array(placeSchema)
+  .max(MAX_SHEET_PLAYERS, `A team sheet holds at most ${MAX_SHEET_PLAYERS} players.`)
+  .refine(
+    (sheet) => allDiffer(sheet.map((place) => place.playerId)),
+    'A player is on the team sheet twice.',
+  )
+  .refine(
+    (sheet) => allDiffer(sheet.map((place) => place.shirt)),
+    'Two players have the same shirt number.',
+  );
+export type TeamSheet = readonly SheetPlace[];
+
+export function startersOf(sheet: TeamSheet): string[] {
+  return sheet.filter((place) => place.starts).map((place) => place.playerId);
+}
+
+export function shirtOf(sheet: TeamSheet, playerId: string | undefined): number | undefined {
+  return sheet.find((place) => place.playerId === playerId)?.shirt;
+}
+
+/** Why the sheet cannot be used in this format, if it cannot. A side may start short. */
+export function sheetProblem(sheet: TeamSheet, { playersASide }: MatchFormat): string | undefined {
+  const starters = startersOf(sheet).length;
+  if (starters > playersASide) {
+    return `${starters} players start, but this match is ${playersASide} a side.`;
+  }
+  return teamSheetSchema.safeParse(sheet).error?.issues[0]?.message;
+}
+
+/** Adds a player in the lowest free shirt. The bench is numbered on from the starters. */
+export function withPlayer(
+  sheet: TeamSheet,
+  playerId: string,
+  starts: boolean,
+  format: MatchFormat,
+): SheetPlace[] {
+  const others = sheet.filter((place) => place.playerId !== playerId);
+  const taken = new Set(others.map((place) => place.shirt));
+  let shirt = starts ? 1 : format.playersASide + 1;
+  while (taken.has(shirt)) shirt += 1;
+  return [...others, { playerId, shirt, starts }];
+}
