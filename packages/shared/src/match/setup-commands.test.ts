@@ -4,7 +4,14 @@ import { defaultMatchFormat } from '../people/team';
 import { writing } from '../protocol/command';
 import { derivedId } from '../protocol/derived-id';
 import { recordClock } from './live-commands';
-import { lastTeamSheet, replaceLiveLink, saveTeamSheet, setMatchFormat } from './setup-commands';
+import {
+  changeShirt,
+  pickPlayer,
+  lastTeamSheet,
+  replaceLiveLink,
+  saveTeamSheet,
+  setMatchFormat,
+} from './setup-commands';
 import { withPlayer } from './team-sheet';
 import { at, fullSheet, matchId, shirt, teamId, Touchline } from './testing/touchline';
 
@@ -19,7 +26,7 @@ it.each([
   [[place(1, 1), place(2, 1)], 'same shirt number'],
   [[place(1, 1), place(1, 2)], 'on the team sheet twice'],
   [[place(1, 100)], 'from 1 to 99'],
-  [fullSheet.map((each) => ({ ...each, starts: true })), '23 players start, but this match is 15'],
+  [fullSheet.map((each) => ({ ...each, starts: true })), 'Only 15 players can start'],
 ])('refuses a team sheet that cannot be right (%#)', (sheet, reason) => {
   expect(() => new Touchline('a').tap(at(-5), saveTeamSheet(matchId, sheet))).toThrow(reason);
 });
@@ -33,6 +40,21 @@ it('keeps the later team sheet when an earlier one arrives after it', () => {
 it('numbers starters from 1 and the bench on from the starters', () => {
   const sheet = withPlayer([place(1, 1), place(3, 3)], shirt(2), true, defaultMatchFormat);
   expect(withPlayer(sheet, shirt(4), false, sevens).map((p) => p.shirt)).toEqual([1, 3, 2, 8]);
+});
+
+it('swaps shirts when a player takes one that is worn', () => {
+  const phone = new Touchline('a');
+  phone.tap(at(-5), changeShirt(matchId, shirt(1), 2));
+  expect(phone.state.sheet.slice(0, 2)).toEqual([place(1, 2), place(2, 1)]);
+});
+
+it('lets a sheet be trimmed, but not grown, after the format has shrunk', () => {
+  const phone = new Touchline('a');
+  phone.tap(at(-9), setMatchFormat(matchId, sevens));
+  phone.tap(at(-8), pickPlayer(matchId, shirt(15), 'bench'));
+  phone.tap(at(-7), pickPlayer(matchId, shirt(14), 'out'));
+  expect(phone.state.lineup).toHaveLength(13);
+  expect(() => phone.tap(at(-6), pickPlayer(matchId, shirt(14), 'starter'))).toThrow('Only 7');
 });
 
 it('offers the last match’s sheet, without players who have left', () => {

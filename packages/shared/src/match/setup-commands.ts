@@ -3,7 +3,7 @@ import { Refusal, type Command, type TapContext, type Write } from '../protocol/
 import type { RowReader } from '../protocol/rows';
 import { formatOf, type Match } from './match';
 import { NO_SUCH_MATCH } from './tap';
-import { sheetProblem, type SheetPlace, type TeamSheet } from './team-sheet';
+import { shirtOf, startersOf, withPlayer, type SheetPlace, type TeamSheet } from './team-sheet';
 
 /** Made on the phone from a random uuid, so the link works before any sync. */
 function newSlug({ newId }: Pick<TapContext, 'newId'>): string {
@@ -26,12 +26,50 @@ function matchIn(rows: RowReader, matchId: string): Match {
   return match;
 }
 
-export function saveTeamSheet(matchId: string, sheet: TeamSheet): Command {
+function editingSheet(
+  matchId: string,
+  edit: (sheet: TeamSheet, format: MatchFormat) => TeamSheet,
+): Command {
   return ({ rows }) => {
-    const problem = sheetProblem(sheet, formatOf(rows, matchIn(rows, matchId)));
-    if (problem) throw new Refusal(problem);
-    return [[{ table: 'matches', op: 'update', payload: { id: matchId, sheet: [...sheet] } }]];
+    const match = matchIn(rows, matchId);
+    const format = formatOf(rows, match);
+    const sheet = [...edit(match.sheet, format)];
+    if (sheet.length === match.sheet.length && sheet.every((p, i) => p === match.sheet[i]))
+      return [];
+    // A sheet picked before the format shrank can be over the limit, and must stay editable.
+    const starters = startersOf(sheet).length;
+    if (starters > Math.max(format.playersASide, startersOf(match.sheet).length)) {
+      throw new Refusal(`Only ${format.playersASide} players can start this match.`);
+    }
+    return [[{ table: 'matches', op: 'update', payload: { id: matchId, sheet } }]];
   };
+}
+
+export function saveTeamSheet(matchId: string, sheet: TeamSheet): Command {
+  return editingSheet(matchId, () => sheet);
+}
+
+export type SheetRole = 'starter' | 'bench' | 'out';
+
+export function pickPlayer(matchId: string, playerId: string, role: SheetRole): Command {
+  return editingSheet(matchId, (sheet, format) => {
+    if (role === 'out') return sheet.filter((place) => place.playerId !== playerId);
+    const starts = role === 'starter';
+    const picked = sheet.some((place) => place.playerId === playerId && place.starts === starts);
+    return picked ? sheet : withPlayer(sheet, playerId, starts, format);
+  });
+}
+
+/** Whoever has that shirt takes this player's old one. */
+export function changeShirt(matchId: string, playerId: string, shirt: number): Command {
+  return editingSheet(matchId, (sheet) => {
+    const old = shirtOf(sheet, playerId);
+    if (old === undefined) throw new Refusal('That player is not on the team sheet.');
+    return sheet.map((place) => {
+      if (place.playerId === playerId) return { ...place, shirt };
+      return place.shirt === shirt ? { ...place, shirt: old } : place;
+    });
+  });
 }
 
 /** The sheet of the team's latest earlier match that has one, less the players who have left. */

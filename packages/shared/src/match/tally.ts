@@ -21,6 +21,7 @@ export function tallyScore(timeline: readonly TimelineEntry[]): Score {
       itsTry.converted = true;
     }
     score[side] += points[type];
+    entry.scoreAfter = { ...score };
   }
   return score;
 }

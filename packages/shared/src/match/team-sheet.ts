@@ -33,15 +33,6 @@ export function shirtOf(sheet: TeamSheet, playerId: string | undefined): number 
   return sheet.find((place) => place.playerId === playerId)?.shirt;
 }
 
-/** Why the sheet cannot be used in this format, if it cannot. A side may start short. */
-export function sheetProblem(sheet: TeamSheet, { playersASide }: MatchFormat): string | undefined {
-  const starters = startersOf(sheet).length;
-  if (starters > playersASide) {
-    return `${starters} players start, but this match is ${playersASide} a side.`;
-  }
-  return teamSheetSchema.safeParse(sheet).error?.issues[0]?.message;
-}
-
 /** Adds a player in the lowest free shirt. The bench is numbered on from the starters. */
 export function withPlayer(
   sheet: TeamSheet,

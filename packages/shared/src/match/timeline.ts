@@ -9,7 +9,7 @@ import {
   type Moment,
 } from './clock';
 import { byStamp, tapsOf, TWIN_WINDOW_MS, type Play } from './plays';
-import { isScore } from './scoring';
+import { isScore, type Score } from './scoring';
 import type { SubFault } from './substitution';
 
 /** Why a play is in the timeline but does not count. */
@@ -22,6 +22,8 @@ export interface TimelineEntry extends Play, Moment {
   fault?: Fault;
   /** On a try whose conversion counts. */
   converted?: true;
+  /** On a score that counts. */
+  scoreAfter?: Score;
 }
 
 function entryAt(play: Play, at: number, moment: Moment): TimelineEntry {

@@ -1,5 +1,6 @@
 import type { Clock, ClockKind } from './clock';
 import type { ActionType } from './match-action';
+import type { Score } from './scoring';
 import { subFaults } from './substitution';
 import type { Fault, TimelineEntry } from './timeline';
 
@@ -49,4 +50,10 @@ export function phaseName({ phase, half }: Pick<Clock, 'phase' | 'half'>): strin
     halftime: 'Half time',
     finished: 'Full time',
   }[phase];
+}
+
+/** "Won 19–12", with our score first. */
+export function resultText({ us, them }: Score): string {
+  if (us === them) return `Drew ${us}–${them}`;
+  return `${us > them ? 'Won' : 'Lost'} ${us}–${them}`;
 }
