@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { RowReader, TableName } from './rows';
+import type { Entry } from './sync';
 import type { tables } from './tables';
 
 type WriteTo<Name extends TableName, Op extends 'insert' | 'update'> =
@@ -37,4 +38,9 @@ export function writing(...writes: Write[]): Command {
 /** Several commands as one tap. Each sees the rows as they stood before it. */
 export function inOneTap(commands: readonly Command[]): Command {
   return (context) => commands.flatMap((command) => command(context));
+}
+
+/** The payload passes through JSON, so a rule sees at the tap just what it will see on the server. */
+export function entryFor({ table, op, payload }: Write, id: string, stamp: number): Entry {
+  return { id, table, op, stamp, payload: JSON.parse(JSON.stringify(payload)) };
 }

@@ -1,0 +1,59 @@
+import { syncLimits } from '@gainline/shared/protocol/limits';
+import type { Entry } from '@gainline/shared/protocol/sync';
+import type { Group } from './outbox';
+
+/** A character can take three bytes, and a request must stay under the server's limit. */
+const MOST_CHARACTERS = syncLimits.bodyBytes / 3.2;
+
+/** Enough for a whole match, so a long spell of timeouts does not split one. */
+const FEWEST_CHARACTERS = 64_000;
+const FEWEST_ROWS = 200;
+
+const rowKeyOf = ({ table, payload }: Entry): string => `${table}/${payload.id}`;
+
+const lengths = new WeakMap<Group, number>();
+
+function lengthOf(group: Group): number {
+  const length = lengths.get(group) ?? JSON.stringify(group.entries).length;
+  lengths.set(group, length);
+  return length;
+}
+
+/** Decides how much goes into one request: half as much after a timeout, twice after a reply. */
+export class Batcher {
+  pageSize = syncLimits.rowsInPage;
+  private characters = MOST_CHARACTERS;
+
+  /** The next groups in order. Those put off are passed over, and so are later writes to their rows. */
+  take(unsent: readonly Group[], putOff: ReadonlySet<Group>): Group[] {
+    const batch: Group[] = [];
+    const heldRows = new Set<string>();
+    let [characters, entries] = [0, 0];
+    for (const group of unsent) {
+      const isHeld =
+        heldRows.size > 0 && group.entries.some((entry) => heldRows.has(rowKeyOf(entry)));
+      if (isHeld || putOff.has(group)) {
+        for (const entry of group.entries) heldRows.add(rowKeyOf(entry));
+        continue;
+      }
+      characters += lengthOf(group);
+      entries += group.entries.length;
+      if (batch.length > 0 && (characters > this.characters || entries > syncLimits.entries)) break;
+      batch.push(group);
+    }
+    return batch;
+  }
+
+  /** Returns whether the next request will be smaller. */
+  shrink(batch: readonly Group[]): boolean {
+    const sent = batch.reduce((sum, group) => sum + lengthOf(group), 0);
+    this.characters = Math.max(FEWEST_CHARACTERS, sent / 2);
+    this.pageSize = Math.max(FEWEST_ROWS, this.pageSize >> 1);
+    return batch.length > 1 && this.characters < sent;
+  }
+
+  grow(): void {
+    this.characters = Math.min(MOST_CHARACTERS, this.characters * 2);
+    this.pageSize = Math.min(syncLimits.rowsInPage, this.pageSize * 2);
+  }
+}

@@ -1,0 +1,139 @@
+import { entryOf } from '@gainline/shared/collections/group-by';
+import type { Row, TableName } from '@gainline/shared/protocol/rows';
+import { cursorSchema, type Cursor } from '@gainline/shared/protocol/sync';
+import { tableOf } from '@gainline/shared/protocol/tables';
+import { z } from 'zod';
+import type { Folder } from './folder';
+
+/** History untouched for this long is loaded after the first screen, and evicted first. */
+const COLD_AFTER_MS = 14 * 24 * 3_600_000;
+
+/** Stored after the shards it lists, so its cursor never runs ahead of their rows. */
+const manifestSchema = z.object({
+  cursor: cursorSchema.nullable(),
+  shards: z.record(z.string(), z.object({ version: z.number(), touchedAt: z.number().optional() })),
+});
+type Manifest = z.infer<typeof manifestSchema>;
+
+/** Its rows were checked on arrival. Checking them again would slow every start. */
+const shardSchema = z.object({ version: z.number(), rows: z.custom<Row[]>(Array.isArray) });
+
+export type RowVisitor = (table: TableName, row: Row) => void;
+
+function shardNameOf(table: TableName, row: Row): string {
+  return `${table}/${tableOf(table).history?.shardOf(row) ?? row.id.slice(-1)}`;
+}
+
+const tableOfShard = (name: string): TableName => name.slice(0, name.indexOf('/')) as TableName;
+
+/** The server's rows as this device last heard them. Whatever is lost here is fetched again. */
+export class Cache {
+  /** Null where everything must be fetched. */
+  cursor: Cursor | null = null;
+  private listed: Manifest['shards'] = {};
+  private readonly shards = new Map<string, Map<string, Row>>();
+  private readonly unsaved = new Set<string>();
+  private readonly files: Folder;
+
+  constructor(private readonly root: Folder) {
+    this.files = root.folder('cache');
+  }
+
+  /** Returns the names of the shards to load, those that the first screen may need apart. */
+  async open(now: number): Promise<{ recent: string[]; cold: string[] }> {
+    const [manifest, stored] = await Promise.all([
+      this.root.read('manifest', manifestSchema),
+      this.files.names(),
+    ]);
+    this.cursor = manifest?.cursor ?? null;
+    this.listed = manifest?.shards ?? {};
+    const names = [...new Set([...stored, ...Object.keys(this.listed)])];
+    return {
+      recent: names.filter((name) => !this.isCold(name, now)),
+      cold: names.filter((name) => this.isCold(name, now)),
+    };
+  }
+
+  async read(names: string[]): Promise<{ table: TableName; rows: Row[] }[]> {
+    const values = await this.files.readMany(names);
+    return names.map((name, index) => {
+      const shard = shardSchema.safeParse(values[index]).data;
+      // An older version is one that another browser tab wrote over ours.
+      if (!shard || shard.version < (this.listed[name]?.version ?? 0)) this.cursor = null;
+      if (!shard) this.unsaved.add(name);
+      const rows = shard?.rows ?? [];
+      this.shards.set(name, new Map(rows.map((row) => [row.id, row])));
+      return { table: tableOfShard(name), rows };
+    });
+  }
+
+  has(table: TableName, row: Row): boolean {
+    return this.shards.get(shardNameOf(table, row))?.has(row.id) ?? false;
+  }
+
+  put(table: TableName, row: Row): void {
+    const name = shardNameOf(table, row);
+    entryOf(this.shards, name, () => new Map<string, Row>()).set(row.id, row);
+    this.unsaved.add(name);
+  }
+
+  remove(table: TableName, row: Row): void {
+    const name = shardNameOf(table, row);
+    this.shards.get(name)?.delete(row.id);
+    this.unsaved.add(name);
+  }
+
+  forEach(visit: RowVisitor): void {
+    for (const [name, rows] of this.shards) {
+      const table = tableOfShard(name);
+      for (const row of rows.values()) visit(table, row);
+    }
+  }
+
+  /** Stores the changed shards, then the cursor. */
+  async save(cursor: Cursor | null, version: number): Promise<void> {
+    const names = [...this.unsaved];
+    this.unsaved.clear();
+    const results = await Promise.allSettled(names.map((name) => this.saveShard(name, version)));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+    await this.root.write('manifest', { cursor, shards: this.listed });
+  }
+
+  /** Frees storage for a tap. The rows stay in memory, and the next save puts them back. */
+  async evict(which: 'cold' | 'all', now: number): Promise<void> {
+    const names = [...this.shards.keys()].filter(
+      (name) => which === 'all' || this.isCold(name, now),
+    );
+    for (const name of names) this.unsaved.add(name);
+    await this.files.remove(names);
+  }
+
+  async clear(): Promise<void> {
+    await this.root.remove(['manifest']);
+    await this.files.remove(await this.files.names());
+  }
+
+  private isCold(name: string, now: number): boolean {
+    return (this.listed[name]?.touchedAt ?? now) < now - COLD_AFTER_MS;
+  }
+
+  private async saveShard(name: string, version: number): Promise<void> {
+    const rows = [...(this.shards.get(name)?.values() ?? [])];
+    const { history } = tableOf(tableOfShard(name));
+    try {
+      if (rows.length === 0) {
+        await this.files.remove([name]);
+        delete this.listed[name];
+        return;
+      }
+      await this.files.write(name, { version, rows });
+      const touchedAt =
+        history && rows.reduce((at, row) => Math.max(at, history.touchedAt(row)), 0);
+      this.listed[name] = { version, touchedAt };
+    } catch (error) {
+      this.unsaved.add(name);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,84 @@
+import { entryFor, Refusal, type Command } from '@gainline/shared/protocol/command';
+import { syncLimits } from '@gainline/shared/protocol/limits';
+import type { Entries, Group } from './outbox';
+import type { Replica } from './replica';
+
+/** `changed` is false where there was nothing to do, as with a double tap. */
+export type Recorded = { saved: true; changed: boolean } | { saved: false; message: string };
+
+const NOT_SAVED = 'Not saved. This device could not store it: free some space and try again.';
+const NOT_HERE = 'This is not on this device yet. Sync and try again.';
+
+/** Turns a command into one stored tap. Commands run in turn, each seeing all before it. */
+export class Recorder {
+  private last: Promise<unknown>;
+  private inHand = 0;
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly author: { userId: string; deviceId: string; newId(): string },
+    ready: Promise<unknown>,
+  ) {
+    this.last = ready;
+  }
+
+  get busy(): boolean {
+    return this.inHand > 0;
+  }
+
+  record(command: Command): Promise<Recorded> {
+    const run = (): Promise<Recorded> => this.run(command).finally(() => this.inHand--);
+    this.inHand++;
+    const recorded = this.last.then(run, run);
+    this.last = recorded;
+    return recorded;
+  }
+
+  private async run(command: Command): Promise<Recorded> {
+    let groups: Entries[];
+    try {
+      groups = this.prepare(command);
+    } catch (error) {
+      if (error instanceof Refusal) return { saved: false, message: error.message };
+      throw error;
+    }
+    const [first, ...rest] = groups;
+    if (!first) return { saved: true, changed: false };
+
+    const stored = await this.store([first, ...rest]);
+    if (!stored) return { saved: false, message: NOT_SAVED };
+    for (const { entries } of stored) this.replica.view.play(entries);
+    return { saved: true, changed: true };
+  }
+
+  private prepare(command: Command): Entries[] {
+    const { view, stamps, newEntryId } = this.replica;
+    const { userId, deviceId, newId } = this.author;
+    const stamp = stamps.next();
+    const groups = command({ userId, deviceId, newId, stamp, rows: view.rows })
+      .map((writes) => writes.map((write) => entryFor(write, newEntryId(), stamp)))
+      .filter((entries): entries is Entries => entries.length > 0);
+
+    if (groups.some((entries) => entries.length > syncLimits.entriesInGroup)) {
+      throw new Refusal('This is too much to save at once.');
+    }
+    const objection = view.check(groups);
+    if (objection) throw new Refusal(objection.status === 'later' ? NOT_HERE : objection.message);
+    return groups;
+  }
+
+  /** Where storage is full, the cache makes room: old seasons first, then the rest. */
+  private async store(groups: [Entries, ...Entries[]]): Promise<Group[] | undefined> {
+    const { outbox, cache, stamps } = this.replica;
+    for (const evicted of [undefined, 'cold', 'all'] as const) {
+      try {
+        if (evicted) await cache.evict(evicted, stamps.now());
+        return await outbox.add(groups);
+      } catch {
+        continue;
+      }
+    }
+    await this.replica.saveCache().catch(() => {});
+    return undefined;
+  }
+}

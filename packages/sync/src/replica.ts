@@ -1,0 +1,193 @@
+import { chunks } from '@gainline/shared/collections/chunks';
+import type { RowSet } from '@gainline/shared/protocol/row-set';
+import type { Row, TableName } from '@gainline/shared/protocol/rows';
+import type { Cursor, SyncReply, Verdict } from '@gainline/shared/protocol/sync';
+import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
+import { z } from 'zod';
+import { Cache } from './cache';
+import { entryIds } from './entry-ids';
+import type { Folder } from './folder';
+import { Notices } from './notices';
+import { Outbox, type Entries, type Group } from './outbox';
+import type { Clock } from './ports';
+import { workToRecover } from './recovery';
+import { clockReadingSchema, StampClock } from './stamp-clock';
+import { View } from './view';
+
+/** Few enough that loading them does not hold up a frame for long. */
+const SHARDS_AT_ONCE = 24;
+const RECOVERED_ROWS_IN_KEY = 50;
+
+const contactSchema = z.object({ clock: clockReadingSchema, syncedAt: z.number().nullable() });
+
+interface ReplicaOptions {
+  root: Folder;
+  userId: string;
+  clock: Clock;
+  newId(): string;
+  onChange(): void;
+}
+
+/** One user's data on one device: the cache, the outbox, and the view of the two together. */
+export class Replica {
+  readonly view: View;
+  readonly outbox: Outbox;
+  readonly cache: Cache;
+  readonly notices: Notices;
+  readonly stamps: StampClock;
+  readonly newEntryId: () => string;
+  /** Groups with a final verdict. They stay in the outbox until their rows are stored. */
+  readonly judged = new Map<Group, Verdict>();
+  epoch: string | null = null;
+  syncedAt: number | null = null;
+  /** The rows that have come since a fresh pull began. The others go when it ends. */
+  private refetched: Set<Row> | undefined;
+  private coldShards: string[] = [];
+
+  constructor(private readonly options: ReplicaOptions) {
+    this.view = new View(options.userId);
+    this.outbox = new Outbox(options.root);
+    this.cache = new Cache(options.root);
+    this.notices = new Notices(options.root.folder('notices'));
+    this.stamps = new StampClock(options.clock);
+    this.newEntryId = entryIds(options.newId());
+  }
+
+  /** Loads what the first screen needs. */
+  async loadRecent(): Promise<void> {
+    const { root, clock } = this.options;
+    const [{ recent, cold }, contact, epoch] = await Promise.all([
+      this.cache.open(clock.now()),
+      root.read('contact', contactSchema),
+      root.read('epoch', z.string()),
+      this.outbox.load(),
+      this.notices.load(),
+    ]);
+    if (contact) this.stamps.reading = contact.clock;
+    this.stamps.resumeAfter(this.outbox.latestStamp());
+    this.syncedAt = contact?.syncedAt ?? null;
+    this.epoch = epoch ?? null;
+    // A cursor means nothing apart from its epoch.
+    if (!epoch) this.cache.cursor = null;
+    this.coldShards = cold;
+    this.show(await this.cache.read(recent));
+  }
+
+  async loadHistory(): Promise<void> {
+    if (this.coldShards.length === 0) return;
+    const shards = [];
+    for (const names of chunks(this.coldShards, SHARDS_AT_ONCE)) {
+      shards.push(...(await this.cache.read(names)));
+    }
+    this.show(shards);
+  }
+
+  /** Shows the outbox again, on the server's rows as `change` leaves them. */
+  rebase(change: (rows: RowSet) => void = () => {}): void {
+    this.view.rebase(change, () =>
+      this.outbox.groups.filter((group) => !this.judged.has(group) || this.isTaken(group)),
+    );
+    this.options.onChange();
+  }
+
+  /** Takes in one reply. Rows are stored first, then the cursor, and only then does work leave. */
+  async absorb(reply: SyncReply, asked: Cursor | null): Promise<void> {
+    const caughtUp = reply.remaining === 0;
+    if (reply.fresh) this.refetched = new Set();
+    this.rebase((rows) => {
+      if (!reply.fresh && asked && asked.since > 0) this.keepOwnRows(rows);
+      for (const table of tableNames)
+        for (const row of reply.rows[table] ?? []) this.keep(rows, table, row);
+      if (caughtUp) this.dropRowsNotRefetched(rows);
+    });
+    this.cache.cursor = reply.cursor;
+    if (caughtUp) this.syncedAt = reply.time;
+
+    if (this.epoch === null) await this.saveEpoch(reply.epoch);
+    await this.saveCache();
+    await this.options.root.write('contact', {
+      clock: this.stamps.reading,
+      syncedAt: this.syncedAt,
+    });
+    if (caughtUp && this.judged.size > 0) await this.settle();
+  }
+
+  /** A fresh pull's cursor is stored only at its end, when the rows that left have been dropped. */
+  saveCache(): Promise<void> {
+    return this.cache.save(this.refetched ? null : this.cache.cursor, this.stamps.now());
+  }
+
+  /** The server went back to a backup. Queues what it may have lost, before forgetting anything. */
+  async recover(epoch: string): Promise<void> {
+    this.judged.clear();
+    const stamp = this.stamps.next();
+    let groups: Entries[] = [];
+    this.rebase((rows) => {
+      groups = workToRecover(rows, this.options.userId).map(({ table, row }) => [
+        { id: this.newEntryId(), table, op: 'restore', stamp, payload: row },
+      ]);
+    });
+    for (const [first, ...rest] of chunks(groups, RECOVERED_ROWS_IN_KEY)) {
+      if (first) await this.outbox.add([first, ...rest]);
+    }
+    this.cache.cursor = null;
+    await this.saveCache();
+    await this.saveEpoch(epoch);
+    this.rebase();
+  }
+
+  private async saveEpoch(epoch: string): Promise<void> {
+    await this.options.root.write('epoch', epoch);
+    this.epoch = epoch;
+  }
+
+  private async settle(): Promise<void> {
+    await this.notices.keep(this.judged, this.stamps.now());
+    const removed = this.outbox.remove(new Set(this.judged.keys()));
+    this.judged.clear();
+    this.rebase();
+    await removed;
+  }
+
+  private isTaken(group: Group): boolean {
+    const status = this.judged.get(group)?.status;
+    return status === 'applied' || status === 'duplicate';
+  }
+
+  private show(shards: { table: TableName; rows: Row[] }[]): void {
+    this.rebase((shown) => {
+      for (const { table, rows } of shards) for (const row of rows) shown.set(table, row.id, row);
+    });
+  }
+
+  private keep(rows: RowSet, table: TableName, row: Row): void {
+    this.cache.put(table, row);
+    this.refetched?.add(row);
+    rows.set(table, row.id, row);
+  }
+
+  /** The server does not send back a row that follows from the entry alone. */
+  private keepOwnRows(rows: RowSet): void {
+    const { userId } = this.options;
+    for (const group of this.judged.keys()) {
+      for (const { id: entryId, table, op, stamp, payload } of this.isTaken(group)
+        ? group.entries
+        : []) {
+        const row =
+          op === 'insert' && tableOf(table).rowFromInsert?.(payload, { entryId, userId, stamp });
+        if (row && !this.cache.has(table, row)) this.keep(rows, table, row);
+      }
+    }
+  }
+
+  private dropRowsNotRefetched(rows: RowSet): void {
+    const { refetched } = this;
+    if (!refetched) return;
+    this.cache.forEach((table, row) => {
+      if (refetched.has(row)) return;
+      this.cache.remove(table, row);
+      rows.set(table, row.id, undefined);
+    });
+    this.refetched = undefined;
+  }
+}

@@ -1,0 +1,148 @@
+import { problemSchema } from '@gainline/shared/protocol/problem';
+import {
+  PROTOCOL_VERSION,
+  syncReplySchema,
+  type SyncReply,
+  type SyncRequest,
+} from '@gainline/shared/protocol/sync';
+import { Batcher } from './batch';
+import type { Group } from './outbox';
+import type { Clock, Transport } from './ports';
+import type { Replica } from './replica';
+
+const DEADLINE_MS = 30_000;
+
+export type Connection =
+  | { state: 'unknown' | 'online' | 'offline' | 'signedOut' }
+  /** The server answered with a fault, or the device could not store its answer. */
+  | { state: 'failing' }
+  /** The app and the server speak different versions. */
+  | { state: 'outdated'; message: string };
+
+type Answer = Awaited<ReturnType<Transport>> | 'timeout' | 'unreachable';
+
+/** Talks to the server until there is nothing more to say, or something goes wrong. */
+export class Sender {
+  /** Rows received and still to come, while a long pull is under way. */
+  progress: { received: number; remaining: number } | null = null;
+  private readonly batcher = new Batcher();
+  private giveUp: (() => void) | undefined;
+  private stopped = false;
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly options: { userId: string; transport: Transport; clock: Clock },
+  ) {}
+
+  async round(): Promise<Connection> {
+    const putOff = new Set<Group>();
+    let batch = this.nextBatch(putOff);
+    for (;;) {
+      const request = this.requestFor(batch);
+      const sentAt = this.options.clock.now();
+      const answer = await this.ask(request);
+      if (this.stopped || answer === 'unreachable') return { state: 'offline' };
+      if (answer === 'timeout' || answer.status === 413) {
+        const smaller = this.batcher.shrink(batch);
+        if (answer === 'timeout' || !smaller)
+          return { state: answer === 'timeout' ? 'offline' : 'failing' };
+        batch = this.nextBatch(putOff);
+        continue;
+      }
+
+      const reply = answer.status === 200 && syncReplySchema.safeParse(answer.body).data;
+      if (!reply) return connectionAfter(answer);
+      this.batcher.grow();
+      this.replica.stamps.hear(reply, sentAt);
+
+      if (request.epoch !== null && reply.epoch !== request.epoch) {
+        await this.replica.recover(reply.epoch);
+      } else {
+        // What was put off may have been waiting for something that has now arrived.
+        const unjudged = this.judge(batch, reply);
+        if (unjudged.length < batch.length) putOff.clear();
+        else for (const group of unjudged) putOff.add(group);
+        this.noteProgress(reply);
+        await this.replica.absorb(reply, request.cursor);
+      }
+      batch = this.nextBatch(putOff);
+      if (this.stopped || (batch.length === 0 && reply.remaining === 0)) return { state: 'online' };
+    }
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.giveUp?.();
+  }
+
+  private unsent(): Group[] {
+    return this.replica.outbox.groups.filter((group) => !this.replica.judged.has(group));
+  }
+
+  private nextBatch(putOff: ReadonlySet<Group>): Group[] {
+    return this.batcher.take(this.unsent(), putOff);
+  }
+
+  private requestFor(batch: Group[]): SyncRequest {
+    const carried = new Set(batch);
+    const unsentScores = this.unsent()
+      .flatMap((group) => (carried.has(group) ? [] : group.entries))
+      .filter(({ table }) => table === 'staffScores');
+    return {
+      protocol: PROTOCOL_VERSION,
+      userId: this.options.userId,
+      stamp: this.replica.stamps.peek(),
+      epoch: this.replica.epoch,
+      cursor: this.replica.cache.cursor,
+      pageSize: this.batcher.pageSize,
+      unsentWindowIds: [...new Set(unsentScores.map(({ payload }) => String(payload.windowId)))],
+      groups: batch.map(({ entries }) => entries),
+    };
+  }
+
+  /** Settles by the deadline even if the transport never does. */
+  private ask(request: SyncRequest): Promise<Answer> {
+    const { transport, clock } = this.options;
+    const aborter = new AbortController();
+    return new Promise<Answer>((resolve) => {
+      const finish = (answer: Answer): void => {
+        cancelDeadline();
+        resolve(answer);
+      };
+      this.giveUp = () => {
+        finish('timeout');
+        aborter.abort();
+      };
+      const cancelDeadline = clock.after(DEADLINE_MS, this.giveUp);
+      transport(request, aborter.signal).then(finish, () => finish('unreachable'));
+    });
+  }
+
+  /** Records the groups whose every entry has a final verdict, and returns the others. */
+  private judge(batch: Group[], reply: SyncReply): Group[] {
+    const final = new Map(
+      reply.verdicts.flatMap((verdict) =>
+        verdict.status === 'later' ? [] : [[verdict.id, verdict] as const],
+      ),
+    );
+    return batch.filter((group) => {
+      const verdict = group.entries.every(({ id }) => final.has(id)) && final.get(group.id);
+      if (verdict) this.replica.judged.set(group, verdict);
+      return !verdict;
+    });
+  }
+
+  private noteProgress({ rows, fresh, remaining }: SyncReply): void {
+    const earlier = fresh ? 0 : (this.progress?.received ?? 0);
+    const received = Object.values(rows).reduce((sum, list) => sum + list.length, earlier);
+    this.progress = remaining > 0 ? { received, remaining } : null;
+  }
+}
+
+/** Only our own server's words count, so a captive portal cannot sign anybody out. */
+function connectionAfter({ status, body }: { status: number; body: unknown }): Connection {
+  const problem = problemSchema.safeParse(body).data;
+  if (problem && status === 401) return { state: 'signedOut' };
+  if (problem && status === 426) return { state: 'outdated', message: problem.message };
+  return { state: 'failing' };
+}

@@ -1,0 +1,62 @@
+import { decide } from '@gainline/shared/protocol/decide';
+import type { Outcome } from '@gainline/shared/protocol/outcome';
+import { RowSet } from '@gainline/shared/protocol/row-set';
+import type { Row, TableName } from '@gainline/shared/protocol/rows';
+import type { Entry } from '@gainline/shared/protocol/sync';
+
+type Objection = Exclude<Outcome, { status: 'applied' }>;
+
+/** What screens show: the server's rows with the outbox replayed on top. */
+export class View {
+  readonly rows = new RowSet();
+  /** What each replayed write covered up, oldest first. */
+  private readonly covered: { table: TableName; id: string; row: Row | undefined }[] = [];
+
+  constructor(private readonly userId: string) {}
+
+  /** Shows a group whole or, where a rule objects to any of it, not at all. */
+  play(entries: readonly Entry[]): Objection | undefined {
+    const depth = this.covered.length;
+    for (const entry of entries) {
+      const outcome = decide(entry, this.rows, this.userId, entry.stamp);
+      if (outcome.status !== 'applied') {
+        this.uncover(depth);
+        return outcome;
+      }
+      for (const { table, row } of outcome.changes) {
+        this.covered.push({ table, id: row.id, row: this.rows.set(table, row.id, row) });
+      }
+    }
+    return undefined;
+  }
+
+  /** The first objection that the rules have to these groups. Nothing is shown. */
+  check(groups: readonly (readonly Entry[])[]): Objection | undefined {
+    const depth = this.covered.length;
+    try {
+      for (const entries of groups) {
+        const objection = this.play(entries);
+        if (objection) return objection;
+      }
+      return undefined;
+    } finally {
+      this.uncover(depth);
+    }
+  }
+
+  /** Lifts the outbox off, lets `change` alter the server's rows, and replays it on them. */
+  rebase(
+    change: (rows: RowSet) => void,
+    outbox: () => Iterable<{ entries: readonly Entry[] }>,
+  ): void {
+    this.uncover(0);
+    change(this.rows);
+    for (const { entries } of outbox()) this.play(entries);
+  }
+
+  private uncover(depth: number): void {
+    for (const { table, id, row } of this.covered.splice(depth).reverse()) {
+      this.rows.set(table, id, row);
+    }
+  }
+}

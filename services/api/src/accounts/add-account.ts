@@ -1,0 +1,30 @@
+import type { User } from '@gainline/shared/people/user';
+import { Problem } from '../http/problem';
+import type { Transaction } from '../ledger/transaction';
+
+export interface NewAccount extends Omit<User, 'removed'> {
+  email: string;
+  /** Null until the coach chooses a password through their link. */
+  passwordHash: string | null;
+  teamIds: string[];
+}
+
+export async function addAccount(tx: Transaction, account: NewAccount): Promise<void> {
+  const { email, passwordHash, teamIds, ...user } = account;
+  const teams = await tx.read((rows) => rows.all('teams').filter(({ id }) => teamIds.includes(id)));
+  if (teams.length === 0) throw new Problem(400, 'invalid', 'Choose at least one team.');
+
+  tx.put({ table: 'users', row: { ...user, removed: false } });
+  for (const team of teams) {
+    tx.put({ table: 'teams', row: { ...team, coachIds: [...team.coachIds, user.id] } });
+  }
+  await tx.flush();
+
+  const added = await tx.db
+    .insertInto('accounts')
+    .values({ userId: user.id, programId: tx.programId, email, passwordHash })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('userId')
+    .executeTakeFirst();
+  if (!added) throw new Problem(409, 'emailTaken', 'An account already uses this e-mail address.');
+}

@@ -1,0 +1,71 @@
+import type { Db } from '../db/schema';
+import { Problem } from '../http/problem';
+import type { Services } from '../services';
+import { countAttempt, forgetAttempts } from './attempts';
+import { matchesPassword } from './passwords';
+import { endSignInsOf, type Coach } from './sign-ins';
+
+const LOCK_MS = 15 * 60_000;
+
+/** The first stops a guesser. The second stops many, yet one alone cannot lock a coach out. */
+const TRIES_FROM_ONE_PLACE = 10;
+const TRIES_FROM_ANYWHERE = 100;
+
+export interface Account extends Coach {
+  name: string;
+  email: string;
+  passwordHash: string | null;
+  removed: number;
+}
+
+export function findAccount(
+  db: Db,
+  key: 'email' | 'userId',
+  value: string,
+): Promise<Account | undefined> {
+  return db
+    .selectFrom('accounts')
+    .innerJoin('users', (join) =>
+      join.onRef('users.programId', '=', 'accounts.programId').onRef('users.id', '=', 'userId'),
+    )
+    .select(['userId', 'accounts.programId', 'name', 'email', 'passwordHash', 'removed'])
+    .where(key, '=', value)
+    .executeTakeFirst();
+}
+
+export async function checkCredentials(
+  services: Services,
+  { email, password }: { email: string; password: string },
+  address: string,
+): Promise<Account> {
+  const [fromHere, fromAnywhere] = [`password/${email}/${address}`, `password/${email}`];
+  if (
+    (await countAttempt(services, fromHere, LOCK_MS)) > TRIES_FROM_ONE_PLACE ||
+    (await countAttempt(services, fromAnywhere, LOCK_MS)) > TRIES_FROM_ANYWHERE
+  ) {
+    throw new Problem(429, 'tooManyTries', 'Too many tries. Wait 15 minutes and try again.');
+  }
+
+  const account = await findAccount(services.db, 'email', email);
+  if (!(await matchesPassword(account?.passwordHash, password)) || !account) {
+    throw new Problem(401, 'wrongCredentials', 'Wrong e-mail or password.');
+  }
+  await forgetAttempts(services, fromHere);
+  await forgetAttempts(services, fromAnywhere);
+  return inProgram(account);
+}
+
+export function inProgram(account: Account | undefined): Account {
+  if (account && !account.removed) return account;
+  throw new Problem(403, 'noProgram', 'No program: this account was removed. Ask your admin.');
+}
+
+/** Also signs the account out everywhere, since the old password may have leaked. */
+export async function setPasswordHash(
+  tx: Db,
+  { userId, programId }: Coach,
+  passwordHash: string | null,
+): Promise<void> {
+  await tx.updateTable('accounts').set({ passwordHash }).where('userId', '=', userId).execute();
+  await endSignInsOf(tx, { programId, subjectId: userId, kind: 'coach' });
+}

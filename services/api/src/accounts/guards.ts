@@ -1,0 +1,99 @@
+import type { ClientKind } from '@gainline/shared/people/account';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Socket } from 'socket.io';
+import { Problem, signedOut } from '../http/problem';
+import type { Services } from '../services';
+import { findCoach, findSignIn, type Coach, type SignIn } from './sign-ins';
+
+type Access = 'anyone' | 'coach' | 'admin' | 'player';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Every route under /api must say who may call it. */
+    access?: Access;
+  }
+  interface FastifyRequest {
+    signIn?: SignIn;
+  }
+}
+
+const COOKIE = 'gainline';
+const COOKIE_SECONDS = 400 * 24 * 3600;
+
+export function tokenOf({ headers, cookies }: FastifyRequest): string | undefined {
+  return headers.authorization?.replace(/^Bearer /, '') ?? cookies[COOKIE];
+}
+
+/** A browser gets the token as a cookie that scripts cannot read. A phone gets it in the reply. */
+export function handOverToken(
+  reply: FastifyReply,
+  { settings }: Services,
+  client: ClientKind,
+  token: string,
+): { token?: string } {
+  if (client === 'phone') return { token };
+  reply.setCookie(COOKIE, token, {
+    path: '/',
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: settings.publicUrl.startsWith('https:'),
+    maxAge: COOKIE_SECONDS,
+  });
+  return {};
+}
+
+export function takeBackToken(reply: FastifyReply): void {
+  reply.clearCookie(COOKIE, { path: '/' });
+}
+
+async function isAdmin({ db }: Services, { programId, subjectId }: SignIn): Promise<boolean> {
+  const user = await db
+    .selectFrom('users')
+    .select('role')
+    .where('programId', '=', programId)
+    .where('id', '=', subjectId)
+    .executeTakeFirst();
+  return user?.role === 'admin';
+}
+
+/** Holds every route to its `access`, before its body is read. */
+export function guardRoutes(app: FastifyInstance, services: Services): void {
+  app.addHook('onRoute', ({ url, config }) => {
+    if (url.startsWith('/api/') && !config?.access)
+      throw new Error(`${url} does not set its access.`);
+  });
+
+  app.addHook('onRequest', async (request) => {
+    const { access = 'anyone' } = request.routeOptions.config;
+    if (access === 'anyone') return;
+    const signIn = await findSignIn(services, tokenOf(request));
+    if (signIn?.kind !== (access === 'player' ? 'player' : 'coach')) throw signedOut();
+    if (access === 'admin' && !(await isAdmin(services, signIn))) {
+      throw new Problem(403, 'forbidden', 'Only an admin can do this.');
+    }
+    request.signIn = signIn;
+  });
+}
+
+export function signInOf({ signIn }: FastifyRequest): SignIn {
+  if (!signIn) throw signedOut();
+  return signIn;
+}
+
+export function coachOf(request: FastifyRequest): Coach {
+  const { subjectId, programId } = signInOf(request);
+  return { userId: subjectId, programId };
+}
+
+/** Socket.IO middleware that lets only coaches in, and leaves `socket.data.coach`. */
+export function identifyCoachSocket(app: FastifyInstance, services: Services) {
+  return (socket: Socket, next: (error?: Error) => void): void => {
+    const { auth, headers } = socket.handshake;
+    const token =
+      typeof auth.token === 'string' ? auth.token : app.parseCookie(headers.cookie ?? '')[COOKIE];
+    findCoach(services, token).then((coach) => {
+      socket.data.coach = coach;
+      next(coach ? undefined : signedOut());
+    }, next);
+  };
+}

@@ -1,0 +1,133 @@
+import {
+  clientKind,
+  credentialsSchema,
+  newPassword,
+  setupSchema,
+  signedInSchema,
+  type ClientKind,
+  type SignedIn,
+} from '@gainline/shared/people/account';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { Routes } from '../http/routes';
+import {
+  checkCredentials,
+  findAccount,
+  inProgram,
+  setPasswordHash,
+  type Account,
+} from './credentials';
+import { foundProgram } from './found-program';
+import { coachOf, handOverToken, takeBackToken, tokenOf } from './guards';
+import { redeemLink } from './one-time-links';
+import { hashPassword } from './passwords';
+import { endSignIn, startSignIn } from './sign-ins';
+
+/** These hash a password, which is slow on purpose. A whole club may share one address. */
+const rateLimit = { max: 60 };
+
+const client = clientKind;
+const token = z.string().max(100);
+const response = { 200: signedInSchema };
+
+export const accountRoutes: Routes = (app, services) => {
+  const { db } = services;
+
+  async function signIn(
+    reply: FastifyReply,
+    client: ClientKind,
+    { userId, programId, name, email }: Pick<Account, 'userId' | 'programId' | 'name' | 'email'>,
+  ): Promise<SignedIn> {
+    const token = await startSignIn(services, { programId, subjectId: userId, kind: 'coach' });
+    return { userId, name, email, ...handOverToken(reply, services, client, token) };
+  }
+
+  app.post(
+    '/api/set-up',
+    {
+      config: { access: 'anyone', rateLimit },
+      schema: {
+        summary: 'Create a program, its first team and its admin, with a set-up link',
+        body: setupSchema.extend({ token, client }),
+        response,
+      },
+    },
+    async ({ body: { token: linkToken, client, password, ...setup } }, reply) => {
+      const passwordHash = await hashPassword(password);
+      const admin = await foundProgram(services, { ...setup, passwordHash, linkToken });
+      return signIn(reply, client, { ...setup, ...admin });
+    },
+  );
+
+  app.post(
+    '/api/sign-in',
+    {
+      config: { access: 'anyone', rateLimit },
+      schema: { summary: 'Sign a coach in', body: credentialsSchema.extend({ client }), response },
+    },
+    async ({ body, ip }, reply) =>
+      signIn(reply, body.client, await checkCredentials(services, body, ip)),
+  );
+
+  app.post(
+    '/api/choose-password',
+    {
+      config: { access: 'anyone', rateLimit },
+      schema: {
+        summary: 'Set a password with a one-time link, and sign in',
+        body: z.object({ token, client, password: newPassword }),
+        response,
+      },
+    },
+    async ({ body }, reply) => {
+      const passwordHash = await hashPassword(body.password);
+      const account = await db.transaction().execute(async (tx) => {
+        const userId = await redeemLink(tx, body.token, 'password', services.now());
+        const account = inProgram(await findAccount(tx, 'userId', userId ?? ''));
+        await setPasswordHash(tx, account, passwordHash);
+        return account;
+      });
+      return signIn(reply, body.client, account);
+    },
+  );
+
+  app.post(
+    '/api/change-password',
+    {
+      config: { access: 'coach', rateLimit },
+      schema: {
+        summary: 'Change your own password, which signs your other devices out',
+        body: z.object({
+          current: credentialsSchema.shape.password,
+          password: newPassword,
+          client,
+        }),
+        response,
+      },
+    },
+    async (request, reply) => {
+      const { current, password, client } = request.body;
+      const { email } = inProgram(await findAccount(db, 'userId', coachOf(request).userId));
+      const account = await checkCredentials(services, { email, password: current }, request.ip);
+      const passwordHash = await hashPassword(password);
+      await db.transaction().execute((tx) => setPasswordHash(tx, account, passwordHash));
+      return signIn(reply, client, account);
+    },
+  );
+
+  app.post(
+    '/api/sign-out',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'End this sign-in, as a coach or a player',
+        response: { 200: z.object({}) },
+      },
+    },
+    async (request, reply) => {
+      await endSignIn(db, tokenOf(request) ?? '');
+      takeBackToken(reply);
+      return {};
+    },
+  );
+};

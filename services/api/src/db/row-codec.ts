@@ -1,0 +1,54 @@
+import { entryOf } from '@gainline/shared/collections/group-by';
+import type { Row, TableName } from '@gainline/shared/protocol/rows';
+import { tableOf } from '@gainline/shared/protocol/tables';
+import { z } from 'zod';
+import type { AnyRecord } from './schema';
+
+interface Column {
+  name: string;
+  storedAs: 'itself' | 'flag' | 'json';
+  /** The row leaves the field out where the column is null. */
+  optional: boolean;
+}
+
+function storedAs(field: z.core.$ZodType): Column['storedAs'] {
+  if (field instanceof z.ZodOptional || field instanceof z.ZodNullable) {
+    return storedAs(field.unwrap());
+  }
+  if (field instanceof z.ZodBoolean) return 'flag';
+  return ['object', 'array', 'record'].includes(field._zod.def.type) ? 'json' : 'itself';
+}
+
+const columnsByTable = new Map<TableName, Column[]>();
+
+/** A table's columns follow from its shared schema, so the two cannot drift apart. */
+export function columnsOf(table: TableName): Column[] {
+  return entryOf(columnsByTable, table, () =>
+    Object.entries(tableOf(table).row.shape).map(([name, field]) => ({
+      name,
+      storedAs: storedAs(field),
+      optional: field instanceof z.ZodOptional,
+    })),
+  );
+}
+
+export function encodeRow(table: TableName, row: Row, programId: string, seq: number): AnyRecord {
+  const record: AnyRecord = { programId, seq };
+  for (const { name, storedAs } of columnsOf(table)) {
+    const value: unknown = Reflect.get(row, name) ?? null;
+    if (value === null || storedAs === 'itself') record[name] = value;
+    else record[name] = storedAs === 'flag' ? Number(value) : JSON.stringify(value);
+  }
+  return record;
+}
+
+export function decodeRow<Name extends TableName>(table: Name, record: AnyRecord): Row<Name> {
+  const row: AnyRecord = {};
+  for (const { name, storedAs, optional } of columnsOf(table)) {
+    const value = record[name];
+    if (value === null && optional) continue;
+    if (value === null || storedAs === 'itself') row[name] = value;
+    else row[name] = storedAs === 'flag' ? value === 1 : JSON.parse(String(value));
+  }
+  return row as Row<Name>;
+}

@@ -1,0 +1,24 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+import type { Services } from '../services';
+import type { App } from './routes';
+
+/** Clients only ever send a token or a slug. */
+const MESSAGE_BYTES = 2048;
+
+export function attachSockets(app: App, { pool, reportFault }: Services): Server {
+  const io = new Server(app.server, {
+    serveClient: false,
+    // Polling would need sticky sessions in front of several servers.
+    transports: ['websocket'],
+    maxHttpBufferSize: MESSAGE_BYTES,
+    ...(pool && { adapter: createAdapter(pool, { errorHandler: reportFault }) }),
+  });
+
+  // Dropping the connections, rather than dismissing the sockets, makes clients reconnect.
+  app.addHook('preClose', async () => {
+    io.engine.close();
+    await Promise.all([...io._nsps.values()].map(({ adapter }) => adapter.close()));
+  });
+  return io;
+}

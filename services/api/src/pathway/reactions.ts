@@ -1,0 +1,3 @@
+import type { Reaction } from '../ledger/ledger';
+
+export const reactForPlayers: Reaction = async () => {};

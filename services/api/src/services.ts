@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { openDatabase, type Database } from './db/open-database';
+import type { Commit } from './ledger/ledger';
+import type { Settings } from './settings';
+
+/** What the server's code needs from outside itself. Tests pass in their own clock and ids. */
+export interface Services extends Database {
+  settings: Settings;
+  now(): number;
+  newId(): string;
+  /** Called once a write is on disk. */
+  commitListeners: Set<(commit: Commit) => void>;
+  reportFault(error: unknown): void;
+}
+
+export async function openServices(settings: Settings): Promise<Services> {
+  return {
+    ...(await openDatabase(settings)),
+    settings,
+    now: Date.now,
+    newId: randomUUID,
+    commitListeners: new Set(),
+    // Only the stack: a database error's other fields can quote a player's row.
+    reportFault: (error) => console.error(error instanceof Error ? error.stack : error),
+  };
+}

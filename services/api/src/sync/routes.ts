@@ -1,0 +1,60 @@
+import { syncLimits } from '@gainline/shared/protocol/limits';
+import {
+  PROTOCOL_VERSION,
+  syncReplySchema,
+  syncRequestSchema,
+} from '@gainline/shared/protocol/sync';
+import { z } from 'zod';
+import { coachOf, identifyCoachSocket } from '../accounts/guards';
+import { Problem } from '../http/problem';
+import type { Routes } from '../http/routes';
+import { sync } from './sync';
+
+const versioned = z.object({ protocol: z.int() });
+
+/** Checked before the body's shape, which is what differs between versions. */
+function requireOurProtocol(body: unknown): void {
+  const protocol = versioned.safeParse(body).data?.protocol ?? PROTOCOL_VERSION;
+  if (protocol < PROTOCOL_VERSION) {
+    throw new Problem(
+      426,
+      'appTooOld',
+      'Update the app to sync. Your work is safe on this device.',
+    );
+  }
+  if (protocol > PROTOCOL_VERSION) {
+    throw new Problem(
+      426,
+      'serverTooOld',
+      'Ask your admin to update the server. Your work is safe.',
+    );
+  }
+}
+
+export const userRoom = (userId: string): string => `user:${userId}`;
+
+export const syncRoutes: Routes = (app, services, io) => {
+  app.post(
+    '/api/sync',
+    {
+      config: { access: 'coach', rateLimit: { max: syncLimits.requestsPerMinute } },
+      bodyLimit: syncLimits.bodyBytes,
+      schema: {
+        summary: "Push a device's outbox and pull what has changed",
+        body: syncRequestSchema,
+        response: { 200: syncReplySchema },
+      },
+      preValidation: async ({ body }) => requireOurProtocol(body),
+      // Every row was checked on its way in, and the device checks the reply.
+      serializerCompiler: () => JSON.stringify,
+    },
+    (request) => sync(services, coachOf(request), request.body),
+  );
+
+  io.use(identifyCoachSocket(app, services));
+  io.on('connection', (socket) => void socket.join(userRoom(socket.data.coach.userId)));
+
+  services.commitListeners.add(({ audience, counter }) => {
+    if (audience.length > 0) io.to(audience.map(userRoom)).emit('changed', counter);
+  });
+};

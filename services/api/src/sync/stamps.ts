@@ -1,0 +1,20 @@
+/** A device learns the server's time over the network, so it may be a little ahead. */
+const TOLERANCE_MS = 2000;
+
+/**
+ * Gives a function that caps the stamps of one request, taken in order. A stamp in the future is
+ * moved back by as much as the device's clock is ahead, which keeps the taps' order and spacing.
+ */
+export function stampCapper(deviceNow: number, now: number): (stamp: number) => number {
+  const ahead = Math.max(0, deviceNow - now);
+  let previous = { given: -1, capped: -1 };
+  return (given) => {
+    if (given === previous.given) return previous.capped;
+    const capped =
+      given <= now + TOLERANCE_MS
+        ? given
+        : Math.max(previous.capped + 1, Math.min(given - ahead, now));
+    previous = { given, capped };
+    return capped;
+  };
+}

@@ -1,0 +1,83 @@
+import { id as idSchema } from '@gainline/shared/protocol/fields';
+import { syncLimits } from '@gainline/shared/protocol/limits';
+import type { SyncReply, SyncRequest, Verdict } from '@gainline/shared/protocol/sync';
+import type { Coach } from '../accounts/sign-ins';
+import { Problem, signedOut } from '../http/problem';
+import { readLedger, type LedgerState } from '../ledger/ledger-state';
+import type { Services } from '../services';
+import { closeDueWindows } from './close-due-windows';
+import { pull, usableCursor } from './pull';
+import { push, readGroups, type Group } from './push';
+import { reveal, windowsToReveal } from './reveal';
+import type { Viewer } from './visibility';
+
+/** The windows that a request's scores are for, by whether the server has dealt with them. */
+function scoredWindows(
+  groups: Group[],
+  verdicts: Verdict[],
+): { sent: string[]; waiting: string[] } {
+  const later = new Set(verdicts.flatMap(({ id, status }) => (status === 'later' ? id : [])));
+  const windows = { sent: new Set<string>(), waiting: new Set<string>() };
+  for (const { id, table, payload } of groups.flatMap(({ entries }) => entries ?? [])) {
+    const windowId = table === 'staffScores' && idSchema.safeParse(payload.windowId).data;
+    if (windowId) windows[later.has(id) ? 'waiting' : 'sent'].add(windowId);
+  }
+  return { sent: [...windows.sent], waiting: [...windows.waiting] };
+}
+
+/** Reads the ledger at a point where no window before it still owes the viewer its scores. */
+async function ledgerAfterReveals(
+  services: Services,
+  viewer: Viewer,
+  { cursor }: SyncRequest,
+): Promise<LedgerState> {
+  for (;;) {
+    const ledger = await readLedger(services.db, viewer.programId);
+    const since = usableCursor(cursor, ledger, viewer.userId)?.since ?? 0;
+    if ((ledger.tableSeqs.windows ?? 0) <= since) return ledger;
+    const owed = await windowsToReveal(services.db, viewer, since);
+    if (owed.length === 0) return ledger;
+    await reveal(services, viewer, owed);
+  }
+}
+
+function clockOf(
+  ledger: LedgerState,
+  time: number,
+): Pick<SyncReply, 'epoch' | 'time' | 'latestStamp'> {
+  return { epoch: ledger.epoch, time, latestStamp: ledger.latestStamp };
+}
+
+/** One exchange with a device: its outbox in, verdicts and changed rows out. */
+export async function sync(
+  services: Services,
+  coach: Coach,
+  request: SyncRequest,
+): Promise<SyncReply> {
+  // A browser has one cookie, which may now be another coach's than this tab's.
+  if (request.userId !== coach.userId) throw signedOut();
+  if (request.groups.reduce((count, group) => count + group.length, 0) > syncLimits.entries) {
+    throw new Problem(413, 'tooLarge', `Send at most ${syncLimits.entries} entries at once.`);
+  }
+
+  const before = await readLedger(services.db, coach.programId);
+  if (request.epoch !== null && request.epoch !== before.epoch) {
+    const nothing = { verdicts: [], rows: {}, cursor: { since: 0 }, fresh: false, remaining: 1 };
+    return { ...clockOf(before, services.now()), ...nothing };
+  }
+
+  const groups = readGroups(request, services.now());
+  const { verdicts, ownWrites } = await push(services, coach, groups);
+
+  const { sent, waiting } = scoredWindows(groups, verdicts);
+  const viewer = { ...coach, blindWindowIds: [...request.unsentWindowIds, ...waiting] };
+  await closeDueWindows(services, coach.programId);
+  // An earlier pull may have passed these by, while the device still held its own scores.
+  await reveal(services, viewer, sent);
+
+  const ledger = await ledgerAfterReveals(services, viewer, request);
+  const cursor = usableCursor(request.cursor, ledger, coach.userId);
+  const { pageSize } = request;
+  const pulled = await pull(services.db, { viewer, ledger, cursor, pageSize, ownWrites });
+  return { ...clockOf(ledger, services.now()), verdicts, ...pulled };
+}
