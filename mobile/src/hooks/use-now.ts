@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-/** The device's time in epoch milliseconds, read every `intervalMs` and on a return to the front. */
-export function useNow(intervalMs: number): number {
-  const [now, setNow] = useState(Date.now);
+/** The time in epoch milliseconds, read every `intervalMs` and on a return to the front. */
+export function useNow(intervalMs: number, clock: { now(): number } = Date): number {
+  const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
-    const tick = () => setNow(Date.now());
+    const tick = () => setNow(clock.now());
     // A screen that was covered has missed ticks.
     tick();
     const timer = setInterval(tick, intervalMs);
@@ -15,7 +15,7 @@ export function useNow(intervalMs: number): number {
       clearInterval(timer);
       returns.remove();
     };
-  }, [intervalMs]);
+  }, [intervalMs, clock]);
 
   return now;
 }

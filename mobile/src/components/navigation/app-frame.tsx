@@ -6,14 +6,17 @@ import { Platform } from 'react-native';
 import { ToastHost } from '@/components/ui/toast';
 import { fontFiles } from '@/constants/font-files';
 import { keepAppOffline } from '@/lib/offline-app';
+import { restoreSession, useSession } from '@/lib/session';
 
 void SplashScreen.preventAutoHideAsync();
+void restoreSession();
 
-/** What surrounds every route: fonts, the splash screen, the status bar and toasts. */
+/** What surrounds every route: fonts, the session, the splash screen, the status bar and toasts. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement | null {
   const [fontsLoaded, fontFailure] = useFonts(fontFiles);
   // A browser redraws text when its font arrives, so it need not wait.
-  const ready = fontsLoaded || fontFailure !== null || Platform.OS === 'web';
+  const fontsReady = fontsLoaded || fontFailure !== null || Platform.OS === 'web';
+  const ready = useSession(({ device }) => device !== undefined) && fontsReady;
 
   useEffect(() => {
     if (!ready) return;

@@ -1,0 +1,1 @@
+export { ChoosePasswordScreen as default } from '@/components/account/choose-password-screen';

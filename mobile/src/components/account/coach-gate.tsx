@@ -1,0 +1,41 @@
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { CoachNotifier } from '@/components/notifications/notifier';
+import { SyncBanners } from '@/components/sync/sync-banners';
+import { Screen } from '@/components/ui/screen';
+import { ScreenChrome } from '@/components/ui/screen-chrome';
+import { ErrorState } from '@/components/ui/states';
+import { EngineContext } from '@/hooks/store/use-engine';
+import { reopenSession, useSession } from '@/lib/session';
+
+const banners = <SyncBanners />;
+
+/** Lets a signed-in coach through to their data, and sends anyone else where they belong. */
+export function CoachGate({ children }: { children: ReactNode }): ReactElement {
+  const { device, engine, failure } = useSession();
+
+  if (device?.session?.kind === 'player') return <Redirect href="/pathway" />;
+  if (failure) {
+    return (
+      <Screen title="Gainline" wordmark left="none" right="none">
+        <ErrorState title="Gainline cannot open" message={failure} onRetry={reopenSession} />
+      </Screen>
+    );
+  }
+  if (!engine) return <ToSignIn />;
+  return (
+    <EngineContext key={engine.userId} value={engine}>
+      <ScreenChrome notice={banners}>
+        <CoachNotifier>{children}</CoachNotifier>
+      </ScreenChrome>
+    </EngineContext>
+  );
+}
+
+/** Carries the link that was opened, so that signing in leads on to it. */
+function ToSignIn(): ReactElement {
+  const href = useUnstableGlobalHref();
+  const [next] = useState(href);
+  const isDeepLink = !['/', '/settings'].includes(next);
+  return <Redirect href={{ pathname: '/sign-in', params: isDeepLink ? { next } : {} }} />;
+}

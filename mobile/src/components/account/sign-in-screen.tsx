@@ -1,0 +1,57 @@
+import { credentialsSchema } from '@gainline/shared/people/account';
+import { Redirect, router, useLocalSearchParams, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { signIn } from '@/api/account';
+import { Banner } from '@/components/ui/banner';
+import { BrandGround } from '@/components/ui/brand-ground';
+import { Button } from '@/components/ui/button';
+import { TextField } from '@/components/ui/text-field';
+import { useForm } from '@/components/ui/use-form';
+import { serverAddressSchema } from '@/lib/server-address';
+import { useSession } from '@/lib/session';
+import { ServerField } from './server-field';
+
+const signInSchema = credentialsSchema.extend({ server: serverAddressSchema });
+
+/** A path inside the app, never another site. */
+const OWN_PATH = /^\/[a-z]/;
+
+export function SignInScreen(): ReactElement {
+  const { next = '' } = useLocalSearchParams<{ next?: string }>();
+  const device = useSession((state) => state.device);
+  const form = useForm(signInSchema, {
+    server: device?.server ?? '',
+    email: device?.lapsed?.email ?? '',
+    password: '',
+  });
+  const submit = form.submit(signIn);
+
+  if (device?.session) return <Redirect href={(OWN_PATH.test(next) ? next : '/') as Href} />;
+  return (
+    <BrandGround title="Sign in" message="Use the account that your program gave you.">
+      {device?.lapsed && !form.error && (
+        <Banner
+          tone="warning"
+          message="Your sign-in has ended. Your work is safe on this device, and syncs when you sign in again."
+        />
+      )}
+      {form.error && <Banner tone="danger" message={form.error} />}
+      <ServerField {...form.field('server')} />
+      <TextField label="E-mail" kind="email" autoComplete="username" {...form.field('email')} />
+      <TextField
+        label="Password"
+        kind="password"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+        {...form.field('password')}
+      />
+      <Button label="Sign in" busy={form.busy} onPress={submit} />
+      <Button
+        variant="link"
+        label="Are you a player?"
+        onPress={() => router.push('/player-sign-in')}
+      />
+    </BrandGround>
+  );
+}

@@ -1,0 +1,50 @@
+import { router, usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { useScreenChrome } from '@/components/ui/screen-chrome';
+import { useAllRows } from '@/hooks/store/use-rows';
+import { useSyncStatus } from '@/hooks/store/use-sync-status';
+
+/** Under every header. Only a refusal may move a screen on which the coach is tapping. */
+export function SyncBanners(): ReactElement {
+  const { aboveTabBar } = useScreenChrome();
+  const latest = useSyncStatus(({ notices }) => notices.at(-1));
+  return (
+    <>
+      {aboveTabBar && <StandingBanners />}
+      {latest && <RefusalBanner message={latest.message} />}
+    </>
+  );
+}
+
+function RefusalBanner({ message }: { message: string }): ReactElement | null {
+  if (usePathname() === '/settings') return null;
+  const action = { label: 'Review', onPress: () => router.push('/settings') };
+  return <Banner flush tone="danger" message={`Not accepted: ${message}`} action={action} />;
+}
+
+function StandingBanners(): ReactElement {
+  const [program] = useAllRows('programs');
+  const connection = useSyncStatus((status) => status.connection);
+  const pending = useSyncStatus((status) => status.pending);
+  const waiting = pending > 0 ? `${pending} queued, saved on this device` : 'you can keep working';
+  return (
+    <>
+      {program?.demo && <Banner flush message="Demo club: everyone here is made up" />}
+      {connection.state === 'offline' && (
+        <Banner
+          flush
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={`Offline · ${waiting}`}
+        />
+      )}
+      {connection.state === 'failing' && (
+        <Banner flush tone="warning" message={`Cannot sync · ${waiting}`} />
+      )}
+      {connection.state === 'outdated' && (
+        <Banner flush tone="warning" message={connection.message} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { io, type Socket } from 'socket.io-client';
+import { readToken } from './token';
+
+let current: Socket | undefined;
+
+interface Listeners {
+  onConnect(): void;
+  onChange(counter: number): void;
+}
+
+/** Connects, and reconnects whenever it drops. Returns a function that closes it. */
+export function openSocket(server: string, { onConnect, onChange }: Listeners): () => void {
+  const socket = io(server, {
+    forceNew: true,
+    transports: ['websocket'],
+    reconnectionDelayMax: 30_000,
+    // Closing the transport makes it try again later, by when the keychain may be unlocked.
+    auth: (send) =>
+      readToken().then(
+        (token) => send({ token }),
+        () => socket.io.engine.close(),
+      ),
+  });
+  socket.on('connect', onConnect);
+  socket.on('changed', onChange);
+  current = socket;
+  return () => void socket.disconnect();
+}
+
+/** Only ever a nudge, so it is dropped where the socket is down. */
+export function emitToServer(event: string, payload: unknown): void {
+  if (current?.connected) current.emit(event, payload);
+}
