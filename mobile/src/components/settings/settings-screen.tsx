@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { NotificationSettings } from '@/components/notifications/notification-settings';
+import { RefusedWorkCard } from '@/components/sync/refused-work-card';
+import { SyncCard } from '@/components/sync/sync-card';
+import { Card } from '@/components/ui/card';
+import { VStack } from '@/components/ui/layout';
+import { Row, Rows } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/store/use-me';
+import { useAllRows } from '@/hooks/store/use-rows';
+import { useSession } from '@/lib/session';
+import { ChangePasswordSheet } from './change-password-sheet';
+import { SignOutSheet } from './sign-out-sheet';
+
+export function SettingsScreen(): ReactElement {
+  const { isAdmin } = useMe();
+  const [sheet, setSheet] = useState<'password' | 'signOut'>();
+  const closeSheet = (): void => setSheet(undefined);
+
+  return (
+    <Screen title="Settings" right="none" pinned={<Identity />}>
+      <RefusedWorkCard />
+      <SyncCard />
+      <NotificationSettings />
+      <Card title="Account">
+        <Rows>
+          {isAdmin && Platform.OS === 'web' && (
+            <Row icon="shield-checkmark-outline" title="Program admin" caption="Coaches, teams, squad import and the standard" onPress={() => router.push('/admin')} />
+          )}
+          <Row icon="key-outline" title="Change password" onPress={() => setSheet('password')} />
+          <Row icon="log-out-outline" iconColor="danger" title="Sign out" onPress={() => setSheet('signOut')} />
+        </Rows>
+      </Card>
+      {sheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
+      {sheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+    </Screen>
+  );
+}
+
+function Identity(): ReactElement | null {
+  const session = useSession(({ device }) => device?.session);
+  const [program] = useAllRows('programs');
+  if (session?.kind !== 'coach') return null;
+  return (
+    <VStack gap="xs" align="center">
+      <Text variant="display" align="center">
+        {session.name}
+      </Text>
+      <Text variant="caption" align="center">
+        {[session.email, program?.name].filter(Boolean).join(' · ')}
+      </Text>
+    </VStack>
+  );
+}
