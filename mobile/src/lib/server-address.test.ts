@@ -10,5 +10,7 @@ test.each([
 });
 
 test.each(['', 'my club', 'ftp://example.org', 'coach@example.org'])('%j is refused', (typed) => {
-  expect(serverAddressSchema.safeParse(typed).error?.issues[0].message).toMatch(/your club's address/);
+  expect(serverAddressSchema.safeParse(typed).error?.issues[0].message).toMatch(
+    /your club's address/,
+  );
 });

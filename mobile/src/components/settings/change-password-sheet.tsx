@@ -11,7 +11,10 @@ import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useForm } from '@/components/ui/use-form';
 
-const passwordsSchema = z.object({ current: credentialsSchema.shape.password, password: newPassword });
+const passwordsSchema = z.object({
+  current: credentialsSchema.shape.password,
+  password: newPassword,
+});
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = useForm(passwordsSchema, { current: '', password: '' });
@@ -29,9 +32,18 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
   );
 
   return (
-    <Sheet title="Change password" onClose={onClose} footer={<Button grow label="Save password" busy={form.busy} onPress={submit} />}>
+    <Sheet
+      title="Change password"
+      onClose={onClose}
+      footer={<Button grow label="Save password" busy={form.busy} onPress={submit} />}
+    >
       {form.error && <Banner tone="danger" message={form.error} />}
-      <TextField label="Current password" kind="password" autoComplete="current-password" {...form.field('current')} />
+      <TextField
+        label="Current password"
+        kind="password"
+        autoComplete="current-password"
+        {...form.field('current')}
+      />
       <NewPasswordField label="New password" onSubmitEditing={submit} {...form.field('password')} />
     </Sheet>
   );

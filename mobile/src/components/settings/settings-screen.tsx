@@ -28,10 +28,20 @@ export function SettingsScreen(): ReactElement {
       <Card title="Account">
         <Rows>
           {isAdmin && Platform.OS === 'web' && (
-            <Row icon="shield-checkmark-outline" title="Program admin" caption="Coaches, teams, squad import and the standard" onPress={() => router.push('/admin')} />
+            <Row
+              icon="shield-checkmark-outline"
+              title="Program admin"
+              caption="Coaches, teams, squad import and the standard"
+              onPress={() => router.push('/admin')}
+            />
           )}
           <Row icon="key-outline" title="Change password" onPress={() => setSheet('password')} />
-          <Row icon="log-out-outline" iconColor="danger" title="Sign out" onPress={() => setSheet('signOut')} />
+          <Row
+            icon="log-out-outline"
+            iconColor="danger"
+            title="Sign out"
+            onPress={() => setSheet('signOut')}
+          />
         </Rows>
       </Card>
       {sheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}

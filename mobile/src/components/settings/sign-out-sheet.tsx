@@ -14,7 +14,9 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       message="Your teams' data is cleared from this device, and you need a signal to sign in again."
       confirmLabel={pending > 0 ? 'Sign out anyway' : 'Sign out'}
       onClose={onClose}
-      onConfirm={() => signOut().catch(() => showToast('Sign-out did not finish. Try again.', 'danger'))}
+      onConfirm={() =>
+        signOut().catch(() => showToast('Sign-out did not finish. Try again.', 'danger'))
+      }
     >
       {pending > 0 && (
         <Banner

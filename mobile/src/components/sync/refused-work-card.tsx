@@ -25,7 +25,9 @@ export function RefusedWorkCard(): ReactElement | null {
           <RefusedWork key={notice.id} notice={notice} />
         ))}
       </Rows>
-      {notices.length > LISTED && <Text variant="caption">The rest show as you deal with these.</Text>}
+      {notices.length > LISTED && (
+        <Text variant="caption">The rest show as you deal with these.</Text>
+      )}
     </Card>
   );
 }
@@ -55,9 +57,23 @@ function RefusedWork({ notice }: { notice: Notice }): ReactElement {
         )}
       </VStack>
       <HStack>
-        <Button grow size="small" variant="quiet" label="Dismiss" spokenLabel={`Dismiss ${title}`} onPress={() => engine.dismiss(notice.id)} />
+        <Button
+          grow
+          size="small"
+          variant="quiet"
+          label="Dismiss"
+          spokenLabel={`Dismiss ${title}`}
+          onPress={() => engine.dismiss(notice.id)}
+        />
         {notice.entries.length > 0 && (
-          <Button grow size="small" variant="outline" label="Resend" spokenLabel={`Resend ${title}`} onPress={resend} />
+          <Button
+            grow
+            size="small"
+            variant="outline"
+            label="Resend"
+            spokenLabel={`Resend ${title}`}
+            onPress={resend}
+          />
         )}
       </HStack>
     </VStack>

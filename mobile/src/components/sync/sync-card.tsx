@@ -47,14 +47,18 @@ export function SyncCard(): ReactElement {
       <Rows>
         <Row
           icon={waiting.length > 0 ? 'cloud-upload-outline' : 'cloud-done-outline'}
-          title={waiting.length > 0 ? `${waiting.length} waiting to sync` : 'Nothing waiting to sync'}
+          title={
+            waiting.length > 0 ? `${waiting.length} waiting to sync` : 'Nothing waiting to sync'
+          }
           caption={lastSynced(syncedAt, now)}
         />
         {waiting.slice(0, LISTED).map((work) => (
           <WaitingRow key={work.id} work={work} />
         ))}
       </Rows>
-      {waiting.length > LISTED && <Text variant="caption">And {waiting.length - LISTED} more.</Text>}
+      {waiting.length > LISTED && (
+        <Text variant="caption">And {waiting.length - LISTED} more.</Text>
+      )}
       {trouble && <Banner tone="warning" message={trouble} />}
       {unreadable > 0 && (
         <Banner
@@ -62,7 +66,13 @@ export function SyncCard(): ReactElement {
           message={`${unreadable} saved on this device cannot be read. Gainline has left them in place, and reads them again each time it opens.`}
         />
       )}
-      <Button variant="quiet" icon="refresh" label={waiting.length > 0 ? 'Retry now' : 'Sync now'} busy={busy} onPress={syncNow} />
+      <Button
+        variant="quiet"
+        icon="refresh"
+        label={waiting.length > 0 ? 'Retry now' : 'Sync now'}
+        busy={busy}
+        onPress={syncNow}
+      />
     </Card>
   );
 }
@@ -74,7 +84,9 @@ function WaitingRow({ work }: { work: WaitingWork }): ReactElement {
     <Row
       title={describeWork(rows, work.entries).title}
       caption={failed ? `Tried ${work.attempts} times, and still trying` : undefined}
-      trailing={<Badge label={failed ? 'Failed' : 'Waiting'} tone={failed ? 'danger' : 'neutral'} />}
+      trailing={
+        <Badge label={failed ? 'Failed' : 'Waiting'} tone={failed ? 'danger' : 'neutral'} />
+      }
     />
   );
 }

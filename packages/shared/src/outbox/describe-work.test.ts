@@ -16,7 +16,9 @@ const describeInsert = (table, payload) => describeWork(rows, [{ table, op: 'ins
 test('a match action gives its name, the clock and the opponent', () => {
   const tap = { matchId: 'match', type: 'try', side: 'us', atSec: 1390 };
   expect(describeInsert('matchActions', tap).title).toBe('Try, 23:10, v Oakmere');
-  expect(describeInsert('matchActions', { ...tap, side: 'them' }).title).toBe('Try against, 23:10, v Oakmere');
+  expect(describeInsert('matchActions', { ...tap, side: 'them' }).title).toBe(
+    'Try against, 23:10, v Oakmere',
+  );
 });
 
 test('scores give the player and everything that the coach entered', () => {
@@ -33,6 +35,13 @@ test('scores give the player and everything that the coach entered', () => {
 });
 
 test('work can still be read when its rows have left the device', () => {
-  const payload = { windowId: 'gone', sheet: { ...blankSheet, pillars: { skills: 2 } }, submitted: false };
-  expect(describeInsert('staffScores', payload)).toEqual({ title: 'Draft scores', details: ['skills: 2'] });
+  const payload = {
+    windowId: 'gone',
+    sheet: { ...blankSheet, pillars: { skills: 2 } },
+    submitted: false,
+  };
+  expect(describeInsert('staffScores', payload)).toEqual({
+    title: 'Draft scores',
+    details: ['skills: 2'],
+  });
 });

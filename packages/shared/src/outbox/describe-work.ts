@@ -1,7 +1,7 @@
 import { NOT_OBSERVED, type ScoreSheet } from '../evaluation/score-sheet';
 import { clockText } from '../match/clock';
 import type { Tap } from '../match/match-action';
-import { actionNames, clockNames } from '../match/wording';
+import { actionNames } from '../match/wording';
 import type { Write } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
 import type { Entry } from '../protocol/sync';
@@ -41,29 +41,45 @@ function versus(rows: RowReader, matchId: string, opponent?: string): string | u
 }
 
 function describeTap(rows: RowReader, tap: Tap): WorkInWords {
-  const name = tap.clockKind ? clockNames[tap.clockKind] : actionNames[tap.type];
+  const name = actionNames[tap.type];
   const [off, on] = [playerName(rows, tap.playerOffId), playerName(rows, tap.playerOnId)];
   return words(
-    [tap.side === 'them' ? `${name} against` : name, clockText(tap.atSec), versus(rows, tap.matchId)],
+    [
+      tap.side === 'them' ? `${name} against` : name,
+      clockText(tap.atSec),
+      versus(rows, tap.matchId),
+    ],
     [off && `Off: ${off}`, on && `On: ${on}`],
   );
 }
 
 /** Each band or comment under the name of its pillar or sub-attribute. */
-function named(rows: RowReader, windowId: string, ...parts: Record<string, string | number>[]): string[] {
+function named(
+  rows: RowReader,
+  windowId: string,
+  ...parts: Record<string, string | number>[]
+): string[] {
   const version = rows.get('windows', windowId)?.standardVersion;
   const pillars = standardOf(rows, version ?? 0)?.pillars ?? [];
   const names = new Map(
-    pillars.flatMap((pillar) => [pillar, ...pillar.subAttributes]).map(({ key, name }) => [key, name]),
+    pillars
+      .flatMap((pillar) => [pillar, ...pillar.subAttributes])
+      .map(({ key, name }) => [key, name]),
   );
   return parts
     .flatMap((part) => Object.entries(part))
     .filter(([, value]) => value !== '')
-    .map(([key, value]) => `${names.get(key) ?? key}: ${value === NOT_OBSERVED ? 'not observed' : value}`);
+    .map(
+      ([key, value]) =>
+        `${names.get(key) ?? key}: ${value === NOT_OBSERVED ? 'not observed' : value}`,
+    );
 }
 
 function describeSheet(rows: RowReader, windowId: string, sheet: ScoreSheet): Part[] {
-  return [...named(rows, windowId, sheet.pillars, sheet.subAttributes, sheet.pillarComments), sheet.comment];
+  return [
+    ...named(rows, windowId, sheet.pillars, sheet.subAttributes, sheet.pillarComments),
+    sheet.comment,
+  ];
 }
 
 function describeWrite(rows: RowReader, { table, op, payload }: Write): WorkInWords {
@@ -76,7 +92,10 @@ function describeWrite(rows: RowReader, { table, op, payload }: Write): WorkInWo
     }
     case 'staffScores':
       return words(
-        [payload.submitted ? 'Submitted scores' : 'Draft scores', evaluated(rows, payload.windowId)],
+        [
+          payload.submitted ? 'Submitted scores' : 'Draft scores',
+          evaluated(rows, payload.windowId),
+        ],
         describeSheet(rows, payload.windowId, payload.sheet),
       );
     case 'seals':
@@ -86,16 +105,23 @@ function describeWrite(rows: RowReader, { table, op, payload }: Write): WorkInWo
         [...named(rows, payload.id, payload.finalBands, payload.overrideReasons), payload.summary],
       );
     case 'windows':
-      if (op === 'update') return words([windowChanges[payload.change], evaluated(rows, payload.id)]);
+      if (op === 'update')
+        return words([windowChanges[payload.change], evaluated(rows, payload.id)]);
       return words(['New evaluation', playerName(rows, payload.playerId), payload.roundName]);
     case 'players':
       return words(
-        [op === 'insert' ? 'New player' : 'Player details', payload.name ?? playerName(rows, payload.id)],
+        [
+          op === 'insert' ? 'New player' : 'Player details',
+          payload.name ?? playerName(rows, payload.id),
+        ],
         [payload.dob, payload.email, payload.position],
       );
     case 'events':
       return words(
-        [op === 'insert' ? 'New event' : payload.cancelled ? 'Cancel event' : 'Event', payload.title],
+        [
+          op === 'insert' ? 'New event' : payload.cancelled ? 'Cancel event' : 'Event',
+          payload.title,
+        ],
         [new Date(payload.start).toLocaleString(), payload.location],
       );
     case 'sessions':
@@ -103,16 +129,26 @@ function describeWrite(rows: RowReader, { table, op, payload }: Write): WorkInWo
         ['Session plan', payload.title],
         payload.blocks
           .flatMap((block) => block.drills)
-          .flatMap(({ name, minutes, points, equipment }) => [`${name}, ${minutes} min`, points, equipment]),
+          .flatMap(({ name, minutes, points, equipment }) => [
+            `${name}, ${minutes} min`,
+            points,
+            equipment,
+          ]),
       );
     case 'goals': {
       const playerId = op === 'insert' ? payload.playerId : rows.get('goals', payload.id)?.playerId;
       return words(['Goal', playerName(rows, playerId)], [payload.text]);
     }
     case 'testResults':
-      return words(['Test result', payload.name], [`${payload.value ?? ''} ${payload.unit ?? ''}`.trim()]);
+      return words(
+        ['Test result', payload.name],
+        [`${payload.value ?? ''} ${payload.unit ?? ''}`.trim()],
+      );
     case 'requests':
-      return words(['Decline a request', playerName(rows, rows.get('requests', payload.id)?.playerId)]);
+      return words([
+        'Decline a request',
+        playerName(rows, rows.get('requests', payload.id)?.playerId),
+      ]);
     case 'teams':
       return words(['Match format', rows.get('teams', payload.id)?.name]);
     case 'notifications':
@@ -124,6 +160,7 @@ function describeWrite(rows: RowReader, { table, op, payload }: Write): WorkInWo
 export function describeWork(rows: RowReader, entries: readonly Entry[]): WorkInWords {
   const entry = entries.find(({ table }) => table === 'matchActions') ?? entries[0];
   if (!entry) return words(['Work on an erased player']);
-  if (entry.op === 'restore') return words(['Earlier work, sent again after the server was restored']);
+  if (entry.op === 'restore')
+    return words(['Earlier work, sent again after the server was restored']);
   return describeWrite(rows, entry as Write);
 }
