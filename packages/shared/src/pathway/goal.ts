@@ -7,6 +7,7 @@ export const goalDetailsSchema = z.object({
   text: requiredText(300, 'Say what the goal is.'),
   dueDate: day.nullable(),
 });
+export type GoalDetails = z.infer<typeof goalDetailsSchema>;
 
 export const goalSchema = goalDetailsSchema.extend({
   id,

@@ -5,10 +5,14 @@ import { rule, type Table } from '../protocol/table';
 
 export const testDetailsSchema = z.object({
   name: requiredText(80, 'Name the test.'),
-  value: z.number('Enter a number.').min(-1e6).max(1e6, 'Enter a number below a million.'),
+  value: z
+    .number('Enter a number.')
+    .min(-1e6, 'Enter a number above minus a million.')
+    .max(1e6, 'Enter a number below a million.'),
   unit: requiredText(20, 'Enter the unit.'),
   date: day,
 });
+export type TestDetails = z.infer<typeof testDetailsSchema>;
 
 export const testResultSchema = testDetailsSchema.extend({ id, playerId: id });
 export type TestResult = z.infer<typeof testResultSchema>;

@@ -1,4 +1,4 @@
-const ADULT_AGE = 18;
+export const ADULT_AGE = 18;
 
 /** The calendar day, YYYY-MM-DD, that it is in `timeZone` at `time`. */
 export function dayIn(timeZone: string, time: number): string {

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { day, email, id, instant, requiredText, text } from '../protocol/fields';
 import { apply, refuse, supersede, type Outcome } from '../protocol/outcome';
+import type { RowReader } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
-import { isAdult } from './age';
+import { ADULT_AGE, ageOn, dayIn } from './age';
 import { programOf } from './program';
 
 export const playerDetailsSchema = z.object({
@@ -53,11 +54,24 @@ function save(player: Player, { now }: RuleContext): Outcome {
     : apply({ table: 'players', row: player });
 }
 
-function share(player: Player, address: string, context: RuleContext): Outcome {
-  const timeZone = programOf(context.rows)?.timeZone ?? 'UTC';
-  if (!isAdult(player.dob, timeZone, context.now)) {
-    return refuse('invalid', 'A pathway can be shared only with a player who is 18 or over.');
+/** Why this player's pathway cannot be shared, if it cannot. */
+export function sharingObstacle(player: Player, today: string): string | undefined {
+  if (ageOn(today, player.dob) < ADULT_AGE) {
+    return 'A pathway can be shared only with a player who is 18 or over.';
   }
+  if (player.archived) return 'A pathway cannot be shared with an archived player.';
+  if (!player.email) return "Add the player's own e-mail address first.";
+  return undefined;
+}
+
+/** The calendar day at the program's ground, by which ages are counted. */
+export function programDay(rows: RowReader, now: number): string {
+  return dayIn(programOf(rows)?.timeZone ?? 'UTC', now);
+}
+
+function share(player: Player, address: string, context: RuleContext): Outcome {
+  const obstacle = sharingObstacle(player, programDay(context.rows, context.now));
+  if (obstacle) return refuse('invalid', obstacle);
   if (player.email !== address) {
     return refuse('outOfDate', 'The e-mail on file has changed. Check it and share again.');
   }
@@ -72,7 +86,8 @@ export const players = {
   update: rule(playerChangeSchema, ({ shareWith, ...details }, context, current: Player) => {
     const player = withDetails(current, details, context.stamp);
     if (shareWith) return share(player, shareWith, context);
-    return save(shareWith === null ? unshared(player, context.stamp) : player, context);
+    const endsSharing = shareWith === null || details.archived;
+    return save(endsSharing ? unshared(player, context.stamp) : player, context);
   }),
   restore: rule(playerSchema, (player, context, current: Player | undefined) =>
     current ? apply() : save(unshared(player, context.stamp), context),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { programOf } from '../people/program';
 import { id, instant } from '../protocol/fields';
 import { apply } from '../protocol/outcome';
 import type { RowReader } from '../protocol/rows';
@@ -20,6 +21,15 @@ export function standardId(version: number): string {
 
 export function standardOf(rows: RowReader, version: number): Standard | undefined {
   return rows.get('standards', standardId(version));
+}
+
+/** The program's current version or, until that has been fetched, the latest one held before it. */
+export function currentStandard(rows: RowReader): Standard | undefined {
+  const wanted = programOf(rows)?.standardVersion ?? Infinity;
+  return rows
+    .all('standards')
+    .filter(({ version }) => version <= wanted)
+    .sort((a, b) => b.version - a.version)[0];
 }
 
 export const standards = {

@@ -1,0 +1,36 @@
+import type { Goal, GoalDetails } from '../pathway/goal';
+import type { TestDetails, TestResult } from '../pathway/test-result';
+import { changedFields } from '../protocol/changed-fields';
+import { writing, type Command } from '../protocol/command';
+
+export function addGoal(playerId: string, details: GoalDetails): Command {
+  return ({ newId }) => [
+    [{ table: 'goals', op: 'insert', payload: { ...details, id: newId(), playerId } }],
+  ];
+}
+
+export function editGoal(opened: Goal, edited: GoalDetails): Command {
+  const changes = changedFields(opened, edited);
+  if (!changes) return () => [];
+  return writing({ table: 'goals', op: 'update', payload: { ...changes, id: opened.id } });
+}
+
+export function setGoalStatus(id: string, status: Exclude<Goal['status'], 'proposed'>): Command {
+  return writing({ table: 'goals', op: 'update', payload: { id, status } });
+}
+
+export function addTestResult(playerId: string, details: TestDetails): Command {
+  return ({ newId }) => [
+    [{ table: 'testResults', op: 'insert', payload: { ...details, id: newId(), playerId } }],
+  ];
+}
+
+export function editTestResult(opened: TestResult, edited: TestDetails): Command {
+  const changes = changedFields(opened, edited);
+  if (!changes) return () => [];
+  return writing({ table: 'testResults', op: 'update', payload: { ...changes, id: opened.id } });
+}
+
+export function declineRequest(id: string): Command {
+  return writing({ table: 'requests', op: 'update', payload: { id, status: 'declined' } });
+}
