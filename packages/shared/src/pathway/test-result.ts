@@ -3,6 +3,14 @@ import { day, id, requiredText } from '../protocol/fields';
 import { apply } from '../protocol/outcome';
 import { rule, type Table } from '../protocol/table';
 
+/** Some keypads offer only a comma as the decimal mark. "1,200" could be read two ways. */
+export const typedNumber = z
+  .string()
+  .trim()
+  .regex(/^-?(\d+|\d*[.,]\d+)$/, 'Enter a number, like 5.4.')
+  .refine((typed) => !/^-?[1-9]\d{0,2},\d{3}$/.test(typed), 'Write thousands without a comma.')
+  .transform((typed) => Number(typed.replace(',', '.')));
+
 export const testDetailsSchema = z.object({
   name: requiredText(80, 'Name the test.'),
   value: z

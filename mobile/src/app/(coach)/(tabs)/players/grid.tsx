@@ -1,0 +1,1 @@
+export { SquadGridScreen as default } from '@/components/players/squad-grid-screen';

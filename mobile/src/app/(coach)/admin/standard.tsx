@@ -1,0 +1,1 @@
+export { StandardEditorScreen as default } from '@/components/standard/editor-screen';

@@ -1,0 +1,175 @@
+import type { EvaluationRequest } from '@gainline/shared/pathway/evaluation-request';
+import type { Goal } from '@gainline/shared/pathway/goal';
+import type { Player } from '@gainline/shared/people/player';
+import { declineRequest, setGoalStatus } from '@gainline/shared/progress/development-commands';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { dateInBrief } from '@/components/progress/dates';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { IconButton } from '@/components/ui/icon-button';
+import { HStack } from '@/components/ui/layout';
+import { Row, Rows } from '@/components/ui/row';
+import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useToday } from '@/hooks/players/use-today';
+import { useUnsealedWindows } from '@/hooks/players/use-unsealed-windows';
+import { useRecord } from '@/hooks/store/use-record';
+import { useRowsUnder } from '@/hooks/store/use-rows';
+import { GoalSheet } from './goal-sheet';
+
+const sections = [
+  { status: 'active', title: 'Working on' },
+  { status: 'achieved', title: 'Achieved' },
+  { status: 'declined', title: 'Declined' },
+] as const;
+
+export function GoalsTab({ player }: { player: Player }): ReactElement {
+  const today = useToday();
+  const goals = [...useRowsUnder('goals', player.id)].sort((a, b) => b.createdAt - a.createdAt);
+  const requests = useRowsUnder('requests', player.id).filter(({ status }) => status === 'pending');
+  const [sheet, setSheet] = useState<{ goal?: Goal }>();
+  const goalsThatAre = (status: Goal['status']) => goals.filter((goal) => goal.status === status);
+  const add = { label: 'Add goal', icon: 'add', onPress: () => setSheet({}) } as const;
+
+  return (
+    <>
+      {requests.map((request) => (
+        <RequestCard key={request.id} request={request} today={today} />
+      ))}
+      {goalsThatAre('proposed').map((goal) => (
+        <ProposalCard key={goal.id} goal={goal} today={today} />
+      ))}
+      {sections.map(
+        ({ status, title }) =>
+          goalsThatAre(status).length > 0 && (
+            <Card key={status} title={title}>
+              <Rows>
+                {goalsThatAre(status).map((goal) => (
+                  <ListedGoal
+                    key={goal.id}
+                    goal={goal}
+                    today={today}
+                    onEdit={() => setSheet({ goal })}
+                  />
+                ))}
+              </Rows>
+            </Card>
+          ),
+      )}
+      {goals.length + requests.length > 0 ? (
+        <Button variant="outline" {...add} />
+      ) : (
+        <EmptyState
+          icon="flag-outline"
+          title="No goals yet"
+          message="Agree one or two things to work on before the next evaluation."
+          action={add}
+        />
+      )}
+      {sheet && (
+        <GoalSheet playerId={player.id} goal={sheet.goal} onClose={() => setSheet(undefined)} />
+      )}
+    </>
+  );
+}
+
+function RequestCard({ request, today }: { request: EvaluationRequest; today: string }) {
+  const { id, playerId, note, createdAt } = request;
+  const record = useRecord();
+  const open = useUnsealedWindows(playerId).find(({ status }) => status === 'open');
+  const [declining, setDeclining] = useState(false);
+  const evaluate = () =>
+    router.push(
+      open ? `/evaluation/${open.id}` : `/evaluation/new?playerId=${playerId}&requestId=${id}`,
+    );
+  return (
+    <Card title="Evaluation request">
+      <Text>{note || 'They would like a new evaluation.'}</Text>
+      <Text variant="caption">
+        {`Asked ${dateInBrief(createdAt, today)}${open ? ' · An evaluation is already open' : ''}`}
+      </Text>
+      <HStack>
+        <Button
+          grow
+          size="small"
+          variant="quiet"
+          label="Decline"
+          spokenLabel="Decline request"
+          onPress={() => setDeclining(true)}
+        />
+        <Button
+          grow
+          size="small"
+          label={open ? 'See evaluation' : 'Open evaluation'}
+          onPress={evaluate}
+        />
+      </HStack>
+      <ConfirmSheet
+        danger
+        visible={declining}
+        title="Decline this request?"
+        message="The player sees that it was declined, and can ask again."
+        confirmLabel="Decline"
+        onConfirm={() => record(declineRequest(id))}
+        onClose={() => setDeclining(false)}
+      />
+    </Card>
+  );
+}
+
+function ProposalCard({ goal, today }: { goal: Goal; today: string }) {
+  const record = useRecord();
+  const due = goal.dueDate ? ` · Due ${dateInBrief(goal.dueDate, today)}` : '';
+  return (
+    <Card title="Proposed goal">
+      <Text>{goal.text}</Text>
+      <Text variant="caption">{`Proposed ${dateInBrief(goal.createdAt, today)}${due}`}</Text>
+      <HStack>
+        <Button
+          grow
+          size="small"
+          variant="quiet"
+          label="Decline"
+          spokenLabel={`Decline goal: ${goal.text}`}
+          onPress={() => record(setGoalStatus(goal.id, 'declined'))}
+        />
+        <Button
+          grow
+          size="small"
+          label="Accept"
+          spokenLabel={`Accept goal: ${goal.text}`}
+          onPress={() => record(setGoalStatus(goal.id, 'active'))}
+        />
+      </HStack>
+    </Card>
+  );
+}
+
+function ListedGoal({ goal, today, onEdit }: { goal: Goal; today: string; onEdit: () => void }) {
+  const { id, text, status, dueDate, proposedBy } = goal;
+  const record = useRecord();
+  const active = status === 'active';
+  const overdue = active && dueDate !== null && dueDate < today;
+  const due = active && dueDate && `${overdue ? 'Was due' : 'Due'} ${dateInBrief(dueDate, today)}`;
+  const origin = proposedBy === 'player' ? "Player's idea" : 'Set by a coach';
+  return (
+    <Row
+      title={text}
+      caption={due ? `${due} · ${origin}` : origin}
+      captionColor={overdue ? 'warning' : undefined}
+      chevron={false}
+      onPress={onEdit}
+      action={
+        <IconButton
+          filled
+          icon={active ? 'checkmark' : 'arrow-undo-outline'}
+          color={active ? 'brand' : 'secondary'}
+          label={`${active ? 'Mark achieved' : 'Make active'}: ${text}`}
+          onPress={() => record(setGoalStatus(id, active ? 'achieved' : 'active'))}
+        />
+      }
+    />
+  );
+}

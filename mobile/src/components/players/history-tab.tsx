@@ -1,0 +1,92 @@
+import type { Seal } from '@gainline/shared/evaluation/seal';
+import type { Player } from '@gainline/shared/people/player';
+import { progressAt, sealsOf } from '@gainline/shared/progress/record';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AverageTile } from '@/components/progress/average-tile';
+import { dateInFull } from '@/components/progress/dates';
+import { PillarTrends } from '@/components/progress/pillar-trends';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { VStack } from '@/components/ui/layout';
+import { Row, Rows } from '@/components/ui/row';
+import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/colors';
+import { radius, space } from '@/constants/metrics';
+import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
+import { useRow, useRows, useRowsUnder } from '@/hooks/store/use-rows';
+import { UnderWay } from './under-way';
+
+export function HistoryTab({ player }: { player: Player }): ReactElement {
+  const rows = useRows('seals', 'standards');
+  const unsent = useUnsentSeals();
+  const seals = sealsOf(rows, player.id);
+  const progress = seals[0] && progressAt(rows, seals[0]);
+  return (
+    <>
+      {progress && <PillarTrends pillars={progress.pillars} seals={seals} />}
+      {seals.length > 0 ? (
+        <Card title="Sealed evaluations">
+          <Rows>
+            {seals.map((seal) => (
+              <SealedEntry key={seal.id} seal={seal} pending={unsent.includes(seal.id)} />
+            ))}
+          </Rows>
+        </Card>
+      ) : (
+        <Card>
+          <EmptyState
+            icon="time-outline"
+            title="No history yet"
+            message="Every sealed evaluation is kept here, each with its report."
+          />
+        </Card>
+      )}
+      <UnderWay player={player} />
+    </>
+  );
+}
+
+function SealedEntry({ seal, pending }: { seal: Seal; pending: boolean }): ReactElement {
+  const roundName = useRow('windows', seal.id)?.roundName;
+  const takes = useRowsUnder('takes', seal.playerId)
+    .filter(({ evaluationId }) => evaluationId === seal.id)
+    .sort((a, b) => a.createdAt - b.createdAt);
+  const date = dateInFull(seal.sealedAt);
+  const stage = pending ? 'Seal pending' : seal.publishedAt === null ? 'Sealed' : 'Published';
+  return (
+    <View>
+      <Row
+        title={date}
+        caption={roundName ? `${roundName} · ${stage}` : stage}
+        trailing={<AverageTile seal={seal} />}
+        chevron={false}
+        onPress={() => router.push(`/evaluation/${seal.id}`)}
+        action={
+          <IconButton
+            icon="print-outline"
+            label={`Report of ${date}`}
+            onPress={() => router.push(`/report/${seal.id}`)}
+          />
+        }
+      />
+      {takes.map(({ id, text, createdAt }) => (
+        <VStack key={id} gap="xxs" style={styles.take}>
+          <Text variant="small">{`Player's take · ${dateInFull(createdAt)}`}</Text>
+          <Text>{text}</Text>
+        </VStack>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  take: {
+    marginBottom: space.ms,
+    padding: space.ms,
+    borderRadius: radius.sm,
+    backgroundColor: colors.page,
+  },
+});

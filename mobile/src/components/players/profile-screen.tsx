@@ -1,0 +1,116 @@
+import type { Player } from '@gainline/shared/people/player';
+import { setArchived } from '@gainline/shared/people/player-commands';
+import { sealsOf } from '@gainline/shared/progress/record';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AverageTile } from '@/components/progress/average-tile';
+import { dateInBrief } from '@/components/progress/dates';
+import { Banner } from '@/components/ui/banner';
+import { HStack, VStack } from '@/components/ui/layout';
+import { PillBody } from '@/components/ui/pill-body';
+import { Pills } from '@/components/ui/pills';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useToday } from '@/hooks/players/use-today';
+import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
+import { useRecord } from '@/hooks/store/use-record';
+import { useRow, useRows } from '@/hooks/store/use-rows';
+import { DetailsTab } from './details-tab';
+import { GoalsTab } from './goals-tab';
+import { HistoryTab } from './history-tab';
+import { identityLine } from './identity-line';
+import { PlayerSheet } from './player-sheet';
+import { ProgressTab } from './progress-tab';
+import { TestsTab } from './tests-tab';
+
+const tabs = [
+  { value: 'progress', label: 'Progress', Body: ProgressTab },
+  { value: 'history', label: 'History', Body: HistoryTab },
+  { value: 'goals', label: 'Goals', Body: GoalsTab },
+  { value: 'tests', label: 'Tests', Body: TestsTab },
+  { value: 'details', label: 'Details', Body: DetailsTab },
+] as const;
+
+export function ProfileScreen({ playerId, tab }: { playerId: string; tab?: string }): ReactElement {
+  const player = useRow('players', playerId);
+  const record = useRecord();
+  const [editing, setEditing] = useState(false);
+  const { value, Body } = tabs.find((each) => each.value === tab) ?? tabs[0];
+
+  if (!player) {
+    return (
+      <Screen title="Profile" wordmark>
+        <EmptyState
+          icon="person-outline"
+          title="Player not found"
+          message="They may have moved to a team that you do not coach."
+          action={{ label: 'See all players', onPress: () => router.replace('/players') }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={player.name}
+      wordmark
+      body="list"
+      right={{ icon: 'create-outline', label: 'Edit player', onPress: () => setEditing(true) }}
+      pinned={
+        <>
+          <Identity player={player} />
+          <Pills
+            label="Profile"
+            options={tabs}
+            value={value}
+            onChange={(chosen) => router.setParams({ tab: chosen })}
+          />
+        </>
+      }
+    >
+      <PillBody key={value}>
+        {player.archived && (
+          <Banner
+            icon="archive-outline"
+            message="Archived, with their record kept."
+            action={{ label: 'Bring back', onPress: () => record(setArchived(player.id, false)) }}
+          />
+        )}
+        <Body player={player} />
+      </PillBody>
+      {editing && <PlayerSheet player={player} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}
+
+function Identity({ player }: { player: Player }): ReactElement {
+  const team = useRow('teams', player.teamId);
+  const today = useToday();
+  const [latest] = sealsOf(useRows('seals'), player.id);
+  const unsent = useUnsentSeals();
+  const sealed = !latest
+    ? 'not evaluated yet'
+    : unsent.includes(latest.id)
+      ? 'seal pending'
+      : `last sealed ${dateInBrief(latest.sealedAt, today)}`;
+  return (
+    <VStack gap="xxs" align="center">
+      <Text variant="caption" align="center" numberOfLines={1}>
+        {identityLine(player, team, today)}
+      </Text>
+      <HStack gap="ms" style={styles.fit}>
+        <Text variant="display" align="center" numberOfLines={2} style={styles.name}>
+          {player.name}
+        </Text>
+        {latest && <AverageTile seal={latest} />}
+      </HStack>
+      <Text variant="caption" align="center">
+        {`${player.pathwayShared ? 'Pathway shared' : 'Not shared'} · ${sealed}`}
+      </Text>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ fit: { maxWidth: '100%' }, name: { flexShrink: 1 } });

@@ -1,0 +1,65 @@
+import type { Player } from '@gainline/shared/people/player';
+import { progressAt, sealsOf } from '@gainline/shared/progress/record';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { BandsCard, NextStepCard, RadarCard } from '@/components/progress/progress-cards';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState, LoadingState } from '@/components/ui/states';
+import { useRows, useRowsUnder } from '@/hooks/store/use-rows';
+import { useSyncStatus } from '@/hooks/store/use-sync-status';
+import { UnderWay } from './under-way';
+
+export function ProgressTab({ player }: { player: Player }): ReactElement {
+  const rows = useRows('seals', 'standards');
+  const historyLoaded = useSyncStatus((status) => status.historyLoaded);
+  const [latest] = sealsOf(rows, player.id);
+  const progress = latest && progressAt(rows, latest);
+
+  if (!progress && !historyLoaded) return <LoadingState />;
+  return (
+    <>
+      <AwaitingAnswer playerId={player.id} />
+      {progress ? (
+        <>
+          <RadarCard {...progress} />
+          <NextStepCard {...progress} />
+          <UnderWay player={player} />
+          <BandsCard title="Current bands" {...progress} />
+          <Button
+            variant="outline"
+            icon="print-outline"
+            label="One-page report"
+            onPress={() => router.push(`/report/${progress.seal.id}`)}
+          />
+        </>
+      ) : (
+        <>
+          <Card>
+            <EmptyState
+              icon="analytics-outline"
+              title="No sealed evaluation yet"
+              message="Their bands, radar and next step appear here once an evaluation is sealed."
+            />
+          </Card>
+          <UnderWay player={player} />
+        </>
+      )}
+    </>
+  );
+}
+
+function AwaitingAnswer({ playerId }: { playerId: string }): ReactElement | null {
+  const asked = useRowsUnder('requests', playerId).some(({ status }) => status === 'pending');
+  const proposed = useRowsUnder('goals', playerId).some(({ status }) => status === 'proposed');
+  if (!asked && !proposed) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="flag-outline"
+      message={asked ? 'Has asked for an evaluation.' : 'Has proposed a goal.'}
+      action={{ label: 'Answer', onPress: () => router.setParams({ tab: 'goals' }) }}
+    />
+  );
+}

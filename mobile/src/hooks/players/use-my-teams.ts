@@ -1,0 +1,11 @@
+import { byName } from '@gainline/shared/people/player-search';
+import type { Team } from '@gainline/shared/people/team';
+import { useMe } from '../store/use-me';
+import { useAllRows } from '../store/use-rows';
+
+export function useMyTeams(): Team[] {
+  const { id } = useMe();
+  return useAllRows('teams')
+    .filter(({ coachIds }) => coachIds.includes(id))
+    .sort(byName);
+}
