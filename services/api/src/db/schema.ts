@@ -36,6 +36,8 @@ export type Schema = { [Name in TableName]: Synced<Name> } & {
   };
   /** Rows that will never arrive, so that what waits for them is refused rather than kept waiting. */
   absentRows: { programId: string; tableName: TableName; id: string; code: RefusalCode };
+  /** Live links that must never work again. */
+  replacedLinks: { programId: string; matchId: string; slug: string; replacedBy: string };
   accounts: { userId: string; programId: string; email: string; passwordHash: string | null };
   signIns: {
     tokenHash: string;

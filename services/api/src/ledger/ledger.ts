@@ -1,3 +1,4 @@
+import { keepLastingChanges } from '../backup/lasting-changes';
 import { notifyCoaches } from '../notifications/reactions';
 import { reactForPlayers } from '../pathway/reactions';
 import type { Services } from '../services';
@@ -34,6 +35,7 @@ export async function write<Result>(
     await tx.flush();
     const changes = [...tx.changes];
     for (const react of reactions) await react(tx, changes);
+    await keepLastingChanges(services.settings, tx);
     await tx.flush();
     await saveLedger(db, tx.ledger);
 

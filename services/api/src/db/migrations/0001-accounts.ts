@@ -71,4 +71,13 @@ export const createAccounts: Migration = async (db) => {
   })
     .addPrimaryKeyConstraint('absentRows_key', ['programId', 'tableName', 'id'])
     .execute();
+
+  await tableWith(db, 'replacedLinks', {
+    programId: 'text',
+    matchId: 'text',
+    slug: 'text',
+    replacedBy: 'text',
+  })
+    .addPrimaryKeyConstraint('replacedLinks_key', ['programId', 'matchId', 'slug'])
+    .execute();
 };
