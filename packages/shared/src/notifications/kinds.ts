@@ -1,0 +1,48 @@
+import type { Notification } from './notification';
+
+/** What a coach can turn on and off. */
+export const topics = ['evaluations', 'players', 'schedule'] as const;
+export type Topic = (typeof topics)[number];
+
+interface Kind {
+  topic: Topic;
+  pathTo(refId: string): string;
+}
+
+const aWindow: Kind = { topic: 'evaluations', pathTo: (id) => `/evaluation/${id}` };
+const aRound: Kind = { topic: 'evaluations', pathTo: (id) => `/round/${id}` };
+const aPlayersGoals: Kind = { topic: 'players', pathTo: (id) => `/players/${id}?tab=goals` };
+const aSession: Kind = { topic: 'schedule', pathTo: (id) => `/session/${id}` };
+
+const kinds = {
+  windowOpened: aWindow,
+  roundOpened: aRound,
+  windowClosing: aWindow,
+  roundClosing: aRound,
+  windowToSeal: aWindow,
+  roundToSeal: aRound,
+  scoreSetAside: aWindow,
+  request: aPlayersGoals,
+  goalProposed: aPlayersGoals,
+  take: { ...aWindow, topic: 'players' },
+  matchStarting: { topic: 'schedule', pathTo: (id) => `/match/${id}` },
+  sessionStarting: aSession,
+  eventReplaced: { topic: 'schedule', pathTo: (id) => `/event/${id}` },
+  sessionReplaced: aSession,
+  /** The one kind that goes to players. */
+  published: { topic: 'evaluations', pathTo: () => '/pathway' },
+} satisfies Record<string, Kind>;
+
+export type NotificationKind = keyof typeof kinds;
+
+const kindsByName = new Map<string, Kind>(Object.entries(kinds));
+
+/** Undefined for a kind that is newer than this app. */
+export function topicOf(kind: string): Topic | undefined {
+  return kindsByName.get(kind)?.topic;
+}
+
+/** The screen that a notification opens. */
+export function targetOf({ kind, refId }: Pick<Notification, 'kind' | 'refId'>): string {
+  return kindsByName.get(kind)?.pathTo(refId) ?? '/';
+}
