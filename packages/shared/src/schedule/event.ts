@@ -11,6 +11,7 @@ export const eventDetailsSchema = z.object({
   location: text(120).trim().nullable(),
   cancelled: z.boolean(),
 });
+export type EventDetails = z.infer<typeof eventDetailsSchema>;
 
 const newEventSchema = eventDetailsSchema.extend({
   id,

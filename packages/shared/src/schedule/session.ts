@@ -33,6 +33,7 @@ const planSchema = z.object({
 
 const sessionSchema = planSchema.extend(editedFields);
 export type Session = z.infer<typeof sessionSchema>;
+export type Plan = Pick<Session, 'title' | 'blocks'>;
 
 export const sessions = {
   row: sessionSchema,
