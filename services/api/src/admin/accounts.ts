@@ -1,0 +1,56 @@
+import type { NewAccountDetails } from '@gainline/shared/admin/program-overview';
+import type { User } from '@gainline/shared/people/user';
+import { addAccount } from '../accounts/add-account';
+import { findAccount, setPasswordHash } from '../accounts/credentials';
+import { notFound, Problem } from '../http/problem';
+import type { Transaction } from '../ledger/transaction';
+import { removeAccount } from './remove-account';
+
+async function activeUser(tx: Transaction, userId: string): Promise<User> {
+  const user = await tx.read((rows) => rows.get('users', userId));
+  if (!user || user.removed) throw notFound('This account');
+  return user;
+}
+
+/** It runs under the program's lock, so of two admins who remove each other, one stays. */
+async function requireAnotherAdmin(tx: Transaction, leavingId: string): Promise<void> {
+  const users = await tx.read((rows) => rows.all('users'));
+  if (!users.some(({ id, role, removed }) => id !== leavingId && role === 'admin' && !removed)) {
+    throw new Problem(
+      409,
+      'lastAdmin',
+      'This is the last admin. Make someone else an admin first.',
+    );
+  }
+}
+
+/** A removed account gives up its address. Its user stays, as the author of old scores. */
+export async function issueAccount(
+  tx: Transaction,
+  id: string,
+  details: NewAccountDetails,
+): Promise<void> {
+  const earlier = await findAccount(tx.db, 'email', details.email);
+  if (earlier?.removed) {
+    await tx.db.deleteFrom('oneTimeLinks').where('userId', '=', earlier.userId).execute();
+    await tx.db.deleteFrom('accounts').where('userId', '=', earlier.userId).execute();
+  }
+  await addAccount(tx, { ...details, id, passwordHash: null });
+}
+
+export async function endPassword(tx: Transaction, userId: string): Promise<void> {
+  await activeUser(tx, userId);
+  await setPasswordHash(tx.db, { userId, programId: tx.programId }, null);
+}
+
+export async function setRole(tx: Transaction, userId: string, role: User['role']): Promise<void> {
+  const user = await activeUser(tx, userId);
+  if (role !== 'admin') await requireAnotherAdmin(tx, userId);
+  tx.put({ table: 'users', row: { ...user, role } });
+}
+
+export async function dismiss(tx: Transaction, userId: string): Promise<void> {
+  await activeUser(tx, userId);
+  await requireAnotherAdmin(tx, userId);
+  await removeAccount(tx, userId);
+}

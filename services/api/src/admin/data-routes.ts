@@ -1,0 +1,91 @@
+import {
+  squadFileSchema,
+  squadImportedSchema,
+  squadImportSchema,
+  squadPreviewSchema,
+} from '@gainline/shared/admin/squad-import';
+import { MAX_ROSTER_BYTES } from '@gainline/shared/people/roster';
+import { coachOf } from '../accounts/guards';
+import { notFound } from '../http/problem';
+import type { Routes } from '../http/routes';
+import { Workspace } from '../ledger/workspace';
+import { config, done, params, writeAsAdmin } from './admin-write';
+import { erasePlayer } from './erase-player';
+import { evaluationsCsv } from './evaluations-csv';
+import { playerRecord } from './player-record';
+import { importSquad, previewSquad } from './squad-import';
+
+/** Room for the largest file in base64. */
+const upload = { config, bodyLimit: 1.5 * MAX_ROSTER_BYTES };
+
+/** Times are for people to read here, not for a program. */
+function withIsoTimes(key: string, value: unknown): unknown {
+  const isTime = typeof value === 'number' && /^(at|start|\w+At)$/.test(key);
+  if (!isTime) return value;
+  return value === 0 ? null : new Date(value).toISOString();
+}
+
+export const dataRoutes: Routes = (app, services) => {
+  app.post(
+    '/api/admin/import/preview',
+    {
+      ...upload,
+      schema: {
+        summary: 'Show how a squad list would be read, and change nothing',
+        body: squadFileSchema,
+        response: { 200: squadPreviewSchema },
+      },
+    },
+    (request) => previewSquad(services, coachOf(request).programId, request.body),
+  );
+
+  app.post(
+    '/api/admin/import',
+    {
+      ...upload,
+      schema: {
+        summary: "Add a squad list's new players to a team: all of them or none",
+        body: squadImportSchema,
+        response: { 200: squadImportedSchema },
+      },
+    },
+    async (request) => ({
+      added: await importSquad(services, coachOf(request).programId, request.body),
+    }),
+  );
+
+  app.get(
+    '/api/admin/evaluations.csv',
+    { config, schema: { summary: 'Download every sealed evaluation' } },
+    async (request, reply) => {
+      const csv = await new Workspace(services.db, coachOf(request).programId).read(evaluationsCsv);
+      reply.header('content-disposition', 'attachment; filename="evaluations.csv"');
+      return reply.type('text/csv; charset=utf-8').send(csv);
+    },
+  );
+
+  app.get(
+    '/api/admin/players/:id/record',
+    { config, schema: { summary: 'Download everything held on one player', params } },
+    async (request, reply) => {
+      const workspace = new Workspace(services.db, coachOf(request).programId);
+      const record = await playerRecord(workspace, request.params.id, services.now());
+      reply.header('content-disposition', 'attachment; filename="player.json"');
+      return reply.type('application/json').send(JSON.stringify(record, withIsoTimes, 2));
+    },
+  );
+
+  app.delete(
+    '/api/admin/players/:id',
+    {
+      config,
+      schema: { summary: 'Erase a player and all their records for good', params, response: done },
+    },
+    (request) =>
+      writeAsAdmin(services, request, async (tx) => {
+        const { id } = request.params;
+        if (!(await tx.read((rows) => rows.get('players', id)))) throw notFound('This player');
+        await erasePlayer(tx, id);
+      }),
+  );
+};

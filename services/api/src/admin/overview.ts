@@ -1,0 +1,26 @@
+import type { ProgramOverview } from '@gainline/shared/admin/program-overview';
+import { programOf } from '@gainline/shared/people/program';
+import type { Workspace } from '../ledger/workspace';
+
+function byName<Named extends { name: string }>(rows: readonly Named[]): Named[] {
+  return [...rows].sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+}
+
+export async function readOverview(workspace: Workspace): Promise<ProgramOverview> {
+  const logins = await workspace.db
+    .selectFrom('accounts')
+    .select(['userId', 'email', 'passwordHash'])
+    .where('programId', '=', workspace.programId)
+    .execute();
+
+  return workspace.read((rows) => ({
+    name: programOf(rows)?.name ?? '',
+    accounts: byName(rows.all('users')).flatMap((user) => {
+      const login = logins.find(({ userId }) => userId === user.id);
+      if (user.removed || !login) return [];
+      return { ...user, email: login.email, hasPassword: login.passwordHash !== null };
+    }),
+    teams: byName(rows.all('teams')),
+    players: byName(rows.all('players')),
+  }));
+}

@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../settings';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** A silent mail server must not hold a shutdown for nodemailer's ten minutes. */
+const timeouts = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
+
+export function mailFolder({ dataFolder }: Settings): string {
+  return join(dataFolder, 'mail');
+}
+
+/** Sends through the club's SMTP server or, with none set, writes to a private folder. */
+export async function sendMail(settings: Settings, mail: Mail): Promise<void> {
+  const message = { ...mail, from: settings.mailFrom };
+  if (settings.smtpUrl) {
+    await createTransport({ url: settings.smtpUrl, ...timeouts }).sendMail(message);
+    return;
+  }
+  const written = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);
+  const folder = mailFolder(settings);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const name = `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID().slice(0, 8)}.eml`;
+  await writeFile(join(folder, name), written.message, { mode: 0o600 });
+}

@@ -1,0 +1,38 @@
+import type { FastifyRequest } from 'fastify';
+import { tokenOf } from '../accounts/guards';
+import { findSignIn } from '../accounts/sign-ins';
+import { signedOut } from '../http/problem';
+import type { Routes } from '../http/routes';
+import type { Change } from '../ledger/workspace';
+
+const roomOf = (programId: string, playerId: string): string => `${programId}/${playerId}`;
+
+function playerToTell(change: Change): string[] {
+  if (change.table === 'players') return change.before?.pathwayShared ? [change.after.id] : [];
+  if (change.table !== 'notifications') return [];
+  const { recipientId, aboutPlayerId } = change.after;
+  return recipientId === aboutPlayerId ? [recipientId] : [];
+}
+
+/** Tells a player's open app to read the pathway again. The message itself says nothing. */
+export const nudgePlayers: Routes = (app, services, io) => {
+  const players = io.of('/pathway');
+
+  players.use((socket, next) => {
+    const { auth, headers } = socket.handshake;
+    const cookies = app.parseCookie(headers.cookie ?? '');
+    const token =
+      typeof auth.token === 'string' ? auth.token : tokenOf({ headers, cookies } as FastifyRequest);
+    findSignIn(services, token).then((signIn) => {
+      if (signIn?.kind !== 'player') return next(signedOut());
+      socket.data.room = roomOf(signIn.programId, signIn.subjectId);
+      next();
+    }, next);
+  });
+  players.on('connection', (socket) => void socket.join(socket.data.room));
+
+  services.commitListeners.add(({ programId, changes }) => {
+    const rooms = changes.flatMap(playerToTell).map((playerId) => roomOf(programId, playerId));
+    if (rooms.length > 0) players.to(rooms).emit('changed');
+  });
+};

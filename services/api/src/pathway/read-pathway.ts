@@ -1,0 +1,95 @@
+import {
+  pathwaySchema,
+  type Pathway,
+  type PathwayEvaluation,
+} from '@gainline/shared/pathway/pathway';
+import { programOf } from '@gainline/shared/people/program';
+import type { Row, RowReader } from '@gainline/shared/protocol/rows';
+import { standardOf } from '@gainline/shared/standard/standard';
+import type { SignIn } from '../accounts/sign-ins';
+import { decodeRow } from '../db/row-codec';
+import { Workspace } from '../ledger/workspace';
+import type { Services } from '../services';
+import { appearanceIn, matchesNaming } from './appearances';
+import { requireShared } from './sharing';
+
+/** Of events to come, of matches and of notifications. */
+export const LIST_LIMIT = 100;
+
+function newestFirst<Item>(items: readonly Item[], timeOf: (item: Item) => number): Item[] {
+  return [...items].sort((a, b) => timeOf(b) - timeOf(a));
+}
+
+const createdAt = (row: { createdAt: number }): number => row.createdAt;
+
+function publishedEvaluations(rows: RowReader, playerId: string): PathwayEvaluation[] {
+  const takes = newestFirst(rows.under('takes', playerId), createdAt).reverse();
+  const published = rows.under('seals', playerId).filter((seal) => seal.publishedAt !== null);
+  return newestFirst(published, (seal) => seal.sealedAt).map((seal) => ({
+    id: seal.id,
+    standardVersion: seal.standardVersion,
+    sealedAt: seal.sealedAt,
+    finalBands: seal.finalBands,
+    subAttributeBands: Object.fromEntries(
+      Object.entries(seal.subAttributeMeans).map(([key, mean]) => [key, Math.round(mean)]),
+    ),
+    summary: seal.summary,
+    takes: takes.filter((take) => take.evaluationId === seal.id),
+  }));
+}
+
+async function notificationsOf(
+  { db, programId }: Workspace,
+  playerId: string,
+): Promise<Row<'notifications'>[]> {
+  const records = await db
+    .selectFrom('notifications')
+    .selectAll()
+    .where('programId', '=', programId)
+    .where('recipientId', '=', playerId)
+    .orderBy('createdAt', 'desc')
+    .limit(LIST_LIMIT)
+    .execute();
+  return records.map((record) => decodeRow('notifications', record));
+}
+
+export async function readPathway(services: Services, signIn: SignIn): Promise<Pathway> {
+  const now = services.now();
+  const workspace = new Workspace(services.db, signIn.programId);
+  const player = await workspace.read((rows) => requireShared(rows, signIn.subjectId, now));
+  const ownMatchIds = await matchesNaming(workspace, player.id);
+  const notifications = await notificationsOf(workspace, player.id);
+
+  const pathway = await workspace.read((rows): Pathway => {
+    const evaluations = publishedEvaluations(rows, player.id);
+    const versions = new Set(evaluations.map(({ standardVersion }) => standardVersion));
+    const events = rows.under('events', player.teamId);
+    const fixtures = new Set([
+      ...events.filter(({ type }) => type === 'match'),
+      ...ownMatchIds.flatMap((id) => rows.get('events', id) ?? []),
+    ]);
+    return {
+      player: {
+        name: player.name,
+        position: player.position,
+        teamName: rows.get('teams', player.teamId)?.name ?? '',
+        programName: programOf(rows)?.name ?? '',
+      },
+      standards: [...versions].flatMap((version) => standardOf(rows, version) ?? []),
+      evaluations,
+      schedule: events
+        .filter(({ end }) => end > now)
+        .sort((a, b) => a.start - b.start)
+        .slice(0, LIST_LIMIT),
+      matches: newestFirst([...fixtures], ({ start }) => start)
+        .flatMap(({ id }) => appearanceIn(rows, id, player.id) ?? [])
+        .slice(0, LIST_LIMIT),
+      goals: newestFirst(rows.under('goals', player.id), createdAt),
+      requests: newestFirst(rows.under('requests', player.id), createdAt),
+      tests: newestFirst(rows.under('testResults', player.id), ({ date }) => Date.parse(date)),
+      notifications,
+    };
+  });
+  // Parsing drops every field that the schema does not name.
+  return pathwaySchema.parse(pathway);
+}
