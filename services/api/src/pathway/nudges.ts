@@ -8,7 +8,7 @@ import type { Change } from '../ledger/workspace';
 const roomOf = (programId: string, playerId: string): string => `${programId}/${playerId}`;
 
 function playerToTell(change: Change): string[] {
-  if (change.table === 'players') return change.before?.pathwayShared ? [change.after.id] : [];
+  if (change.table === 'players') return change.before ? [change.after.id] : [];
   if (change.table !== 'notifications') return [];
   const { recipientId, aboutPlayerId } = change.after;
   return recipientId === aboutPlayerId ? [recipientId] : [];

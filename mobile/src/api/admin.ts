@@ -1,0 +1,89 @@
+import {
+  oneTimeLinkSchema,
+  programOverviewSchema,
+  type AdminAccount,
+  type AdminTeam,
+  type Move,
+  type NewAccountDetails,
+  type ProgramOverview,
+} from '@gainline/shared/admin/program-overview';
+import {
+  squadImportedSchema,
+  squadPreviewSchema,
+  type SquadFile,
+  type SquadImport,
+  type SquadPreview,
+} from '@gainline/shared/admin/squad-import';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { saveFile } from '@/lib/files';
+import { currentDevice } from '@/lib/session';
+import { callServer } from './call-server';
+import { callApi } from './client';
+import { queryClient } from './query-client';
+import { useChange, useChangeWithReply, type Change } from './use-change';
+
+const queryKey = ['admin'];
+
+export function useProgramOverview(): UseQueryResult<ProgramOverview> {
+  const queryFn = () => callApi('/api/admin/overview', programOverviewSchema);
+  return useQuery({ queryKey, queryFn }, queryClient);
+}
+
+export const useIssueAccount = (): Change<NewAccountDetails, { link: string }> =>
+  useChangeWithReply(queryKey, oneTimeLinkSchema, (body) => ({
+    path: '/api/admin/accounts',
+    body,
+  }));
+
+export const useResetPassword = (): Change<string, { link: string }> =>
+  useChangeWithReply(queryKey, oneTimeLinkSchema, (id) => ({
+    path: `/api/admin/accounts/${id}/reset-password`,
+    method: 'POST',
+  }));
+
+export const useSetRole = (): Change<Pick<AdminAccount, 'id' | 'role'>> =>
+  useChange(queryKey, ({ id, ...body }) => ({
+    path: `/api/admin/accounts/${id}/role`,
+    method: 'PUT',
+    body,
+  }));
+
+export const useRemoveAccount = (): Change<string> =>
+  useChange(queryKey, (id) => ({ path: `/api/admin/accounts/${id}`, method: 'DELETE' }));
+
+export const useSaveTeam = (): Change<AdminTeam> =>
+  useChange(queryKey, ({ id, ...body }) => ({
+    path: `/api/admin/teams/${id}`,
+    method: 'PUT',
+    body,
+  }));
+
+export const useMovePlayers = (): Change<Move> =>
+  useChange(queryKey, (body) => ({ path: '/api/admin/players/move', body }));
+
+export const useErasePlayer = (): Change<string> =>
+  useChange(queryKey, (id) => ({ path: `/api/admin/players/${id}`, method: 'DELETE' }));
+
+export function useSquadPreview(body: SquadFile | undefined): UseQueryResult<SquadPreview> {
+  const queryFn = body
+    ? () => callApi('/api/admin/import/preview', squadPreviewSchema, { body })
+    : skipToken;
+  return useQuery({ queryKey: ['squadPreview', body], queryFn, gcTime: 0 }, queryClient);
+}
+
+export const useImportSquad = (): Change<SquadImport, { added: number }> =>
+  useChangeWithReply(queryKey, squadImportedSchema, (body) => ({
+    path: '/api/admin/import',
+    body,
+  }));
+
+async function download(path: string, name: string): Promise<void> {
+  const response = await callServer((await currentDevice()).server, path);
+  saveFile(name, await response.blob());
+}
+
+export const downloadEvaluations = (): Promise<void> =>
+  download('/api/admin/evaluations.csv', 'evaluations.csv');
+
+export const downloadPlayerRecord = ({ id, name }: { id: string; name: string }): Promise<void> =>
+  download(`/api/admin/players/${id}/record`, `${name}.json`);

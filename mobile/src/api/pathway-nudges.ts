@@ -1,0 +1,17 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { openSocket } from '@/lib/socket';
+
+/** Counts the reasons to read the pathway again. It keeps the query library out of the layout. */
+export const pathwayNudges = create(() => 0);
+
+/** Returns a function that stops watching. */
+export function watchPathway(server: string): () => void {
+  const nudge = (): void => pathwayNudges.setState((count) => count + 1);
+  const closeSocket = openSocket(`${server}/pathway`, { onConnect: nudge, onChange: nudge });
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && nudge());
+  return () => {
+    closeSocket();
+    foreground.remove();
+  };
+}

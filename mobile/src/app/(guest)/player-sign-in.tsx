@@ -1,0 +1,1 @@
+export { PlayerSignInScreen as default } from '@/components/pathway/player-sign-in-screen';

@@ -1,0 +1,1 @@
+export { PlayerAccountScreen as default } from '@/components/pathway/player-account-screen';

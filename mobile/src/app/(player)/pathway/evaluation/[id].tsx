@@ -1,0 +1,1 @@
+export { PublishedEvaluationScreen as default } from '@/components/pathway/published-evaluation-screen';

@@ -1,0 +1,1 @@
+export { PlayerNotificationsScreen as default } from '@/components/pathway/player-notifications-screen';

@@ -1,0 +1,49 @@
+import type { ProgramOverview } from '@gainline/shared/admin/program-overview';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useProgramOverview } from '@/api/admin';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { useMe } from '@/hooks/store/use-me';
+import { useSession } from '@/lib/session';
+
+interface Props {
+  title: string;
+  children: (program: ProgramOverview) => ReactElement;
+}
+
+/** Draws its child's screen for an admin in a browser, once the program has loaded. */
+export function AdminPage(props: Props): ReactElement {
+  const server = useSession(({ device }) => device?.server);
+  if (Platform.OS === 'web') return <LoadedPage {...props} />;
+  return (
+    <Screen title={props.title}>
+      <EmptyState
+        icon="desktop-outline"
+        title="Admin is on the web"
+        message={`Open ${server}/admin in a browser, and sign in with the same e-mail and password.`}
+      />
+    </Screen>
+  );
+}
+
+function LoadedPage({ title, children }: Props): ReactElement {
+  const { isAdmin } = useMe();
+  const { data: program, error, refetch } = useProgramOverview();
+  if (program && isAdmin) return children(program);
+  return (
+    <Screen title={title}>
+      {!error ? (
+        <LoadingState />
+      ) : isAdmin ? (
+        <ErrorState message={error.message} onRetry={refetch} />
+      ) : (
+        <EmptyState
+          icon="lock-closed-outline"
+          title="For admins only"
+          message="Ask your program's admin to change accounts, teams or squads."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { copyText } from '@/lib/files';
+
+export interface IssuedLink {
+  name: string;
+  link: string;
+}
+
+export function LinkSheet({
+  name,
+  link,
+  onClose,
+}: IssuedLink & { onClose: () => void }): ReactElement {
+  const copy = () =>
+    copyText(link).then(
+      () => showToast('Link copied', 'success'),
+      () => showToast('This browser would not copy it. Select the link and copy it.', 'warning'),
+    );
+  return (
+    <Sheet
+      title="One-time link"
+      onClose={onClose}
+      footer={
+        <>
+          <Button grow variant="quiet" label="Done" onPress={onClose} />
+          <Button grow icon="copy-outline" label="Copy link" onPress={copy} />
+        </>
+      }
+    >
+      <Text color="secondary">
+        {`Send this to ${name}, who opens it to choose a password. It works once, for 7 days, and is not shown again.`}
+      </Text>
+      <Card>
+        <Text variant="label" selectable>
+          {link}
+        </Text>
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import type { AdminPlayer, ProgramOverview } from '@gainline/shared/admin/program-overview';
+import { matcherFor } from '@gainline/shared/text/matcher';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { dateInFull } from '@/components/progress/dates';
+import { Button } from '@/components/ui/button';
+import { CardList } from '@/components/ui/card-list';
+import { CheckRow } from '@/components/ui/check-row';
+import { toggled } from '@/components/ui/choice';
+import { IconButton } from '@/components/ui/icon-button';
+import { HStack, VStack } from '@/components/ui/layout';
+import { SearchField } from '@/components/ui/search-field';
+import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/metrics';
+import { countOfPlayers } from './choices';
+import { MoveSheet, PlayerDataSheet } from './player-sheets';
+
+const aboveList = { paddingHorizontal: space.md, paddingTop: space.md };
+
+function captionOf({ position, dob, archived }: AdminPlayer): string {
+  return [position, dateInFull(dob), archived && 'archived'].filter(Boolean).join(' · ');
+}
+
+export function PlayersTab({ program }: { program: ProgramOverview }): ReactElement {
+  const [search, setSearch] = useState('');
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const [open, setOpen] = useState<AdminPlayer | 'move'>();
+  const onClose = () => setOpen(undefined);
+
+  const ticked = program.players.filter(({ id }) => tickedIds.includes(id));
+  const matches = matcherFor(search);
+  const listed = program.teams.flatMap((team) =>
+    program.players
+      .filter(({ teamId, name }) => teamId === team.id && matches(name))
+      .map((player) => ({ ...player, teamName: team.name })),
+  );
+
+  return (
+    <>
+      <VStack style={aboveList}>
+        <SearchField label="Search players" value={search} onChange={setSearch} />
+        <HStack>
+          <Button
+            grow
+            size="small"
+            variant="outline"
+            icon="cloud-upload-outline"
+            label="Import squad"
+            onPress={() => router.push('/admin/import')}
+          />
+          <Button
+            grow
+            size="small"
+            label={ticked.length > 0 ? `Move ${countOfPlayers(ticked.length)}` : 'Tick to move'}
+            disabled={ticked.length === 0}
+            onPress={() => setOpen('move')}
+          />
+        </HStack>
+      </VStack>
+      <CardList
+        items={listed}
+        keyOf={({ id }) => id}
+        sectionOf={({ teamName }) => teamName}
+        renderItem={(player) => (
+          <HStack>
+            <VStack grow>
+              <CheckRow
+                title={player.name}
+                caption={captionOf(player)}
+                value={tickedIds.includes(player.id)}
+                onChange={() => setTickedIds(toggled(tickedIds, player.id))}
+              />
+            </VStack>
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={`Export or erase ${player.name}`}
+              onPress={() => setOpen(player)}
+            />
+          </HStack>
+        )}
+        empty={
+          program.players.length > 0 ? (
+            <Text color="secondary" align="center">
+              No player has that name.
+            </Text>
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              title="No players yet"
+              message="Import your squad from a spreadsheet. Coaches can also add players one by one."
+            />
+          )
+        }
+      />
+      {open === 'move' && (
+        <MoveSheet
+          players={ticked}
+          teams={program.teams}
+          onMoved={() => setTickedIds([])}
+          onClose={onClose}
+        />
+      )}
+      {open && open !== 'move' && <PlayerDataSheet player={open} onClose={onClose} />}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  teamDetailsSchema,
+  type AdminAccount,
+  type AdminTeam,
+  type ProgramOverview,
+} from '@gainline/shared/admin/program-overview';
+import { useState, type ReactElement } from 'react';
+import { useSaveTeam } from '@/api/admin';
+import { FormSheet } from '@/components/players/form-sheet';
+import { Card } from '@/components/ui/card';
+import { CheckChips } from '@/components/ui/pills';
+import { Row, Rows } from '@/components/ui/row';
+import { TextField } from '@/components/ui/text-field';
+import { useForm } from '@/components/ui/use-form';
+import { newId } from '@/lib/ids';
+import { choicesOf, countOfPlayers } from './choices';
+
+export function TeamsTab({ program }: { program: ProgramOverview }): ReactElement {
+  const { teams, accounts, players } = program;
+  const [edited, edit] = useState<AdminTeam>();
+  const add = () => edit({ id: newId(), name: '', coachIds: [] });
+
+  const captionOf = ({ id, coachIds }: AdminTeam): string => {
+    const squad = players.filter(({ teamId, archived }) => teamId === id && !archived);
+    const coaches = accounts.flatMap((each) => (coachIds.includes(each.id) ? each.name : []));
+    return `${countOfPlayers(squad.length)} · ${coaches.join(', ') || 'no coach yet'}`;
+  };
+
+  return (
+    <Card title="Teams" action={{ label: 'Add team', icon: 'add', onPress: add }}>
+      <Rows>
+        {teams.map((team) => (
+          <Row
+            key={team.id}
+            icon="people-outline"
+            title={team.name}
+            caption={captionOf(team)}
+            onPress={() => edit(team)}
+          />
+        ))}
+      </Rows>
+      {edited && <TeamForm team={edited} accounts={accounts} onClose={() => edit(undefined)} />}
+    </Card>
+  );
+}
+
+interface FormProps {
+  team: AdminTeam;
+  accounts: AdminAccount[];
+  onClose: () => void;
+}
+
+function TeamForm({ team, accounts, onClose }: FormProps): ReactElement {
+  const saveTeam = useSaveTeam();
+  const coachIds = team.coachIds.filter((id) => accounts.some((account) => account.id === id));
+  const form = useForm(teamDetailsSchema, { name: team.name, coachIds });
+  const submit = form.submit((details) => saveTeam({ ...details, id: team.id }).then(onClose));
+  return (
+    <FormSheet
+      title={team.name || 'Add team'}
+      saveLabel="Save team"
+      form={form}
+      onSave={submit}
+      onClose={onClose}
+    >
+      <TextField label="Name" kind="name" onSubmitEditing={submit} {...form.field('name')} />
+      <CheckChips
+        label="Coaches"
+        hint="Only its coaches see a team's players, calendar and evaluations."
+        options={choicesOf(accounts)}
+        {...form.field('coachIds')}
+      />
+    </FormSheet>
+  );
+}

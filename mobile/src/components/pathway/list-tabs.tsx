@@ -1,0 +1,156 @@
+import { groupBy } from '@gainline/shared/collections/group-by';
+import type { Pathway, PathwayMatch } from '@gainline/shared/pathway/pathway';
+import { format } from 'date-fns/format';
+import type { ComponentProps, ReactElement } from 'react';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { HStack } from '@/components/ui/layout';
+import { Row, Rows } from '@/components/ui/row';
+import { EmptyState } from '@/components/ui/states';
+import { Tile } from '@/components/ui/tile';
+import { dateInFull } from '@/components/progress/dates';
+
+interface Props {
+  pathway: Pathway;
+}
+
+interface SectionsProps<Item> {
+  items: readonly Item[];
+  titleOf: (item: Item) => string;
+  rowOf: (item: Item) => ComponentProps<typeof Row>;
+  empty: ComponentProps<typeof EmptyState>;
+}
+
+/** A card for each title, in the order that the titles first come. */
+function Sections<Item extends { id: string }>(props: SectionsProps<Item>): ReactElement {
+  const { items, titleOf, rowOf, empty } = props;
+  if (items.length === 0) return <EmptyState {...empty} />;
+  return (
+    <>
+      {[...groupBy(items, titleOf)].map(([title, section]) => (
+        <Card key={title} title={title}>
+          <Rows>
+            {section.map((item) => (
+              <Row key={item.id} {...rowOf(item)} />
+            ))}
+          </Rows>
+        </Card>
+      ))}
+    </>
+  );
+}
+
+const monthOf = ({ start }: { start: number }): string => format(start, 'MMMM yyyy');
+
+const eventIcons = {
+  training: 'stopwatch-outline',
+  match: 'american-football-outline',
+  event: 'calendar-outline',
+} as const;
+
+export function ScheduleTab({ pathway }: Props): ReactElement {
+  return (
+    <Sections
+      items={pathway.schedule}
+      titleOf={monthOf}
+      rowOf={({ type, title, start, location, cancelled }) => ({
+        icon: eventIcons[type],
+        title,
+        caption: [format(start, 'EEE d MMM'), location].filter(Boolean).join(' · '),
+        ...(cancelled
+          ? { trailing: <Badge tone="danger" label="Cancelled" /> }
+          : { value: format(start, 'HH:mm') }),
+      })}
+      empty={{
+        icon: 'calendar-outline',
+        title: 'Nothing coming up',
+        message: "Your team's trainings and matches appear here once they are planned.",
+      }}
+    />
+  );
+}
+
+const goalSections = {
+  proposed: { title: 'Waiting for your coach', icon: 'hourglass-outline' },
+  active: { title: 'Working on', icon: 'flag-outline' },
+  achieved: { title: 'Achieved', icon: 'checkmark-circle-outline' },
+  declined: { title: 'Declined', icon: 'close-circle-outline' },
+} as const;
+
+export function GoalsTab({ pathway: { goals } }: Props): ReactElement {
+  return (
+    <Sections
+      items={Object.keys(goalSections).flatMap((key) =>
+        goals.filter(({ status }) => status === key),
+      )}
+      titleOf={({ status }) => goalSections[status].title}
+      rowOf={({ text, status, proposedBy, dueDate }) => ({
+        icon: goalSections[status].icon,
+        title: text,
+        caption: [
+          proposedBy === 'player' ? 'Proposed by you' : 'Set by your coach',
+          dueDate && `due ${dateInFull(dueDate)}`,
+        ]
+          .filter(Boolean)
+          .join(' · '),
+      })}
+      empty={{
+        icon: 'flag-outline',
+        title: 'No goals yet',
+        message: 'Propose something that you want to work on.',
+      }}
+    />
+  );
+}
+
+function resultOf({ finished, score: { us, them } }: PathwayMatch): string {
+  if (!finished) return 'Not finished';
+  return us === them ? 'Drew' : us > them ? 'Won' : 'Lost';
+}
+
+function partIn({ played }: PathwayMatch): string {
+  if (!played) return 'Not on the team sheet';
+  return `${played.minutes} min · No. ${played.shirt} · ${played.starts ? 'started' : 'bench'}`;
+}
+
+export function MatchesTab({ pathway }: Props): ReactElement {
+  return (
+    <Sections
+      items={pathway.matches}
+      titleOf={monthOf}
+      rowOf={(match) => {
+        const { us, them } = match.score;
+        return {
+          title: `v ${match.opponent}`,
+          caption: `${resultOf(match)} · ${format(match.start, 'EEE d MMM')}\n${partIn(match)}`,
+          trailing: (
+            <HStack gap="xs" accessible role="img" aria-label={`Us ${us}, them ${them}`}>
+              <Tile size="sm" side="left" value={us} tone={us > them ? 'dark' : 'quiet'} />
+              <Tile size="sm" side="right" value={them} tone={them > us ? 'dark' : 'quiet'} />
+            </HStack>
+          ),
+        };
+      }}
+      empty={{
+        icon: 'american-football-outline',
+        title: 'No matches yet',
+        message: 'Results and your minutes appear here after kick-off.',
+      }}
+    />
+  );
+}
+
+export function TestsTab({ pathway }: Props): ReactElement {
+  return (
+    <Sections
+      items={pathway.tests}
+      titleOf={({ name }) => name}
+      rowOf={({ value, unit, date }) => ({ title: `${value} ${unit}`, caption: dateInFull(date) })}
+      empty={{
+        icon: 'speedometer-outline',
+        title: 'No test results yet',
+        message: 'Sprint times, lifts and other results appear here when your coach records them.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { usePathway } from '@/api/pathway';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Row } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { signOut } from '@/lib/session';
+
+/** It needs no pathway, so that a player can sign out with sharing off or with no signal. */
+export function PlayerAccountScreen(): ReactElement {
+  const player = usePathway().data?.player;
+  const [leaving, setLeaving] = useState(false);
+  return (
+    <Screen title="Settings" right="none">
+      {player && (
+        <Card title="Signed in as">
+          <Row
+            icon="person-outline"
+            title={player.name}
+            caption={`${player.teamName} · ${player.programName}`}
+          />
+        </Card>
+      )}
+      <Card title="Your data">
+        <Text color="secondary">
+          Your pathway is read from your club each time, and is not stored on this device. Ask your
+          coach to correct your details, or for a copy of all that the club holds on you.
+        </Text>
+      </Card>
+      <Button
+        variant="outline"
+        icon="log-out-outline"
+        label="Sign out"
+        onPress={() => setLeaving(true)}
+      />
+      <ConfirmSheet
+        visible={leaving}
+        title="Sign out?"
+        message="You will need a new code to sign in again."
+        confirmLabel="Sign out"
+        onConfirm={signOut}
+        onClose={() => setLeaving(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  CODE_MINUTES,
+  codeAnswerSchema,
+  codeRequestSchema,
+  dobAnswerSchema,
+} from '@gainline/shared/pathway/player-sign-in';
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { requestCode, verifyCode, verifyDob, type Applicant } from '@/api/pathway-sign-in';
+import { ServerField } from '@/components/account/server-field';
+import { Banner } from '@/components/ui/banner';
+import { BrandGround } from '@/components/ui/brand-ground';
+import { Button } from '@/components/ui/button';
+import { DateField } from '@/components/ui/date-field';
+import { TextField } from '@/components/ui/text-field';
+import { useForm } from '@/components/ui/use-form';
+import { useGoBack } from '@/components/ui/use-go-back';
+import { serverAddressSchema } from '@/lib/server-address';
+import { useSession } from '@/lib/session';
+
+const applicantSchema = codeRequestSchema.extend({ server: serverAddressSchema });
+
+type Progress = Applicant &
+  ({ step: 'email' } | { step: 'code' } | { step: 'dob'; ticket: string });
+
+interface StepProps {
+  applicant: Applicant;
+  goTo: (progress: Progress) => void;
+}
+
+export function PlayerSignInScreen(): ReactElement {
+  const device = useSession((state) => state.device);
+  const [progress, goTo] = useState<Progress>({
+    step: 'email',
+    server: device?.server ?? '',
+    email: '',
+  });
+
+  if (device?.session)
+    return <Redirect href={device.session.kind === 'player' ? '/pathway' : '/'} />;
+  const props = { applicant: { server: progress.server, email: progress.email }, goTo };
+  if (progress.step === 'email') return <EmailStep {...props} />;
+  if (progress.step === 'code') return <CodeStep {...props} />;
+  return <DobStep {...props} ticket={progress.ticket} />;
+}
+
+function EmailStep({ applicant, goTo }: StepProps): ReactElement {
+  const goBack = useGoBack('/sign-in');
+  const form = useForm(applicantSchema, applicant);
+  const submit = form.submit(async (entered) => {
+    await requestCode(entered);
+    goTo({ ...entered, step: 'code' });
+  });
+  return (
+    <BrandGround
+      title="Player sign-in"
+      message="You need no account. Enter the e-mail that your coach has on file, and we will send you a code."
+    >
+      {form.error && <Banner tone="danger" message={form.error} />}
+      <ServerField {...form.field('server')} />
+      <TextField
+        label="E-mail"
+        kind="email"
+        autoComplete="email"
+        returnKeyType="send"
+        onSubmitEditing={submit}
+        {...form.field('email')}
+      />
+      <Button label="Send code" busy={form.busy} onPress={submit} />
+      <Button variant="link" label="Are you a coach?" onPress={goBack} />
+    </BrandGround>
+  );
+}
+
+function CodeStep({ applicant, goTo }: StepProps): ReactElement {
+  const form = useForm(codeAnswerSchema, { code: '' });
+  const submit = form.submit(async ({ code }) =>
+    goTo({ ...applicant, step: 'dob', ticket: await verifyCode(applicant, code) }),
+  );
+  return (
+    <BrandGround
+      title="Enter your code"
+      message={`If a pathway is shared with ${applicant.email}, a code is on its way. It lasts ${CODE_MINUTES} minutes.`}
+    >
+      {form.error && <Banner tone="danger" message={form.error} />}
+      <TextField
+        label="6-digit code"
+        kind="code"
+        autoFocus
+        onSubmitEditing={submit}
+        {...form.field('code')}
+      />
+      <Button label="Continue" busy={form.busy} onPress={submit} />
+      <Button
+        variant="link"
+        label="Get a new code"
+        onPress={() => goTo({ ...applicant, step: 'email' })}
+      />
+    </BrandGround>
+  );
+}
+
+function DobStep({ applicant, goTo, ticket }: StepProps & { ticket: string }): ReactElement {
+  const form = useForm(dobAnswerSchema, { dob: '' });
+  const submit = form.submit(({ dob }) => verifyDob(applicant, ticket, dob));
+  return (
+    <BrandGround title="One last check" message="Confirm that this is your pathway.">
+      {form.error && <Banner tone="danger" message={form.error} />}
+      <DateField label="Date of birth" {...form.field('dob')} />
+      <Button label="Open my pathway" busy={form.busy} onPress={submit} />
+      <Button
+        variant="link"
+        label="Start again"
+        onPress={() => goTo({ ...applicant, step: 'email' })}
+      />
+    </BrandGround>
+  );
+}
