@@ -6,6 +6,8 @@ export type Topic = (typeof topics)[number];
 
 interface Kind {
   topic: Topic;
+  /** Warns of a deadline, and means nothing once that has passed or been met. */
+  reminds?: true;
   pathTo(refId: string): string;
 }
 
@@ -17,16 +19,17 @@ const aSession: Kind = { topic: 'schedule', pathTo: (id) => `/session/${id}` };
 const kinds = {
   windowOpened: aWindow,
   roundOpened: aRound,
-  windowClosing: aWindow,
-  roundClosing: aRound,
+  windowClosing: { ...aWindow, reminds: true },
+  roundClosing: { ...aRound, reminds: true },
   windowToSeal: aWindow,
   roundToSeal: aRound,
-  scoreSetAside: aWindow,
+  windowScoreSetAside: aWindow,
+  roundScoreSetAside: aRound,
   request: aPlayersGoals,
   goalProposed: aPlayersGoals,
   take: { ...aWindow, topic: 'players' },
-  matchStarting: { topic: 'schedule', pathTo: (id) => `/match/${id}` },
-  sessionStarting: aSession,
+  matchStarting: { topic: 'schedule', reminds: true, pathTo: (id) => `/match/${id}` },
+  sessionStarting: { ...aSession, reminds: true },
   eventReplaced: { topic: 'schedule', pathTo: (id) => `/event/${id}` },
   sessionReplaced: aSession,
   /** The one kind that goes to players. */
@@ -40,6 +43,10 @@ const kindsByName = new Map<string, Kind>(Object.entries(kinds));
 /** Undefined for a kind that is newer than this app. */
 export function topicOf(kind: string): Topic | undefined {
   return kindsByName.get(kind)?.topic;
+}
+
+export function isReminder(kind: string): boolean {
+  return kindsByName.get(kind)?.reminds ?? false;
 }
 
 /** The screen that a notification opens. */

@@ -26,7 +26,9 @@ export function localPushGateway(tx: Transaction): PushGateway {
     register: async () => {},
 
     async send(messages) {
-      for (const [id, { key, ...content }] of await unsent(tx, messages)) {
+      for (const [id, message] of await unsent(tx, messages)) {
+        const { recipientId, kind, refId, title, aboutPlayerId } = message;
+        const content = { recipientId, kind, refId, title, aboutPlayerId };
         tx.put({ table: 'notifications', row: { ...content, id, read: false, createdAt: tx.now } });
       }
     },

@@ -1,3 +1,153 @@
+import type { StaffScore } from '@gainline/shared/evaluation/staff-score';
+import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
+import type { Message } from '@gainline/shared/notifications/message';
+import { playerName, subjectOf } from '@gainline/shared/notifications/subject';
+import type { RowReader } from '@gainline/shared/protocol/rows';
 import type { Reaction } from '../ledger/ledger';
+import type { Change } from '../ledger/workspace';
+import { teamOf } from '../sync/access';
+import { localPushGateway } from './push-gateway';
 
-export const notifyCoaches: Reaction = async () => {};
+type ChangeTo<Name extends Change['table']> = Extract<Change, { table: Name }>;
+
+const coachName = (rows: RowReader, userId: string): string =>
+  rows.get('users', userId)?.name ?? 'A colleague';
+
+const isReadyToSeal = ({ status, submittedBy }: EvaluationWindow): boolean =>
+  status === 'closed' && submittedBy.length > 0;
+
+function ofWindow(rows: RowReader, change: ChangeTo<'windows'>, now: number): Message[] {
+  // Work done offline arrives in one go, so the window may already have moved on.
+  const window = rows.get('windows', change.after.id) ?? change.after;
+  const opened = !change.before && statusAt(window, now) === 'open';
+  const becameReady =
+    isReadyToSeal(change.after) && !(change.before && isReadyToSeal(change.before));
+  if (!opened && !(becameReady && isReadyToSeal(window))) return [];
+
+  const { scope, name, ...about } = subjectOf(rows, window);
+  const messages: Message[] = opened
+    ? window.raterIds.map((recipientId) => ({
+        ...about,
+        recipientId,
+        kind: `${scope}Opened`,
+        key: about.refId,
+        title: `${name} is open for your scores`,
+      }))
+    : [
+        {
+          ...about,
+          recipientId: window.leadCoachId,
+          kind: `${scope}ToSeal`,
+          key: about.refId,
+          title: `${name} is ready to seal`,
+        },
+      ];
+  return messages.filter(({ recipientId }) => recipientId !== change.cause?.userId);
+}
+
+const whySetAside: Record<NonNullable<StaffScore['setAside']>['reason'], string> = {
+  afterSeal: 'arrived after the seal',
+  afterReveal: 'came after you were shown the others',
+  changedAfterClose: 'were changed after the close',
+  cancelled: 'arrived after it was cancelled',
+};
+
+function ofScore(rows: RowReader, { before, after }: ChangeTo<'staffScores'>): Message[] {
+  const { setAside, coachId, windowId } = after;
+  if (!setAside || setAside.at === before?.setAside?.at) return [];
+  const window = rows.get('windows', windowId);
+  if (!window) return [];
+
+  const { scope, name, ...about } = subjectOf(rows, window);
+  const tell = (recipientId: string, whose: string): Message => ({
+    ...about,
+    recipientId,
+    kind: `${scope}ScoreSetAside`,
+    key: `${about.refId}/${coachId}/${setAside.reason}`,
+    title: `${name}: scores from ${whose} ${whySetAside[setAside.reason]} and do not count`,
+  });
+  const leadHears = setAside.reason === 'afterSeal' && window.leadCoachId !== coachId;
+  return [
+    tell(coachId, 'you'),
+    ...(leadHears ? [tell(window.leadCoachId, coachName(rows, coachId))] : []),
+  ];
+}
+
+function ofPlayer(
+  rows: RowReader,
+  { table, before, after }: ChangeTo<'requests' | 'goals' | 'takes'>,
+  { kind, refId, deed }: Pick<Message, 'kind' | 'refId'> & { deed: string },
+): Message[] {
+  if (before) return [];
+  return (teamOf(rows, table, after)?.coachIds ?? []).map((recipientId) => ({
+    recipientId,
+    kind,
+    key: after.id,
+    refId,
+    title: `${playerName(rows, after.playerId)} ${deed}`,
+    aboutPlayerId: after.playerId,
+  }));
+}
+
+/** Tells a coach that their edit was replaced by a colleague who had not seen it. */
+function ofEdit(rows: RowReader, change: ChangeTo<'events' | 'sessions'>): Message[] {
+  const { table, before, after, cause } = change;
+  const basedOn = cause?.entry.payload.basedOn;
+  if (!before || before.updatedBy === after.updatedBy) return [];
+  if (typeof basedOn !== 'number' || basedOn >= before.updatedAt) return [];
+  const lost = table === 'events' ? 'change to' : 'plan for';
+  return [
+    {
+      recipientId: before.updatedBy,
+      kind: table === 'events' ? 'eventReplaced' : 'sessionReplaced',
+      key: `${after.id}/${before.updatedAt}`,
+      refId: after.id,
+      title: `A later edit by ${coachName(rows, after.updatedBy)} replaced your ${lost} ${before.title}`,
+      aboutPlayerId: null,
+    },
+  ];
+}
+
+function newsOf(rows: RowReader, change: Change, now: number): Message[] {
+  switch (change.table) {
+    case 'windows':
+      return ofWindow(rows, change, now);
+    case 'staffScores':
+      return ofScore(rows, change);
+    case 'events':
+    case 'sessions':
+      return ofEdit(rows, change);
+    case 'requests': {
+      const { status, playerId: refId } = change.after;
+      const news = { kind: 'request', refId, deed: 'asked for an evaluation' } as const;
+      return status === 'pending' ? ofPlayer(rows, change, news) : [];
+    }
+    case 'goals': {
+      const { status, playerId: refId } = change.after;
+      const news = { kind: 'goalProposed', refId, deed: 'proposed a goal' } as const;
+      return status === 'proposed' ? ofPlayer(rows, change, news) : [];
+    }
+    case 'takes': {
+      const refId = change.after.evaluationId;
+      return ofPlayer(rows, change, { kind: 'take', refId, deed: 'added a take on an evaluation' });
+    }
+    default:
+      return [];
+  }
+}
+
+/** A coach who has left the team hears no more of it. */
+function toCurrentStaff(rows: RowReader, change: Change, messages: Message[]): Message[] {
+  if (messages.length === 0) return messages;
+  const staff = teamOf(rows, change.table, change.after)?.coachIds ?? [];
+  return messages.filter(({ recipientId }) => staff.includes(recipientId));
+}
+
+export const notifyCoaches: Reaction = async (tx, changes) => {
+  // Rows handed back after a restore were news the first time round.
+  const fresh = changes.filter(({ cause }) => cause?.entry.op !== 'restore');
+  const messages = await tx.read((rows) =>
+    fresh.flatMap((change) => toCurrentStaff(rows, change, newsOf(rows, change, tx.now))),
+  );
+  await localPushGateway(tx).send(messages);
+};

@@ -1,0 +1,101 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+import type { RowReader } from '../protocol/rows';
+import { isReminder, targetOf, topicOf, type Topic } from './kinds';
+import { notificationId } from './message';
+import type { Notification } from './notification';
+import { remindersOf } from './reminders';
+
+/** A notification as the device's own system shows it. */
+export interface LocalAlert {
+  id: string;
+  title: string;
+  path: string;
+}
+
+export interface TimedAlert extends LocalAlert {
+  at: number;
+}
+
+const timesById = z.record(z.string(), z.number());
+
+/** What a device keeps so that it alerts nobody twice. */
+export const alertMemorySchema = z.object({ dealtWith: timesById, scheduled: timesById });
+export type AlertMemory = z.infer<typeof alertMemorySchema>;
+
+interface Situation {
+  rows: RowReader;
+  userId: string;
+  now: number;
+  muted: readonly Topic[];
+  /** Whether the device will fire an alert while the app is closed. */
+  canSchedule: boolean;
+  /** Undefined after a first sync, whose records are a backlog and not news. */
+  memory: AlertMemory | undefined;
+}
+
+interface AlertPlan {
+  show: LocalAlert[];
+  schedule: TimedAlert[];
+  memory: AlertMemory;
+}
+
+const NEWS_FOR_MS = millisecondsInDay;
+const REMEMBER_FOR_MS = 3 * millisecondsInDay;
+
+/** iOS keeps only 64 scheduled alerts for an app. */
+const MOST_SCHEDULED = 60;
+
+export function alertOf(
+  notification: Pick<Notification, 'id' | 'title' | 'kind' | 'refId'>,
+): LocalAlert {
+  return { id: notification.id, title: notification.title, path: targetOf(notification) };
+}
+
+/** Decides what a coach's device shows now, and what it holds ready for later. */
+export function planAlerts({
+  rows,
+  userId,
+  now,
+  muted,
+  canSchedule,
+  memory,
+}: Situation): AlertPlan {
+  const isWanted = ({ kind }: { kind: string }): boolean =>
+    !muted.some((topic) => topic === topicOf(kind));
+
+  const fired = Object.entries(memory?.scheduled ?? {}).filter(([, at]) => at <= now);
+  const dealtWith = new Map(
+    [...Object.entries(memory?.dealtWith ?? {}), ...fired].filter(
+      ([, at]) => at > now - REMEMBER_FOR_MS,
+    ),
+  );
+
+  const deadlines = { events: rows.all('events'), windows: rows.all('windows') };
+  const reminders = new Map(
+    remindersOf(rows, deadlines, now)
+      .filter(({ recipientId }) => recipientId === userId)
+      .map((reminder) => [notificationId(reminder), reminder]),
+  );
+  const schedule = [...reminders]
+    .filter(([id, each]) => canSchedule && each.at > now && isWanted(each) && !dealtWith.has(id))
+    .map(([id, each]) => ({ ...alertOf({ ...each, id }), at: each.at }))
+    .sort((a, b) => a.at - b.at)
+    .slice(0, MOST_SCHEDULED);
+  const scheduled = Object.fromEntries(schedule.map(({ id, at }) => [id, at]));
+
+  const arrived = rows
+    .all('notifications')
+    .filter(({ id }) => !dealtWith.has(id) && !(id in scheduled))
+    .filter(({ createdAt }) => createdAt > now - NEWS_FOR_MS)
+    .sort((a, b) => a.createdAt - b.createdAt);
+  for (const { id, createdAt } of arrived) dealtWith.set(id, createdAt);
+
+  const isNews = (record: Notification): boolean =>
+    !record.read && isWanted(record) && (!isReminder(record.kind) || reminders.has(record.id));
+  return {
+    show: memory ? arrived.filter(isNews).map(alertOf) : [],
+    schedule,
+    memory: { dealtWith: Object.fromEntries(dealtWith), scheduled },
+  };
+}
