@@ -31,3 +31,8 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: jest.fn(async (options) => saved.delete(options?.service)),
   };
 });
+
+jest.mock('expo-notifications', () => require('./notification-centre'));
+
+// Loading the real one starts timers. The crash reports' own test asks for it.
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));

@@ -1,7 +1,38 @@
-import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
-import { ErrorState } from '@/components/ui/states';
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { reportCrash } from '@/lib/crash-reports';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  return <ErrorState message="Something went wrong. Your work is safe." onRetry={retry} />;
+/** The engine lives outside React, so it keeps the coach's work and goes on sending it. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => reportCrash(error), [error]);
+
+  const goHome = (): void => {
+    router.replace('/');
+    void retry();
+  };
+
+  return (
+    <Screen
+      title="Gainline"
+      wordmark
+      left="none"
+      right="none"
+      bottomBar={
+        <>
+          <Button grow variant="quiet" label="Go to Home" onPress={goHome} />
+          <Button grow label="Try again" onPress={retry} />
+        </>
+      }
+    >
+      <EmptyState
+        icon="alert-circle-outline"
+        iconColor="danger"
+        title="This screen hit a problem"
+        message="Everything you saved is safe on this device, and is still being sent."
+      />
+    </Screen>
+  );
 }

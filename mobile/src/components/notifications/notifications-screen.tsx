@@ -1,0 +1,50 @@
+import { targetOf } from '@gainline/shared/notifications/kinds';
+import { markRead } from '@gainline/shared/notifications/mark-read';
+import type { Notification } from '@gainline/shared/notifications/notification';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { useAlertPermission } from '@/hooks/notifications/use-alert-permission';
+import { useEngine } from '@/hooks/store/use-engine';
+import { useRecord } from '@/hooks/store/use-record';
+import { useAllRows } from '@/hooks/store/use-rows';
+import { useServerNow } from '@/hooks/store/use-server-now';
+import { AlertsInvitation } from './alerts-invitation';
+import { NotificationList } from './notification-list';
+
+export function NotificationsScreen(): ReactElement {
+  const engine = useEngine();
+  const record = useRecord();
+  const now = useServerNow(60_000);
+  const [permission] = useAlertPermission();
+  const notifications = useAllRows('notifications');
+  const unreadIds = notifications.flatMap(({ id, read }) => (read ? [] : id));
+
+  const open = (notification: Notification): void => {
+    void record(markRead([notification.id]));
+    router.navigate(targetOf(notification) as Href);
+  };
+
+  const markAll = unreadIds.length > 0 && (
+    <Button
+      grow
+      variant="quiet"
+      label="Mark all as read"
+      onPress={() => record(markRead(unreadIds))}
+    />
+  );
+
+  return (
+    <Screen title="Notifications" body="list" bottomBar={markAll}>
+      <NotificationList
+        notifications={notifications}
+        now={now}
+        onOpen={open}
+        onRefresh={() => engine.sync()}
+        header={permission === 'unasked' && <AlertsInvitation />}
+        emptyMessage="You will hear of evaluations to score or seal, word from players, and matches and sessions about to start."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { alertMemorySchema, planAlerts } from '@gainline/shared/notifications/alert-plan';
+import { topics } from '@gainline/shared/notifications/kinds';
+import type { Engine } from '@gainline/sync/engine';
+import { AppState } from 'react-native';
+import { z } from 'zod';
+import { reportCrash } from './crash-reports';
+import { holdsEverything } from './first-sync';
+import {
+  canScheduleAlerts,
+  clearAlerts,
+  readAlertPermission,
+  scheduleAlerts,
+  showAlert,
+} from './local-notifications';
+import { useSession } from './session';
+
+export const MUTED_NOTE = 'muted-topics';
+export const mutedSchema = z.array(z.enum(topics));
+
+const MEMORY_NOTE = 'alerts';
+
+/** Keeps this work away from the tap that caused it. */
+const SETTLE_MS = 300;
+
+let lastTurn = Promise.resolve();
+
+/** One at a time, or two runs could both find the same record new. */
+function inTurn(work: () => Promise<void>): Promise<void> {
+  return (lastTurn = lastTurn.then(work).catch(reportCrash));
+}
+
+async function bringUpToDate(engine: Engine): Promise<void> {
+  const permission = await readAlertPermission();
+  if (engine !== useSession.getState().engine || !holdsEverything(engine)) return;
+
+  const { rows, userId, notes } = engine;
+  const now = engine.now();
+  const remembered = alertMemorySchema.safeParse(notes.get(MEMORY_NOTE)).data;
+  const { show, schedule, memory } = planAlerts({
+    rows,
+    userId,
+    now,
+    muted: mutedSchema.safeParse(notes.get(MUTED_NOTE)).data ?? [],
+    canSchedule: canScheduleAlerts && permission === 'granted',
+    memory: remembered,
+  });
+
+  const deviceAhead = Date.now() - now;
+  if (JSON.stringify(memory) !== JSON.stringify(remembered)) await notes.set(MEMORY_NOTE, memory);
+  for (const alert of show) await showAlert(alert);
+  await scheduleAlerts(schedule.map((alert) => ({ ...alert, at: alert.at + deviceAhead })));
+}
+
+/** Shows the signed-in coach what has arrived, and schedules their deadlines. Never rejects. */
+export function refreshAlerts(): Promise<void> {
+  const { engine } = useSession.getState();
+  return engine ? inTurn(() => bringUpToDate(engine)) : lastTurn;
+}
+
+function inputsOf(engine: Engine): unknown[] {
+  const tables = ['notifications', 'events', 'windows', 'teams'] as const;
+  const lists = tables.map((table) => engine.rows.all(table));
+  return [holdsEverything(engine), engine.notes.get(MUTED_NOTE), ...lists];
+}
+
+function watch(engine: Engine): () => void {
+  let seen: unknown[] = [];
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const look = (): void => {
+    timer = undefined;
+    const inputs = inputsOf(engine);
+    if (inputs.some((input, index) => input !== seen[index])) void refreshAlerts();
+    seen = inputs;
+  };
+  const lookSoon = (): void => void (timer ??= setTimeout(look, SETTLE_MS));
+
+  lookSoon();
+  const unsubscribe = engine.subscribe(lookSoon);
+  // Timers stop in the background, and permission can change there.
+  const comings = AppState.addEventListener('change', () => void refreshAlerts());
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+    comings.remove();
+  };
+}
+
+/** Keeps the device's alerts in step with whoever is signed in. Returns a function that stops. */
+export function startAlerts(): () => void {
+  let stopWatching: (() => void) | undefined;
+  return useSession.subscribe(({ engine, device }, before) => {
+    if (engine !== before.engine) {
+      stopWatching?.();
+      stopWatching = engine && watch(engine);
+    }
+    if (before.device?.session && !device?.session) {
+      void inTurn(async () => {
+        await clearAlerts();
+        await before.engine?.notes.set(MEMORY_NOTE, undefined);
+      });
+    }
+  });
+}
