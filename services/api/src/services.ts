@@ -14,8 +14,12 @@ export interface Services extends Database {
 }
 
 export async function openServices(settings: Settings): Promise<Services> {
+  return servicesOn(await openDatabase(settings), settings);
+}
+
+export function servicesOn(database: Database, settings: Settings): Services {
   return {
-    ...(await openDatabase(settings)),
+    ...database,
     settings,
     now: Date.now,
     newId: randomUUID,

@@ -1,15 +1,25 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
+const wholeNumber = (max: number, advice: string) =>
+  z.coerce.number(advice).int(advice).min(0, advice).max(max, advice);
+
+const address = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `Give an address like ${example}`, abort: true });
+
+const hasNoPath = (url: string): boolean => new URL(url).pathname === '/';
+
 const environmentSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: wholeNumber(65_535, 'Give a port from 0 to 65535.').default(3000),
   HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUBLIC_URL: address(/^https?$/, 'https://rugby.example.org')
+    .refine(hasNoPath, 'Gainline needs a host name of its own, with no path.')
+    .optional(),
   GAINLINE_DATA: z.string().optional(),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/gainline').optional(),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
   MAIL_FROM: z.string().default('Gainline <gainline@localhost>'),
-  TRUST_PROXY: z.coerce.number('Give the number of proxies in front.').int().min(0).default(0),
+  TRUST_PROXY: wholeNumber(10, 'Give the number of proxies in front, such as 1.').default(0),
 });
 
 export interface Settings {
@@ -27,7 +37,10 @@ export interface Settings {
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.entries(environment).filter(([, value]) => value !== '');
   const { data: env, error } = environmentSchema.safeParse(Object.fromEntries(given));
-  if (error) throw new Error(`A setting is wrong.\n${z.prettifyError(error)}`);
+  if (error) {
+    const faults = error.issues.map(({ path, message }) => `${path.join()} is wrong. ${message}`);
+    throw new Error(faults.join('\n'));
+  }
   return {
     port: env.PORT,
     host: env.HOST,

@@ -1,3 +1,4 @@
+import { backUpDaily } from './backup/backups';
 import { allProgramIds } from './ledger/ledger-state';
 import { sendReminders } from './notifications/reminders';
 import type { Services } from './services';
@@ -9,8 +10,9 @@ const EVERY_MS = 30_000;
 export async function runDueWork(services: Services): Promise<void> {
   const { db, now } = services;
   for (const programId of await allProgramIds(db)) {
-    await closeDueWindows(services, programId);
-    await sendReminders(services, programId);
+    for (const job of [closeDueWindows, sendReminders]) {
+      await job(services, programId).catch(services.reportFault);
+    }
   }
   await db.deleteFrom('attempts').where('resetsAt', '<=', now()).execute();
   for (const table of ['signIns', 'oneTimeLinks', 'playerCodes'] as const) {
@@ -18,11 +20,18 @@ export async function runDueWork(services: Services): Promise<void> {
   }
 }
 
+async function backUpIfDue({ db, settings, now }: Services): Promise<void> {
+  if (settings.databaseUrl || (await allProgramIds(db)).length === 0) return;
+  await backUpDaily(settings, now());
+}
+
 /** Returns a function that stops the timers and waits for the work in hand. */
 export function startTimers(services: Services): () => Promise<void> {
   let running = Promise.resolve();
   const timer = setInterval(() => {
-    running = running.then(() => runDueWork(services)).catch(services.reportFault);
+    for (const job of [runDueWork, backUpIfDue]) {
+      running = running.then(() => job(services)).catch(services.reportFault);
+    }
   }, EVERY_MS);
   return () => {
     clearInterval(timer);

@@ -34,6 +34,18 @@ export async function findSignIn(
     .selectAll()
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now())
+    // A sign-in that was under way when its account was removed outlives the removal.
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('users')
+            .select('id')
+            .whereRef('users.programId', '=', 'signIns.programId')
+            .whereRef('users.id', '=', 'signIns.subjectId')
+            .where('removed', '=', 1),
+        ),
+      ),
+    )
     .executeTakeFirst();
   if (!signIn) return undefined;
 

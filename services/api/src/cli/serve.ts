@@ -4,40 +4,70 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Command } from 'commander';
 import { issueLink } from '../accounts/one-time-links';
+import { whileLocked } from '../db/folder-lock';
+import type { App } from '../http/routes';
 import { createServer } from '../http/server';
 import { allProgramIds } from '../ledger/ledger-state';
-import { openServices, type Services } from '../services';
+import type { Services } from '../services';
 import { readSettings, type Settings } from '../settings';
 import { startTimers } from '../timers';
+import { withServices } from './with-services';
 
 const WEB_FOLDER = fileURLToPath(new URL('../../../../mobile/dist', import.meta.url));
 
-/** Serves until the process is told to stop. `prepare` gives what to print once it is listening. */
-export async function serve(
-  settings: Settings,
-  prepare: (services: Services) => Promise<string>,
-): Promise<void> {
-  const services = await openServices(settings);
+/** Gives what to print once the server is listening. */
+type Prepare = (services: Services) => Promise<string>;
+
+const listenFaults: Record<string, string> = {
+  EADDRINUSE: 'another program is using that port. Stop it, or set PORT to a free one.',
+  EACCES: 'this user may not open that port. Set PORT to 1024 or more.',
+  EADDRNOTAVAIL: 'this machine has no such address. Check HOST.',
+};
+
+async function listen(app: App, settings: Settings): Promise<void> {
+  const { host, port } = settings;
+  await app.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
+    const reason = listenFaults[cause.code ?? ''] ?? cause.message;
+    throw new Error(`Cannot listen on ${host}:${port}: ${reason}`, { cause });
+  });
+  const given = (app.server.address() as AddressInfo).port;
+  settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${given}`);
+}
+
+/** The handlers stay, because under npm one Ctrl-C arrives twice. */
+function toldToStop(): Promise<void> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
+  });
+}
+
+function describe({ publicUrl, databaseUrl, dataFolder, smtpUrl }: Settings): string[] {
+  const mail = `SMTP_URL is not set, so mail is written to ${join(dataFolder, 'mail')}`;
+  return [
+    `Gainline is running at ${publicUrl}`,
+    `Data is kept in ${databaseUrl ? 'PostgreSQL' : dataFolder}`,
+    ...(smtpUrl ? [] : [mail]),
+  ];
+}
+
+async function serveUntilStopped(services: Services, prepare: Prepare): Promise<void> {
+  const stopped = toldToStop();
   const app = await createServer(services, existsSync(WEB_FOLDER) ? WEB_FOLDER : undefined);
-  await app.listen({ port: settings.port, host: settings.host });
-  const { port } = app.server.address() as AddressInfo;
-  settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
-  const greeting = await prepare(services);
   const stopTimers = startTimers(services);
-
-  const stop = async (): Promise<void> => {
-    await app.close();
-    await stopTimers();
-    await services.db.destroy();
-  };
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
-
-  console.log(`Gainline is running at ${settings.publicUrl}`);
-  console.log(`Data is kept in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataFolder}`);
-  if (!settings.smtpUrl) {
-    console.log(`SMTP_URL is not set, so mail is written to ${join(settings.dataFolder, 'mail')}`);
+  try {
+    await listen(app, services.settings);
+    console.log([...describe(services.settings), await prepare(services)].join('\n'));
+    await stopped;
+  } finally {
+    await Promise.all([app.close(), stopTimers()]);
   }
-  console.log(greeting);
+}
+
+/** Resolves once the process has been told to stop, and has finished what it was doing. */
+export function serve(settings: Settings, prepare: Prepare): Promise<void> {
+  return whileLocked(settings, () =>
+    withServices((services) => serveUntilStopped(services, prepare), settings),
+  );
 }
 
 async function offerSetUp(services: Services): Promise<string> {

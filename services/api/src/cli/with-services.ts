@@ -1,9 +1,12 @@
 import { openServices, type Services } from '../services';
 import { readSettings } from '../settings';
 
-/** For commands that do one job on the database. They can run beside a server. */
-export async function withServices(job: (services: Services) => Promise<void>): Promise<void> {
-  const services = await openServices(readSettings(process.env));
+/** Opens the database for one job. It takes no lock, so the job can run beside a server. */
+export async function withServices(
+  job: (services: Services) => Promise<void>,
+  settings = readSettings(process.env),
+): Promise<void> {
+  const services = await openServices(settings);
   try {
     await job(services);
   } finally {

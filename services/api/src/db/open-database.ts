@@ -33,22 +33,32 @@ export function connectSqlite(source: string | Buffer): Database {
 export function connectPostgres(connectionString: string): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types });
-  // An idle connection that breaks is replaced. Without a listener it would end the process.
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 15_000 });
+  // A connection that breaks, idle or in use, is replaced. Unheard, it would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (error) => console.error(`PostgreSQL connection lost: ${error.message}`));
   return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), pool };
 }
 
-export async function openDatabase({ dataFolder, databaseUrl }: Settings): Promise<Database> {
-  mkdirSync(dataFolder, { recursive: true, mode: 0o700 });
-  const database = databaseUrl
-    ? connectPostgres(databaseUrl)
-    : connectSqlite(sqliteFileIn(dataFolder));
+/** Brings the database to this version's format, or else closes it. */
+export async function migrated(database: Database): Promise<Database> {
   try {
     await migrate(database);
+    return database;
   } catch (error) {
     await database.db.destroy();
     throw error;
   }
-  return database;
+}
+
+export async function openDatabase({ dataFolder, databaseUrl }: Settings): Promise<Database> {
+  const file = sqliteFileIn(dataFolder);
+  try {
+    mkdirSync(dataFolder, { recursive: true, mode: 0o700 });
+    return await migrated(databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(file));
+  } catch (cause) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    const place = databaseUrl ? 'the database at DATABASE_URL' : file;
+    throw new Error(`Cannot open ${place}: ${message || code}`, { cause });
+  }
 }

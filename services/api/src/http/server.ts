@@ -20,7 +20,9 @@ import { pathwayRoutes } from '../pathway/routes';
 import type { Services } from '../services';
 import { syncRoutes } from '../sync/routes';
 import { replyToErrors } from './error-replies';
+import { acceptOnlyJson } from './json-limits';
 import type { App } from './routes';
+import { closeGracefully } from './shutdown';
 import { attachSockets } from './sockets';
 import { serveWebVersion } from './web-version';
 
@@ -42,8 +44,8 @@ export async function createServer(services: Services, webFolder?: string): Prom
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  // A form on another site can post plain text without asking.
-  app.removeContentTypeParser('text/plain');
+  acceptOnlyJson(app);
+  closeGracefully(app);
   replyToErrors(app, services);
 
   await app.register(helmet, {

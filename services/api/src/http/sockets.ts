@@ -1,6 +1,6 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import type { Services } from '../services';
+import { postgresAdapter } from './postgres-adapter';
 import type { App } from './routes';
 
 /** Clients only ever send a token or a slug. */
@@ -12,7 +12,7 @@ export function attachSockets(app: App, { pool, reportFault }: Services): Server
     // Polling would need sticky sessions in front of several servers.
     transports: ['websocket'],
     maxHttpBufferSize: MESSAGE_BYTES,
-    ...(pool && { adapter: createAdapter(pool, { errorHandler: reportFault }) }),
+    ...(pool && { adapter: postgresAdapter(app, pool, reportFault) }),
   });
 
   // Dropping the connections, rather than dismissing the sockets, makes clients reconnect.

@@ -31,6 +31,19 @@ function requireOurProtocol(body: unknown): void {
   }
 }
 
+const list = z.instanceof(Array).catch([]);
+const lists = z.object({ groups: list, unsentWindowIds: list });
+
+/** Checked before each item is, which for a million of them would take seconds. */
+function requireFewEnough(body: unknown): void {
+  const { groups = [], unsentWindowIds = [] } = lists.safeParse(body).data ?? {};
+  const sizeOf = (group: unknown): number => (Array.isArray(group) && group.length) || 1;
+  const entries = groups.reduce((sum: number, group) => sum + sizeOf(group), 0);
+  if (Math.max(entries, unsentWindowIds.length) > syncLimits.entries) {
+    throw new Problem(413, 'tooLarge', `Send at most ${syncLimits.entries} entries at once.`);
+  }
+}
+
 export const userRoom = (userId: string): string => `user:${userId}`;
 
 export const syncRoutes: Routes = (app, services, io) => {
@@ -44,7 +57,10 @@ export const syncRoutes: Routes = (app, services, io) => {
         body: syncRequestSchema,
         response: { 200: syncReplySchema },
       },
-      preValidation: async ({ body }) => requireOurProtocol(body),
+      preValidation: async ({ body }) => {
+        requireOurProtocol(body);
+        requireFewEnough(body);
+      },
       // Every row was checked on its way in, and the device checks the reply.
       serializerCompiler: () => JSON.stringify,
     },
@@ -54,7 +70,10 @@ export const syncRoutes: Routes = (app, services, io) => {
   io.use(identifyCoachSocket(app, services));
   io.on('connection', (socket) => void socket.join(userRoom(socket.data.coach.userId)));
 
-  services.commitListeners.add(({ audience, counter }) => {
+  services.commitListeners.add(({ audience, counter, changes }) => {
     if (audience.length > 0) io.to(audience.map(userRoom)).emit('changed', counter);
+    for (const { table, after } of changes) {
+      if (table === 'users' && after.removed) io.in(userRoom(after.id)).disconnectSockets(true);
+    }
   });
 };

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { createIndex, createSyncedTable, tableWith, type Migration } from './migration';
 
-export const createAccounts: Migration = async (db) => {
+export const createAccounts: Migration = async (db, dialect) => {
   await tableWith(db, 'ledgers', {
     programId: 'text',
     epoch: 'text',
@@ -80,4 +81,10 @@ export const createAccounts: Migration = async (db) => {
   })
     .addPrimaryKeyConstraint('replacedLinks_key', ['programId', 'matchId', 'slug'])
     .execute();
+
+  // Socket.IO's adapter passes messages that are too long for NOTIFY through this table.
+  if (dialect === 'postgres') {
+    await sql`create table broadcasts
+      (id bigserial unique, created_at timestamptz default now(), payload bytea)`.execute(db);
+  }
 };
