@@ -13,10 +13,12 @@ export const eventDetailsSchema = z.object({
 });
 export type EventDetails = z.infer<typeof eventDetailsSchema>;
 
+export const eventTypeSchema = z.enum(['training', 'match', 'event']);
+
 const newEventSchema = eventDetailsSchema.extend({
   id,
   teamId: id,
-  type: z.enum(['training', 'match', 'event']),
+  type: eventTypeSchema,
 });
 
 const eventSchema = newEventSchema.extend(editedFields);

@@ -4,6 +4,10 @@ import { apply, supersede } from '../protocol/outcome';
 import { rule, type Table } from '../protocol/table';
 import { basedOnField, editedBy, editedFields, isLater } from './latest-wins';
 
+export const MOST_BLOCKS = 12;
+export const MOST_DRILLS = 12;
+export const TOO_MANY_BLOCKS = `A session holds at most ${MOST_BLOCKS} blocks.`;
+export const TOO_MANY_DRILLS = `A block holds at most ${MOST_DRILLS} drills.`;
 const MINUTES = 'Enter minutes from 1 to 90.';
 
 export const drillSchema = z.object({
@@ -19,16 +23,16 @@ export type Drill = z.infer<typeof drillSchema>;
 export const blockSchema = z.object({
   id,
   name: requiredText(80, 'Name the block.'),
-  drills: z.array(drillSchema).max(12, 'A block holds at most 12 drills.'),
+  drills: z.array(drillSchema).max(MOST_DRILLS, TOO_MANY_DRILLS),
 });
 export type Block = z.infer<typeof blockSchema>;
 
 /** A session has its event's id, so two coaches who plan one offline write the same row. */
-const planSchema = z.object({
+export const planSchema = z.object({
   id,
   eventId: id,
   title: requiredText(80, 'Enter a title.'),
-  blocks: z.array(blockSchema).max(12, 'A session holds at most 12 blocks.'),
+  blocks: z.array(blockSchema).max(MOST_BLOCKS, TOO_MANY_BLOCKS),
 });
 
 const sessionSchema = planSchema.extend(editedFields);

@@ -1,0 +1,78 @@
+import type { Team } from '@gainline/shared/people/team';
+import { eventTypeSchema } from '@gainline/shared/schedule/event';
+import { createEvent } from '@gainline/shared/schedule/event-commands';
+import { blankFields, eventDaySchema, eventFormSchema } from '@gainline/shared/schedule/event-form';
+import { useState, type ReactElement } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { VStack } from '@/components/ui/layout';
+import { RadioChips } from '@/components/ui/pills';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { showToast } from '@/components/ui/toast';
+import { useForm } from '@/components/ui/use-form';
+import { useGoBack } from '@/components/ui/use-go-back';
+import { useMyTeams } from '@/hooks/players/use-my-teams';
+import { useSave } from '@/hooks/store/use-record';
+import { useServerNow } from '@/hooks/store/use-server-now';
+import { newId } from '@/lib/ids';
+import { EventInputs, RepeatInputs } from './event-inputs';
+import { eventKinds, slotText } from './event-wording';
+import { LeaveGuard } from './leave-guard';
+
+const types = eventTypeSchema.options.map((value) => ({ value, label: eventKinds[value].label }));
+
+export function NewEventScreen({ day }: { day: string | undefined }): ReactElement {
+  const teams = useMyTeams();
+  if (teams.length > 0) {
+    return <NewEventForm teams={teams} day={eventDaySchema.safeParse(day).data} />;
+  }
+  return (
+    <Screen title="New event">
+      <EmptyState
+        icon="people-outline"
+        title="No team yet"
+        message="Every event belongs to a team. If yours does not appear, ask your program’s admin to add you to it."
+      />
+    </Screen>
+  );
+}
+
+function NewEventForm({ teams, day }: { teams: Team[]; day: string | undefined }): ReactElement {
+  const save = useSave();
+  const goBack = useGoBack('/calendar');
+  const now = useServerNow(60_000);
+  const form = useForm(eventFormSchema, blankFields(teams[0]?.id ?? '', now, day));
+  const [saved, setSaved] = useState(false);
+
+  const submit = form.submit(async (event) => {
+    await save(createEvent({ ...event, id: newId() }));
+    setSaved(true);
+    showToast(`Saved${event.repeatUntil ? ' weekly from' : ' for'} ${slotText(event)}`, 'success');
+    goBack();
+  });
+
+  return (
+    <Screen
+      title="New event"
+      right="none"
+      pinned={form.error && <Banner tone="danger" message={form.error} />}
+      bottomBar={<Button grow label="Save event" busy={form.busy || saved} onPress={submit} />}
+    >
+      <Card>
+        <VStack gap="ms">
+          <RadioChips label="Type" options={types} {...form.field('type')} />
+          <RadioChips
+            label="Team"
+            options={teams.map(({ id, name }) => ({ value: id, label: name }))}
+            {...form.field('teamId')}
+          />
+          <EventInputs form={form} />
+          <RepeatInputs form={form} />
+        </VStack>
+      </Card>
+      <LeaveGuard active={form.dirty && !form.busy && !saved} />
+    </Screen>
+  );
+}
