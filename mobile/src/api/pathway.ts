@@ -1,22 +1,37 @@
+import { newsSince, pathToNews } from '@gainline/shared/pathway/news';
 import { NOT_SHARED, pathwaySchema, type Pathway } from '@gainline/shared/pathway/pathway';
 import type { GoalProposal, NewRequest, NewTake } from '@gainline/shared/pathway/player-writes';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { clearAlerts, showAlert } from '@/lib/local-notifications';
 import { signOut } from '@/lib/session';
 import { ApiError } from './call-server';
 import { callApi } from './client';
-import { useChange, type Change } from './use-change';
 import { pathwayNudges } from './pathway-nudges';
 import { queryClient } from './query-client';
+import { useChange, type Change } from './use-change';
 
 const queryKey = ['pathway'];
+
+/** What was already there when the app opened is left to the bell. */
+function announceNews(pathway: Pathway): void {
+  const before = queryClient.getQueryData<Pathway | null>(queryKey);
+  for (const { id, title, refId } of before ? newsSince(before, pathway) : []) {
+    void showAlert({ id, title, path: pathToNews(pathway, refId) });
+  }
+}
 
 /** Null is an answer rather than a failure, so that it replaces what was on show. */
 async function readPathway(): Promise<Pathway | null> {
   try {
-    return await callApi('/api/pathway', pathwaySchema);
+    const pathway = await callApi('/api/pathway', pathwaySchema);
+    announceNews(pathway);
+    return pathway;
   } catch (error) {
     const code = error instanceof ApiError && error.code;
-    if (code === NOT_SHARED) return null;
+    if (code === NOT_SHARED) {
+      await clearAlerts();
+      return null;
+    }
     if (code === 'signedOut') await signOut();
     throw error;
   }

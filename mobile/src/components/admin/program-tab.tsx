@@ -11,12 +11,14 @@ export function ProgramTab(): ReactElement {
   return (
     <>
       <Card title="The Standard">
-        <Row
-          icon="book-outline"
-          title="Edit the Standard"
-          caption="Reword pillars and bands, and publish a new version"
-          onPress={() => router.push('/admin/standard')}
-        />
+        <Rows>
+          <Row
+            icon="book-outline"
+            title="Edit the Standard"
+            caption="Reword pillars and bands, and publish a new version"
+            onPress={() => router.push('/admin/standard')}
+          />
+        </Rows>
       </Card>
       <Card title="Data">
         {download.error && <Banner tone="danger" message={download.error} />}

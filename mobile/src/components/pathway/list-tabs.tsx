@@ -3,18 +3,19 @@ import type { Pathway, PathwayMatch } from '@gainline/shared/pathway/pathway';
 import { format } from 'date-fns/format';
 import type { ComponentProps, ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
-import { Card } from '@/components/ui/card';
+import { CardList } from '@/components/ui/card-list';
 import { HStack } from '@/components/ui/layout';
-import { Row, Rows } from '@/components/ui/row';
+import { Row } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
 import { Tile } from '@/components/ui/tile';
 import { dateInFull } from '@/components/progress/dates';
 
 interface Props {
   pathway: Pathway;
+  onRefresh: () => unknown;
 }
 
-interface SectionsProps<Item> {
+interface SectionsProps<Item> extends Pick<Props, 'onRefresh'> {
   items: readonly Item[];
   titleOf: (item: Item) => string;
   rowOf: (item: Item) => ComponentProps<typeof Row>;
@@ -23,20 +24,16 @@ interface SectionsProps<Item> {
 
 /** A card for each title, in the order that the titles first come. */
 function Sections<Item extends { id: string }>(props: SectionsProps<Item>): ReactElement {
-  const { items, titleOf, rowOf, empty } = props;
-  if (items.length === 0) return <EmptyState {...empty} />;
+  const { items, titleOf, rowOf, empty, onRefresh } = props;
   return (
-    <>
-      {[...groupBy(items, titleOf)].map(([title, section]) => (
-        <Card key={title} title={title}>
-          <Rows>
-            {section.map((item) => (
-              <Row key={item.id} {...rowOf(item)} />
-            ))}
-          </Rows>
-        </Card>
-      ))}
-    </>
+    <CardList
+      items={[...groupBy(items, titleOf).values()].flat()}
+      keyOf={({ id }) => id}
+      sectionOf={titleOf}
+      renderItem={(item) => <Row {...rowOf(item)} />}
+      empty={<EmptyState {...empty} />}
+      onRefresh={onRefresh}
+    />
   );
 }
 
@@ -48,9 +45,10 @@ const eventIcons = {
   event: 'calendar-outline',
 } as const;
 
-export function ScheduleTab({ pathway }: Props): ReactElement {
+export function ScheduleTab({ pathway, onRefresh }: Props): ReactElement {
   return (
     <Sections
+      onRefresh={onRefresh}
       items={pathway.schedule}
       titleOf={monthOf}
       rowOf={({ type, title, start, location, cancelled }) => ({
@@ -77,9 +75,10 @@ const goalSections = {
   declined: { title: 'Declined', icon: 'close-circle-outline' },
 } as const;
 
-export function GoalsTab({ pathway: { goals } }: Props): ReactElement {
+export function GoalsTab({ pathway: { goals }, onRefresh }: Props): ReactElement {
   return (
     <Sections
+      onRefresh={onRefresh}
       items={Object.keys(goalSections).flatMap((key) =>
         goals.filter(({ status }) => status === key),
       )}
@@ -113,9 +112,10 @@ function partIn({ played }: PathwayMatch): string {
   return `${played.minutes} min · No. ${played.shirt} · ${played.starts ? 'started' : 'bench'}`;
 }
 
-export function MatchesTab({ pathway }: Props): ReactElement {
+export function MatchesTab({ pathway, onRefresh }: Props): ReactElement {
   return (
     <Sections
+      onRefresh={onRefresh}
       items={pathway.matches}
       titleOf={monthOf}
       rowOf={(match) => {
@@ -140,9 +140,10 @@ export function MatchesTab({ pathway }: Props): ReactElement {
   );
 }
 
-export function TestsTab({ pathway }: Props): ReactElement {
+export function TestsTab({ pathway, onRefresh }: Props): ReactElement {
   return (
     <Sections
+      onRefresh={onRefresh}
       items={pathway.tests}
       titleOf={({ name }) => name}
       rowOf={({ value, unit, date }) => ({ title: `${value} ${unit}`, caption: dateInFull(date) })}

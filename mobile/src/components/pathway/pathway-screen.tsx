@@ -62,6 +62,7 @@ function PathwayTabs({ pathway, refresh }: { pathway: Pathway; refresh: () => un
   return (
     <Screen
       {...header}
+      body={tab === 'evaluations' ? 'scroll' : 'list'}
       onRefresh={refresh}
       bottomBar={actions[tab]}
       pinned={
@@ -83,7 +84,7 @@ function PathwayTabs({ pathway, refresh }: { pathway: Pathway; refresh: () => un
         </>
       }
     >
-      <Body pathway={pathway} />
+      <Body pathway={pathway} onRefresh={refresh} />
       {sheet === 'goal' && <GoalSheet onClose={close} />}
       {sheet === 'request' && <RequestSheet onClose={close} />}
     </Screen>

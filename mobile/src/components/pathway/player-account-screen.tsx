@@ -3,10 +3,11 @@ import { usePathway } from '@/api/pathway';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { Row } from '@/components/ui/row';
+import { Row, Rows } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { signOut } from '@/lib/session';
+import { PlayerAlertsInvitation } from './player-alerts-invitation';
 
 /** It needs no pathway, so that a player can sign out with sharing off or with no signal. */
 export function PlayerAccountScreen(): ReactElement {
@@ -16,13 +17,16 @@ export function PlayerAccountScreen(): ReactElement {
     <Screen title="Settings" right="none">
       {player && (
         <Card title="Signed in as">
-          <Row
-            icon="person-outline"
-            title={player.name}
-            caption={`${player.teamName} · ${player.programName}`}
-          />
+          <Rows>
+            <Row
+              icon="person-outline"
+              title={player.name}
+              caption={`${player.teamName} · ${player.programName}`}
+            />
+          </Rows>
         </Card>
       )}
+      <PlayerAlertsInvitation />
       <Card title="Your data">
         <Text color="secondary">
           Your pathway is read from your club each time, and is not stored on this device. Ask your

@@ -1,53 +1,54 @@
+import { pathToNews } from '@gainline/shared/pathway/news';
 import type { Pathway } from '@gainline/shared/pathway/pathway';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useMarkRead } from '@/api/pathway';
-import { dateInFull } from '@/components/progress/dates';
-import { Badge } from '@/components/ui/badge';
-import { CardList } from '@/components/ui/card-list';
-import { Row } from '@/components/ui/row';
+import { NotificationList } from '@/components/notifications/notification-list';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState } from '@/components/ui/states';
 import { showToast } from '@/components/ui/toast';
+import { useAlertPermission } from '@/hooks/notifications/use-alert-permission';
+import { useNow } from '@/hooks/use-now';
 import { PathwayPage } from './pathway-page';
+import { PlayerAlertsInvitation } from './player-alerts-invitation';
 
 const header = { title: 'Notifications' };
 
-function openTarget({ evaluations, goals }: Pathway, refId: string): void {
-  if (evaluations.some(({ id }) => id === refId))
-    return router.push(`/pathway/evaluation/${refId}`);
-  router.dismissTo(
-    `/pathway?tab=${goals.some(({ id }) => id === refId) ? 'goals' : 'evaluations'}`,
+export function PlayerNotificationsScreen(): ReactElement {
+  return (
+    <PathwayPage header={header}>
+      {(pathway, refresh) => <News pathway={pathway} refresh={refresh} />}
+    </PathwayPage>
   );
 }
 
-export function PlayerNotificationsScreen(): ReactElement {
+function News({ pathway, refresh }: { pathway: Pathway; refresh: () => unknown }): ReactElement {
+  const now = useNow(60_000);
+  const [permission] = useAlertPermission();
   const markRead = useMarkRead();
+  const unreadIds = pathway.notifications.flatMap(({ id, read }) => (read ? [] : id));
   const read = (ids: string[]) =>
     markRead(ids).catch((error: Error) => showToast(error.message, 'danger'));
+
+  const open = ({ id, refId }: Pathway['notifications'][number]) => {
+    if (unreadIds.includes(id)) void read([id]);
+    router.dismissTo(pathToNews(pathway, refId) as Href);
+  };
+
+  const markAll = unreadIds.length > 0 && (
+    <Button grow variant="quiet" label="Mark all as read" onPress={() => read(unreadIds)} />
+  );
+
   return (
-    <PathwayPage header={header}>
-      {(pathway, refresh) => (
-        <Screen {...header} body="list">
-          <CardList
-            items={pathway.notifications}
-            keyOf={({ id }) => id}
-            onRefresh={refresh}
-            renderItem={(each) => (
-              <Row
-                title={each.title}
-                caption={dateInFull(each.createdAt)}
-                trailing={!each.read && <Badge tone="success" label="New" />}
-                onPress={() => {
-                  if (!each.read) void read([each.id]);
-                  openTarget(pathway, each.refId);
-                }}
-              />
-            )}
-            empty={<EmptyState icon="notifications-outline" title="Nothing new" />}
-          />
-        </Screen>
-      )}
-    </PathwayPage>
+    <Screen {...header} body="list" bottomBar={markAll}>
+      <NotificationList
+        notifications={pathway.notifications}
+        now={now}
+        onOpen={open}
+        onRefresh={refresh}
+        header={permission === 'unasked' && <PlayerAlertsInvitation />}
+        emptyMessage="You will hear when your coach publishes an evaluation, sets a goal or answers you."
+      />
+    </Screen>
   );
 }

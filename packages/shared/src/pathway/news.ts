@@ -1,0 +1,13 @@
+import type { Pathway } from './pathway';
+
+/** The screen that a player's notification opens. */
+export function pathToNews({ evaluations, goals }: Pathway, refId: string): string {
+  if (evaluations.some(({ id }) => id === refId)) return `/pathway/evaluation/${refId}`;
+  return `/pathway?tab=${goals.some(({ id }) => id === refId) ? 'goals' : 'evaluations'}`;
+}
+
+/** The unread notifications that arrived between two readings of a pathway. */
+export function newsSince(before: Pathway, after: Pathway): Pathway['notifications'] {
+  const seen = new Set(before.notifications.map(({ id }) => id));
+  return after.notifications.filter(({ id, read }) => !read && !seen.has(id));
+}
