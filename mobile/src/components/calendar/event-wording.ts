@@ -36,3 +36,12 @@ export function slotText(slot: Slot): string {
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function spokenEvent(event: CalendarEvent): string {
+  const kind = `${event.cancelled ? 'cancelled ' : ''}${event.type}`;
+  return `${event.title}, ${kind}, ${slotText(event)}`;
+}
+
+export function lookOf({ type, cancelled }: CalendarEvent): Omit<EventKind, 'label'> {
+  return cancelled ? { icon: 'close', ink: 'secondary', fill: 'quiet' } : eventKinds[type];
+}

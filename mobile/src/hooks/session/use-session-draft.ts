@@ -7,6 +7,7 @@ import { planSchema } from '@gainline/shared/schedule/session';
 import { saveSession } from '@gainline/shared/schedule/session-commands';
 import { useState } from 'react';
 import { z } from 'zod';
+import { showToast } from '@/components/ui/toast';
 import { useNote } from '../store/use-note';
 import { useRecord } from '../store/use-record';
 import { useRow } from '../store/use-rows';
@@ -52,7 +53,12 @@ export function useSessionDraft(event: CalendarEvent): SessionDraft {
 
   const save = async () => {
     setChecked(true);
-    if (errors.title || errors.day) return false;
+    const problem = errors.title ?? errors.day;
+    if (problem) {
+      // The field may have scrolled out of sight.
+      showToast(`Not saved. ${problem}`, 'danger');
+      return false;
+    }
     if (session && !stored) return true;
     const saved = await record(
       inOneTap([saveSession(event.id, draft, draft.basedOn), moveEventToDay(event, day)]),
