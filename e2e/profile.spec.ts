@@ -1,4 +1,4 @@
-import { addAsks, addSeal } from '@gainline/api/testing/player-record';
+import { addAsks, addSeal, addWindow } from '@gainline/api/testing/player-record';
 import { editPlayer } from '@gainline/shared/people/player-commands';
 import { defaultPillars } from '@gainline/shared/standard/default-standard';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
@@ -71,7 +71,7 @@ test('goals are accepted, declined, added, edited and achieved with no signal', 
   await expect(page.getByText('Say what the goal is.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Goal' }).fill('Bronco under five minutes');
   await press('Save goal');
-  await page.getByRole('button', { name: /^Bronco under five minutes/ }).click();
+  await press('Edit: Bronco under five minutes');
   await page.getByLabel('Due date (optional)').fill('2020-03-01');
   await press('Save goal');
   await expect(page.getByText(/^Was due 1 Mar 2020/)).toBeVisible();
@@ -101,10 +101,30 @@ test('a request is turned into a window', async ({ club, phoneOf }) => {
   await addAsks(club, id, [], 'Before the trials, please');
   const page = await phoneOf(club.admin, `/players/${id}`);
   await page.getByRole('button', { name: 'Answer' }).click();
-  await page.getByRole('button', { name: 'Open evaluation' }).click();
+  await expect(page.getByText('Before the trials, please')).toBeVisible();
+  await page.getByRole('button', { name: 'New evaluation' }).click();
 
   const [request] = await club.read((rows) => rows.all('requests'));
   await expect(page).toHaveURL(`/evaluation/new?playerId=${id}&requestId=${request!.id}`);
+});
+
+test('an evaluation that is already open is linked, and can answer a request', async ({
+  club,
+  phoneOf,
+}) => {
+  const id = await club.addPlayer('Noor Haddad', adult);
+  await addAsks(club, id, [], 'Before the trials, please');
+  const windowId = await addWindow(club, id);
+  const page = await phoneOf(club.admin, `/players/${id}?tab=goals`);
+  await page.getByRole('button', { name: 'Use the open one' }).click();
+  await expect
+    .poll(() => club.read((rows) => rows.all('requests')))
+    .toMatchObject([{ status: 'scheduled' }]);
+
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await expect(page.getByRole('button', { name: 'New evaluation' })).toBeHidden();
+  await page.getByRole('button', { name: /^Open evaluation.*0 of 1 submitted/ }).click();
+  await expect(page).toHaveURL(`/evaluation/${windowId}`);
 });
 
 test('test results are added, compared and corrected', async ({ club, phoneOf }) => {

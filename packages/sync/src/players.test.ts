@@ -1,5 +1,5 @@
 import { openClub } from '@gainline/api/testing/open-club';
-import { addAsks } from '@gainline/api/testing/player-record';
+import { addAsks, addWindow } from '@gainline/api/testing/player-record';
 import type { PlayerDetails } from '@gainline/shared/people/player';
 import {
   editPlayer,
@@ -7,7 +7,12 @@ import {
   sharePathway,
   stopSharing,
 } from '@gainline/shared/people/player-commands';
-import { editGoal, setGoalStatus } from '@gainline/shared/progress/development-commands';
+import {
+  answerWithOpenWindow,
+  declineRequest,
+  editGoal,
+  setGoalStatus,
+} from '@gainline/shared/progress/development-commands';
 import { expect, test } from 'vitest';
 import { TestPhone } from './testing/test-phone';
 
@@ -96,4 +101,18 @@ test('one coach rewords a goal offline while another marks it achieved, and both
   await jo.sync();
 
   expect(jo.rows.all('goals')).toMatchObject([{ text: 'Kick off both feet', status: 'achieved' }]);
+});
+
+test('a request is answered only by a window that exists, and a stale decline then loses', async () => {
+  const { club, id, jo } = await noorAndJo();
+  await addAsks(club, id, [], 'Before the trials');
+  await jo.sync();
+  const requestId = jo.rows.all('requests')[0]!.id;
+  await expect(club.run(club.admin, answerWithOpenWindow(requestId))).rejects.toThrow(/no open/);
+
+  await jo.tap(declineRequest(requestId));
+  await addWindow(club, id);
+  await club.run(club.admin, answerWithOpenWindow(requestId));
+  await jo.sync();
+  expect(jo.rows.all('requests')).toMatchObject([{ status: 'scheduled' }]);
 });

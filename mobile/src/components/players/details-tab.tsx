@@ -24,6 +24,7 @@ export function DetailsTab({ player }: { player: Player }): ReactElement {
   const [sheet, setSheet] = useState<'edit' | 'archive'>();
   const close = () => setSheet(undefined);
   const facts = {
+    Name: player.name,
     Team: team?.name,
     Position: player.position,
     Born: `${dateInFull(player.dob)} (age ${ageOn(today, player.dob)})`,

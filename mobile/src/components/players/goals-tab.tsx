@@ -1,18 +1,23 @@
 import type { EvaluationRequest } from '@gainline/shared/pathway/evaluation-request';
 import type { Goal } from '@gainline/shared/pathway/goal';
 import type { Player } from '@gainline/shared/people/player';
-import { declineRequest, setGoalStatus } from '@gainline/shared/progress/development-commands';
+import {
+  answerWithOpenWindow,
+  declineRequest,
+  setGoalStatus,
+} from '@gainline/shared/progress/development-commands';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { dateInBrief } from '@/components/progress/dates';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { IconButton } from '@/components/ui/icon-button';
-import { HStack } from '@/components/ui/layout';
-import { Row, Rows } from '@/components/ui/row';
+import { HStack, VStack } from '@/components/ui/layout';
+import { Rows } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { space } from '@/constants/metrics';
 import { useToday } from '@/hooks/players/use-today';
 import { useUnsealedWindows } from '@/hooks/players/use-unsealed-windows';
 import { useRecord } from '@/hooks/store/use-record';
@@ -81,9 +86,9 @@ function RequestCard({ request, today }: { request: EvaluationRequest; today: st
   const open = useUnsealedWindows(playerId).find(({ status }) => status === 'open');
   const [declining, setDeclining] = useState(false);
   const evaluate = () =>
-    router.push(
-      open ? `/evaluation/${open.id}` : `/evaluation/new?playerId=${playerId}&requestId=${id}`,
-    );
+    open
+      ? record(answerWithOpenWindow(id))
+      : router.push(`/evaluation/new?playerId=${playerId}&requestId=${id}`);
   return (
     <Card title="Evaluation request">
       <Text>{note || 'They would like a new evaluation.'}</Text>
@@ -102,7 +107,7 @@ function RequestCard({ request, today }: { request: EvaluationRequest; today: st
         <Button
           grow
           size="small"
-          label={open ? 'See evaluation' : 'Open evaluation'}
+          label={open ? 'Use the open one' : 'New evaluation'}
           onPress={evaluate}
         />
       </HStack>
@@ -154,22 +159,37 @@ function ListedGoal({ goal, today, onEdit }: { goal: Goal; today: string; onEdit
   const overdue = active && dueDate !== null && dueDate < today;
   const due = active && dueDate && `${overdue ? 'Was due' : 'Due'} ${dateInBrief(dueDate, today)}`;
   const origin = proposedBy === 'player' ? "Player's idea" : 'Set by a coach';
+  const step = active
+    ? ({ label: 'Mark achieved', icon: 'checkmark', to: 'achieved' } as const)
+    : ({ label: 'Make active', icon: 'arrow-undo-outline', to: 'active' } as const);
   return (
-    <Row
-      title={text}
-      caption={due ? `${due} · ${origin}` : origin}
-      captionColor={overdue ? 'warning' : undefined}
-      chevron={false}
-      onPress={onEdit}
-      action={
-        <IconButton
-          filled
-          icon={active ? 'checkmark' : 'arrow-undo-outline'}
-          color={active ? 'brand' : 'secondary'}
-          label={`${active ? 'Mark achieved' : 'Make active'}: ${text}`}
-          onPress={() => record(setGoalStatus(id, active ? 'achieved' : 'active'))}
+    <VStack gap="xxs" style={styles.goal}>
+      <Text variant="strong">{text}</Text>
+      <Text variant="caption" color={overdue ? 'warning' : undefined}>
+        {due ? `${due} · ${origin}` : origin}
+      </Text>
+      <HStack wrap style={styles.actions}>
+        <Button
+          size="small"
+          variant="quiet"
+          icon={step.icon}
+          label={step.label}
+          spokenLabel={`${step.label}: ${text}`}
+          onPress={() => record(setGoalStatus(id, step.to))}
         />
-      }
-    />
+        <Button
+          size="small"
+          variant="link"
+          label="Edit"
+          spokenLabel={`Edit: ${text}`}
+          onPress={onEdit}
+        />
+      </HStack>
+    </VStack>
   );
 }
+
+const styles = StyleSheet.create({
+  goal: { paddingVertical: space.ms },
+  actions: { marginTop: space.xs },
+});

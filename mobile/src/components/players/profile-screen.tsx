@@ -7,12 +7,15 @@ import { StyleSheet } from 'react-native';
 import { AverageTile } from '@/components/progress/average-tile';
 import { dateInBrief } from '@/components/progress/dates';
 import { Banner } from '@/components/ui/banner';
-import { HStack, VStack } from '@/components/ui/layout';
+import { Icon } from '@/components/ui/icon';
+import { HStack } from '@/components/ui/layout';
 import { PillBody } from '@/components/ui/pill-body';
 import { Pills } from '@/components/ui/pills';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { space } from '@/constants/metrics';
 import { useToday } from '@/hooks/players/use-today';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
 import { useRecord } from '@/hooks/store/use-record';
@@ -21,6 +24,7 @@ import { DetailsTab } from './details-tab';
 import { GoalsTab } from './goals-tab';
 import { HistoryTab } from './history-tab';
 import { identityLine } from './identity-line';
+import { PlayerName } from './player-name';
 import { PlayerSheet } from './player-sheet';
 import { ProgressTab } from './progress-tab';
 import { TestsTab } from './tests-tab';
@@ -96,21 +100,30 @@ function Identity({ player }: { player: Player }): ReactElement {
       ? 'seal pending'
       : `last sealed ${dateInBrief(latest.sealedAt, today)}`;
   return (
-    <VStack gap="xxs" align="center">
+    <Touchable
+      accessibilityHint="Shows details and sharing"
+      onPress={() => router.setParams({ tab: 'details' })}
+      style={styles.block}
+    >
       <Text variant="caption" align="center" numberOfLines={1}>
         {identityLine(player, team, today)}
       </Text>
       <HStack gap="ms" style={styles.fit}>
-        <Text variant="display" align="center" numberOfLines={2} style={styles.name}>
-          {player.name}
-        </Text>
+        <PlayerName name={player.name} />
         {latest && <AverageTile seal={latest} />}
       </HStack>
-      <Text variant="caption" align="center">
-        {`${player.pathwayShared ? 'Pathway shared' : 'Not shared'} · ${sealed}`}
-      </Text>
-    </VStack>
+      <HStack gap="xxs" style={styles.fit}>
+        <Text variant="caption" align="center" style={styles.status}>
+          {`${player.pathwayShared ? 'Pathway shared' : 'Not shared'} · ${sealed}`}
+        </Text>
+        <Icon name="chevron-forward" size={14} color="muted" />
+      </HStack>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ fit: { maxWidth: '100%' }, name: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  block: { alignItems: 'center', gap: space.xxs },
+  fit: { maxWidth: '100%' },
+  status: { flexShrink: 1 },
+});

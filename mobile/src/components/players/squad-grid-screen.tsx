@@ -1,3 +1,4 @@
+import type { Team } from '@gainline/shared/people/team';
 import { pillarAverage } from '@gainline/shared/progress/record';
 import {
   BY_AVERAGE,
@@ -32,7 +33,9 @@ export function SquadGridScreen(): ReactElement {
   const [sortBy, setSortBy] = useState(BY_NAME);
   const roomy = useWindowDimensions().width >= columnWidth.regular;
 
-  const team = teams.find(({ id }) => id === params.team) ?? teams[0];
+  const hasSeals = ({ id }: Team) =>
+    rows.under('players', id).some((player) => rows.under('seals', player.id).length > 0);
+  const team = teams.find(({ id }) => id === params.team) ?? teams.find(hasSeals) ?? teams[0];
   const pillars = currentStandard(rows)?.pillars ?? [];
   const lines = team ? squadGrid(rows, team.id, sortBy) : [];
   const orders = [
@@ -66,13 +69,14 @@ export function SquadGridScreen(): ReactElement {
                   <View accessible role="img" aria-label={`${name}: squad mean ${mean}`}>
                     <Text
                       variant="overline"
+                      allowFontScaling={roomy}
                       align="center"
                       numberOfLines={1}
                       color={key === sortBy ? 'brand' : 'text'}
                     >
                       {roomy ? name : name.slice(0, 3)}
                     </Text>
-                    <Text variant="small" align="center">
+                    <Text variant="small" align="center" allowFontScaling={roomy}>
                       {mean}
                     </Text>
                   </View>

@@ -55,7 +55,7 @@ function Trend({ name, levels }: { name: string; levels: number[] }): ReactEleme
       <Text variant="label" style={styles.name}>
         {name}
       </Text>
-      <Text variant="value" color="muted">
+      <Text variant="value" color="muted" style={styles.end}>
         {levels[0]}
       </Text>
       <VStack grow>
@@ -92,7 +92,7 @@ function Trend({ name, levels }: { name: string; levels: number[] }): ReactEleme
           ))}
         </Svg>
       </VStack>
-      <Text variant="numeral" style={styles.latest}>
+      <Text variant="numeral" style={styles.end}>
         {levels.at(-1)}
       </Text>
     </HStack>
@@ -102,5 +102,5 @@ function Trend({ name, levels }: { name: string; levels: number[] }): ReactEleme
 const styles = StyleSheet.create({
   trend: { paddingVertical: space.xs },
   name: { width: '30%' },
-  latest: { minWidth: space.md },
+  end: { minWidth: space.md, textAlign: 'center' },
 });

@@ -26,6 +26,10 @@ export interface Report extends Progress {
 
 const MAX_SUMMARY_LINES = 8;
 
+/** In pixels: A4 inside its margins, and the room there between the header and the footer. */
+const PAGE_WIDTH = 700;
+const BODY_HEIGHT = 850;
+
 const latestLine = markup`stroke="${colors.brand}" stroke-width="2.5" stroke-linejoin="round"`;
 const earlierLine = markup`stroke="${colors.secondary}" stroke-width="2" stroke-dasharray="4 3"`;
 
@@ -83,17 +87,17 @@ function compact(summary: string): string {
 function typeSize(report: Report, standings: Standing[], summary: string, focus: string): number {
   const heightAt = (size: number): number => {
     const lines = (text: string, width: number) => Math.ceil((text.length * 0.6 * size) / width);
-    const column = (700 - 16.5 * size) / 2;
+    const column = (PAGE_WIDTH - 40 - 13.5 * size) / 2;
     const rows = standings.map((standing) => {
       const { band, next } = standing;
       const now = lines(band.descriptor, column) + lines(detailsOf(standing, report), column);
       return 0.9 + Math.max(3, now, lines(next?.descriptor ?? '', column));
     });
-    const words = sum([...summary.split('\n'), focus].map((text) => lines(text, 360)));
+    const words = sum([...summary.split('\n'), focus].map((text) => lines(text, PAGE_WIDTH - 340)));
     return 1.32 * size * sum(rows) + Math.max(265, 65 + 1.32 * size * words);
   };
   let size = 14;
-  while (heightAt(size) > 860) size -= 0.25;
+  while (heightAt(size) > BODY_HEIGHT) size -= 0.25;
   return size;
 }
 
@@ -129,6 +133,7 @@ export function reportHtml(report: Report): string {
       </div>
     </section>
     <table>
+      <col>
       <thead><tr><th>Pillar</th><th>Where you are</th><th>Your next step</th></tr></thead>
       <tbody>${standings.map((standing) => pillarLine(standing, report))}</tbody>
     </table>

@@ -4,6 +4,7 @@ import { progressAt } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { identityLine } from '@/components/players/identity-line';
+import { PlayerName } from '@/components/players/player-name';
 import { dateInFull } from '@/components/progress/dates';
 import { BandsCard, NextStepCard, RadarCard } from '@/components/progress/progress-cards';
 import { Banner } from '@/components/ui/banner';
@@ -66,14 +67,14 @@ function Printable({ report }: { report: Report }): ReactElement {
     print().catch(() => showToast('Printing did not start. Try again.', 'danger'));
   return (
     <Screen
-      title="Report"
+      // A browser names the PDF after the title.
+      title={`Report for ${playerName}`}
+      wordmark
       pinned={
         <VStack gap="xxs">
-          <Text variant="display" align="center" numberOfLines={2}>
-            {playerName}
-          </Text>
+          <PlayerName name={playerName} />
           <Text variant="caption" align="center">
-            {`${identity} · sealed ${dateInFull(seal.sealedAt)}`}
+            {`${identity} · report of ${dateInFull(seal.sealedAt)}`}
           </Text>
         </VStack>
       }

@@ -21,7 +21,7 @@ export const reportStyles = `
 .report .average { text-align: center; font-size: 12px; }
 .report .tile { ${display} display: inline-block; flex: none; min-width: 30px; padding: 2px 8px; border-radius: 6px; font-size: 20px; text-align: center; color: ${colors.inverse}; background: ${colors.brand}; transform: skewX(-8deg); }
 .report .average .tile { font-size: 28px; padding: 2px 14px; background: ${colors.dark}; }
-.report .overview { display: flex; align-items: center; gap: 20px; padding: 6px 0; }
+.report .overview { display: flex; align-items: center; gap: 20px; padding: 12px 0 16px; }
 .report figure { flex: none; width: 310px; }
 .report figcaption { text-align: center; font-size: 11px; color: ${colors.secondary}; }
 .report figcaption svg { margin: 0 4px 2px 8px; }
@@ -38,7 +38,7 @@ export const reportStyles = `
 .report .focus h2 { color: ${colors.brandDeep}; }
 .report table { width: 100%; border-collapse: collapse; table-layout: fixed; font: inherit; }
 .report thead th { padding: 0 0 4px; }
-.report thead th:first-child { width: 14.5em; }
+.report col { width: calc(40px + 11.5em); }
 .report tbody th, .report td { padding: 0.55em 1em 0.55em 0; border-top: 1px solid ${colors.outline}; vertical-align: top; text-align: left; font-weight: inherit; }
 .report td:last-child { padding-right: 0; }
 .report .pillar { display: flex; align-items: flex-start; gap: 8px; padding-left: 2px; }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import type { EvaluationWindow } from '../evaluation/window';
 import { id, instant, text } from '../protocol/fields';
-import { apply, supersede } from '../protocol/outcome';
-import { rule, type Table } from '../protocol/table';
+import { apply, refuse, supersede, type Outcome } from '../protocol/outcome';
+import { rule, type RuleContext, type Table } from '../protocol/table';
 
 /** Made by a player. Opening a window that names it makes it scheduled. */
 export const evaluationRequestSchema = z.object({
@@ -13,14 +14,26 @@ export const evaluationRequestSchema = z.object({
 });
 export type EvaluationRequest = z.infer<typeof evaluationRequestSchema>;
 
+const answerSchema = z.object({ id, status: z.enum(['declined', 'scheduled']) });
+
+function answer(
+  { status }: z.infer<typeof answerSchema>,
+  { rows }: RuleContext,
+  request: EvaluationRequest,
+): Outcome {
+  if (status === 'declined' && request.status === 'scheduled') {
+    return supersede('A coach had already opened an evaluation for this request.');
+  }
+  const answersIt = ({ status, closesAt }: EvaluationWindow): boolean =>
+    status !== 'cancelled' && closesAt >= request.createdAt;
+  if (status === 'scheduled' && !rows.under('windows', request.playerId).some(answersIt)) {
+    return refuse('outOfDate', 'This player has no open evaluation. Start a new one.');
+  }
+  return apply({ table: 'requests', row: { ...request, status } });
+}
+
 export const requests = {
   row: evaluationRequestSchema,
   parent: { table: 'players', key: 'playerId' },
-  update: rule(
-    z.object({ id, status: z.literal('declined') }),
-    ({ status }, _, request: EvaluationRequest) =>
-      request.status === 'scheduled'
-        ? supersede('A coach had already opened an evaluation for this request.')
-        : apply({ table: 'requests', row: { ...request, status } }),
-  ),
+  update: rule(answerSchema, answer),
 } satisfies Table<EvaluationRequest>;

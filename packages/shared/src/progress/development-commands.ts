@@ -34,3 +34,8 @@ export function editTestResult(opened: TestResult, edited: TestDetails): Command
 export function declineRequest(id: string): Command {
   return writing({ table: 'requests', op: 'update', payload: { id, status: 'declined' } });
 }
+
+/** For a request from a player whose evaluation is open already, as part of a round for example. */
+export function answerWithOpenWindow(id: string): Command {
+  return writing({ table: 'requests', op: 'update', payload: { id, status: 'scheduled' } });
+}

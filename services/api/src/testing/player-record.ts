@@ -14,18 +14,11 @@ interface Extras {
   subAttributes?: Record<string, number>;
 }
 
-/** Has the admin score and seal a player on the current Standard. Returns the seal's id. */
-export async function addSeal(
-  club: TestClub,
-  playerId: string,
-  levels: number[],
-  { summary = '', comment = '', subAttributes = {} }: Extras = {},
-): Promise<string> {
+/** Opens a window for an hour, which the admin leads and scores alone. Returns its id. */
+export async function addWindow(club: TestClub, playerId: string): Promise<string> {
   const { admin } = club;
-  const { version = 1, pillars = [] } = (await club.read(currentStandard)) ?? {};
-  const finalBands = Object.fromEntries(pillars.map(({ key }, index) => [key, levels[index] ?? 1]));
+  const { version = 1 } = (await club.read(currentStandard)) ?? {};
   const id = randomUUID();
-  const scoreId = staffScoreId(id, admin.userId);
   const window = {
     id,
     playerId,
@@ -37,11 +30,26 @@ export async function addSeal(
     raterIds: [admin.userId],
     standardVersion: version,
   };
+  await club.run(admin, writing({ table: 'windows', op: 'insert', payload: window }));
+  return id;
+}
+
+/** Has the admin score and seal a player on the current Standard. Returns the seal's id. */
+export async function addSeal(
+  club: TestClub,
+  playerId: string,
+  levels: number[],
+  { summary = '', comment = '', subAttributes = {} }: Extras = {},
+): Promise<string> {
+  const { admin } = club;
+  const { pillars = [] } = (await club.read(currentStandard)) ?? {};
+  const finalBands = Object.fromEntries(pillars.map(({ key }, index) => [key, levels[index] ?? 1]));
+  const id = await addWindow(club, playerId);
+  const scoreId = staffScoreId(id, admin.userId);
   const sheet = { ...blankSheet, pillars: finalBands, subAttributes, comment };
   await club.run(
     admin,
     writing(
-      { table: 'windows', op: 'insert', payload: window },
       {
         table: 'staffScores',
         op: 'insert',
