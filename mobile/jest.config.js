@@ -14,4 +14,10 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+const plugins = {
+  displayName: 'Plugins',
+  testMatch: ['<rootDir>/plugins/*.test.js'],
+  transform: {},
+};
+
+module.exports = { projects: [project('ios'), project('android'), plugins], testTimeout: 60_000 };
