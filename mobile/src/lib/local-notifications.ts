@@ -38,34 +38,39 @@ export async function askAlertPermission(): Promise<AlertPermission> {
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
 
-async function post(
-  { id, title, path }: LocalAlert,
-  trigger: Notifications.NotificationTriggerInput,
-): Promise<void> {
+async function post({ id, title, path, at }: LocalAlert & { at?: number }): Promise<void> {
   await openChannel();
-  // The words go in the body, since a title is cut off after one line.
-  const content = { body: title, sound: true, data: { url: Linking.createURL(path) } };
-  await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger });
+  const type = Notifications.SchedulableTriggerInputTypes.DATE;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    // The words go in the body, since a title is cut off after one line.
+    content: { body: title, sound: true, data: { url: Linking.createURL(path), at } },
+    trigger: at === undefined ? { channelId } : { type, date: at, channelId },
+  });
 }
 
 /** Does nothing without permission. */
 export async function showAlert(alert: LocalAlert): Promise<void> {
-  if ((await readAlertPermission()) === 'granted') await post(alert, { channelId });
+  if ((await readAlertPermission()) === 'granted') await post(alert);
 }
 
-/** Makes these the only alerts that are waiting to fire. Times are by the device's clock. */
+/** A force stop on Android drops the alarms but still lists them, so each launch posts anew. */
+let postedSinceLaunch = false;
+
+/** Makes these the only alerts still to come. Times are by the device's clock. */
 export async function scheduleAlerts(alerts: readonly TimedAlert[]): Promise<void> {
   const waiting = await Notifications.getAllScheduledNotificationsAsync();
-  const wanted = new Set(alerts.map(({ id }) => id));
-  for (const { identifier } of waiting) {
-    if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  for (const { identifier, content } of waiting) {
+    // Android can fire an alarm some minutes late. One that is due is left to do so.
+    const isDue = Number(content.data?.at) <= Date.now();
+    if (isDue || alerts.some(({ id }) => id === identifier)) continue;
+    await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  // Posting again under one id replaces the alert, and brings back any that Android dropped
-  // when the app was force-stopped.
+  const titles = new Map(waiting.map(({ identifier, content }) => [identifier, content.body]));
   for (const alert of alerts) {
-    const type = Notifications.SchedulableTriggerInputTypes.DATE;
-    await post(alert, { type, date: alert.at, channelId });
+    if (!postedSinceLaunch || titles.get(alert.id) !== alert.title) await post(alert);
   }
+  postedSinceLaunch = true;
 }
 
 /** Takes back what is scheduled and what is on show. */

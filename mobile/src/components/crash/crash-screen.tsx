@@ -1,6 +1,5 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { reportCrash } from '@/lib/crash-reports';
@@ -15,23 +14,13 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   };
 
   return (
-    <Screen
-      title="Gainline"
-      wordmark
-      left="none"
-      right="none"
-      bottomBar={
-        <>
-          <Button grow variant="quiet" label="Go to Home" onPress={goHome} />
-          <Button grow label="Try again" onPress={retry} />
-        </>
-      }
-    >
+    <Screen title="Gainline" wordmark left="none" right="none">
       <EmptyState
         icon="alert-circle-outline"
         iconColor="danger"
         title="This screen hit a problem"
         message="Everything you saved is safe on this device, and is still being sent."
+        action={{ label: 'Carry on from Home', onPress: goHome }}
       />
     </Screen>
   );
