@@ -1,0 +1,1 @@
+export { NewRoundScreen as default } from '@/components/evaluation/new-round-screen';

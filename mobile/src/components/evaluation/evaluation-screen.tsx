@@ -1,0 +1,44 @@
+import { statusAt } from '@gainline/shared/evaluation/window';
+import type { ReactElement } from 'react';
+import { usePillars, useWindowClock } from '@/hooks/evaluation/use-window-rows';
+import { useEngine } from '@/hooks/store/use-engine';
+import { useRow } from '@/hooks/store/use-rows';
+import { NotHere } from './not-here';
+import { CancelledScreen, WatchingScreen } from './onlooker-screens';
+import { ReviewScreen } from './review-screen';
+import { ScoringScreen } from './scoring-screen';
+import { SealedScreen } from './sealed-screen';
+
+/** Scores, reviews or shows the seal, whichever fits the window now. */
+export function EvaluationScreen({ windowId }: { windowId: string }): ReactElement {
+  const { userId } = useEngine();
+  const now = useWindowClock();
+  const window = useRow('windows', windowId);
+  const seal = useRow('seals', windowId);
+  const player = useRow('players', window?.playerId);
+  const pillars = usePillars(window?.standardVersion);
+  const missing = (
+    <NotHere
+      title="Evaluation"
+      message="This evaluation has not synced yet, or belongs to a team that you do not coach."
+    />
+  );
+  if (!window || !player || !pillars) return missing;
+
+  const subject = { window, player, pillars };
+  if (seal) return <SealedScreen {...subject} seal={seal} />;
+  switch (statusAt(window, now)) {
+    case 'open':
+      return window.raterIds.includes(userId) ? (
+        <ScoringScreen {...subject} />
+      ) : (
+        <WatchingScreen {...subject} />
+      );
+    case 'closed':
+      return <ReviewScreen {...subject} />;
+    case 'cancelled':
+      return <CancelledScreen {...subject} />;
+    default:
+      return missing;
+  }
+}

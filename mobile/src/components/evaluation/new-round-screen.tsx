@@ -1,0 +1,149 @@
+import { counted } from '@gainline/shared/agenda/when';
+import { openRound, openWindowOf } from '@gainline/shared/evaluation/window-commands';
+import { roundForm } from '@gainline/shared/evaluation/window-form';
+import { byName } from '@gainline/shared/people/player-search';
+import type { Team } from '@gainline/shared/people/team';
+import { format } from 'date-fns/format';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { CheckRow } from '@/components/ui/check-row';
+import { toggled } from '@/components/ui/choice';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { VStack } from '@/components/ui/layout';
+import { RadioChips } from '@/components/ui/pills';
+import { Rows } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useForm } from '@/components/ui/use-form';
+import { useGoBack } from '@/components/ui/use-go-back';
+import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
+import { useMyTeams } from '@/hooks/players/use-my-teams';
+import { useEngine } from '@/hooks/store/use-engine';
+import { useSave } from '@/hooks/store/use-record';
+import { useRows } from '@/hooks/store/use-rows';
+import { newId } from '@/lib/ids';
+import { NotHere } from './not-here';
+import { TermsCard, usualTerms } from './terms-fields';
+
+export function NewRoundScreen(): ReactElement {
+  const teams = useMyTeams();
+  if (!teams[0]) return <NotHere title="New round" message="Ask your admin to give you a team." />;
+  return <RoundForm teams={teams} firstTeam={teams[0]} />;
+}
+
+function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): ReactElement {
+  const { userId } = useEngine();
+  const now = useWindowClock();
+  const rows = useRows('players', 'windows');
+  const save = useSave();
+  const goBack = useGoBack('/evaluate');
+  const [leaving, setLeaving] = useState(false);
+
+  const squadOf = (teamId: string) =>
+    rows
+      .under('players', teamId)
+      .filter(({ archived }) => !archived)
+      .sort(byName);
+  const freeIn = (teamId: string) =>
+    squadOf(teamId).flatMap(({ id }) => (openWindowOf(rows, id, now) ? [] : id));
+
+  const form = useForm(roundForm(now), {
+    ...usualTerms(firstTeam, userId, now),
+    teamId: firstTeam.id,
+    name: format(now, "MMMM 'round'"),
+    playerIds: freeIn(firstTeam.id),
+  });
+  const team = teams.find(({ id }) => id === form.values.teamId) ?? firstTeam;
+  const [squad, free] = [squadOf(team.id), freeIn(team.id)];
+  const players = form.field('playerIds');
+  const chosen = players.value.filter((id) => free.includes(id));
+  const allChosen = chosen.length === free.length;
+
+  const chooseTeam = (teamId: string) => {
+    const raterIds = teams.find(({ id }) => id === teamId)?.coachIds ?? [];
+    form.set({ teamId, raterIds, leadCoachId: userId, playerIds: freeIn(teamId) });
+  };
+  const open = form.submit(async (round) => {
+    const id = newId();
+    await save(openRound({ ...round, id }));
+    router.replace(`/round/${id}`);
+  });
+  const problem =
+    form.error ??
+    (['name', 'raterIds', 'day', 'time', 'playerIds'] as const)
+      .map((name) => form.field(name).error)
+      .find(Boolean);
+
+  return (
+    <Screen
+      title="New round"
+      onBack={form.dirty ? () => setLeaving(true) : goBack}
+      bottomBar={
+        <VStack grow>
+          {problem ? <Banner tone="danger" message={problem} /> : null}
+          <Button
+            label={`Open for ${counted(chosen.length, 'player')}`}
+            busy={form.busy}
+            onPress={open}
+          />
+        </VStack>
+      }
+    >
+      <Card title="Round">
+        <VStack gap="md">
+          <TextField label="Name" {...form.field('name')} />
+          {teams.length > 1 && (
+            <RadioChips
+              label="Team"
+              options={teams.map(({ id, name }) => ({ value: id, label: name }))}
+              value={team.id}
+              onChange={chooseTeam}
+            />
+          )}
+        </VStack>
+      </Card>
+      <TermsCard team={team} field={form.field} />
+      <Card
+        title={`Players · ${chosen.length} of ${squad.length}`}
+        action={
+          free.length > 0
+            ? {
+                label: allChosen ? 'Clear all' : 'Choose all',
+                onPress: () => players.onChange(allChosen ? [] : free),
+              }
+            : undefined
+        }
+      >
+        {squad.length === 0 && (
+          <Text color="secondary">{`${team.name} has no players. Add them on the Players tab.`}</Text>
+        )}
+        <Rows>
+          {squad.map(({ id, name, position }) => (
+            <CheckRow
+              key={id}
+              title={name}
+              caption={free.includes(id) ? (position ?? '') : 'Already has an open evaluation'}
+              disabled={!free.includes(id)}
+              value={chosen.includes(id)}
+              onChange={() => players.onChange(toggled(chosen, id))}
+            />
+          ))}
+        </Rows>
+      </Card>
+      <ConfirmSheet
+        danger
+        visible={leaving}
+        title="Discard this round?"
+        message="It has not been opened yet."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={goBack}
+        onClose={() => setLeaving(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,163 @@
+import { reviewOf, type Review } from '@gainline/shared/evaluation/review';
+import { COMMENT_LIMIT } from '@gainline/shared/evaluation/score-sheet';
+import { coachName, namesInWords } from '@gainline/shared/evaluation/staff-names';
+import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
+import { useState, type ReactElement } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useSealChoices, useSealWasRefused } from '@/hooks/evaluation/use-seal-choices';
+import { useEvaluationRows } from '@/hooks/evaluation/use-window-rows';
+import { useEngine } from '@/hooks/store/use-engine';
+import { useRows } from '@/hooks/store/use-rows';
+import { FinalBandSheet } from './final-band-sheet';
+import { Identity } from './identity';
+import { ManagedScreen } from './managed-screen';
+import { SealSheet, type Seen } from './seal-sheet';
+import { StaffComments, UncountedScores } from './staff-notes';
+import { StaffTable } from './staff-table';
+import type { SubjectProps } from './subject';
+import { dotted, overLimit, submittedCount } from './wording';
+
+/** A closed window: the lead settles and seals it, and the others look on. */
+export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
+  const { userId } = useEngine();
+  const review = reviewOf(useEvaluationRows(), window, userId);
+  const [{ overrides, summary }, change] = useSealChoices(window.id);
+  const [openKey, setOpenKey] = useState<string>();
+  const [seen, setSeen] = useState<Seen>();
+
+  const leads = window.leadCoachId === userId;
+  const hasScores = review.counted.length > 0;
+  const late = review.counted.filter((score) => score.late).length;
+  const opened = review.pillars.find(({ pillar }) => pillar.key === openKey);
+  const finals = review.pillars.map(({ pillar, defaultBand }) => ({
+    pillar,
+    band: overrides[pillar.key] ?? defaultBand,
+  }));
+  const askToSeal = () => {
+    const unchosen = finals.find(({ band }) => band === null);
+    if (unchosen) setOpenKey(unchosen.pillar.key);
+    else setSeen({ window, basedOn: review.basedOn });
+  };
+
+  return (
+    <ManagedScreen
+      title={leads ? 'Review and seal' : 'Staff scores'}
+      windows={[window]}
+      pinned={
+        <Identity
+          name={player.name}
+          caption={dotted('Closed', submittedCount(window), late > 0 && `${late} arrived late`)}
+        />
+      }
+      bottomBar={
+        leads && (
+          <Button
+            grow
+            icon="lock-closed"
+            label="Seal evaluation"
+            disabled={!hasScores || review.awaitedIds.length > 0}
+            onPress={askToSeal}
+          />
+        )
+      }
+    >
+      <ReviewBanners window={window} review={review} />
+      {hasScores && (
+        <StaffTable
+          review={review}
+          chosen={leads ? overrides : {}}
+          outcome={leads ? 'Final' : 'Default'}
+          onOpen={leads ? setOpenKey : undefined}
+        />
+      )}
+      <StaffComments review={review} />
+      {leads && hasScores && (
+        <Card>
+          <TextField
+            multiline
+            label="Summary for the player"
+            hint="What is going well, and what to work on next."
+            limit={COMMENT_LIMIT}
+            error={overLimit(summary, COMMENT_LIMIT)}
+            value={summary}
+            onChange={(text) => change(() => ({ summary: text }))}
+          />
+        </Card>
+      )}
+      <UncountedScores window={window} review={review} />
+      {opened && (
+        <FinalBandSheet
+          windowId={window.id}
+          line={opened}
+          scores={review.counted}
+          onClose={() => setOpenKey(undefined)}
+        />
+      )}
+      {seen && (
+        <SealSheet seen={[seen]} onClose={() => setSeen(undefined)}>
+          <Text variant="strong">{player.name}</Text>
+          <Text>{dotted(...finals.map(({ pillar, band }) => `${pillar.name}\u00a0${band}`))}</Text>
+          <Text color="secondary">{summary.trim() || 'You have not written a summary.'}</Text>
+        </SealSheet>
+      )}
+    </ManagedScreen>
+  );
+}
+
+function ReviewBanners({ window, review }: { window: EvaluationWindow; review: Review }) {
+  const { userId } = useEngine();
+  const rows = useRows('users');
+  const wasRefused = useSealWasRefused(window.id);
+  const { awaitedIds, unsubmittedIds } = review;
+  const leads = window.leadCoachId === userId;
+  const mayRead = leads || window.submittedBy.includes(userId);
+
+  return (
+    <>
+      {leads && wasRefused && (
+        <Banner
+          tone="warning"
+          title="Take a second look"
+          message="Your seal was not accepted. Your overrides and summary are kept: check them against these scores and seal again."
+        />
+      )}
+      {!leads && (
+        <Banner
+          icon="lock-open-outline"
+          title={`Waiting for ${coachName(rows, window.leadCoachId)} to seal`}
+          message={
+            mayRead
+              ? 'Scoring has closed. The lead may change a default.'
+              : 'Scoring has closed. Only the lead and the coaches who submitted see the scores.'
+          }
+        />
+      )}
+      {mayRead && awaitedIds.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-download-outline"
+          title={`Scores from ${namesInWords(rows, awaitedIds, userId)} are not on this device yet`}
+          message="They arrive at the next sync. Until then the defaults leave them out, and it cannot be sealed."
+        />
+      )}
+      {window.submittedBy.length === 0 ? (
+        <Banner
+          tone="warning"
+          title="Nobody submitted a score"
+          message="One may still arrive from a phone that had no signal. Otherwise the lead can cancel this under Staff and options."
+        />
+      ) : (
+        unsubmittedIds.length > 0 && (
+          <Banner
+            icon="person-outline"
+            message={`Not submitted by ${namesInWords(rows, unsubmittedIds, userId)}.`}
+          />
+        )
+      )}
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import { progressOf } from '@gainline/shared/evaluation/my-score';
+import { windowsOfRound } from '@gainline/shared/evaluation/round';
+import { submitScores } from '@gainline/shared/evaluation/score-commands';
+import { OVERALL } from '@gainline/shared/evaluation/sheet-edits';
+import { dutyOf } from '@gainline/shared/evaluation/workload';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { showToast } from '@/components/ui/toast';
+import { useGoBack } from '@/components/ui/use-go-back';
+import {
+  useFoldComments,
+  useFoldOnPause,
+  useTypedComments,
+} from '@/hooks/evaluation/use-typed-comments';
+import { useEvaluationRows, useWindowClock } from '@/hooks/evaluation/use-window-rows';
+import { useEngine } from '@/hooks/store/use-engine';
+import { useRecord } from '@/hooks/store/use-record';
+import { haptic } from '@/lib/haptics';
+import { CommentField } from './comment-field';
+import { Identity } from './identity';
+import { ManagedScreen } from './managed-screen';
+import { PillarScoringCard } from './pillar-scoring-card';
+import { StaffTally } from './staff-tally';
+import type { SubjectProps } from './subject';
+import { BLIND_PROMISE, CHANGES_UNSUBMITTED, closingTime, dotted } from './wording';
+
+/** One coach's scores for one player. Each card watches its own pillar. */
+export function ScoringScreen(subject: SubjectProps): ReactElement {
+  const { window, player, pillars } = subject;
+  const [insist, setInsist] = useState(false);
+  return (
+    <ManagedScreen
+      title={player.name}
+      windows={[window]}
+      pinned={<ScoringStatus {...subject} />}
+      bottomBar={<ScoringButtons {...subject} onRefused={() => setInsist(true)} />}
+    >
+      {pillars.map((pillar) => (
+        <PillarScoringCard key={pillar.key} windowId={window.id} pillar={pillar} insist={insist} />
+      ))}
+      <Card>
+        <CommentField windowId={window.id} about={OVERALL} label="Overall comment" />
+      </Card>
+      <Card title="Staff">
+        <StaffTally windows={[window]} />
+      </Card>
+    </ManagedScreen>
+  );
+}
+
+function ScoringStatus({ window, player, pillars }: SubjectProps): ReactElement {
+  const rows = useEvaluationRows();
+  const { stage, scored } = progressOf(rows, window, useEngine().userId);
+  const caption = dotted(
+    player.position,
+    rows.get('teams', player.teamId)?.name,
+    `closes ${closingTime(window.closesAt, useWindowClock())}`,
+    `${scored} of ${pillars.length} scored`,
+  );
+  return (
+    <Identity caption={caption}>
+      {stage === 'submitted' ? (
+        <Badge tone="success" icon="checkmark" label="Submitted · you can edit until it closes" />
+      ) : stage === 'edited' ? (
+        <Badge tone="warning" icon="create-outline" label={CHANGES_UNSUBMITTED} />
+      ) : (
+        <Badge icon="eye-off-outline" label={BLIND_PROMISE} />
+      )}
+    </Identity>
+  );
+}
+
+function ScoringButtons({ window, onRefused }: SubjectProps & { onRefused: () => void }) {
+  const { userId } = useEngine();
+  const now = useWindowClock();
+  const rows = useEvaluationRows();
+  const record = useRecord();
+  const fold = useFoldComments();
+  const goBack = useGoBack('/evaluate');
+  const typed = useTypedComments(window.id);
+  useFoldOnPause(window.id);
+
+  const saveDraft = async () => {
+    if (await fold([window.id])) showToast('Draft saved', 'success');
+  };
+  const submit = async () => {
+    if (!(await fold([window.id]))) return;
+    if (await record(submitScores(window.id))) haptic('success');
+    else onRefused();
+  };
+
+  if (typed || progressOf(rows, window, userId).stage !== 'submitted') {
+    return (
+      <>
+        <Button grow variant="quiet" label="Save draft" onPress={saveDraft} />
+        <Button grow label="Submit my scores" onPress={submit} />
+      </>
+    );
+  }
+
+  const round = window.roundId ? windowsOfRound(rows, window.roundId) : [];
+  const place = round.findIndex(({ id }) => id === window.id);
+  const next = [...round.slice(place + 1), ...round].find(
+    (each) => dutyOf(rows, each, userId, now) === 'score',
+  );
+  return (
+    <>
+      <Button grow variant="quiet" label="Done" onPress={goBack} />
+      {next && (
+        <Button grow label="Next player" onPress={() => router.replace(`/evaluation/${next.id}`)} />
+      )}
+    </>
+  );
+}
