@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { MatchRoute } from '@/components/match/match-route';
+import { MatchTimeline } from '@/components/match/timeline/match-timeline';
+
+export default function MatchTimelineRoute(): ReactElement {
+  return <MatchRoute screen={MatchTimeline} />;
+}

@@ -1,0 +1,76 @@
+import { DOUBLE_TAP_MS } from '@gainline/shared/match/tap';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Screen } from '@/components/ui/screen';
+import { space } from '@/constants/metrics';
+import { useScreenAwake } from '@/lib/keep-awake';
+import type { MatchProps } from '../match-route';
+import { CardSheet } from './card-sheet';
+import { ClockSheet, EndMatchSheet } from './clock-sheet';
+import { CorrectClockSheet } from './correct-clock-sheet';
+import { FullTimePanel } from './full-time-panel';
+import { LatestPlayBar } from './latest-play-bar';
+import { LiveLinkSheet } from './live-link-sheet';
+import { MoreSheet } from './more-sheet';
+import type { PanelName } from './panel';
+import { Scoreboard } from './scoreboard';
+import { ScoringButtons } from './scoring-buttons';
+import { SubSheet } from './sub-sheet';
+import { Toolbar } from './toolbar';
+
+/** Below this height the gaps close up, so that every button still fits at full size. */
+const ROOMY_HEIGHT = 740;
+
+export function MatchCommand({ day }: MatchProps): ReactElement {
+  useScreenAwake();
+  const compact = useWindowDimensions().height < ROOMY_HEIGHT;
+  const [panel, setPanel] = useState<PanelName>();
+  // The second half of a double tap on a sheet would land on the scoring button beneath it.
+  const [shielded, setShielded] = useState(false);
+
+  useEffect(() => {
+    if (!shielded) return;
+    const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS / 2);
+    return () => clearTimeout(timer);
+  }, [shielded]);
+
+  const onClose = () => {
+    setPanel(undefined);
+    setShielded(true);
+  };
+  const sheet = { day, onOpen: setPanel, onClose };
+
+  return (
+    <Screen
+      large
+      body="list"
+      title={`${day.team.name} v ${day.match.opponent}`}
+      right={{ icon: 'qr-code-outline', label: 'Share live link', onPress: () => setPanel('link') }}
+    >
+      <Scoreboard day={day} compact={compact} />
+      <ScrollView contentContainerStyle={[styles.controls, compact && styles.compact]}>
+        {day.state.status === 'finished' ? (
+          <FullTimePanel day={day} />
+        ) : (
+          <ScoringButtons day={day} gap={compact ? 'xs' : 'ms'} />
+        )}
+        <LatestPlayBar day={day} />
+        <Toolbar day={day} onOpen={setPanel} />
+      </ScrollView>
+      {shielded && <View style={StyleSheet.absoluteFill} />}
+
+      {panel === 'sub' && <SubSheet {...sheet} />}
+      {panel === 'clock' && <ClockSheet {...sheet} />}
+      {panel === 'correct' && <CorrectClockSheet {...sheet} />}
+      {panel === 'end' && <EndMatchSheet {...sheet} />}
+      {panel === 'more' && <MoreSheet {...sheet} />}
+      {panel === 'link' && <LiveLinkSheet {...sheet} />}
+      {(panel === 'yellowCard' || panel === 'redCard') && <CardSheet {...sheet} type={panel} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexGrow: 1, gap: space.ms, paddingHorizontal: space.md, paddingVertical: space.ms },
+  compact: { gap: space.xs, paddingVertical: space.sm },
+});

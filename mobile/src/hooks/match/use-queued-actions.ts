@@ -1,0 +1,33 @@
+import { useEffect, useRef } from 'react';
+import { emitToServer } from '@/lib/socket';
+import { useEngine, useFromEngine } from '../store/use-engine';
+import { useSyncStatus } from '../store/use-sync-status';
+
+/** This match's unsent actions. As each one syncs, the match's room is told of it. */
+export function useQueuedActions(matchId: string): { count: number; offline: boolean } {
+  const { rows } = useEngine();
+  const offline = useSyncStatus(
+    ({ connection }) => !['online', 'unknown'].includes(connection.state),
+  );
+  // As text, so that it is equal from one reading to the next.
+  const queued = useFromEngine((engine) =>
+    engine
+      .waiting()
+      .flatMap((work) => work.entries)
+      .filter(({ table, payload }) => table === 'matchActions' && payload.matchId === matchId)
+      .map(({ payload }) => payload.id)
+      .join(),
+  );
+
+  const before = useRef(queued);
+  useEffect(() => {
+    const liveSlug = rows.get('matches', matchId)?.liveSlug;
+    for (const actionId of before.current.split(',')) {
+      const synced = !queued.includes(actionId) && rows.get('matchActions', actionId);
+      if (synced) emitToServer('matchAction', { liveSlug, actionId });
+    }
+    before.current = queued;
+  }, [queued, rows, matchId]);
+
+  return { count: queued ? queued.split(',').length : 0, offline };
+}
