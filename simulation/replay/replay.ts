@@ -1,0 +1,19 @@
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { replayLines } from './replay-lines';
+
+function giveUp(message: string): never {
+  console.error(message);
+  process.exit(2);
+}
+
+const [file, ...extra] = process.argv.slice(2);
+if (!file || extra.length > 0) giveUp('Usage: npm run replay -- FILE');
+
+// npm runs scripts from the project's root, wherever it was called from.
+const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', file)).catch((error: Error) =>
+  giveUp(`Cannot read ${file}: ${error.message}`),
+);
+const lines = new TextDecoder().decode(bytes).split('\n');
+const failed = await replayLines(lines, { result: console.log, note: console.error });
+process.exitCode = failed > 0 ? 1 : 0;
