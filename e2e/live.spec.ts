@@ -1,0 +1,67 @@
+import { addTestMatch } from '@gainline/api/testing/test-match';
+import { recordScore } from '@gainline/shared/match/live-commands';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+test('acceptance 12: a family sees a synced score within 5 s, until the link is replaced', async ({
+  club,
+  phoneOf,
+  newDevice,
+}) => {
+  const match = await addTestMatch(club);
+  const coach = await phoneOf(club.admin, `/match/${match.id}`);
+  await press(coach, 'Share live link');
+  await expect(coach.getByRole('img', { name: 'QR code of the live link' })).toBeVisible();
+  const family = await newDevice();
+  await family.goto(await coach.getByTestId('live-link').innerText());
+  await expect(family.getByText('Not started')).toBeVisible();
+
+  await press(coach, 'Close');
+  await press(coach, 'Try for us');
+  await expect(coach.getByTestId('score-us')).toHaveText('5');
+  await expect(coach.getByTestId('queue-badge')).toContainText('All synced');
+  await expect(family.locator('#us')).toHaveText('5', { timeout: 5000 });
+  await expect(family.getByRole('timer')).not.toHaveText(
+    await family.getByRole('timer').innerText(),
+  );
+  await expectAccessible(family);
+
+  for (const name of ['Share live link', 'Replace', 'Replace link']) await press(coach, name);
+  await expect(family.getByRole('heading', { name: 'This link is not live' })).toBeVisible();
+});
+
+test('a page whose socket drops during a try rejoins, and an older broadcast changes nothing', async ({
+  club,
+  newDevice,
+}) => {
+  const match = await addTestMatch(club);
+  const family = await newDevice();
+  const reports = [];
+  let line;
+  let cut = false;
+  await family.routeWebSocket(/socket\.io/, (socket) => {
+    if (cut) return socket.close();
+    line = socket;
+    socket.connectToServer().onMessage((message) => {
+      if (message.includes('"report"')) reports.push(message);
+      socket.send(message);
+    });
+  });
+  await family.goto(`/live/${match.slug}`);
+  await expect.poll(() => reports.length).toBe(1);
+
+  cut = true;
+  await line.close();
+  await expect(family.getByText('Reconnecting')).toBeVisible();
+  await club.run(club.admin, recordScore(match.id, 'try', 'us'));
+  cut = false;
+  await expect(family.locator('#us')).toHaveText('5');
+
+  line.send(reports[0]);
+  await expect(family.getByRole('timer')).not.toHaveText(
+    await family.getByRole('timer').innerText(),
+  );
+  await expect(family.locator('#us')).toHaveText('5');
+  await expect(family.getByText('Reconnecting')).toBeHidden();
+});
