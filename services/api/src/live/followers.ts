@@ -45,6 +45,8 @@ export class Followers {
 
   /** Broadcasts the match as the database holds it. A burst of calls makes two broadcasts. */
   async publish(programId: string, matchId: string): Promise<void> {
+    // On PostgreSQL the followers may be connected to another server.
+    if (!this.services.pool && this.sockets.sockets.size === 0) return;
     const key = `${programId}/${matchId}`;
     const running = this.inHand.get(key);
     if (running) return void (running.again = true);
