@@ -3,6 +3,7 @@ import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { minutesIn } from '@gainline/shared/schedule/local-time';
 import { plannedMinutes } from '@gainline/shared/schedule/plan';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SlotTotal } from '@/components/session/slot-total';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -36,12 +37,12 @@ export function FixtureCard({ event }: { event: CalendarEvent }): ReactElement |
   return (
     <Card title={isOver ? 'Result' : 'Score'} aside={<Badge tone={tone} label={label} />}>
       <HStack>
-        <Text variant="value" align="center" style={{ flex: 1 }}>
+        <Text variant="value" align="center" style={styles.side}>
           {teamName}
         </Text>
         <Tile size="lg" value={score.us} tone={score.us > score.them ? 'dark' : 'quiet'} />
         <Tile size="lg" value={score.them} tone={score.them > score.us ? 'dark' : 'quiet'} />
-        <Text variant="value" align="center" style={{ flex: 1 }}>
+        <Text variant="value" align="center" style={styles.side}>
           {opponent}
         </Text>
       </HStack>
@@ -76,3 +77,5 @@ export function PlanCard({ event }: { event: CalendarEvent }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ side: { flex: 1 } });
