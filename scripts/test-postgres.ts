@@ -60,14 +60,9 @@ async function startCluster(): Promise<string> {
 }
 
 const TEST_DATABASE_URL = process.env.DATABASE_URL || (await startCluster());
-const given = process.argv.slice(2);
-const { status } = spawnSync(
-  process.execPath,
-  [
-    'node_modules/vitest/vitest.mjs',
-    'run',
-    ...(given.length > 0 ? given : ['services', 'packages/sync']),
-  ],
-  { stdio: 'inherit', env: { ...process.env, DATABASE_URL: '', TEST_DATABASE_URL } },
-);
+const vitest = ['node_modules/vitest/vitest.mjs', 'run', '--config=postgres/vitest.config.js'];
+const { status } = spawnSync(process.execPath, [...vitest, ...process.argv.slice(2)], {
+  stdio: 'inherit',
+  env: { ...process.env, DATABASE_URL: '', TEST_DATABASE_URL },
+});
 process.exit(status ?? 1);

@@ -3,11 +3,11 @@ import { readFileSync, statSync } from 'node:fs';
 import { connect } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { io } from 'socket.io-client';
 import { expect, onTestFinished, test } from 'vitest';
 import { sqliteFileIn } from '../db/open-database';
 import { newPlayerEntry, setUp, syncOver, syncRequest } from '../testing/api-client';
 import { buildCommandFirst, Gainline } from '../testing/gainline-process';
+import { openSocket } from '../testing/sockets';
 import { openTestDatabase } from '../testing/test-database';
 
 buildCommandFirst();
@@ -74,9 +74,7 @@ test('a database from a newer Gainline is refused and left as it was', async () 
 test('a stop finishes the request in hand, and waits for no socket or stalled client', async () => {
   const server = await (await Gainline.install()).serve();
   const admin = await setUp(server);
-  const socket = io(server.url, { transports: ['websocket'], auth: { token: admin.token } });
-  onTestFinished(() => void socket.close());
-  await new Promise((resolve) => socket.once('connect', resolve));
+  const { socket } = await openSocket(server.url, { token: admin.token });
   const dropped = new Promise((resolve) => socket.once('disconnect', resolve));
 
   const body = JSON.stringify(syncRequest(admin.userId, [newPlayerEntry(admin.teamId, 'Kit Rao')]));

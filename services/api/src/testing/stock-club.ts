@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { recordScore } from '@gainline/shared/match/live-commands';
+import { pickPlayer } from '@gainline/shared/match/setup-commands';
+import { writing } from '@gainline/shared/protocol/command';
+import { createEvent } from '@gainline/shared/schedule/event-commands';
+import { addSharedPlayer, publish } from '../pathway/testing/pathway-club';
+import { addAsks, addSeal } from './player-record';
+import type { TestClub } from './test-club';
+
+/** A match that kicks off now. Returns its id. */
+export async function addMatch(club: TestClub): Promise<string> {
+  const [id, start] = [randomUUID(), club.services.now()];
+  const event = { id, teamId: club.teamId, title: 'v Oakmere', start, end: start + 7_200_000 };
+  await club.run(club.admin, createEvent({ ...event, type: 'match', location: null, opponent: 'Oakmere' }));
+  return id;
+}
+
+export interface Stock {
+  /** Noor Haddad, a shared adult, and her token. */
+  player: { id: string; token: string };
+  sealId: string;
+  matchId: string;
+}
+
+/** Gives the club's first team a row in every synced table. The match stands at 5–0. */
+export async function stockClub(club: TestClub): Promise<Stock> {
+  const { admin } = club;
+  const player = await addSharedPlayer(club);
+  const sealId = await addSeal(club, player.id, [3, 3, 3, 3, 3, 3], { summary: 'Noor leads well.' });
+  await publish(club, sealId);
+  await addAsks(club, player.id, ['Noor will pass off both hands'], 'From Noor');
+  const take = { id: randomUUID(), evaluationId: sealId, text: 'Noor agrees.' };
+  await club.call('POST', '/api/pathway/takes', player.token, take);
+
+  const [matchId, eventId] = [await addMatch(club), randomUUID()];
+  const sprint = { name: 'Sprint', value: 5.4, unit: 's', date: '2027-01-02' };
+  const training = { id: eventId, teamId: club.teamId, title: 'Training', start: 1, end: 2 };
+  const plan = { id: eventId, eventId, title: 'Rucks', blocks: [], basedOn: 0 };
+  for (const command of [
+    pickPlayer(matchId, player.id, 'starter'),
+    recordScore(matchId, 'try', 'us'),
+    createEvent({ ...training, type: 'training', location: null }),
+    writing(
+      { table: 'sessions', op: 'insert', payload: plan },
+      { table: 'testResults', op: 'insert', payload: { ...sprint, id: randomUUID(), playerId: player.id } },
+    ),
+  ]) {
+    await club.run(admin, command);
+  }
+  return { player, sealId, matchId };
+}
