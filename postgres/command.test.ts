@@ -1,6 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
-import { newPlayerEntry, post, setUp, signInAsAdmin, syncOver } from '@gainline/api/testing/api-client';
+import {
+  newPlayerEntry,
+  post,
+  setUp,
+  signInAsAdmin,
+  syncOver,
+} from '@gainline/api/testing/api-client';
 import { buildCommandFirst, Gainline } from '@gainline/api/testing/gainline-process';
 import { openTestDatabase } from '@gainline/api/testing/test-database';
 import { expect, onTestFinished, test } from 'vitest';

@@ -30,7 +30,9 @@ async function twoServers() {
     return (await club.services.pool.query(`${sessions} and ${condition}`)).rows;
   };
   const bothListening = () =>
-    eventually(async () => expect(await sessionsWhere(`query like 'LISTEN%live"' and state = 'idle'`)).toHaveLength(2));
+    eventually(async () =>
+      expect(await sessionsWhere(`query like 'LISTEN%live"' and state = 'idle'`)).toHaveLength(2),
+    );
   async function phoneOnSecond(coach) {
     const phone = await TestPhone.of(club, coach);
     phone.network = (_, request) => post(`${secondUrl}/api/sync`, request, coach.token);
@@ -93,14 +95,19 @@ test('racing seals on two servers give one seal', async () => {
   for (const windowId of windowIds) {
     for (const [index, phone] of phones.entries()) {
       const basedOn = [phone.rows.under('staffScores', windowId)[0].submission.id];
-      await phone.tap(sealEvaluation({ windowId, basedOn, choices: { ...noChoices, summary: `By ${index}` } }));
+      await phone.tap(
+        sealEvaluation({ windowId, basedOn, choices: { ...noChoices, summary: `By ${index}` } }),
+      );
     }
     await Promise.all(phones.map((phone) => phone.sync()));
 
     const seal = await club.read((rows) => rows.get('seals', windowId));
     for (const phone of phones) expect(phone.rows.get('seals', windowId)).toEqual(seal);
   }
-  const refused = club.services.db.selectFrom('receipts').select('code').where('status', '=', 'refused');
+  const refused = club.services.db
+    .selectFrom('receipts')
+    .select('code')
+    .where('status', '=', 'refused');
   expect(await refused.execute()).toEqual(windowIds.map(() => ({ code: 'sealed' })));
   expect(club.faults).toEqual([]);
 });
@@ -121,7 +128,9 @@ test('a pull between a slow commit and a later one skips neither', async () => {
 
   await b.tap(recordScore(matchId, 'penalty', 'us'));
   const penalty = b.sync();
-  await eventually(async () => expect(await sessionsWhere("wait_event_type = 'Lock'")).toHaveLength(1));
+  await eventually(async () =>
+    expect(await sessionsWhere("wait_event_type = 'Lock'")).toHaveLength(1),
+  );
   await c.sync();
   finishCommit();
   await Promise.all([slowCommit, penalty]);

@@ -16,7 +16,11 @@ const setUp = (club: TestClub, token: string, details = {}) =>
   club.call('POST', '/api/set-up', undefined, { ...setUpDetails, token, ...details });
 
 const choosePassword = (club: TestClub, token: string) =>
-  club.call('POST', '/api/choose-password', undefined, { token, password: PASSWORD, client: 'phone' });
+  club.call('POST', '/api/choose-password', undefined, {
+    token,
+    password: PASSWORD,
+    client: 'phone',
+  });
 
 const syncStatus = async (club: TestClub, { userId, token }) =>
   (await club.call('POST', '/api/sync', token, syncRequest(userId))).status;
@@ -58,7 +62,10 @@ describe('a one-time link', () => {
 
   test('does only its own job, and ends after a week or with the next link', async () => {
     const club = await openClub();
-    const [forSetUp, replaced] = [await linkFor(club, null), await linkFor(club, club.admin.userId)];
+    const [forSetUp, replaced] = [
+      await linkFor(club, null),
+      await linkFor(club, club.admin.userId),
+    ];
     const forPassword = await linkFor(club, club.admin.userId);
 
     expect((await setUp(club, forPassword)).status).toBe(410);
@@ -122,16 +129,19 @@ describe('signing in', () => {
   test.each([
     ['http://localhost:3000', undefined],
     ['https://rugby.example.org', true],
-  ])('at %s, gives a browser only a cookie that scripts cannot read', async (PUBLIC_URL, secure) => {
-    const { signIn } = await clubWithJo({ PUBLIC_URL });
+  ])(
+    'at %s, gives a browser only a cookie that scripts cannot read',
+    async (PUBLIC_URL, secure) => {
+      const { signIn } = await clubWithJo({ PUBLIC_URL });
 
-    const reply = await signIn({ client: 'web' });
+      const reply = await signIn({ client: 'web' });
 
-    expect(reply.json()).not.toHaveProperty('token');
-    expect(reply.cookies).toMatchObject([{ httpOnly: true, sameSite: 'Strict', path: '/' }]);
-    expect(reply.cookies[0].secure).toBe(secure);
-    expect(reply.headers['cache-control']).toBe('no-store');
-  });
+      expect(reply.json()).not.toHaveProperty('token');
+      expect(reply.cookies).toMatchObject([{ httpOnly: true, sameSite: 'Strict', path: '/' }]);
+      expect(reply.cookies[0].secure).toBe(secure);
+      expect(reply.headers['cache-control']).toBe('no-store');
+    },
+  );
 });
 
 describe('a sign-in ends', () => {
@@ -150,7 +160,11 @@ describe('a sign-in ends', () => {
 
   test('90 days after its last use', async () => {
     const { club, jo } = await clubWithJo();
-    for (const [days, status] of [[89, 200], [89, 200], [90, 401]]) {
+    for (const [days, status] of [
+      [89, 200],
+      [89, 200],
+      [90, 401],
+    ]) {
       await club.clock.advance(days * DAY);
       expect(await syncStatus(club, jo)).toBe(status);
     }

@@ -37,7 +37,9 @@ test('a phone that had not heard is refused what is about the player, and keeps 
   const phone = await TestPhone.of(club, club.admin);
   const [{ id: goalId }] = phone.rows.all('goals');
   const newGoal = { id: randomUUID(), playerId: player.id, text: 'Tackle low', dueDate: null };
-  await phone.tap(writing({ table: 'goals', op: 'update', payload: { id: goalId, status: 'active' } }));
+  await phone.tap(
+    writing({ table: 'goals', op: 'update', payload: { id: goalId, status: 'active' } }),
+  );
   await phone.tap(writing({ table: 'goals', op: 'insert', payload: newGoal }));
   await phone.tap(pickPlayer(matchId, kit, 'starter'));
 

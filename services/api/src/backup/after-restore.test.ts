@@ -14,7 +14,14 @@ import type { TestClub, TestCoach } from '../testing/test-club';
 import { openTestDatabase } from '../testing/test-database';
 import { afterRestore } from './after-restore';
 
-const otherTables = ['accounts', 'signIns', 'oneTimeLinks', 'receipts', 'absentRows', 'replacedLinks'];
+const otherTables = [
+  'accounts',
+  'signIns',
+  'oneTimeLinks',
+  'receipts',
+  'absentRows',
+  'replacedLinks',
+];
 
 /** Copies the database row by row, which works on both kinds. Returns what restores that copy. */
 async function backUp(club: TestClub): Promise<() => Promise<void>> {
@@ -59,47 +66,55 @@ test('a restore ends every sign-in and link, and turns sharing off', async () =>
   expect(await club.read((rows) => rows.all('players'))).toMatchObject([{ pathwayShared: false }]);
 });
 
-test.for(['before', 'after'])('a player added %s the backup, and erased since, stays erased', async (when) => {
-  const club = await openClub();
-  const early = when === 'after' && (await backUp(club));
-  const { player, matchId } = await stockClub(club);
-  const restore = early || (await backUp(club));
-  const phoneThatNeverHeard = await TestPhone.of(club, club.admin);
-  await asAdmin(club, `players/${player.id}`);
+test.for(['before', 'after'])(
+  'a player added %s the backup, and erased since, stays erased',
+  async (when) => {
+    const club = await openClub();
+    const early = when === 'after' && (await backUp(club));
+    const { player, matchId } = await stockClub(club);
+    const restore = early || (await backUp(club));
+    const phoneThatNeverHeard = await TestPhone.of(club, club.admin);
+    await asAdmin(club, `players/${player.id}`);
 
-  await restore();
-  await signInAgain(phoneThatNeverHeard);
+    await restore();
+    await signInAgain(phoneThatNeverHeard);
 
-  const held = await club.read((rows) => JSON.stringify(tableNames.map((name) => rows.all(name))));
-  expect(held).not.toContain(player.id);
-  expect((await club.read((rows) => matchStateOf(rows, matchId))).score.us).toBe(5);
-  expect(club.faults).toEqual([]);
-});
+    const held = await club.read((rows) =>
+      JSON.stringify(tableNames.map((name) => rows.all(name))),
+    );
+    expect(held).not.toContain(player.id);
+    expect((await club.read((rows) => matchStateOf(rows, matchId))).score.us).toBe(5);
+    expect(club.faults).toEqual([]);
+  },
+);
 
-test.for(['before', 'after'])('a leaked link of a match made %s the backup stays replaced', async (when) => {
-  const club = await openClub();
-  const early = when === 'after' && (await backUp(club));
-  const matchId = await addMatch(club);
-  const restore = early || (await backUp(club));
-  const slug = () => club.read((rows) => rows.get('matches', matchId)?.liveSlug);
-  const stalePhones = [];
-  for (let leak = 0; leak < 2; leak++) {
-    stalePhones.push(await TestPhone.of(club, club.admin));
+test.for(['before', 'after'])(
+  'a leaked link of a match made %s the backup stays replaced',
+  async (when) => {
+    const club = await openClub();
+    const early = when === 'after' && (await backUp(club));
+    const matchId = await addMatch(club);
+    const restore = early || (await backUp(club));
+    const slug = () => club.read((rows) => rows.get('matches', matchId)?.liveSlug);
+    const stalePhones = [];
+    for (let leak = 0; leak < 2; leak++) {
+      stalePhones.push(await TestPhone.of(club, club.admin));
+      await club.run(club.admin, replaceLiveLink(matchId));
+    }
+    const standing = await slug();
+
+    await restore();
+    expect(await slug()).toBe(early ? undefined : standing);
+
+    for (const phone of stalePhones) {
+      await signInAgain(phone);
+      expect(await slug()).toBe(standing);
+      expect(phone.rows.get('matches', matchId).liveSlug).toBe(standing);
+    }
     await club.run(club.admin, replaceLiveLink(matchId));
-  }
-  const standing = await slug();
-
-  await restore();
-  expect(await slug()).toBe(early ? undefined : standing);
-
-  for (const phone of stalePhones) {
-    await signInAgain(phone);
-    expect(await slug()).toBe(standing);
-    expect(phone.rows.get('matches', matchId).liveSlug).toBe(standing);
-  }
-  await club.run(club.admin, replaceLiveLink(matchId));
-  expect(await slug()).not.toBe(standing);
-});
+    expect(await slug()).not.toBe(standing);
+  },
+);
 
 test('a removed account stays removed, even after a crash tore the line before', async () => {
   const club = await openClub();

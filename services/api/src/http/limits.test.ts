@@ -12,7 +12,12 @@ import type { TestClub } from '../testing/test-club';
 
 async function send(club: TestClub, payload: string | Buffer, headers = {}, url = '/api/sync') {
   const usual = { authorization: `Bearer ${club.admin.token}`, 'content-type': 'application/json' };
-  const reply = await club.app.inject({ method: 'POST', url, payload, headers: { ...usual, ...headers } });
+  const reply = await club.app.inject({
+    method: 'POST',
+    url,
+    payload,
+    headers: { ...usual, ...headers },
+  });
   expect(club.faults).toEqual([]);
   return { status: reply.statusCode, ...reply.json() };
 }
@@ -65,7 +70,9 @@ test('too many entries are refused before any is read', async () => {
 
 test('text past its limit refuses its own entry, and the rest of the batch lands', async () => {
   const club = await openClub();
-  const groups = ['x'.repeat(81), 'Kit\0', 'Kit Rao'].map((name) => [newPlayerEntry(club.teamId, name)]);
+  const groups = ['x'.repeat(81), 'Kit\0', 'Kit Rao'].map((name) => [
+    newPlayerEntry(club.teamId, name),
+  ]);
 
   expect((await send(club, requestWith(club, { groups }))).verdicts).toMatchObject([
     { status: 'refused', message: 'Use at most 80 characters.' },

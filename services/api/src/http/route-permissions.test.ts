@@ -14,12 +14,20 @@ const forCoaches = (status: number): Statuses => [401, 401, status, status];
 /** Another program's admin gets through the door, and finds only their own program. */
 const forAdmins = (status: number): Statuses => [401, 401, 403, status];
 
-const sending = (body: object): Aim => () => ({ body });
+const sending =
+  (body: object): Aim =>
+  () => ({ body });
 const atPlayer: Aim = ({ player }) => ({ id: player.id });
 const atAdmin: Aim = ({ club }) => ({ id: club.admin.userId, body: { role: 'coach' } });
 
 const client = 'phone';
-const guess = { email: 'noor@example.org', code: '000000', ticket: 'guess', dob: '2001-05-17', client };
+const guess = {
+  email: 'noor@example.org',
+  code: '000000',
+  ticket: 'guess',
+  dob: '2001-05-17',
+  client,
+};
 const squad = { base64: btoa('Name,DOB\nNoor Haddad,2001-05-17\n') };
 const renamedPillars = defaultPillars.map((pillar) => ({ ...pillar, name: `${pillar.name} 2` }));
 
@@ -29,10 +37,16 @@ const routes: Record<string, [Statuses, Aim?]> = {
   'GET /api/openapi.json': [alike(200)],
   'GET /api/live/{slug}': [alike(404), ({ matchId }) => ({ id: matchId.replaceAll('-', '') })],
   'POST /api/set-up': [alike(410), sending({ ...setUpDetails, token: 'guess' })],
-  'POST /api/choose-password': [alike(410), sending({ token: 'guess', password: PASSWORD, client })],
+  'POST /api/choose-password': [
+    alike(410),
+    sending({ token: 'guess', password: PASSWORD, client }),
+  ],
   'POST /api/sign-in': [alike(401), sending({ ...setUpDetails, email: 'alex.reid@example.org' })],
   'POST /api/sign-out': [alike(200)],
-  'POST /api/change-password': [forCoaches(401), sending({ current: 'guess', password: PASSWORD, client })],
+  'POST /api/change-password': [
+    forCoaches(401),
+    sending({ current: 'guess', password: PASSWORD, client }),
+  ],
   'POST /api/sync': [forCoaches(401), ({ club }) => ({ body: syncRequest(club.admin.userId) })],
 
   'POST /api/player/request-code': [alike(200), sending({ email: 'who@example.org' })],
@@ -66,17 +80,28 @@ const routes: Record<string, [Statuses, Aim?]> = {
   ],
   'POST /api/admin/accounts': [
     forAdmins(400),
-    ({ club }) => ({ body: { name: 'Spy', role: 'admin', email: 'spy@example.org', teamIds: [club.teamId] } }),
+    ({ club }) => ({
+      body: { name: 'Spy', role: 'admin', email: 'spy@example.org', teamIds: [club.teamId] },
+    }),
   ],
   'POST /api/admin/accounts/{id}/reset-password': [forAdmins(404), atAdmin],
   'PUT /api/admin/accounts/{id}/role': [forAdmins(404), atAdmin],
   'DELETE /api/admin/accounts/{id}': [forAdmins(404), atAdmin],
-  'POST /api/admin/import/preview': [forAdmins(200), sending({ base64: btoa('Name,DOB\nKit,2010-01-02\n') })],
-  'POST /api/admin/import': [forAdmins(404), ({ club }) => ({ body: { ...squad, teamId: club.teamId } })],
+  'POST /api/admin/import/preview': [
+    forAdmins(200),
+    sending({ base64: btoa('Name,DOB\nKit,2010-01-02\n') }),
+  ],
+  'POST /api/admin/import': [
+    forAdmins(404),
+    ({ club }) => ({ body: { ...squad, teamId: club.teamId } }),
+  ],
   'POST /api/admin/standard': [forAdmins(200), sending({ basedOn: 1, pillars: renamedPillars })],
   'PUT /api/admin/teams/{id}': [
     forAdmins(200),
-    ({ club, rival }) => ({ id: club.teamId, body: { name: 'Mine', coachIds: [rival.admin.userId] } }),
+    ({ club, rival }) => ({
+      id: club.teamId,
+      body: { name: 'Mine', coachIds: [rival.admin.userId] },
+    }),
   ],
 };
 
@@ -93,18 +118,23 @@ test('every route in the OpenAPI document has a row', async () => {
   expect(tableNames.filter((table) => guarded.rows[table].length === 0)).toEqual([]);
 });
 
-test.for(Object.entries(routes))('%s shows and changes nothing for an outsider', async ([route, [expected, aim]]) => {
-  const { club, tokenOf, secrets, rows, readRows } = guarded;
-  const [method, path] = route.split(' ');
-  const { id, body } = aim?.(guarded) ?? {};
+test.for(Object.entries(routes))(
+  '%s shows and changes nothing for an outsider',
+  async ([route, [expected, aim]]) => {
+    const { club, tokenOf, secrets, rows, readRows } = guarded;
+    const [method, path] = route.split(' ');
+    const { id, body } = aim?.(guarded) ?? {};
 
-  const replies = [];
-  for (const outsider of outsiders) {
-    replies.push(await club.call(method, path.replace(/\{\w+\}/, id), await tokenOf(outsider), body));
-  }
+    const replies = [];
+    for (const outsider of outsiders) {
+      replies.push(
+        await club.call(method, path.replace(/\{\w+\}/, id), await tokenOf(outsider), body),
+      );
+    }
 
-  expect(replies.map(({ status }) => status)).toEqual(expected);
-  expect(JSON.stringify(replies)).not.toMatch(secrets);
-  expect(await readRows()).toEqual(rows);
-  expect((await club.call('GET', '/api/admin/overview', club.admin.token)).status).toBe(200);
-});
+    expect(replies.map(({ status }) => status)).toEqual(expected);
+    expect(JSON.stringify(replies)).not.toMatch(secrets);
+    expect(await readRows()).toEqual(rows);
+    expect((await club.call('GET', '/api/admin/overview', club.admin.token)).status).toBe(200);
+  },
+);

@@ -21,8 +21,21 @@ const programWide = ['programs', 'users', 'standards'];
 
 /** Every way of writing the guarded row, a row beside it, or the row moved to the writer's team. */
 function writesTo(row: object, ownTeamId: string) {
-  const edits = { name: 'Mine', title: 'Mine', text: 'Mine', role: 'admin', read: true, published: true };
-  const changed = { ...row, ...edits, change: 'takeOver', basedOn: 0, updatedAt: guarded.club.clock.now() };
+  const edits = {
+    name: 'Mine',
+    title: 'Mine',
+    text: 'Mine',
+    role: 'admin',
+    read: true,
+    published: true,
+  };
+  const changed = {
+    ...row,
+    ...edits,
+    change: 'takeOver',
+    basedOn: 0,
+    updatedAt: guarded.club.clock.now(),
+  };
   return [changed, { ...changed, id: randomUUID() }, { ...changed, teamId: ownTeamId }].flatMap(
     (payload) => ['insert', 'update', 'restore'].map((op) => ({ op, payload })),
   );
@@ -65,40 +78,46 @@ test.for([
   ['/pathway', ['player']],
   ['/live', outsiders],
   ['/elsewhere', []],
-])('an outsider at the socket %s hears nothing of the team, and changes nothing', async ([path, admitted]) => {
-  const { club, matchId, player, tokenOf, readRows } = guarded;
-  const { publicUrl } = club.services.settings;
-  const before = await readRows();
-  const { liveSlug } = before.matches[0];
-  const sockets = await Promise.all(
-    outsiders.map(async (outsider) =>
-      openSocket(publicUrl + path, { token: await tokenOf(outsider), slug: matchId }),
-    ),
-  );
-  const insiders = [
-    await openSocket(publicUrl, { token: club.admin.token }),
-    await openSocket(`${publicUrl}/pathway`, { token: player.token }),
-  ];
-  expect(outsiders.filter((_, index) => sockets[index].admitted)).toEqual(admitted);
+])(
+  'an outsider at the socket %s hears nothing of the team, and changes nothing',
+  async ([path, admitted]) => {
+    const { club, matchId, player, tokenOf, readRows } = guarded;
+    const { publicUrl } = club.services.settings;
+    const before = await readRows();
+    const { liveSlug } = before.matches[0];
+    const sockets = await Promise.all(
+      outsiders.map(async (outsider) =>
+        openSocket(publicUrl + path, { token: await tokenOf(outsider), slug: matchId }),
+      ),
+    );
+    const insiders = [
+      await openSocket(publicUrl, { token: club.admin.token }),
+      await openSocket(`${publicUrl}/pathway`, { token: player.token }),
+    ];
+    expect(outsiders.filter((_, index) => sockets[index].admitted)).toEqual(admitted);
 
-  for (const { socket } of sockets) {
-    for (const event of ['matchAction', 'report', 'changed', 'join']) {
-      socket.emit(event, { liveSlug, matchId, type: 'try', side: 'them' }).emit(event, null);
+    for (const { socket } of sockets) {
+      for (const event of ['matchAction', 'report', 'changed', 'join']) {
+        socket.emit(event, { liveSlug, matchId, type: 'try', side: 'them' }).emit(event, null);
+      }
     }
-  }
-  const follower = await openSocket(`${publicUrl}/live`, { slug: liveSlug });
-  expect(await readRows()).toEqual(before);
+    const follower = await openSocket(`${publicUrl}/live`, { slug: liveSlug });
+    expect(await readRows()).toEqual(before);
 
-  await club.clock.advance(60_000);
-  await club.run(club.admin, recordScore(matchId, 'try', 'us'));
-  await club.run(club.admin, () => [
-    [{ table: 'players', op: 'update', payload: { id: player.id, position: path } }],
-  ]);
-  const score = { us: 5 * (await readRows()).matchActions.filter(({ type }) => type === 'try').length, them: 0 };
-  await vi.waitFor(() => {
-    for (const { heard } of insiders) expect(heard[0]?.[0]).toBe('changed');
-    expect(follower.heard.at(-1)).toMatchObject(['report', { score }]);
-  }, 20_000);
-  expect(sockets.flatMap(({ heard }) => heard)).toEqual([]);
-  expect(club.faults).toEqual([]);
-});
+    await club.clock.advance(60_000);
+    await club.run(club.admin, recordScore(matchId, 'try', 'us'));
+    await club.run(club.admin, () => [
+      [{ table: 'players', op: 'update', payload: { id: player.id, position: path } }],
+    ]);
+    const score = {
+      us: 5 * (await readRows()).matchActions.filter(({ type }) => type === 'try').length,
+      them: 0,
+    };
+    await vi.waitFor(() => {
+      for (const { heard } of insiders) expect(heard[0]?.[0]).toBe('changed');
+      expect(follower.heard.at(-1)).toMatchObject(['report', { score }]);
+    }, 20_000);
+    expect(sockets.flatMap(({ heard }) => heard)).toEqual([]);
+    expect(club.faults).toEqual([]);
+  },
+);

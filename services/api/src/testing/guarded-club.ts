@@ -28,13 +28,17 @@ export interface GuardedClub extends Stock {
 export async function openGuardedClub(): Promise<GuardedClub> {
   const club = await TestClub.open();
   const stock = await stockClub(club);
-  const mate = await addSharedPlayer(club, 'Sam Ito', { email: 'sam@example.org', dob: '2000-01-02' });
+  const mate = await addSharedPlayer(club, 'Sam Ito', {
+    email: 'sam@example.org',
+    dob: '2000-01-02',
+  });
   const otherCoach = await club.addCoach('Jo Marsh', [await club.addTeam('U15')]);
   const rival = await club.addProgram('Valley RFC', 'Pat Lowe');
 
   const readRows = (): Promise<Rows> =>
     club.read((rows) => {
-      const sorted = (table: TableName): Row[] => [...rows.all(table)].sort((a, b) => a.id.localeCompare(b.id));
+      const sorted = (table: TableName): Row[] =>
+        [...rows.all(table)].sort((a, b) => a.id.localeCompare(b.id));
       return Object.fromEntries(tableNames.map((table) => [table, sorted(table)])) as Rows;
     });
   const slug = await club.read((rows) => rows.get('matches', stock.matchId)?.liveSlug);
@@ -42,11 +46,18 @@ export async function openGuardedClub(): Promise<GuardedClub> {
   async function tokenOf(outsider: (typeof outsiders)[number]): Promise<string | undefined> {
     if (outsider === 'nobody') return undefined;
     if (outsider === 'player') {
-      return startSignIn(club.services, { programId: club.programId, subjectId: mate.id, kind: 'player' });
+      return startSignIn(club.services, {
+        programId: club.programId,
+        subjectId: mate.id,
+        kind: 'player',
+      });
     }
     return (await club.signIn(outsider === 'otherCoach' ? otherCoach : rival.admin)).token;
   }
 
-  const secrets = new RegExp(['noor', 'rucks', club.admin.email, stock.player.id, stock.sealId, slug].join('|'), 'i');
+  const secrets = new RegExp(
+    ['noor', 'rucks', club.admin.email, stock.player.id, stock.sealId, slug].join('|'),
+    'i',
+  );
   return { ...stock, club, otherCoach, rival, tokenOf, secrets, rows: await readRows(), readRows };
 }

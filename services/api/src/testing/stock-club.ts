@@ -11,7 +11,10 @@ import type { TestClub } from './test-club';
 export async function addMatch(club: TestClub): Promise<string> {
   const [id, start] = [randomUUID(), club.services.now()];
   const event = { id, teamId: club.teamId, title: 'v Oakmere', start, end: start + 7_200_000 };
-  await club.run(club.admin, createEvent({ ...event, type: 'match', location: null, opponent: 'Oakmere' }));
+  await club.run(
+    club.admin,
+    createEvent({ ...event, type: 'match', location: null, opponent: 'Oakmere' }),
+  );
   return id;
 }
 
@@ -26,7 +29,9 @@ export interface Stock {
 export async function stockClub(club: TestClub): Promise<Stock> {
   const { admin } = club;
   const player = await addSharedPlayer(club);
-  const sealId = await addSeal(club, player.id, [3, 3, 3, 3, 3, 3], { summary: 'Noor leads well.' });
+  const sealId = await addSeal(club, player.id, [3, 3, 3, 3, 3, 3], {
+    summary: 'Noor leads well.',
+  });
   await publish(club, sealId);
   await addAsks(club, player.id, ['Noor will pass off both hands'], 'From Noor');
   const take = { id: randomUUID(), evaluationId: sealId, text: 'Noor agrees.' };
@@ -42,7 +47,11 @@ export async function stockClub(club: TestClub): Promise<Stock> {
     createEvent({ ...training, type: 'training', location: null }),
     writing(
       { table: 'sessions', op: 'insert', payload: plan },
-      { table: 'testResults', op: 'insert', payload: { ...sprint, id: randomUUID(), playerId: player.id } },
+      {
+        table: 'testResults',
+        op: 'insert',
+        payload: { ...sprint, id: randomUUID(), playerId: player.id },
+      },
     ),
   ]) {
     await club.run(admin, command);
