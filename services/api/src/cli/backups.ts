@@ -9,7 +9,8 @@ import { withServices } from './with-services';
 
 const WHAT_FOLLOWS =
   'Everyone is signed out and pathway sharing is off. ' +
-  'As coaches sign in, their phones send back the matches and evaluations that they hold.';
+  'As coaches sign in, their phones send back the matches and evaluations that they hold. ' +
+  'Passwords, roles and who coaches each team are as they were in the backup.';
 
 function sqliteSettings(): Settings {
   const settings = readSettings(process.env);

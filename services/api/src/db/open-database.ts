@@ -36,7 +36,9 @@ export function connectPostgres(connectionString: string): Database {
   const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 15_000 });
   // A connection that breaks, idle or in use, is replaced. Unheard, it would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
-  pool.on('error', (error) => console.error(`PostgreSQL connection lost: ${error.message}`));
+  pool.on('error', (error) => {
+    if (!pool.ending) console.error(`PostgreSQL connection lost: ${error.message}`);
+  });
   return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), pool };
 }
 
