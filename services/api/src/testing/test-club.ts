@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { PlayerDetails } from '@gainline/shared/people/player';
 import { defaultMatchFormat } from '@gainline/shared/people/team';
 import { writing, type Command } from '@gainline/shared/protocol/command';
@@ -157,10 +158,17 @@ export class TestClub {
 
   /** Opens a loopback port, and returns the server's address. */
   async listen(): Promise<string> {
+    await this.settle();
     return (this.services.settings.publicUrl = await this.app.listen({
       port: 0,
       host: '127.0.0.1',
     }));
+  }
+
+  /** On PostgreSQL, a commit's broadcasts are still on their way when the write resolves. */
+  private async settle(): Promise<void> {
+    const { pool } = this.database;
+    while (pool && pool.idleCount < pool.totalCount) await sleep(10);
   }
 
   async close(): Promise<void> {
