@@ -1,5 +1,5 @@
+import { laneOf } from '@gainline/shared/protocol/lane';
 import { syncLimits } from '@gainline/shared/protocol/limits';
-import type { Entry } from '@gainline/shared/protocol/sync';
 import type { Group } from './outbox';
 
 /** A character can take three bytes, and a request must stay under the server's limit. */
@@ -8,8 +8,6 @@ const MOST_CHARACTERS = syncLimits.bodyBytes / 3.2;
 /** Enough for a whole match, so a long spell of timeouts does not split one. */
 const FEWEST_CHARACTERS = 64_000;
 const FEWEST_ROWS = 200;
-
-const rowKeyOf = ({ table, payload }: Entry): string => `${table}/${payload.id}`;
 
 const lengths = new WeakMap<Group, number>();
 
@@ -24,16 +22,16 @@ export class Batcher {
   pageSize = syncLimits.rowsInPage;
   private characters = MOST_CHARACTERS;
 
-  /** The next groups in order. Those put off are passed over, and so are later writes to their rows. */
+  /** The next groups in order. Those put off are passed over, and so are later ones in their lanes. */
   take(unsent: readonly Group[], putOff: ReadonlySet<Group>): Group[] {
     const batch: Group[] = [];
-    const heldRows = new Set<string>();
+    const heldLanes = new Set<string>();
     let [characters, entries] = [0, 0];
     for (const group of unsent) {
       const isHeld =
-        heldRows.size > 0 && group.entries.some((entry) => heldRows.has(rowKeyOf(entry)));
+        heldLanes.size > 0 && group.entries.some((entry) => heldLanes.has(laneOf(entry)));
       if (isHeld || putOff.has(group)) {
-        for (const entry of group.entries) heldRows.add(rowKeyOf(entry));
+        for (const entry of group.entries) heldLanes.add(laneOf(entry));
         continue;
       }
       characters += lengthOf(group);

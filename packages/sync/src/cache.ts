@@ -18,7 +18,7 @@ type Manifest = z.infer<typeof manifestSchema>;
 /** Its rows were checked on arrival. Checking them again would slow every start. */
 const shardSchema = z.object({ version: z.number(), rows: z.custom<Row[]>(Array.isArray) });
 
-export type RowVisitor = (table: TableName, row: Row) => void;
+type RowVisitor = (table: TableName, row: Row) => void;
 
 function shardNameOf(table: TableName, row: Row): string {
   return `${table}/${tableOf(table).history?.shardOf(row) ?? row.id.slice(-1)}`;
@@ -34,6 +34,7 @@ export class Cache {
   private readonly shards = new Map<string, Map<string, Row>>();
   private readonly unsaved = new Set<string>();
   private readonly files: Folder;
+  private lastSave = Promise.resolve();
 
   constructor(private readonly root: Folder) {
     this.files = root.folder('cache');
@@ -58,7 +59,7 @@ export class Cache {
     const values = await this.files.readMany(names);
     return names.map((name, index) => {
       const shard = shardSchema.safeParse(values[index]).data;
-      // An older version is one that another browser tab wrote over ours.
+      // A version is the server's counter. An older one was written over ours by another tab.
       if (!shard || shard.version < (this.listed[name]?.version ?? 0)) this.cursor = null;
       if (!shard) this.unsaved.add(name);
       const rows = shard?.rows ?? [];
@@ -90,14 +91,10 @@ export class Cache {
     }
   }
 
-  /** Stores the changed shards, then the cursor. */
-  async save(cursor: Cursor | null, version: number): Promise<void> {
-    const names = [...this.unsaved];
-    this.unsaved.clear();
-    const results = await Promise.allSettled(names.map((name) => this.saveShard(name, version)));
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
-    await this.root.write('manifest', { cursor, shards: this.listed });
+  /** Stores the changed shards, then the cursor. Saves take turns, so none overtakes another. */
+  save(cursorToStore: () => Cursor | null): Promise<void> {
+    const store = (): Promise<void> => this.store(cursorToStore());
+    return (this.lastSave = this.lastSave.then(store, store));
   }
 
   /** Frees storage for a tap. The rows stay in memory, and the next save puts them back. */
@@ -112,6 +109,18 @@ export class Cache {
   async clear(): Promise<void> {
     await this.root.remove(['manifest']);
     await this.files.remove(await this.files.names());
+  }
+
+  private async store(cursor: Cursor | null): Promise<void> {
+    // Half-fetched shards must never sit under an earlier cursor, which would pass them as whole.
+    if (!cursor) await this.root.write('manifest', { cursor, shards: this.listed });
+    const version = this.cursor?.page?.upTo ?? this.cursor?.since ?? 0;
+    const names = [...this.unsaved];
+    this.unsaved.clear();
+    const results = await Promise.allSettled(names.map((name) => this.saveShard(name, version)));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+    await this.root.write('manifest', { cursor, shards: this.listed });
   }
 
   private isCold(name: string, now: number): boolean {

@@ -178,6 +178,7 @@ export class Engine {
   private async round(): Promise<RoundResult> {
     await this.allLoaded;
     const { outbox, stamps } = this.replica;
+    if (outbox.unreadable > 0) await this.reloadOutbox().catch(() => {});
     const connection = await this.sender.round().catch((): Connection => ({ state: 'failing' }));
     if (connection.state !== this.connection.state) this.connection = connection;
 

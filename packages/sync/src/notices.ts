@@ -1,4 +1,4 @@
-import { entrySchema, type Verdict } from '@gainline/shared/protocol/sync';
+import { entrySchema, type Entry, type Verdict } from '@gainline/shared/protocol/sync';
 import { z } from 'zod';
 import type { Folder } from './folder';
 import type { Group } from './outbox';
@@ -15,12 +15,18 @@ const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
+/** Equal for edits that replace each other: a draft and a submission do not. */
+function likenessOf({ table, payload }: Entry): string {
+  const part = payload.submitted ? 'submission' : Object.keys(payload).sort().join('.');
+  return `${table}-${payload.id}-${part}`;
+}
+
 function noticesFor(judged: ReadonlyMap<Group, Verdict>, at: number): Notice[] {
   const notices = new Map<string, Notice>();
   for (const [{ id: groupId, entries }, { status, code, message = '' }] of judged) {
-    const [{ op, table, payload }] = entries;
-    // Of several edits to one row that lost, only the last matters, and none if a later one won.
-    const id = status === 'refused' ? groupId : `${table}-${payload.id}`;
+    const [{ op }] = entries;
+    // Of several like edits that lost, only the last matters, and none if a later one won.
+    const id = status === 'refused' ? groupId : likenessOf(entries[0]);
     if (status !== 'refused' && status !== 'superseded') notices.delete(id);
     else if (code !== 'erased') notices.set(id, { id, status, code, message, at, entries });
     else if (op !== 'restore')

@@ -71,11 +71,12 @@ export class Outbox {
 
   /** One storage write. If it rejects, the tap never happened. */
   async add(groups: [Entries, ...Entries[]]): Promise<Group[]> {
-    const name = nameOf(groups[0][0]);
+    let name = nameOf(groups[0][0]);
+    // The removal of an earlier, failed try must not take this one with it.
+    while (this.seen.has(name)) name += '+';
     const tap = { groups, failuresBefore: this.failures };
     // Keeps `load` from taking the tap in before it is confirmed, or after it has failed.
     this.seen.add(name);
-    this.finished.delete(name);
     try {
       await this.taps.write(name, tap);
     } catch (error) {

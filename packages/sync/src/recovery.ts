@@ -1,5 +1,6 @@
 import type { Row, RowReader, TableName, TableRow } from '@gainline/shared/protocol/rows';
 import { tableRow } from '@gainline/shared/protocol/rows';
+import type { Entry } from '@gainline/shared/protocol/sync';
 import { parentOf, tableNames, tableOf } from '@gainline/shared/protocol/tables';
 
 function isOwnWork({ table, row }: TableRow, userId: string): boolean {
@@ -9,6 +10,9 @@ function isOwnWork({ table, row }: TableRow, userId: string): boolean {
       return row.coachId === userId;
     case 'seals':
       return row.sealedBy === userId;
+    case 'events':
+    case 'sessions':
+      return row.updatedBy === userId;
     case 'windows':
       return [row.openedBy, row.leadCoachId, ...row.raterIds].includes(userId);
     // A match does not say who picked its team, so every coach of the team offers it.
@@ -20,13 +24,13 @@ function isOwnWork({ table, row }: TableRow, userId: string): boolean {
 }
 
 /**
- * The match and evaluation work of one user, with the rows that it needs, in an order in which a
- * restored server can take it back. `rows` holds the server's rows alone.
+ * One user's work, with the rows that it and the outbox need, in an order in which a restored
+ * server can take it back. `rows` holds the server's rows alone.
  */
-export function workToRecover(rows: RowReader, userId: string): TableRow[] {
+export function workToRecover(rows: RowReader, userId: string, outbox: Entry[]): TableRow[] {
   const chosen = new Set<Row>();
   const choose = (table: TableName, row: Row | undefined): void => {
-    if (!row || chosen.has(row) || !tableOf(table).restore) return;
+    if (!row || chosen.has(row)) return;
     chosen.add(row);
     for (const ref of [parentOf(table, row), ...(tableOf(table).needs?.(row) ?? [])]) {
       if (ref) choose(ref.table, rows.get(ref.table, ref.id));
@@ -36,9 +40,16 @@ export function workToRecover(rows: RowReader, userId: string): TableRow[] {
     for (const row of rows.all(table))
       if (isOwnWork(tableRow(table, row), userId)) choose(table, row);
   }
+  for (const { table, op, payload } of outbox) {
+    const needed = op === 'update' ? { table, id: payload.id } : parentOf(table, payload);
+    const row = needed && rows.get(needed.table, needed.id);
+    // Only its author can hand back a seal.
+    if (row && needed.table !== 'seals') choose(needed.table, row);
+  }
 
   return tableNames.flatMap((table) => {
-    const { history } = tableOf(table);
+    const { history, restore } = tableOf(table);
+    if (!restore) return [];
     const ofTable = rows.all(table).filter((row) => chosen.has(row));
     if (history) ofTable.sort((a, b) => history.touchedAt(a) - history.touchedAt(b));
     return ofTable.map((row) => tableRow(table, row));

@@ -67,8 +67,6 @@ export class Replica {
     this.stamps.resumeAfter(this.outbox.latestStamp());
     this.syncedAt = contact?.syncedAt ?? null;
     this.epoch = epoch ?? null;
-    // A cursor means nothing apart from its epoch.
-    if (!epoch) this.cache.cursor = null;
     this.coldShards = cold;
     this.show(await this.cache.read(recent));
   }
@@ -114,16 +112,17 @@ export class Replica {
 
   /** A fresh pull's cursor is stored only at its end, when the rows that left have been dropped. */
   saveCache(): Promise<void> {
-    return this.cache.save(this.refetched ? null : this.cache.cursor, this.stamps.now());
+    return this.cache.save(() => (this.refetched ? null : this.cache.cursor));
   }
 
   /** The server went back to a backup. Queues what it may have lost, before forgetting anything. */
   async recover(epoch: string): Promise<void> {
     this.judged.clear();
     const stamp = this.stamps.next();
+    const waiting = this.outbox.groups.flatMap(({ entries }) => entries);
     let groups: Entries[] = [];
     this.rebase((rows) => {
-      groups = workToRecover(rows, this.options.userId).map(({ table, row }) => [
+      groups = workToRecover(rows, this.options.userId, waiting).map(({ table, row }) => [
         { id: this.newEntryId(), table, op: 'restore', stamp, payload: row },
       ]);
     });

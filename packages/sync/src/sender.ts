@@ -93,7 +93,8 @@ export class Sender {
       userId: this.options.userId,
       stamp: this.replica.stamps.peek(),
       epoch: this.replica.epoch,
-      cursor: this.replica.cache.cursor,
+      // A cursor means nothing apart from its epoch.
+      cursor: this.replica.epoch === null ? null : this.replica.cache.cursor,
       pageSize: this.batcher.pageSize,
       unsentWindowIds: [...new Set(unsentScores.map(({ payload }) => String(payload.windowId)))],
       groups: batch.map(({ entries }) => entries),

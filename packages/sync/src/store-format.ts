@@ -13,6 +13,7 @@ export class NewerStoreError extends Error {
 export async function claimStore(root: Folder): Promise<void> {
   const stored = await root.read('format', z.int());
   if (stored !== undefined && stored > STORE_FORMAT) throw new NewerStoreError();
+  if (stored !== undefined || (await root.names()).includes('format')) return;
   // A full disk must not keep the coach from what is already stored.
-  if (stored === undefined) await root.write('format', STORE_FORMAT).catch(() => {});
+  await root.write('format', STORE_FORMAT).catch(() => {});
 }

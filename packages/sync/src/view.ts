@@ -51,7 +51,15 @@ export class View {
   ): void {
     this.uncover(0);
     change(this.rows);
-    for (const { entries } of outbox()) this.play(entries);
+    for (const { entries } of outbox()) {
+      const depth = this.covered.length;
+      try {
+        this.play(entries);
+      } catch {
+        // One entry that trips a rule must not keep the app from opening. It is still sent.
+        this.uncover(depth);
+      }
+    }
   }
 
   private uncover(depth: number): void {

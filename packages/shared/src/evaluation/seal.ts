@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { id, instant, text } from '../protocol/fields';
 import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
+import { tableRow } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
 import { standardId, standardOf } from '../standard/standard';
 import { defaultBands, subAttributeMeans } from './band-means';
 import { bandLevel, byKey, COMMENT_LIMIT } from './score-sheet';
+import { asSealed, type StaffScore } from './staff-score';
 import { ALREADY_SEALED, statusAt, type EvaluationWindow } from './window';
 
 export const OVERRIDE_REASON_LIMIT = 500;
@@ -30,9 +32,13 @@ const sealSchema = sealRequestSchema.extend({
 });
 export type Seal = z.infer<typeof sealSchema>;
 
-function save(seal: Seal, window: EvaluationWindow): Outcome {
+function save(seal: Seal, window: EvaluationWindow, scores: StaffScore[] = []): Outcome {
   const status = seal.publishedAt === null ? 'sealed' : 'published';
-  return apply({ table: 'seals', row: seal }, { table: 'windows', row: { ...window, status } });
+  return apply(
+    { table: 'seals', row: seal },
+    { table: 'windows', row: { ...window, status } },
+    ...scores.map((score) => tableRow('staffScores', score)),
+  );
 }
 
 function seal(
@@ -43,6 +49,7 @@ function seal(
   const window = rows.get('windows', request.id);
   if (!window) return waitFor('windows', request.id);
   if (window.playerId !== request.playerId) return refuse('invalid', 'This is another player.');
+  if (current?.sealedBy === userId && current.sealedAt === stamp) return apply();
   if (current) return refuse('sealed', ALREADY_SEALED);
   const { standardVersion } = window;
   const pillars = standardOf(rows, standardVersion)?.pillars;
@@ -94,7 +101,11 @@ function restore(held: Seal, { rows, userId }: RuleContext, current: Seal | unde
   if (held.sealedBy !== userId || held.playerId !== window.playerId) {
     return refuse('forbidden', 'This is not your seal.');
   }
-  if (!current) return save(held, window);
+  if (!current) {
+    const scores = rows.under('staffScores', held.id).map((each) => asSealed(each, held.basedOn));
+    const submittedBy = scores.flatMap(({ submission, coachId }) => (submission ? coachId : []));
+    return save(held, { ...window, submittedBy }, scores);
+  }
   if (current.sealedAt !== held.sealedAt) return refuse('sealed', ALREADY_SEALED);
   return current.publishedAt === null && held.publishedAt !== null
     ? save({ ...current, publishedAt: held.publishedAt }, window)

@@ -61,8 +61,14 @@ function submit(
   window: EvaluationWindow,
   context: RuleContext,
 ): Outcome {
-  const { entryId, stamp: at, now } = context;
+  const { rows, entryId, stamp: at, now } = context;
   if (score.submission?.id === entryId) return apply();
+  // Only after a restore can a seal be back before a submission that it rests on.
+  const isInSeal = rows.get('seals', window.id)?.basedOn.includes(entryId);
+  if (isInSeal) {
+    const submission = { id: entryId, sheet, at, late: false };
+    return save(asSealed(score, [entryId], [submission]), window);
+  }
   const reason = reasonToSetAside(window, score, context);
   if (at < Math.max(score.submission?.at ?? 0, (reason && score.setAside?.at) || 0)) {
     return supersede('You submitted later scores on another device.');
@@ -113,6 +119,20 @@ function later<Part extends { at: number }>(held: Part | null, stored?: Part | n
   return stored && (!held || stored.at >= held.at) ? stored : held;
 }
 
+/** After a restore, rows return in any order. What the seal names counts, and nothing else. */
+export function asSealed(
+  score: StaffScore,
+  basis: readonly string[],
+  submissions = [score.submission],
+): StaffScore {
+  const submission = submissions.find((each) => each && basis.includes(each.id)) ?? null;
+  const newest = submissions.reduce(later);
+  const unused = newest && { sheet: newest.sheet, at: newest.at, reason: 'afterSeal' as const };
+  const setAside = later(newest?.id === submission?.id ? null : unused, score.setAside);
+  const isOutdated = setAside && submission && setAside.at <= submission.at;
+  return { ...score, submission, setAside: isOutdated ? null : setAside };
+}
+
 function restore(held: StaffScore, { rows, userId }: RuleContext, current?: StaffScore): Outcome {
   if (held.coachId !== userId || held.id !== staffScoreId(held.windowId, userId)) {
     return refuse('forbidden', 'This is not your score.');
@@ -126,13 +146,9 @@ function restore(held: StaffScore, { rows, userId }: RuleContext, current?: Staf
     submission: later(held.submission, current?.submission),
     setAside: later(held.setAside, current?.setAside),
   };
-  const { submission } = merged;
   const basis = rows.get('seals', window.id)?.basedOn;
-  if (!basis || !submission || basis.includes(submission.id)) return save(merged, window);
-
-  // The window was sealed without it.
-  const setAside = { sheet: submission.sheet, at: submission.at, reason: 'afterSeal' as const };
-  return save({ ...merged, submission: current?.submission ?? null, setAside }, window);
+  const submissions = [held.submission, current?.submission ?? null];
+  return save(basis ? asSealed(merged, basis, submissions) : merged, window);
 }
 
 export const staffScores = {

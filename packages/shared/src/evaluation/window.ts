@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant, requiredText } from '../protocol/fields';
 import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
-import type { TableRow } from '../protocol/rows';
+import { tableRow, type TableRow } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
 import { standardId, standardOf } from '../standard/standard';
 
@@ -103,6 +103,7 @@ function steer(
         ? refuse('outOfDate', 'A coach has submitted a score, so this cannot be cancelled.')
         : save({ status: 'cancelled' });
     case 'extend':
+      if (request.closesAt === window.closesAt) return apply();
       if (status !== 'open') return refuse('outOfDate', 'This window has closed for good.');
       return request.closesAt > window.closesAt
         ? save({ closesAt: request.closesAt })
@@ -111,7 +112,11 @@ function steer(
 }
 
 /** Submissions and the seal come back with their own rows, which set what follows from them. */
-function restore(held: EvaluationWindow, _: RuleContext, current?: EvaluationWindow): Outcome {
+function restore(
+  held: EvaluationWindow,
+  { rows }: RuleContext,
+  current?: EvaluationWindow,
+): Outcome {
   if (current && isSealed(current)) return apply();
   const latest = current && current.updatedAt >= held.updatedAt ? current : held;
   const hasClosed = [held, current].some((copy) => copy && copy.status !== 'open');
@@ -126,7 +131,10 @@ function restore(held: EvaluationWindow, _: RuleContext, current?: EvaluationWin
     submittedBy,
     revealedTo: hasClosed ? [...new Set([...held.revealedTo, ...(current?.revealedTo ?? [])])] : [],
   };
-  return apply({ table: 'windows', row });
+  // A pull brings only rows that changed, and these have just come into somebody's view.
+  const widened = row.revealedTo.length > (current?.revealedTo.length ?? 0);
+  const scores = widened ? rows.under('staffScores', row.id) : [];
+  return apply({ table: 'windows', row }, ...scores.map((score) => tableRow('staffScores', score)));
 }
 
 export const windows = {

@@ -1,3 +1,4 @@
+import { laneOf } from '@gainline/shared/protocol/lane';
 import type { RowRef } from '@gainline/shared/protocol/rows';
 import {
   entrySchema,
@@ -19,8 +20,8 @@ export interface Group {
   ids: string[];
   /** Null where one of them is malformed. */
   entries: Entry[] | null;
-  /** The server will store the group with the very stamps that the device gave it. */
-  asStamped: boolean;
+  /** The device can work out the group's rows: no stamp was capped, and none is a restore. */
+  predictable: boolean;
 }
 
 export interface Pushed {
@@ -35,10 +36,12 @@ export function readGroups({ groups, stamp }: SyncRequest, now: number): Group[]
     const ids = group.map(({ id }) => id);
     const given = group.map((entry) => entrySchema.safeParse(entry).data);
     if (!given.every((entry) => entry !== undefined))
-      return { ids, entries: null, asStamped: true };
+      return { ids, entries: null, predictable: true };
     const entries = given.map((entry) => ({ ...entry, stamp: cap(entry.stamp) }));
-    const asStamped = entries.every((entry, index) => entry.stamp === given[index]?.stamp);
-    return { ids, entries, asStamped };
+    const predictable = entries.every(
+      (entry, index) => entry.op !== 'restore' && entry.stamp === given[index]?.stamp,
+    );
+    return { ids, entries, predictable };
   });
 }
 
@@ -48,27 +51,24 @@ function rowsNamedBy({ table, payload }: Entry): RowRef[] {
   return parent && !parent.id.includes('\0') ? [...named, parent] : named;
 }
 
-/** Keeps one row's writes in order: once one must wait, so must those after it. */
-class WaitingRows {
+class WaitingLanes {
   private readonly keys = new Set<string>();
 
   holdBack({ entries }: Group): boolean {
-    return this.keys.size > 0 && !!entries?.some((entry) => this.keys.has(keyOf(entry)));
+    return this.keys.size > 0 && !!entries?.some((entry) => this.keys.has(laneOf(entry)));
   }
 
   add({ ids, entries }: Group): Verdict[] {
-    for (const entry of entries ?? []) this.keys.add(keyOf(entry));
+    for (const entry of entries ?? []) this.keys.add(laneOf(entry));
     return ids.map((id) => ({ id, status: 'later' }));
   }
 
-  copy(): WaitingRows {
-    const copy = new WaitingRows();
+  copy(): WaitingLanes {
+    const copy = new WaitingLanes();
     for (const key of this.keys) copy.keys.add(key);
     return copy;
   }
 }
-
-const keyOf = ({ table, payload }: Entry): string => `${table}/${payload.id}`;
 
 const malformed = {
   status: 'refused',
@@ -80,7 +80,7 @@ async function applyGroups(
   tx: Transaction,
   userId: string,
   groups: Group[],
-  waiting: WaitingRows,
+  waiting: WaitingLanes,
 ): Promise<Verdict[]> {
   const receipts = await Receipts.lookUp(
     tx.db,
@@ -111,7 +111,7 @@ async function applyGroups(
 
 /** Applies a device's groups in order, in one transaction unless one of them makes the server fault. */
 export async function push(services: Services, coach: Coach, groups: Group[]): Promise<Pushed> {
-  let waiting = new WaitingRows();
+  let waiting = new WaitingLanes();
 
   const pushPart = async (part: Group[]): Promise<Pushed> => {
     try {
@@ -120,8 +120,11 @@ export async function push(services: Services, coach: Coach, groups: Group[]): P
         const after = tx.ledger.counter;
         const verdicts = await applyGroups(tx, coach.userId, part, attempt);
         await tx.flush();
-        const asStamped = part.every((group) => group.asStamped);
-        return { verdicts, ownWrites: asStamped ? { after, upTo: tx.ledger.counter } : undefined };
+        const predictable = part.every((group) => group.predictable);
+        return {
+          verdicts,
+          ownWrites: predictable ? { after, upTo: tx.ledger.counter } : undefined,
+        };
       });
       waiting = attempt;
       return pushed;

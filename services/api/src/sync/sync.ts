@@ -1,8 +1,7 @@
 import { id as idSchema } from '@gainline/shared/protocol/fields';
-import { syncLimits } from '@gainline/shared/protocol/limits';
 import type { SyncReply, SyncRequest, Verdict } from '@gainline/shared/protocol/sync';
 import type { Coach } from '../accounts/sign-ins';
-import { Problem, signedOut } from '../http/problem';
+import { signedOut } from '../http/problem';
 import { readLedger, type LedgerState } from '../ledger/ledger-state';
 import type { Services } from '../services';
 import { closeDueWindows } from './close-due-windows';
@@ -56,9 +55,6 @@ export async function sync(
 ): Promise<SyncReply> {
   // A browser has one cookie, which may now be another coach's than this tab's.
   if (request.userId !== coach.userId) throw signedOut();
-  if (request.groups.reduce((count, group) => count + group.length, 0) > syncLimits.entries) {
-    throw new Problem(413, 'tooLarge', `Send at most ${syncLimits.entries} entries at once.`);
-  }
 
   const before = await readLedger(services.db, coach.programId);
   if (request.epoch !== null && request.epoch !== before.epoch) {

@@ -1,0 +1,137 @@
+import { endSignInsOf, findCoach, startSignIn } from '@gainline/api/accounts/sign-ins';
+import { afterRestore } from '@gainline/api/backup/after-restore';
+import { connectSqlite } from '@gainline/api/db/open-database';
+import { signedOut } from '@gainline/api/http/problem';
+import type { Commit } from '@gainline/api/ledger/ledger';
+import { Workspace } from '@gainline/api/ledger/workspace';
+import type { Services } from '@gainline/api/services';
+import { sync } from '@gainline/api/sync/sync';
+import { entryOf } from '@gainline/shared/collections/group-by';
+import type { RowReader } from '@gainline/shared/protocol/rows';
+import { syncRequestSchema, type Verdict } from '@gainline/shared/protocol/sync';
+import { bytesOf, settings, type Club } from './club';
+import type { Witness } from './witness';
+import type { World } from './world';
+
+export interface Answer {
+  status: number;
+  text: string;
+}
+
+class InjectedFault extends Error {}
+
+/** The real server's sync and sign-in, on SQLite in memory, with a database that can fail. */
+export class Server {
+  private services: Services;
+  private backup: Buffer;
+  private downUntil = 0;
+  /** The query that fails, counted from now. A dying server fails all after it too. */
+  private failure: { inQueries: number; dying: boolean } | undefined;
+
+  constructor(
+    private readonly world: World,
+    private readonly club: Club,
+    private readonly witness: Witness,
+  ) {
+    this.backup = club.bytes;
+    this.services = this.start(club.bytes);
+  }
+
+  get isUp(): boolean {
+    return this.world.clock.time >= this.downUntil;
+  }
+
+  async answer(token: string, json: string): Promise<Answer> {
+    const { world, services } = this;
+    if (world.strikes(0.04, 'a query fails')) {
+      this.failure = { inQueries: world.dice.between(1, 20), dying: false };
+    } else if (world.strikes(0.015, 'the server is killed during a request, and restarts')) {
+      this.failure = { inQueries: world.dice.between(1, 20), dying: true };
+    }
+    const dying = this.failure?.dying;
+    try {
+      const coach = await findCoach(services, token);
+      const { code, message } = signedOut();
+      if (!coach) return { status: 401, text: JSON.stringify({ code, message }) };
+      const request = syncRequestSchema.parse(JSON.parse(json));
+      const reply = await sync(services, coach, request);
+      this.witness.seeReply(request, reply);
+      return { status: 200, text: JSON.stringify(reply) };
+    } catch (error) {
+      services.reportFault(error);
+      return { status: 500, text: '{}' };
+    } finally {
+      this.failure = undefined;
+      if (dying) await this.restartFrom(bytesOf(services));
+    }
+  }
+
+  signIn(subjectId: string): Promise<string> {
+    return startSignIn(this.services, { programId: this.club.programId, subjectId, kind: 'coach' });
+  }
+
+  expireTokens(subjectId: string): Promise<void> {
+    const { programId } = this.club;
+    return endSignInsOf(this.services.db, { programId, subjectId, kind: 'coach' });
+  }
+
+  takeBackup(): void {
+    this.backup = bytesOf(this.services);
+  }
+
+  async restoreBackup(): Promise<void> {
+    await this.restartFrom(this.backup);
+    this.witness.seeRestore(await this.receipts());
+    await afterRestore(this.services);
+  }
+
+  read<Result>(query: (rows: RowReader) => Result): Promise<Result> {
+    return new Workspace(this.services.db, this.club.programId).read(query);
+  }
+
+  async receipts(): Promise<Map<string, Verdict['status']>> {
+    const receipts = await this.services.db.selectFrom('receipts').selectAll().execute();
+    return new Map(receipts.map(({ entryId, status }) => [entryId, status]));
+  }
+
+  close(): Promise<void> {
+    return this.services.db.destroy();
+  }
+
+  private async restartFrom(bytes: Buffer): Promise<void> {
+    await this.close();
+    this.services = this.start(bytes);
+    this.downUntil = this.world.clock.time + this.world.dice.between(500, 8000);
+  }
+
+  private start(bytes: Buffer): Services {
+    const { world, witness } = this;
+    const database = connectSqlite(bytes);
+    const { sqlite } = database;
+    if (sqlite) {
+      const prepare = sqlite.prepare.bind(sqlite);
+      const statements = new Map<string, unknown>();
+      const prepareOrFail = (sql: string): unknown => {
+        if (sql !== 'rollback') this.failIfDue();
+        return entryOf(statements, sql, () => prepare(sql));
+      };
+      Object.assign(sqlite, { prepare: prepareOrFail });
+    }
+    return {
+      ...database,
+      settings,
+      now: world.clock.now,
+      newId: world.dice.uuid,
+      commitListeners: new Set([(commit: Commit) => witness.seeCommit(commit)]),
+      reportFault: (error) => {
+        if (!(error instanceof InjectedFault)) world.violate('server fault', String(error));
+      },
+    };
+  }
+
+  private failIfDue(): void {
+    if (!this.failure) return;
+    const left = --this.failure.inQueries;
+    if (left === 0 || (left < 0 && this.failure.dying)) throw new InjectedFault();
+  }
+}

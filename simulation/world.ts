@@ -1,0 +1,51 @@
+import { ManualClock } from '@gainline/sync/testing/manual-clock';
+import { KICK_OFF } from './club';
+import { Dice } from './dice';
+
+/** Nothing in a run waits on real I/O, so one turn of the event loop finishes all that can be. */
+export const settle = (): Promise<void> => new Promise(setImmediate);
+
+/** What every part of one run shares: time, chance, the trace and the counts. */
+export class World {
+  readonly clock = new ManualClock(KICK_OFF);
+  readonly dice: Dice;
+  readonly trace: string[] = [];
+  readonly violations: string[] = [];
+  faults = 0;
+  /** False once the faults have stopped. */
+  stormy = false;
+
+  constructor(seed: number) {
+    this.dice = new Dice(seed);
+  }
+
+  log(line: string): void {
+    this.trace.push(`${((this.clock.time - KICK_OFF) / 1000).toFixed(3).padStart(9)}  ${line}`);
+  }
+
+  fault(line: string): void {
+    this.faults++;
+    this.log(`FAULT ${line}`);
+  }
+
+  /** Rolls for a fault, and records it if it strikes. */
+  strikes(probability: number, line: string): boolean {
+    const struck = this.stormy && this.dice.chance(probability);
+    if (struck) this.fault(line);
+    return struck;
+  }
+
+  violate(check: string, detail: string): void {
+    this.violations.push(`${check}: ${detail}`);
+    this.log(`VIOLATION ${check}: ${detail}`);
+  }
+
+  sleep(ms: number): Promise<void> {
+    return new Promise((resolve) => this.clock.after(ms, resolve));
+  }
+
+  async pass(ms: number): Promise<void> {
+    await settle();
+    await this.clock.advance(ms, settle);
+  }
+}
