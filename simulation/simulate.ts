@@ -6,6 +6,8 @@ import type { RunResult } from './run';
 
 const USAGE = 'Usage: npm run simulate -- [--from SEED] [--runs N] [--workers N] [--trace]';
 
+const PROGRESS_EVERY = 250;
+
 const count = z.coerce.number().int().min(1);
 const optionsSchema = z.object({
   from: z.coerce
@@ -34,6 +36,11 @@ const { from, runs, workers, trace: traced } = readOptions();
 const totals = { runs: 0, taps: 0, faults: 0, refusals: 0, violations: 0 };
 let nextSeed = from;
 
+function printTotals(): void {
+  const counts = Object.entries(totals).map(([name, total]) => `${total} ${name}`);
+  console.log(counts.join(', '));
+}
+
 function report({ seed, taps, faults, refusals, violations, trace }: RunResult): void {
   // One trace is enough to start on. The other seeds can be run again.
   if (traced || (violations.length > 0 && totals.violations === 0)) console.log(trace.join('\n'));
@@ -43,6 +50,7 @@ function report({ seed, taps, faults, refusals, violations, trace }: RunResult):
   totals.faults += faults;
   totals.refusals += refusals;
   totals.violations += violations.length;
+  if (totals.runs % PROGRESS_EVERY === 0 && totals.runs < runs) printTotals();
 }
 
 function work(): Promise<void> {
@@ -65,9 +73,5 @@ function work(): Promise<void> {
 }
 
 await Promise.all(Array.from({ length: Math.min(workers, runs) }, work));
-console.log(
-  Object.entries(totals)
-    .map(([name, total]) => `${total} ${name}`)
-    .join(', '),
-);
+printTotals();
 process.exitCode = totals.violations > 0 ? 1 : 0;
