@@ -36,3 +36,8 @@ jest.mock('expo-notifications', () => require('./notification-centre'));
 
 // Loading the real one starts timers. The crash reports' own test asks for it.
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+
+// On Android the picker demands its native modules as it loads.
+for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
+}

@@ -3,6 +3,7 @@ import { daysUntil } from '@gainline/shared/agenda/when';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
+import { LiveMatchCard } from '@/components/match/live-match-card';
 import { AlertsInvitation } from '@/components/notifications/alerts-invitation';
 import { Card } from '@/components/ui/card';
 import { Row, Rows } from '@/components/ui/row';
@@ -33,13 +34,11 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen title="Home" wordmark left="bell" onRefresh={() => engine.sync()}>
-      <AgendaCard title="Live" items={live} now={now} />
+      {live.map(({ refId }) => (
+        <LiveMatchCard key={refId} matchId={refId} />
+      ))}
       <AgendaCard title="Needs you" items={needed} now={now} />
-      <AgendaCard
-        title={isAllLaterToday ? 'Later today' : 'Now and next'}
-        items={later}
-        now={now}
-      />
+      <AgendaCard title={isAllLaterToday ? 'Later today' : 'Now and next'} items={later} now={now} />
       {!isComplete && <FirstSyncCard />}
       {isComplete && items.length === 0 && <NothingToday />}
       {isComplete && !hasPlayers && <AddSquadCard />}
