@@ -10,7 +10,7 @@ interface Props {
 
 /** Gives the reason before the system asks its question. Shows nothing once that is answered. */
 export function AlertsInvitation({
-  message = 'Get an alert before kick-off, and when an evaluation or a player needs you.',
+  message = 'Know when something needs you.',
   onDismiss,
 }: Props): ReactElement | null {
   const [permission, ask] = useAlertPermission();
