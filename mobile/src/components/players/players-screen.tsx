@@ -3,6 +3,7 @@ import { searchPlayers } from '@gainline/shared/people/player-search';
 import { sealsOf } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { FirstSyncCard } from '@/components/home/first-sync-card';
 import { AverageTile } from '@/components/progress/average-tile';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
@@ -14,8 +15,9 @@ import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
 import { useMyTeams } from '@/hooks/players/use-my-teams';
 import { useToday } from '@/hooks/players/use-today';
-import { useEngine } from '@/hooks/store/use-engine';
+import { useEngine, useFromEngine } from '@/hooks/store/use-engine';
 import { useAllRows, useRow, useRows } from '@/hooks/store/use-rows';
+import { holdsEverything } from '@/lib/first-sync';
 import { identityLine } from './identity-line';
 import { PlayerSheet } from './player-sheet';
 
@@ -27,6 +29,7 @@ export function PlayersScreen(): ReactElement {
   const teams = useMyTeams();
   const players = useAllRows('players');
   const today = useToday();
+  const isComplete = useFromEngine(holdsEverything);
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState(ALL);
   const [adding, setAdding] = useState(false);
@@ -88,7 +91,9 @@ export function PlayersScreen(): ReactElement {
           )
         }
         empty={
-          searching ? (
+          !isComplete ? (
+            <FirstSyncCard />
+          ) : searching ? (
             <EmptyState
               icon="search"
               title="No player found"

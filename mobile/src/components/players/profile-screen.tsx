@@ -4,6 +4,7 @@ import { sealsOf } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { FirstSyncCard } from '@/components/home/first-sync-card';
 import { AverageTile } from '@/components/progress/average-tile';
 import { dateInBrief } from '@/components/progress/dates';
 import { Banner } from '@/components/ui/banner';
@@ -20,6 +21,8 @@ import { useToday } from '@/hooks/players/use-today';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
 import { useRecord } from '@/hooks/store/use-record';
 import { useRow, useRows } from '@/hooks/store/use-rows';
+import { useFromEngine } from '@/hooks/store/use-engine';
+import { holdsEverything } from '@/lib/first-sync';
 import { DetailsTab } from './details-tab';
 import { GoalsTab } from './goals-tab';
 import { HistoryTab } from './history-tab';
@@ -40,18 +43,23 @@ const tabs = [
 export function ProfileScreen({ playerId, tab }: { playerId: string; tab?: string }): ReactElement {
   const player = useRow('players', playerId);
   const record = useRecord();
+  const isComplete = useFromEngine(holdsEverything);
   const [editing, setEditing] = useState(false);
   const { value, Body } = tabs.find((each) => each.value === tab) ?? tabs[0];
 
   if (!player) {
     return (
       <Screen title="Profile" wordmark>
-        <EmptyState
-          icon="person-outline"
-          title="Player not found"
-          message="They may have moved to a team that you do not coach."
-          action={{ label: 'See all players', onPress: () => router.replace('/players') }}
-        />
+        {isComplete ? (
+          <EmptyState
+            icon="person-outline"
+            title="Player not found"
+            message="They may have moved to a team that you do not coach."
+            action={{ label: 'See all players', onPress: () => router.replace('/players') }}
+          />
+        ) : (
+          <FirstSyncCard />
+        )}
       </Screen>
     );
   }

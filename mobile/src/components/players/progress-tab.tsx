@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BandsCard, NextStepCard, RadarCard } from '@/components/progress/progress-cards';
 import { Banner } from '@/components/ui/banner';
+import { BelowTheFold } from '@/components/ui/below-the-fold';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState, LoadingState } from '@/components/ui/states';
@@ -26,13 +27,15 @@ export function ProgressTab({ player }: { player: Player }): ReactElement {
           <RadarCard {...progress} />
           <NextStepCard {...progress} />
           <UnderWay player={player} />
-          <BandsCard title="Current bands" {...progress} />
-          <Button
-            variant="outline"
-            icon="print-outline"
-            label="One-page report"
-            onPress={() => router.push(`/report/${progress.seal.id}`)}
-          />
+          <BelowTheFold>
+            <BandsCard title="Current bands" {...progress} />
+            <Button
+              variant="outline"
+              icon="print-outline"
+              label="One-page report"
+              onPress={() => router.push(`/report/${progress.seal.id}`)}
+            />
+          </BelowTheFold>
         </>
       ) : (
         <>

@@ -28,7 +28,7 @@ const MAX_SUMMARY_LINES = 8;
 
 /** In pixels: A4 inside its margins, and the room there between the header and the footer. */
 const PAGE_WIDTH = 700;
-const BODY_HEIGHT = 850;
+const BODY_HEIGHT = 890;
 
 const latestLine = markup`stroke="${colors.brand}" stroke-width="2.5" stroke-linejoin="round"`;
 const earlierLine = markup`stroke="${colors.secondary}" stroke-width="2" stroke-dasharray="4 3"`;

@@ -3,6 +3,7 @@ import { currentStandard, type Standard } from '@gainline/shared/standard/standa
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { dateInFull } from '@/components/progress/dates';
+import { BelowTheFold } from '@/components/ui/below-the-fold';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { HStack, VStack } from '@/components/ui/layout';
@@ -25,9 +26,13 @@ export function StandardScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState(ALL);
   const searching = query.trim() !== '';
+  const pillars = standard?.pillars ?? [];
+  const cards = pillars
+    .filter(({ key }) => chosen === ALL || key === chosen)
+    .map((pillar) => <PillarCard key={pillar.key} pillar={pillar} />);
   const pills = [
     { value: ALL, label: 'All' },
-    ...(standard?.pillars ?? []).map(({ key, name }) => ({ value: key, label: name })),
+    ...pillars.map(({ key, name }) => ({ value: key, label: name })),
   ];
 
   return (
@@ -54,11 +59,8 @@ export function StandardScreen(): ReactElement {
       ) : (
         <PillBody key={chosen}>
           <VersionLine standard={standard} />
-          {standard.pillars
-            .filter(({ key }) => chosen === ALL || key === chosen)
-            .map((pillar) => (
-              <PillarCard key={pillar.key} pillar={pillar} />
-            ))}
+          {cards[0]}
+          <BelowTheFold>{cards.slice(1)}</BelowTheFold>
         </PillBody>
       )}
     </Screen>
