@@ -1,0 +1,113 @@
+import { recordClock, recordScore } from '@gainline/shared/match/live-commands';
+import {
+  addEvent,
+  HOUR,
+  middayZone,
+  openRound,
+  openWindow,
+  proposeGoal,
+} from './support/coach-week';
+import { expect, expectAccessible, givePassword, signIn, test } from './support/fixtures';
+
+const agenda = (page) => page.getByTestId(/^agenda-/);
+
+test('acceptance 1: a training made from an empty Home ranks 60 within three hours', async ({
+  club,
+  phoneOf,
+}) => {
+  const page = await phoneOf(club.admin, '/', middayZone());
+  await expect(page.getByText('Nothing needs you today')).toBeVisible();
+  await page.getByRole('button', { name: 'Create an event' }).click();
+  await page.getByRole('radio', { name: 'Training' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Lineout practice');
+  await page.getByLabel('Start', { exact: true }).fill('14:30');
+  await page.getByLabel('End', { exact: true }).fill('15:30');
+  await page.getByRole('button', { name: 'Save event' }).click();
+
+  await expect(page.getByTestId('agenda-60')).toContainText('Lineout practice');
+  await expect(page.getByTestId('agenda-60')).toContainText('14:30');
+  await expect(page.getByText('Nothing needs you today')).toBeHidden();
+});
+
+test('a new club is told that nothing needs it, and what to do first', async ({
+  club,
+  phoneOf,
+}) => {
+  const page = await phoneOf(club.admin);
+  await expect(page.getByText('Nothing needs you today')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /Add your players/ }).click();
+  await expect(page).toHaveURL('/players');
+});
+
+test('Home ranks a full day, and each item opens its target', async ({ club, phoneOf }) => {
+  const noor = await club.addPlayer('Noor Haddad');
+  const tom = await club.addPlayer('Tom Reilly');
+  await addEvent(club, { type: 'event', title: 'Parents’ evening', start: Date.now() + 7 * HOUR });
+  await addEvent(club, {
+    title: 'Senior training',
+    location: 'Pitch 2',
+    start: Date.now() + 2 * HOUR,
+  });
+  await proposeGoal(club, tom);
+  const id = await openWindow(club, { playerId: noor });
+  await club.run(club.admin, () => [
+    [{ table: 'windows', op: 'update', payload: { id, change: 'close' } }],
+  ]);
+  await openRound(club, [noor, tom]);
+  const match = await addEvent(club, {
+    type: 'match',
+    title: 'U18 v Oakmere',
+    opponent: 'Oakmere',
+    start: Date.now(),
+  });
+  await club.run(club.admin, recordScore(match, 'try', 'us'));
+
+  const page = await phoneOf(club.admin, '/', middayZone());
+  await expect(agenda(page)).toHaveText([
+    /Score Winter round0 of 2 done · closes today/,
+    /Seal Noor Haddad/,
+    /Goal from Tom ReillyProposed today/,
+    /Senior trainingStarts in 2 hours · Pitch 2/,
+    /Parents’ evening/,
+  ]);
+  await expect(page.getByTestId('live-match-card')).toBeVisible();
+  await expectAccessible(page);
+
+  await club.run(club.admin, recordClock(match, 'end'));
+  await expect(page.getByTestId('live-match-card')).toBeHidden();
+  await page.getByTestId('agenda-70').click();
+  await expect(page).toHaveURL(`/players/${tom}?tab=goals`);
+});
+
+test('the ranking moves on with the clock', async ({ club, phoneOf }) => {
+  await addEvent(club, { title: 'Training', start: Date.now() + 4 * HOUR });
+  const page = await phoneOf(club.admin, '/', middayZone());
+  await page.clock.install();
+  await page.reload();
+  await expect(page.getByTestId('agenda-40')).toBeVisible();
+
+  club.services.now = () => Date.now() + 1.5 * HOUR;
+  await page.clock.fastForward(1.5 * HOUR);
+  await expect(page.getByTestId('agenda-60')).toContainText('Training');
+});
+
+test('a first sync that stalls shows its progress, and never an empty day', async ({
+  club,
+  newDevice,
+}) => {
+  await addEvent(club, { title: 'Training', start: Date.now() + HOUR });
+  await givePassword(club, club.admin);
+  const page = await newDevice();
+  await page.route('**/api/sync', (route) => route.abort());
+  await page.goto('/');
+  await signIn(page, club.admin.email);
+  await expect(page.getByText(/The download has paused/)).toBeVisible();
+  await expect(page.getByText('Nothing needs you today')).toBeHidden();
+  await expectAccessible(page);
+
+  await page.unroute('**/api/sync');
+  await page.getByRole('button', { name: 'Try now' }).click();
+  await expect(agenda(page)).toHaveCount(1);
+  await expect(page.getByRole('progressbar', { name: 'Download' })).toBeHidden();
+});
