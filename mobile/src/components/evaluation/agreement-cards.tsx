@@ -17,6 +17,9 @@ import type { RoundProps } from './subject';
 
 const verdictTones = { strong: 'brand', fair: 'tint', weak: 'warning', narrow: 'quiet' } as const;
 
+/** So that 0.797, which is fair agreement, never reads as the 0.80 of strong agreement. */
+const roundedDown = (alpha: number): string => (Math.floor(alpha * 100) / 100).toFixed(2);
+
 function signed(offset: number): string {
   const size = Math.abs(offset).toFixed(1);
   return size === '0.0' ? size : `${offset > 0 ? '+' : '−'}${size}`;
@@ -51,7 +54,11 @@ export function AgreementCards({
       {leftOut}
       <Card title="How well the staff agree">
         <HStack gap="md">
-          <Tile size="lg" tone={verdictTones[level]} value={alpha?.toFixed(2) ?? '–'} />
+          <Tile
+            size="lg"
+            tone={verdictTones[level]}
+            value={alpha === null ? '–' : roundedDown(alpha)}
+          />
           <VStack grow>
             <Text variant="title" heading={3}>
               {headline}

@@ -54,7 +54,7 @@ export function useTypedComments(windowId: string): Record<string, string> | und
   return useNote(noteName(windowId), typedSchema)[0];
 }
 
-/** Folds after each pause in typing, and so also whatever a killed app left behind. */
+/** Folds on leaving and after each pause in typing, and so also what a killed app left behind. */
 export function useFoldOnPause(windowId: string): void {
   const typed = useTypedComments(windowId);
   const fold = useFoldComments();
@@ -64,6 +64,7 @@ export function useFoldOnPause(windowId: string): void {
     const timer = setTimeout(foldNow, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
+  useEffect(() => () => foldNow(), []);
 }
 
 export function useComment(windowId: string, key: string): [string, (text: string) => void] {

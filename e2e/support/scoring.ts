@@ -1,0 +1,18 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** The tile for `level` among the five that `group` names: a pillar, a detail or a player. */
+export function band(page: Page, group: string, level: number): Locator {
+  return page
+    .getByRole('radiogroup', { name: group, exact: true })
+    .getByRole('radio', { name: `${level},` });
+}
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function closeEarly(page: Page): Promise<void> {
+  await button(page, 'Staff and options').click();
+  await button(page, /Close early/).click();
+  await button(page, 'Close now').click();
+}
