@@ -87,7 +87,7 @@ export function CalendarScreen(): ReactElement {
         </>
       }
     >
-      <DayBoard onDrop={drop}>
+      <DayBoard key={pageTitle(view, pageDay)} onDrop={drop}>
         <Page pageDay={pageDay} today={today} />
       </DayBoard>
       {moving && (

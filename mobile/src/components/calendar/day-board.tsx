@@ -1,7 +1,7 @@
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { createContext, use, useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Text } from '@/components/ui/text';
@@ -17,6 +17,7 @@ const GHOST = { width: 160, rise: 84 };
 
 interface Board {
   drag: DayDrag;
+  reveal: NonNullable<ViewProps['onLayout']>;
   lift: (event: CalendarEvent, source: View | null, at: Point) => void;
   drop: (event: CalendarEvent, completed: boolean) => void;
 }
@@ -53,6 +54,14 @@ export function DayBoard({ onDrop, children }: Props): ReactElement {
     return { transform: [{ translateX }, { translateY: Math.max(0, y - GHOST.rise) }] };
   });
 
+  const hasRevealed = useRef(false);
+  const fold = useWindowDimensions().height / 2;
+  const reveal: Board['reveal'] = ({ nativeEvent: { layout } }) => {
+    if (hasRevealed.current) return;
+    hasRevealed.current = true;
+    if (layout.y > fold) scroller.current?.scrollTo({ y: layout.y - space.xxl, animated: false });
+  };
+
   const lift: Board['lift'] = (event, source, at) => {
     if (!source || !board.current || !scroller.current) return;
     claimGesture();
@@ -80,7 +89,7 @@ export function DayBoard({ onDrop, children }: Props): ReactElement {
           onScroll={({ nativeEvent }) => drag.scrolledTo(nativeEvent.contentOffset.y)}
           contentContainerStyle={styles.page}
         >
-          <BoardContext value={{ drag, lift, drop }}>
+          <BoardContext value={{ drag, reveal, lift, drop }}>
             <HoveredDay value={hovered}>{children}</HoveredDay>
           </BoardContext>
         </ScrollView>
@@ -97,6 +106,11 @@ export function DayBoard({ onDrop, children }: Props): ReactElement {
       </View>
     </GestureHandlerRootView>
   );
+}
+
+/** The `onLayout` of the row that a long page opens at. */
+export function useReveal(): ViewProps['onLayout'] {
+  return use(BoardContext)?.reveal;
 }
 
 export function DropDay({ day, style, ...rest }: ViewProps & { day: string }): ReactElement {

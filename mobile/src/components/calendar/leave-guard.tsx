@@ -5,8 +5,13 @@ import type { NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 
-/** While `active`, asks before its screen is left, by the header, a swipe or the system's Back. */
-export function LeaveGuard({ active }: { active: boolean }): ReactElement | null {
+interface Props {
+  active: boolean;
+  onDiscard: () => void;
+}
+
+/** While `active`, asks before its screen is left. A browser's own Back gets past it. */
+export function LeaveGuard({ active, onDiscard }: Props): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(active, ({ data }) => setLeaving(data.action));
@@ -18,7 +23,10 @@ export function LeaveGuard({ active }: { active: boolean }): ReactElement | null
       title="Discard your changes?"
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(leaving)}
+      onConfirm={() => {
+        onDiscard();
+        navigation.dispatch(leaving);
+      }}
       onClose={() => setLeaving(undefined)}
     />
   );

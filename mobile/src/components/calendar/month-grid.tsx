@@ -10,11 +10,12 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { useAllRows } from '@/hooks/store/use-rows';
-import { DropDay, Movable } from './day-board';
+import { DropDay, Movable, useReveal } from './day-board';
 import { DAY_NUMBER_SIZE, DayNumber, EmptySpace } from './empty-space';
 import { dayText, lookOf, spokenEvent } from './event-wording';
 
 export function MonthGrid({ pageDay, today }: { pageDay: string; today: string }): ReactElement {
+  const reveal = useReveal();
   const weeks = monthAround(pageDay);
   const events = eventsByDay(useAllRows('events'), weeks.flat());
   return (
@@ -27,7 +28,11 @@ export function MonthGrid({ pageDay, today }: { pageDay: string; today: string }
         ))}
       </View>
       {weeks.map((week) => (
-        <View key={week[0]} style={styles.week}>
+        <View
+          key={week[0]}
+          style={styles.week}
+          onLayout={week.includes(today) ? reveal : undefined}
+        >
           {week.map((day) => (
             <DropDay
               key={day}

@@ -1,8 +1,14 @@
 import type { Team } from '@gainline/shared/people/team';
 import { eventTypeSchema } from '@gainline/shared/schedule/event';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
-import { blankFields, eventDaySchema, eventFormSchema } from '@gainline/shared/schedule/event-form';
-import { useState, type ReactElement } from 'react';
+import {
+  blankFields,
+  eventDaySchema,
+  eventFormSchema,
+  type EventFields,
+} from '@gainline/shared/schedule/event-form';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { z } from 'zod';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -14,6 +20,7 @@ import { showToast } from '@/components/ui/toast';
 import { useForm } from '@/components/ui/use-form';
 import { useGoBack } from '@/components/ui/use-go-back';
 import { useMyTeams } from '@/hooks/players/use-my-teams';
+import { useNote } from '@/hooks/store/use-note';
 import { useSave } from '@/hooks/store/use-record';
 import { useServerNow } from '@/hooks/store/use-server-now';
 import { newId } from '@/lib/ids';
@@ -21,6 +28,7 @@ import { EventInputs, RepeatInputs } from './event-inputs';
 import { eventKinds, slotText } from './event-wording';
 import { LeaveGuard } from './leave-guard';
 
+const halfTypedSchema = z.custom<EventFields>();
 const types = eventTypeSchema.options.map((value) => ({ value, label: eventKinds[value].label }));
 
 export function NewEventScreen({ day }: { day: string | undefined }): ReactElement {
@@ -45,10 +53,18 @@ function NewEventForm({ teams, day }: { teams: Team[]; day: string | undefined }
   const now = useServerNow(60_000);
   const form = useForm(eventFormSchema, blankFields(teams[0]?.id ?? '', now, day));
   const [saved, setSaved] = useState(false);
+  const [halfTyped, setHalfTyped] = useNote('event-draft', halfTypedSchema);
+  const forget = () => void setHalfTyped(undefined);
+
+  const remember = useEffectEvent((values: EventFields) => void setHalfTyped(values));
+  useEffect(() => {
+    if (form.dirty) remember(form.values);
+  }, [form.dirty, form.values]);
 
   const submit = form.submit(async (event) => {
     await save(createEvent({ ...event, id: newId() }));
     setSaved(true);
+    forget();
     showToast(`Saved${event.repeatUntil ? ' weekly from' : ' for'} ${slotText(event)}`, 'success');
     goBack();
   });
@@ -60,6 +76,13 @@ function NewEventForm({ teams, day }: { teams: Team[]; day: string | undefined }
       pinned={form.error && <Banner tone="danger" message={form.error} />}
       bottomBar={<Button grow label="Save event" busy={form.busy || saved} onPress={submit} />}
     >
+      {halfTyped?.title && !form.dirty ? (
+        <Banner
+          message={`You left “${halfTyped.title}” unsaved.`}
+          action={{ label: 'Continue', onPress: () => form.set(halfTyped) }}
+          onDismiss={forget}
+        />
+      ) : null}
       <Card>
         <VStack gap="ms">
           <RadioChips label="Type" options={types} {...form.field('type')} />
@@ -72,7 +95,7 @@ function NewEventForm({ teams, day }: { teams: Team[]; day: string | undefined }
           <RepeatInputs form={form} />
         </VStack>
       </Card>
-      <LeaveGuard active={form.dirty && !form.busy && !saved} />
+      <LeaveGuard active={form.dirty && !form.busy && !saved} onDiscard={forget} />
     </Screen>
   );
 }

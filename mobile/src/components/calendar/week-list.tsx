@@ -12,17 +12,23 @@ import { colors } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { useMatchSummary } from '@/hooks/calendar/use-match-summary';
 import { useAllRows, useRow } from '@/hooks/store/use-rows';
-import { DropDay, Movable } from './day-board';
+import { DropDay, Movable, useReveal } from './day-board';
 import { DayNumber, EmptySpace } from './empty-space';
 import { dayText, dotted, hoursText, lookOf, spokenEvent } from './event-wording';
 
 export function WeekList({ pageDay, today }: { pageDay: string; today: string }): ReactElement {
+  const reveal = useReveal();
   const days = weekAround(pageDay);
   const events = eventsByDay(useAllRows('events'), days);
   return (
     <View style={styles.week}>
       {days.map((day) => (
-        <DropDay key={day} day={day} style={styles.day}>
+        <DropDay
+          key={day}
+          day={day}
+          style={styles.day}
+          onLayout={day === today ? reveal : undefined}
+        >
           <EmptySpace day={day} today={today} style={styles.space}>
             <View style={styles.date}>
               <Text variant="overline">{dayText(day, 'EEE')}</Text>

@@ -19,7 +19,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { VStack } from '@/components/ui/layout';
-import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { space } from '@/constants/metrics';
 import { BlockSheet, DrillSheet, type Placement } from './line-sheets';
@@ -88,14 +88,12 @@ export function PlanEditor({ blocks, onChange, header }: Props): ReactElement {
         }
         footer={
           <VStack style={styles.footer}>
-            {blocks.length === 0 && (
-              <EmptyState
-                icon="layers-outline"
-                title="No blocks yet"
-                message="A block groups drills, such as a warm-up or set piece."
-              />
-            )}
             <Button variant="outline" icon="add" label="Add block" onPress={addBlock} />
+            {blocks.length === 0 && (
+              <Text color="secondary" align="center">
+                No blocks yet. A block groups drills, such as a warm-up or set piece.
+              </Text>
+            )}
           </VStack>
         }
       />

@@ -1,7 +1,7 @@
 import { newMatchWrite } from '../match/setup-commands';
 import { Refusal, type Command, type Write } from '../protocol/command';
 import type { CalendarEvent, EventDetails } from './event';
-import { dayOf, daysBetween, slotAfter, slotFrom } from './local-time';
+import { dayOf, daysBetween, slotAfter } from './local-time';
 
 export interface NewEvent extends Pick<
   CalendarEvent,
@@ -68,10 +68,6 @@ export function moveEventBy(seen: CalendarEvent, days: number): Command {
 
 export function moveEventToDay(seen: CalendarEvent, day: string): Command {
   return moveEventBy(seen, daysBetween(dayOf(seen.start), day));
-}
-
-export function moveEventToStart(seen: CalendarEvent, start: number): Command {
-  return editEvent(seen, slotFrom(seen, start));
 }
 
 export function cancelEvent(seen: CalendarEvent): Command {

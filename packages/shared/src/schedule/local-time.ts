@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
-/** Days are `YYYY-MM-DD` and times `HH:mm`, in the zone of the device that runs this. */
+// Days are `YYYY-MM-DD` and times `HH:mm`, in the zone of the device that runs this.
+
 export interface Slot {
   start: number;
   end: number;
@@ -39,10 +40,5 @@ export function slotAfter(slot: Slot, days: number): Slot {
   const start = addDays(slot.start, days).getTime();
   const end = addDays(slot.end, days).getTime();
   // A start in the hour that the clocks skip is pushed on, and can overtake its end.
-  return end > start ? { start, end } : slotFrom(slot, start);
-}
-
-/** As long as `slot`, from another start. */
-export function slotFrom(slot: Slot, start: number): Slot {
-  return { start, end: start + slot.end - slot.start };
+  return { start, end: end > start ? end : start + slot.end - slot.start };
 }

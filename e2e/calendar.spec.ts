@@ -1,0 +1,230 @@
+import type { TestClub, TestCoach } from '@gainline/api/testing/test-club';
+import type { Page } from '@playwright/test';
+import { centreOf, fingerOn, mouseOn, slide } from './support/dragging';
+import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
+import { button, errorBeside, field } from './support/labelled';
+import { addEvent } from './support/schedule';
+
+/** Next month, whose middle is always on one page. The browser is in London. */
+const today = new Date(new Date().toLocaleString('en-US', { timeZone: 'Europe/London' }));
+const nextMonth = (date: number) =>
+  new Date(Date.UTC(today.getFullYear(), today.getMonth() + 1, date)).toISOString().slice(0, 10);
+const inLondon = (instant: number) =>
+  new Date(instant).toLocaleString('sv', { timeZone: 'Europe/London' }).slice(0, 16);
+
+const training = (page: Page) => button(page, /^U18 training/);
+const shownDays = (page: Page) => page.getByTestId(/^day-/);
+const starts = (club: TestClub) =>
+  club.read((rows) =>
+    rows
+      .all('events')
+      .map(({ start }) => inLondon(start))
+      .sort(),
+  );
+
+async function openView(
+  phoneOf: (coach: TestCoach, path: string) => Promise<Page>,
+  club: TestClub,
+  view: string,
+) {
+  const page = await phoneOf(club.admin, '/calendar');
+  await page.getByRole('tab', { name: view }).click();
+  return page;
+}
+
+for (const view of ['Month', 'Week']) {
+  test(`a tap on empty space in the ${view} view creates an event on that day`, async ({
+    club,
+    phoneOf,
+  }) => {
+    const page = await openView(phoneOf, club, view);
+    await expect(page.getByText('No events yet')).toBeVisible();
+    await button(page, `Next ${view.toLowerCase()}`).click();
+    const day = shownDays(page).last();
+    const date = (await day.getAttribute('data-testid'))?.slice(4);
+
+    await day.tap();
+    await field(page, 'Title').fill('U18 training');
+    await expectAccessible(page);
+    await button(page, 'Save event').click();
+
+    await expect(day.getByRole('button', { name: /^U18 training/ })).toBeVisible();
+    await expect.poll(() => starts(club)).toEqual([`${date} 18:00`]);
+    await expectAccessible(page);
+  });
+
+  for (const [by, pointerOn] of Object.entries({ touch: fingerOn, mouse: mouseOn })) {
+    test(`a long-press drag by ${by} moves an event in the ${view} view`, async ({
+      club,
+      phoneOf,
+    }) => {
+      const start = Date.now();
+      await addEvent(club, { start });
+      const page = await openView(phoneOf, club, view);
+      // The drag must still work after another screen has covered this one.
+      await training(page).click();
+      await button(page, 'Back').click();
+      const target = shownDays(page)
+        .filter({ hasNot: training(page) })
+        .nth(4);
+      const date = (await target.getAttribute('data-testid'))?.slice(4);
+      const [from, to] = [await centreOf(training(page)), await centreOf(target)];
+
+      const pointer = await pointerOn(page);
+      await pointer.down(from);
+      await expect(page.getByText('U18 training').locator('visible=true')).toHaveCount(2);
+      await slide(pointer, from, to);
+      await pointer.up();
+
+      await expect.poll(() => starts(club)).toEqual([`${date} ${inLondon(start).slice(11)}`]);
+      await expect(page.getByTestId(`day-${date}`)).toContainText('U18 training');
+      await expect(page).toHaveURL('/calendar');
+    });
+  }
+}
+
+test('a full week scrolls under a swipe, and under an event held at its edge', async ({
+  club,
+  phoneOf,
+}) => {
+  const start = Date.now();
+  await addEvent(club, { start });
+  for (let n = 0; n < 10; n++) await addEvent(club, { start: start + 1, title: `Clinic ${n}` });
+  const page = await openView(phoneOf, club, 'Week');
+  const finger = await fingerOn(page);
+  const before = await starts(club);
+
+  await training(page).scrollIntoViewIfNeeded();
+  const from = await centreOf(training(page));
+  await finger.down(from);
+  await expect(page.getByText('U18 training')).toHaveCount(2);
+  const bottom = (await page.getByRole('main').boundingBox()) ?? { y: 0, height: 0 };
+  await slide(finger, from, { x: from.x, y: bottom.y + bottom.height - 10 });
+  await expect(button(page, /^Clinic 9/)).toBeInViewport({ ratio: 1 });
+  await slide(finger, from, { x: from.x, y: 20 });
+  await finger.up();
+
+  await button(page, /^Clinic 9/).scrollIntoViewIfNeeded();
+  const clinic = await centreOf(button(page, /^Clinic 5/));
+  await finger.down(clinic);
+  await slide(finger, clinic, { x: clinic.x, y: clinic.y + 250 });
+  await finger.up();
+  await expect
+    .poll(async () => (await centreOf(button(page, /^Clinic 5/))).y)
+    .toBeGreaterThan(clinic.y);
+  expect(await starts(club)).toEqual(before);
+});
+
+test('quick moves work from a long press and from the event, and wait out a lost signal', async ({
+  club,
+  phoneOf,
+}) => {
+  const start = Date.parse(`${nextMonth(10)}T15:00Z`);
+  const time = inLondon(start).slice(11);
+  await addEvent(club, { start });
+  const page = await phoneOf(club.admin, '/calendar');
+  await button(page, 'Next month').click();
+
+  const finger = await fingerOn(page);
+  await finger.down(await centreOf(training(page)));
+  await expect(page.getByText('U18 training')).toHaveCount(2);
+  await finger.up();
+  await button(page, '+1 day').click();
+  await expect.poll(() => starts(club)).toEqual([`${nextMonth(11)} ${time}`]);
+
+  await training(page).click();
+  await button(page, '+1 week').click();
+  await expect.poll(() => starts(club)).toEqual([`${nextMonth(18)} ${time}`]);
+  await expectAccessible(page);
+
+  await goOffline(page);
+  await button(page, 'Pick a date').click();
+  await field(page, 'New date').fill('2040-07-04');
+  await button(page, 'Move to this date').click();
+  await expect(page.getByTestId('toast')).toContainText('Moved to Wed 4 Jul');
+  await page.reload();
+  await expect(page.getByText(`Wed 4 Jul, ${time}`)).toBeVisible();
+  await goOnline(page);
+  await expect.poll(() => starts(club)).toEqual([`2040-07-04 ${time}`]);
+});
+
+test('bad input is explained beside its field, and what was typed stays', async ({
+  club,
+  phoneOf,
+}) => {
+  const page = await phoneOf(club.admin, '/event/new?day=2040-03-13');
+  await page.getByRole('radio', { name: 'Match' }).click();
+  await field(page, 'Location').fill('Main pitch');
+  await field(page, 'End').fill('17:00');
+  await page.getByRole('checkbox', { name: 'Repeat weekly' }).click();
+  await field(page, 'Repeat weekly until').fill('2042-01-01');
+  await button(page, 'Save event').click();
+
+  await expect(errorBeside(page, 'Title')).toHaveText('Enter a title.');
+  await expect(errorBeside(page, 'Opponent')).toHaveText('Enter the opponent.');
+  await expect(errorBeside(page, 'End')).toHaveText('The end must be after the start.');
+  await expect(errorBeside(page, 'Repeat weekly until')).toHaveText('Repeat for at most 52 weeks.');
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Location')).toHaveValue('Main pitch');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(page).not.toHaveURL(/event/);
+  expect(await starts(club)).toEqual([]);
+});
+
+test("the browser's Back does not lose a half-typed event", async ({ club, phoneOf }) => {
+  const page = await phoneOf(club.admin, '/calendar');
+  await button(page, 'New event').click();
+  await field(page, 'Title').fill('Kit day');
+  await page.goBack();
+  await button(page, 'New event').click();
+  await button(page, 'Continue').click();
+  await button(page, 'Save event').click();
+  await expect(button(page, /^Kit day/)).toBeVisible();
+});
+
+test('a weekly repeat keeps its local time when the clocks go forward', async ({
+  club,
+  phoneOf,
+}) => {
+  const page = await phoneOf(club.admin, '/event/new?day=2040-03-13');
+  await field(page, 'Title').fill('U18 training');
+  await page.getByRole('checkbox', { name: 'Repeat weekly' }).click();
+  await field(page, 'Repeat weekly until').fill('2040-03-27');
+  await expect(page.getByText('Adds 3 events.')).toBeVisible();
+  await button(page, 'Save event').click();
+
+  await expect
+    .poll(() => starts(club))
+    .toEqual(['2040-03-13 18:00', '2040-03-20 18:00', '2040-03-27 18:00']);
+});
+
+test('a match is created, edited, cancelled and reinstated, and leads to Match Command', async ({
+  club,
+  phoneOf,
+}) => {
+  const page = await phoneOf(club.admin, '/calendar');
+  await button(page, 'New event').click();
+  await page.getByRole('radio', { name: 'Match' }).click();
+  await field(page, 'Opponent').fill('Oakmere');
+  await button(page, 'Save event').click();
+  await button(page, /^U18 v Oakmere/).click();
+
+  await button(page, 'Edit').click();
+  await field(page, 'Opponent').fill('Saltcote');
+  await button(page, 'Save changes').click();
+  await expect(page.getByRole('heading', { name: 'U18 v Saltcote' })).toBeVisible();
+
+  await button(page, 'Cancel event').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect
+    .poll(() => club.read((rows) => [...rows.all('events'), ...rows.all('matches')]))
+    .toMatchObject([{ cancelled: true }, { opponent: 'Saltcote' }]);
+
+  await button(page, 'Reinstate').click();
+  await button(page, 'Open match command').click();
+  await expect(page).toHaveURL(/\/match\//);
+});
