@@ -83,14 +83,12 @@ test('every button is at least 64 pt, and scoring needs no scrolling at 360×640
 
   const measure = async (scope) => {
     await expect(scope.getByRole('button').first()).toBeVisible();
-    const boxes = await scope
-      .getByRole('button')
-      .evaluateAll((buttons) =>
-        buttons.map((each) => ({
-          name: each.ariaLabel ?? each.textContent,
-          ...each.getBoundingClientRect().toJSON(),
-        })),
-      );
+    const boxes = await scope.getByRole('button').evaluateAll((buttons) =>
+      buttons.map((each) => ({
+        name: each.ariaLabel ?? each.textContent,
+        ...each.getBoundingClientRect().toJSON(),
+      })),
+    );
     expect(boxes.filter(({ width, height }) => Math.min(width, height) < 64)).toEqual([]);
     return boxes;
   };
@@ -171,7 +169,10 @@ test('a copied team sheet, a card, a refused sub and a missed try reach the summ
   for (const name of ['Done', 'Start', 'More', 'Yellow card', /^2 Kofi/]) await press(page, name);
   await expect(page.getByText(/No\. 2 · (10:00|9:\d\d)/)).toBeVisible();
 
-  for (const name of ['More', 'Red card', /^7 Finn/]) await press(page, name);
+  await press(page, 'More');
+  await button(page, 'Red card').dblclick();
+  await expect(page.getByTestId('latest-play')).toContainText('Yellow card');
+  await press(page, /^7 Finn/);
   for (const name of ['Sub', /^1 Ellis/, /^7 Finn/]) await press(page, name);
   await expect(page.getByTestId('toast')).toContainText('sent off cannot come on again');
   for (const name of ['Close', 'Timeline', 'Add what was missed']) await press(page, name);

@@ -11,7 +11,7 @@ import { closedLinks, closedPage, matchPage } from './pages';
 
 const clientPackage = createRequire(import.meta.url).resolve('socket.io-client/package.json');
 
-/** A bundle of the server needs the folder live-page copied beside it. */
+/** The npm package ships the folder live-page at this same path. */
 const assets = {
   'page.css': new URL('live-page/page.css', import.meta.url),
   'page.js': new URL('live-page/page.js', import.meta.url),

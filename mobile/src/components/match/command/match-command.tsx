@@ -1,6 +1,5 @@
-import { DOUBLE_TAP_MS } from '@gainline/shared/match/tap';
-import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/metrics';
 import { useScreenAwake } from '@/lib/keep-awake';
@@ -8,6 +7,7 @@ import type { MatchProps } from '../match-route';
 import { CardSheet } from './card-sheet';
 import { ClockSheet, EndMatchSheet } from './clock-sheet';
 import { CorrectClockSheet } from './correct-clock-sheet';
+import { DoubleTapShield } from './double-tap-shield';
 import { FullTimePanel } from './full-time-panel';
 import { LatestPlayBar } from './latest-play-bar';
 import { LiveLinkSheet } from './live-link-sheet';
@@ -25,18 +25,11 @@ export function MatchCommand({ day }: MatchProps): ReactElement {
   useScreenAwake();
   const compact = useWindowDimensions().height < ROOMY_HEIGHT;
   const [panel, setPanel] = useState<PanelName>();
-  // The second half of a double tap on a sheet would land on the scoring button beneath it.
-  const [shielded, setShielded] = useState(false);
-
-  useEffect(() => {
-    if (!shielded) return;
-    const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS / 2);
-    return () => clearTimeout(timer);
-  }, [shielded]);
+  const [closings, setClosings] = useState(0);
 
   const onClose = () => {
     setPanel(undefined);
-    setShielded(true);
+    setClosings(closings + 1);
   };
   const sheet = { day, onOpen: setPanel, onClose };
 
@@ -57,7 +50,7 @@ export function MatchCommand({ day }: MatchProps): ReactElement {
         <LatestPlayBar day={day} />
         <Toolbar day={day} onOpen={setPanel} />
       </ScrollView>
-      {shielded && <View style={StyleSheet.absoluteFill} />}
+      {closings > 0 && <DoubleTapShield key={closings} />}
 
       {panel === 'sub' && <SubSheet {...sheet} />}
       {panel === 'clock' && <ClockSheet {...sheet} />}

@@ -41,7 +41,7 @@ export function PlayLine({ day, entry }: MatchProps & { entry: TimelineEntry }):
   const { action, fault, scoreAfter } = entry;
   const title = playTitle(day, entry, playerLabel);
   const which = `${title} at ${playTime(entry)}`;
-  const offer = { size: 'small', variant: 'quiet' } as const;
+  const offer = { size: 'small', variant: 'quiet', style: styles.offer } as const;
 
   return (
     <HStack align="flex-start" testID="play" style={styles.line}>
@@ -100,6 +100,7 @@ export function PlayLine({ day, entry }: MatchProps & { entry: TimelineEntry }):
 const styles = StyleSheet.create({
   line: { paddingVertical: space.ms },
   time: { minWidth: target.min },
+  offer: { marginTop: space.xs },
   struck: { textDecorationLine: 'line-through' },
   undo: { marginRight: -space.xs },
 });
