@@ -27,7 +27,7 @@ export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
   const review = reviewOf(useEvaluationRows(), window, userId);
   const [{ overrides, summary }, change] = useSealChoices(window.id);
   const [openKey, setOpenKey] = useState<string>();
-  const [seen, setSeen] = useState<Seen>();
+  const [sealing, setSealing] = useState<Seen>();
 
   const leads = window.leadCoachId === userId;
   const hasScores = review.counted.length > 0;
@@ -40,7 +40,7 @@ export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
   const askToSeal = () => {
     const unchosen = finals.find(({ band }) => band === null);
     if (unchosen) setOpenKey(unchosen.pillar.key);
-    else setSeen({ window, basedOn: review.basedOn });
+    else setSealing({ window, basedOn: review.basedOn });
   };
 
   return (
@@ -97,8 +97,8 @@ export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
           onClose={() => setOpenKey(undefined)}
         />
       )}
-      {seen && (
-        <SealSheet seen={[seen]} onClose={() => setSeen(undefined)}>
+      {sealing && (
+        <SealSheet seen={[sealing]} onClose={() => setSealing(undefined)}>
           <Text variant="strong">{player.name}</Text>
           <Text>{dotted(...finals.map(({ pillar, band }) => `${pillar.name}\u00a0${band}`))}</Text>
           <Text color="secondary">{summary.trim() || 'You have not written a summary.'}</Text>

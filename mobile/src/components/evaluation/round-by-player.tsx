@@ -36,7 +36,7 @@ export function RoundByPlayer(round: RoundProps): ReactElement {
   const rows = useEvaluationRows();
   const unsent = useUnsentSeals();
   const [view, setView] = useState<'players' | 'agreement'>('players');
-  const [seen, setSeen] = useState<Seen[]>();
+  const [sealing, setSealing] = useState<Seen[]>();
   const [publishing, setPublishing] = useState(false);
 
   const entries = roundEntries(rows, windows, userId, now);
@@ -75,7 +75,7 @@ export function RoundByPlayer(round: RoundProps): ReactElement {
           grow
           icon="lock-closed"
           label={`Seal ${agreed.length} agreed`}
-          onPress={() => setSeen(agreed)}
+          onPress={() => setSealing(agreed)}
         />
       )}
     </>
@@ -122,14 +122,14 @@ export function RoundByPlayer(round: RoundProps): ReactElement {
           }}
         />
       )}
-      {seen && (
-        <SealSheet seen={seen} onClose={() => setSeen(undefined)}>
+      {sealing && (
+        <SealSheet seen={sealing} onClose={() => setSealing(undefined)}>
           <Text>
             The staff are within one band on every pillar. Each takes its default bands, with any
             override or summary that you entered.
           </Text>
           <Text variant="caption">
-            {seen.map(({ window }) => playerName(rows, window.playerId)).join(', ')}
+            {sealing.map(({ window }) => playerName(rows, window.playerId)).join(', ')}
           </Text>
         </SealSheet>
       )}
