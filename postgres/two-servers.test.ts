@@ -40,7 +40,6 @@ async function twoServers() {
     phone.network = (_, request) => post(`${secondUrl}/api/sync`, request, coach.token);
     return phone;
   }
-  await bothListening();
   return { club, secondUrl, sessionsWhere, bothListening, phoneOnSecond };
 }
 
@@ -96,6 +95,7 @@ test('racing seals on two servers give one seal', async () => {
 
   for (const windowId of windowIds) {
     for (const [index, phone] of phones.entries()) {
+      club.clock.time += 1000;
       const basedOn = [phone.rows.under('staffScores', windowId)[0].submission.id];
       await phone.tap(
         sealEvaluation({ windowId, basedOn, choices: { ...noChoices, summary: `By ${index}` } }),

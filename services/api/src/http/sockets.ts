@@ -7,12 +7,12 @@ import type { App } from './routes';
 const MESSAGE_BYTES = 2048;
 
 export function attachSockets(app: App, { pool, reportFault }: Services): Server {
-  const io = new Server(app.server, {
+  const io: Server = new Server(app.server, {
     serveClient: false,
     // Polling would need sticky sessions in front of several servers.
     transports: ['websocket'],
     maxHttpBufferSize: MESSAGE_BYTES,
-    ...(pool && { adapter: postgresAdapter(app, pool, reportFault) }),
+    ...(pool && { adapter: postgresAdapter(app, pool, () => io._nsps.keys(), reportFault) }),
   });
 
   // Dropping the connections, rather than dismissing the sockets, makes clients reconnect.

@@ -4,6 +4,7 @@ import type { App } from './routes';
 
 /** Metro puts a hash of the content in these names. */
 const HASHED = /[\\/](_expo[\\/]static|assets)[\\/]/;
+const CACHE_FOR_GOOD = 'public, max-age=31536000, immutable';
 
 /** Serves the app's web export. Any page that is not a file is one of the app's own routes. */
 export async function serveWebVersion(app: App, folder: string | undefined): Promise<void> {
@@ -12,13 +13,11 @@ export async function serveWebVersion(app: App, folder: string | undefined): Pro
       root: folder,
       preCompressed: true,
       cacheControl: false,
-      setHeaders: (response, path) =>
-        response.setHeader(
-          'cache-control',
-          HASHED.test(path.slice(folder.length))
-            ? 'public, max-age=31536000, immutable'
-            : 'no-cache',
-        ),
+      setHeaders: (response, path) => {
+        const isHashed = HASHED.test(path.slice(folder.length));
+        response.setHeader('cache-control', isHashed ? CACHE_FOR_GOOD : 'no-cache');
+        response.setHeader('vary', 'accept-encoding');
+      },
     });
   }
 

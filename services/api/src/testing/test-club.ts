@@ -168,7 +168,9 @@ export class TestClub {
   /** On PostgreSQL, a commit's broadcasts are still on their way when the write resolves. */
   private async settle(): Promise<void> {
     const { pool } = this.database;
-    while (pool && pool.idleCount < pool.totalCount) await sleep(10);
+    if (!pool) return;
+    do await sleep(10);
+    while (pool.waitingCount > 0 || pool.idleCount < pool.totalCount);
   }
 
   async close(): Promise<void> {
