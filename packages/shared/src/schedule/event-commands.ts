@@ -70,6 +70,10 @@ export function moveEventToDay(seen: CalendarEvent, day: string): Command {
   return moveEventBy(seen, daysBetween(dayOf(seen.start), day));
 }
 
+export function moveEventToStart(seen: CalendarEvent, start: number): Command {
+  return editEvent(seen, { start, end: start + seen.end - seen.start });
+}
+
 export function cancelEvent(seen: CalendarEvent): Command {
   return editEvent(seen, { cancelled: true });
 }
