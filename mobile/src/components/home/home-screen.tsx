@@ -38,7 +38,11 @@ export function HomeScreen(): ReactElement {
         <LiveMatchCard key={refId} matchId={refId} />
       ))}
       <AgendaCard title="Needs you" items={needed} now={now} />
-      <AgendaCard title={isAllLaterToday ? 'Later today' : 'Now and next'} items={later} now={now} />
+      <AgendaCard
+        title={isAllLaterToday ? 'Later today' : 'Now and next'}
+        items={later}
+        now={now}
+      />
       {!isComplete && <FirstSyncCard />}
       {isComplete && items.length === 0 && <NothingToday />}
       {isComplete && !hasPlayers && <AddSquadCard />}

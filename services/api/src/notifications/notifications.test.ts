@@ -69,6 +69,18 @@ async function openWindow(fields) {
   return id;
 }
 
+async function sealWithoutJo() {
+  const id = await openWindow();
+  await submit(alex, id);
+  await club.run(alex, steering(id, { change: 'close' }));
+  const basedOn = await club.read((rows) =>
+    rows.under('staffScores', id).map(({ submission }) => submission.id),
+  );
+  const seal = { id, playerId: noor, basedOn, finalBands: bands, overrideReasons: {}, summary: '' };
+  await club.run(alex, writing({ table: 'seals', op: 'insert', payload: seal }));
+  return id;
+}
+
 async function addEvent(fields) {
   const start = fields.start ?? now + 5 * HOUR;
   const event = { id: randomUUID(), teamId: club.teamId, type: 'training', location: null };
@@ -121,14 +133,7 @@ test('a window with no scores is ready to seal only once a late one arrives', as
 });
 
 test('a score that arrives after the seal is reported to its author and the lead', async () => {
-  const id = await openWindow();
-  await submit(alex, id);
-  await club.run(alex, steering(id, { change: 'close' }));
-  const basedOn = await club.read((rows) =>
-    rows.under('staffScores', id).map(({ submission }) => submission.id),
-  );
-  const seal = { id, playerId: noor, basedOn, finalBands: bands, overrideReasons: {}, summary: '' };
-  await club.run(alex, writing({ table: 'seals', op: 'insert', payload: seal }));
+  const id = await sealWithoutJo();
   await pass(HOUR);
   await submit(jo, id);
 
@@ -163,6 +168,15 @@ test('what a player sends reaches their own coaches, who can each mark it read',
   await phone.sync();
   expect(await heardBy(jo)).toMatchObject([{ read: true }, { read: true }]);
   expect(await heardBy(alex)).toMatchObject([{ read: false }, { read: false }]);
+});
+
+test('a take leads to the evaluation that it is about', async () => {
+  const evaluationId = await sealWithoutJo();
+  const row = { id: randomUUID(), playerId: noor, evaluationId, text: 'Fair', createdAt: now };
+  await write(club.services, club.programId, async (tx) => tx.put({ table: 'takes', row }));
+  expect(await heardBy(alex)).toMatchObject([
+    { kind: 'take', refId: evaluationId, aboutPlayerId: noor },
+  ]);
 });
 
 test('matches and sessions are announced an hour ahead, under the id that a phone schedules', async () => {
