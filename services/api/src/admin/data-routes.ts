@@ -9,6 +9,7 @@ import { coachOf } from '../accounts/guards';
 import { notFound } from '../http/problem';
 import type { Routes } from '../http/routes';
 import { Workspace } from '../ledger/workspace';
+import { nudge } from '../pathway/nudges';
 import { config, done, params, writeAsAdmin } from './admin-write';
 import { erasePlayer } from './erase-player';
 import { evaluationsCsv } from './evaluations-csv';
@@ -25,7 +26,7 @@ function withIsoTimes(key: string, value: unknown): unknown {
   return value === 0 ? null : new Date(value).toISOString();
 }
 
-export const dataRoutes: Routes = (app, services) => {
+export const dataRoutes: Routes = (app, services, io) => {
   app.post(
     '/api/admin/import/preview',
     {
@@ -81,11 +82,14 @@ export const dataRoutes: Routes = (app, services) => {
       config,
       schema: { summary: 'Erase a player and all their records for good', params, response: done },
     },
-    (request) =>
-      writeAsAdmin(services, request, async (tx) => {
-        const { id } = request.params;
+    async (request) => {
+      const { id } = request.params;
+      await writeAsAdmin(services, request, async (tx) => {
         if (!(await tx.read((rows) => rows.get('players', id)))) throw notFound('This player');
         await erasePlayer(tx, id);
-      }),
+      });
+      nudge(io, coachOf(request).programId, [id]);
+      return {};
+    },
   );
 };

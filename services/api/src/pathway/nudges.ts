@@ -1,11 +1,20 @@
 import type { FastifyRequest } from 'fastify';
+import type { Server } from 'socket.io';
 import { tokenOf } from '../accounts/guards';
 import { findSignIn } from '../accounts/sign-ins';
 import { signedOut } from '../http/problem';
 import type { Routes } from '../http/routes';
 import type { Change } from '../ledger/workspace';
 
+const NAMESPACE = '/pathway';
+
 const roomOf = (programId: string, playerId: string): string => `${programId}/${playerId}`;
+
+/** Tells the players' open apps to read the pathway again. The message itself says nothing. */
+export function nudge(io: Server, programId: string, playerIds: string[]): void {
+  const rooms = playerIds.map((playerId) => roomOf(programId, playerId));
+  if (rooms.length > 0) io.of(NAMESPACE).to(rooms).emit('changed');
+}
 
 function playerToTell(change: Change): string[] {
   if (change.table === 'players') return change.before ? [change.after.id] : [];
@@ -14,9 +23,8 @@ function playerToTell(change: Change): string[] {
   return recipientId === aboutPlayerId ? [recipientId] : [];
 }
 
-/** Tells a player's open app to read the pathway again. The message itself says nothing. */
 export const nudgePlayers: Routes = (app, services, io) => {
-  const players = io.of('/pathway');
+  const players = io.of(NAMESPACE);
 
   players.use((socket, next) => {
     const { auth, headers } = socket.handshake;
@@ -31,8 +39,7 @@ export const nudgePlayers: Routes = (app, services, io) => {
   });
   players.on('connection', (socket) => void socket.join(socket.data.room));
 
-  services.commitListeners.add(({ programId, changes }) => {
-    const rooms = changes.flatMap(playerToTell).map((playerId) => roomOf(programId, playerId));
-    if (rooms.length > 0) players.to(rooms).emit('changed');
-  });
+  services.commitListeners.add(({ programId, changes }) =>
+    nudge(io, programId, changes.flatMap(playerToTell)),
+  );
 };

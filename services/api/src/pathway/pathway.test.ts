@@ -202,7 +202,7 @@ test('a player hears that their goal was accepted, and can mark only their own n
   expect(read.map(({ recipientId }) => recipientId)).toEqual([player.id]);
 });
 
-test("publishing nudges the player's socket, which a coach's token cannot open", async () => {
+test("publishing and erasure nudge the player's socket, which a coach's token cannot open", async () => {
   const club = await openClub();
   const player = await addSharedPlayer(club);
   const id = await evaluate(club, player.id, 'Calm.');
@@ -220,4 +220,6 @@ test("publishing nudges the player's socket, which a coach's token cannot open",
   await next(socket, 'connect');
   const [message] = await Promise.all([next(socket, 'changed'), publish(club, id)]);
   expect(message).toEqual([]);
+  const erased = club.call('DELETE', `/api/admin/players/${player.id}`, club.admin.token);
+  expect(await Promise.all([next(socket, 'changed'), erased])).toMatchObject([[], { status: 200 }]);
 });
