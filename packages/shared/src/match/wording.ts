@@ -18,7 +18,7 @@ export const actionNames: Record<ActionType, string> = {
   countBoth: 'Count both',
 };
 
-const clockNames: Record<ClockKind, string> = {
+export const clockNames: Record<ClockKind, string> = {
   start: 'Kick-off',
   pause: 'Clock paused',
   halfTime: 'Half time',

@@ -1,7 +1,7 @@
 import { NOT_OBSERVED, type ScoreSheet } from '../evaluation/score-sheet';
 import { clockText } from '../match/clock';
 import type { Tap } from '../match/match-action';
-import { actionNames } from '../match/wording';
+import { actionNames, clockNames } from '../match/wording';
 import type { Write } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
 import type { Entry } from '../protocol/sync';
@@ -41,7 +41,7 @@ function versus(rows: RowReader, matchId: string, opponent?: string): string | u
 }
 
 function describeTap(rows: RowReader, tap: Tap): WorkInWords {
-  const name = actionNames[tap.type];
+  const name = tap.clockKind ? clockNames[tap.clockKind] : actionNames[tap.type];
   const [off, on] = [playerName(rows, tap.playerOffId), playerName(rows, tap.playerOnId)];
   return words(
     [
