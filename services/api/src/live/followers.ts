@@ -4,8 +4,10 @@ import { Workspace } from '../ledger/workspace';
 import type { Services } from '../services';
 import { findLink, readReport, type LiveLink } from './live-links';
 
+const matchRoom = (programId: string, matchId: string): string => `${programId}/${matchId}`;
+
 const roomOf = ({ programId, matchId, slug }: LiveLink): string =>
-  `${programId}/${matchId}/${slug}`;
+  `${matchRoom(programId, matchId)}/${slug}`;
 
 /** The sockets of public pages. They only listen: nothing that they send is handled. */
 export class Followers {
@@ -18,6 +20,7 @@ export class Followers {
     io: Server,
   ) {
     this.sockets = io.of('/live');
+    this.sockets.on('changed', (programId, matchIds) => this.publishHere(programId, matchIds));
     this.sockets.on('connection', (socket) => {
       this.welcome(socket).catch((error) => {
         services.reportFault(error);
@@ -40,14 +43,25 @@ export class Followers {
         matchIds.add(matchId);
       }
     }
-    for (const matchId of matchIds) void this.publish(programId, matchId);
+    if (matchIds.size > 0) this.publish(programId, [...matchIds]);
   }
 
-  /** Broadcasts the match as the database holds it. A burst of calls makes two broadcasts. */
-  async publish(programId: string, matchId: string): Promise<void> {
-    // On PostgreSQL the followers may be connected to another server.
-    if (!this.services.pool && this.sockets.sockets.size === 0) return;
-    const key = `${programId}/${matchId}`;
+  /** Has each server show these matches to its own followers, as the database holds them. */
+  publish(programId: string, matchIds: string[]): void {
+    if (this.services.pool) this.sockets.serverSideEmit('changed', programId, matchIds);
+    this.publishHere(programId, matchIds);
+  }
+
+  private publishHere(programId: string, matchIds: string[]): void {
+    for (const matchId of matchIds) {
+      const isFollowed = this.sockets.adapter.rooms.has(matchRoom(programId, matchId));
+      if (isFollowed) void this.broadcastInTurn(programId, matchId);
+    }
+  }
+
+  /** A burst of calls makes two broadcasts. */
+  private async broadcastInTurn(programId: string, matchId: string): Promise<void> {
+    const key = matchRoom(programId, matchId);
     const running = this.inHand.get(key);
     if (running) return void (running.again = true);
 
@@ -66,14 +80,15 @@ export class Followers {
     if (!slug) return;
     const link = { programId, matchId, slug };
     const report = await readReport(this.services, link);
-    if (typeof report === 'object') this.sockets.to(roomOf(link)).emit('report', report);
+    if (typeof report === 'object') this.sockets.local.to(roomOf(link)).emit('report', report);
     else this.dismiss(link);
   }
 
   private async welcome(socket: Socket): Promise<void> {
     const link = await findLink(this.services, socket.handshake.auth.slug);
     // Joined before reading, so that no commit falls between the two.
-    if (link && socket.connected) await socket.join(roomOf(link));
+    if (link && socket.connected)
+      await socket.join([roomOf(link), matchRoom(link.programId, link.matchId)]);
     const report = link && (await readReport(this.services, link));
     if (typeof report === 'object') socket.emit('report', report);
     else socket.disconnect();

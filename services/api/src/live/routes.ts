@@ -29,7 +29,7 @@ export const liveRoutes: Routes = (app, services, io) => {
     socket.on('matchAction', (nudge: unknown) => {
       findLink(services, nudgeSchema.safeParse(nudge).data?.liveSlug).then((link) => {
         const isTheirs = link && link.programId === socket.data.coach.programId;
-        if (isTheirs) void followers.publish(link.programId, link.matchId);
+        if (isTheirs) followers.publish(link.programId, [link.matchId]);
       }, services.reportFault);
     });
   });
