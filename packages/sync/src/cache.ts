@@ -102,8 +102,8 @@ export class Cache {
     const names = [...this.shards.keys()].filter(
       (name) => which === 'all' || this.isCold(name, now),
     );
-    for (const name of names) this.unsaved.add(name);
-    await this.files.remove(names);
+    // Marked afterwards: a save that ran meanwhile has had its shards removed again.
+    await this.files.remove(names).finally(() => names.forEach((name) => this.unsaved.add(name)));
   }
 
   async clear(): Promise<void> {

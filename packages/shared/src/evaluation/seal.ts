@@ -41,6 +41,13 @@ function save(seal: Seal, window: EvaluationWindow, scores: StaffScore[] = []): 
   );
 }
 
+function hasChoices(made: Seal, request: z.infer<typeof sealRequestSchema>): boolean {
+  return (
+    made.summary === request.summary &&
+    Object.entries(made.finalBands).every(([key, band]) => request.finalBands[key] === band)
+  );
+}
+
 function seal(
   request: z.infer<typeof sealRequestSchema>,
   { rows, userId, stamp, now }: RuleContext,
@@ -49,7 +56,9 @@ function seal(
   const window = rows.get('windows', request.id);
   if (!window) return waitFor('windows', request.id);
   if (window.playerId !== request.playerId) return refuse('invalid', 'This is another player.');
-  if (current?.sealedBy === userId && current.sealedAt === stamp) return apply();
+  // A restore takes receipts with it, so this very seal can arrive again.
+  const isAgain = current?.sealedBy === userId && current.sealedAt === stamp;
+  if (isAgain && hasChoices(current, request)) return apply();
   if (current) return refuse('sealed', ALREADY_SEALED);
   const { standardVersion } = window;
   const pillars = standardOf(rows, standardVersion)?.pillars;
