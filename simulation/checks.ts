@@ -116,11 +116,18 @@ const sealsStand: Check = function* ({ witness, rows, devices }) {
   for (const { id, basedOn, defaultBands, summary } of rows.all('seals')) {
     const counted = rows.under('staffScores', id).flatMap(({ submission }) => submission ?? []);
     const countedIds = counted.map((submission) => submission.id);
-    if (!isDeepStrictEqual(countedIds.sort(), [...basedOn].sort())) {
+    const missing = basedOn.filter((entryId) => !countedIds.includes(entryId));
+    // Its author can replace a submission while a restored server still lacks the seal.
+    const wasReplaced = (entryId: string): boolean => {
+      const deed = witness.deeds.find((each) => each.entryId === entryId);
+      const kept = deed && rows.get('staffScores', deed.payload.id)?.setAside;
+      return witness.unsealedByRestore.has(id) && !!kept && kept.sheet.comment !== deed.label;
+    };
+    if (countedIds.some((entryId) => !basedOn.includes(entryId)) || !missing.every(wasReplaced)) {
       yield `${summary} rests on other scores than those that count`;
       continue;
     }
-    for (const key of pillarKeys) {
+    for (const key of missing.length === 0 ? pillarKeys : []) {
       const expected = modelDefaultBand(counted.map(({ sheet }) => Number(sheet.pillars[key])));
       if (defaultBands[key] !== expected) yield `${summary} has the wrong default for ${key}`;
     }

@@ -27,6 +27,8 @@ export class Witness {
   readonly forgotten = new Set<string>();
   /** The first seal of each window, whatever was restored since. */
   readonly firstSeals = new Map<string, Seal>();
+  /** Windows that were sealed when a backup was restored, which may have lacked the seal. */
+  readonly unsealedByRestore = new Set<string>();
   /** When the server's rows last changed. */
   lastChangeAt = 0;
   private readonly verdicts = new Map<string, Verdict['status']>();
@@ -79,6 +81,7 @@ export class Witness {
       this.verdicts.delete(id);
       this.committed.delete(id);
     }
+    for (const id of this.seals.keys()) this.unsealedByRestore.add(id);
     this.seals.clear();
   }
 

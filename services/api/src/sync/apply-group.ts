@@ -1,15 +1,21 @@
 import { decide } from '@gainline/shared/protocol/decide';
-import type { Outcome } from '@gainline/shared/protocol/outcome';
+import { refuse, type Outcome } from '@gainline/shared/protocol/outcome';
 import type { Entry, Verdict } from '@gainline/shared/protocol/sync';
 import type { Transaction } from '../ledger/transaction';
 import { markAbsent, refuseIfAbsent, refuseIfErased } from './absent-rows';
 import { forbid } from './access';
 
+const noSeal = refuse('orphaned', 'This evaluation is not sealed on the server.');
+
 async function outcomeOf(tx: Transaction, userId: string, entry: Entry): Promise<Outcome> {
   const outcome = await tx.read(
     (rows) => forbid(entry, userId, rows, tx) ?? decide(entry, rows, userId, tx.now),
   );
-  if (outcome.status === 'later') return (await refuseIfAbsent(tx, outcome.missing)) ?? outcome;
+  if (outcome.status === 'later') {
+    // A device sends its seal before publishing it, and a restore can wipe the record of a refusal.
+    const fallback = outcome.missing.table === 'seals' ? noSeal : outcome;
+    return (await refuseIfAbsent(tx, outcome.missing)) ?? fallback;
+  }
   const createsPlayer = entry.table === 'players' && entry.op !== 'update';
   const erased =
     createsPlayer && (await refuseIfErased(tx, { table: 'players', id: entry.payload.id }));
