@@ -92,8 +92,9 @@ export class Replica {
   async absorb(reply: SyncReply, asked: Cursor | null): Promise<void> {
     const caughtUp = reply.remaining === 0;
     if (reply.fresh) this.refetched = new Set();
+    const ownRows = !reply.fresh && asked && asked.since > 0 ? this.ownRows() : [];
     this.rebase((rows) => {
-      if (!reply.fresh && asked && asked.since > 0) this.keepOwnRows(rows);
+      for (const { table, row } of ownRows) this.keep(rows, table, row);
       for (const table of tableNames)
         for (const row of reply.rows[table] ?? []) this.keep(rows, table, row);
       if (caughtUp) this.dropRowsNotRefetched(rows);
@@ -166,17 +167,18 @@ export class Replica {
   }
 
   /** The server does not send back a row that follows from the entry alone. */
-  private keepOwnRows(rows: RowSet): void {
+  private ownRows(): { table: TableName; row: Row }[] {
     const { userId } = this.options;
-    for (const group of this.judged.keys()) {
-      for (const { id: entryId, table, op, stamp, payload } of this.isTaken(group)
-        ? group.entries
-        : []) {
-        const row =
-          op === 'insert' && tableOf(table).rowFromInsert?.(payload, { entryId, userId, stamp });
-        if (row && !this.cache.has(table, row)) this.keep(rows, table, row);
-      }
-    }
+    const taken = [...this.judged.keys()].filter((group) => this.isTaken(group));
+    return taken
+      .flatMap(({ entries }) => entries)
+      .flatMap(({ id: entryId, table, op, stamp, payload }) => {
+        const { rowFromInsert } = tableOf(table);
+        if (op !== 'insert' || !rowFromInsert) return [];
+        const shown = this.view.rows.get(table, payload.id);
+        const row = shown ?? rowFromInsert(payload, { entryId, userId, stamp });
+        return this.cache.has(table, row) ? [] : { table, row };
+      });
   }
 
   private dropRowsNotRefetched(rows: RowSet): void {

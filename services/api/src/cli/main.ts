@@ -1,3 +1,5 @@
+// Compiles each schema as it is first used. It must load before any schema is made.
+import 'zod/compile';
 import { Command } from 'commander';
 import { z } from 'zod';
 import { addAccountCommands } from './accounts';

@@ -1,7 +1,7 @@
 import { chunks } from '@gainline/shared/collections/chunks';
 
-/** Keeps a statement's parameters under the limit of either database. */
-const ROWS_IN_STATEMENT = 1000;
+/** Few enough that a long write repeats one statement, which SQLite then prepares only once. */
+const ROWS_IN_STATEMENT = 100;
 
 export async function inBatches<Item, Result>(
   items: readonly Item[],

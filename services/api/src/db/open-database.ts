@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { entryOf } from '@gainline/shared/collections/group-by';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
@@ -18,9 +19,23 @@ export function sqliteFileIn(dataFolder: string): string {
   return join(dataFolder, 'gainline.db');
 }
 
+const STATEMENTS_KEPT = 300;
+
+/** Kysely prepares every query anew, which costs more than running most of them. */
+function reuseStatements(sqlite: Sqlite.Database): void {
+  const prepare = sqlite.prepare.bind(sqlite);
+  const statements = new Map<string, unknown>();
+  const reuse = (sql: string): unknown => {
+    if (statements.size > STATEMENTS_KEPT) statements.clear();
+    return entryOf(statements, sql, () => prepare(sql));
+  };
+  Object.assign(sqlite, { prepare: reuse });
+}
+
 /** Takes a file's path, `:memory:`, or the bytes of a database. */
 export function connectSqlite(source: string | Buffer): Database {
   const sqlite = new Sqlite(source);
+  reuseStatements(sqlite);
   sqlite.pragma('journal_mode = WAL');
   // With WAL's usual NORMAL, a power cut loses commits that were already acknowledged.
   sqlite.pragma('synchronous = FULL');

@@ -85,7 +85,9 @@ export class Workspace {
   }
 
   private need(table: TableName, column: string, value: string): void {
-    if (!this.loaded.of(table, column).has(value)) this.wanted.of(table, column).add(value);
+    // No stored id holds a NUL, and PostgreSQL would fault if asked for one.
+    if (this.loaded.of(table, column).has(value) || value.includes('\0')) return;
+    this.wanted.of(table, column).add(value);
   }
 
   private async loadWanted(): Promise<void> {

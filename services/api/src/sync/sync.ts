@@ -5,8 +5,9 @@ import { signedOut } from '../http/problem';
 import { readLedger, type LedgerState } from '../ledger/ledger-state';
 import type { Services } from '../services';
 import { closeDueWindows } from './close-due-windows';
+import { readGroups, type Group } from './groups';
 import { pull, usableCursor } from './pull';
-import { push, readGroups, type Group } from './push';
+import { push } from './push';
 import { reveal, windowsToReveal } from './reveal';
 import type { Viewer } from './visibility';
 

@@ -1,0 +1,83 @@
+import { decide } from '@gainline/shared/protocol/decide';
+import { laneOf } from '@gainline/shared/protocol/lane';
+import type { RowRef } from '@gainline/shared/protocol/rows';
+import type { Entry, Verdict } from '@gainline/shared/protocol/sync';
+import { parentOf } from '@gainline/shared/protocol/tables';
+import type { Transaction } from '../ledger/transaction';
+import { forbid } from './access';
+import { applyGroup } from './apply-group';
+import type { Group } from './groups';
+import { Receipts } from './receipts';
+
+/** One device's groups, in order. */
+export interface Push {
+  userId: string;
+  groups: Group[];
+  /** The lanes in which an earlier group must wait. Applying the push adds to them. */
+  waitingLanes: Set<string>;
+}
+
+const malformed = {
+  status: 'refused',
+  code: 'invalid',
+  message: 'The server cannot read this.',
+} as const;
+
+export function putOff({ ids, entries }: Group, waitingLanes: Set<string>): Verdict[] {
+  for (const entry of entries ?? []) waitingLanes.add(laneOf(entry));
+  return ids.map((id) => ({ id, status: 'later' }));
+}
+
+/** Loads in a few queries what the rules would otherwise ask for row by row. */
+async function preload(tx: Transaction, pushes: Push[]): Promise<void> {
+  const named: RowRef[] = [];
+  const oneOfEachParent = new Map<string, { userId: string; entry: Entry }>();
+  for (const { userId, groups } of pushes) {
+    for (const entry of groups.flatMap(({ entries }) => entries ?? [])) {
+      named.push({ table: entry.table, id: entry.payload.id });
+      const parentId = parentOf(entry.table, entry.payload)?.id;
+      if (parentId && !oneOfEachParent.has(parentId))
+        oneOfEachParent.set(parentId, { userId, entry });
+    }
+  }
+  await tx.preload(named);
+  await tx.read((rows) => {
+    for (const { userId, entry } of oneOfEachParent.values()) {
+      forbid(entry, userId, rows, tx);
+      decide(entry, rows, userId, tx.now);
+    }
+  });
+}
+
+/** Stages the pushes and saves their receipts. Returns the verdicts of each. */
+export async function applyPushes(tx: Transaction, pushes: Push[]): Promise<Verdict[][]> {
+  const userIds = [...new Set(pushes.map(({ userId }) => userId))];
+  const entryIds = pushes.flatMap(({ groups }) => groups.flatMap(({ ids }) => ids));
+  const receipts = await Receipts.lookUp(tx.db, userIds, entryIds);
+  await preload(tx, pushes);
+
+  const judge = async ({ userId, waitingLanes }: Push, group: Group): Promise<Verdict[]> => {
+    const { ids, entries } = group;
+    const earlier = ids.flatMap((id) => receipts.earlierVerdict(userId, id) ?? []);
+    if (earlier.length === ids.length) return earlier;
+    if (!entries || earlier.length > 0) return ids.map((id) => ({ id, ...malformed }));
+    const mustWait =
+      waitingLanes.size > 0 && entries.some((entry) => waitingLanes.has(laneOf(entry)));
+    const verdicts = mustWait ? undefined : await applyGroup(tx, userId, entries);
+    return verdicts && verdicts[0]?.status !== 'later' ? verdicts : putOff(group, waitingLanes);
+  };
+
+  const verdictsOfPushes: Verdict[][] = [];
+  for (const push of pushes) {
+    const verdicts: Verdict[] = [];
+    for (const group of push.groups) {
+      for (const verdict of await judge(push, group)) {
+        receipts.issue(push.userId, verdict);
+        verdicts.push(verdict);
+      }
+    }
+    verdictsOfPushes.push(verdicts);
+  }
+  await receipts.save(tx.db);
+  return verdictsOfPushes;
+}

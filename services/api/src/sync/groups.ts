@@ -1,0 +1,28 @@
+import { entrySchema, type Entry, type SyncRequest } from '@gainline/shared/protocol/sync';
+import { stampCapper } from './stamps';
+
+export interface Group {
+  ids: string[];
+  /** Null where one of them is malformed. */
+  entries: Entry[] | null;
+  /** The device can work out the group's rows: no stamp was capped, and none is a restore. */
+  predictable: boolean;
+}
+
+export function readGroups({ groups, stamp }: SyncRequest, now: number): Group[] {
+  const cap = stampCapper(stamp, now);
+  return groups.map((group) => {
+    const ids = group.map(({ id }) => id);
+    const entries = group.map((entry) => entrySchema.safeParse(entry).data);
+    if (!entries.every((entry) => entry !== undefined)) {
+      return { ids, entries: null, predictable: true };
+    }
+    let predictable = true;
+    for (const entry of entries) {
+      const capped = cap(entry.stamp);
+      predictable &&= entry.op !== 'restore' && capped === entry.stamp;
+      entry.stamp = capped;
+    }
+    return { ids, entries, predictable };
+  });
+}

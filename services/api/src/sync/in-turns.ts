@@ -1,0 +1,31 @@
+interface Waiter<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+/** Gives a function whose calls run one batch at a time: all that arrive during one make the next. */
+export function inTurns<Item, Result>(
+  run: (items: Item[]) => Promise<Result[]>,
+): (item: Item) => Promise<Result> {
+  const queue: Waiter<Item, Result>[] = [];
+  let running = false;
+
+  const drain = async (): Promise<void> => {
+    running = true;
+    while (queue.length > 0) {
+      const turn = queue.splice(0);
+      await run(turn.map(({ item }) => item)).then(
+        (results) => results.forEach((result, index) => turn[index]?.resolve(result)),
+        (error) => turn.forEach(({ reject }) => reject(error)),
+      );
+    }
+    running = false;
+  };
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      if (!running) void drain();
+    });
+}
