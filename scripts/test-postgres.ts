@@ -1,65 +1,9 @@
 // Runs the server's and the sync engine's tests on PostgreSQL: the one at DATABASE_URL, where they
 // make and drop databases of their own, or else a throwaway cluster. Arguments go to Vitest.
-import { execFileSync, spawnSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { spawnSync } from 'node:child_process';
+import { startCluster } from './postgres-cluster';
 
-const DEBIAN_VERSIONS = '/usr/lib/postgresql';
-
-function findBinaries(): string {
-  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
-  const newestFirst = versions.sort((a, b) => Number(b) - Number(a));
-  const folder = [
-    ...(process.env.PATH ?? '').split(delimiter),
-    ...newestFirst.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
-  ].find((folder) => existsSync(join(folder, 'initdb')));
-  if (!folder) throw new Error('Install PostgreSQL, or set DATABASE_URL.');
-  return folder;
-}
-
-/** PostgreSQL refuses to run as root. */
-function unprivilegedUser(): { uid: number; gid: number } | undefined {
-  if (process.getuid?.() !== 0) return undefined;
-  const idOf = (flag: string): number => Number(execFileSync('id', [flag, 'nobody']));
-  return { uid: idOf('-u'), gid: idOf('-g') };
-}
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
-/** Returns the cluster's address. It stops and goes when this process ends. */
-async function startCluster(): Promise<string> {
-  const [binaries, user, port] = [findBinaries(), unprivilegedUser(), await freePort()];
-  const folder = mkdtempSync(join(tmpdir(), 'gainline-postgres-'));
-  if (user) chownSync(folder, user.uid, user.gid);
-  const run = (name: string, ...args: string[]): unknown =>
-    execFileSync(join(binaries, name), ['--pgdata=cluster', ...args], { ...user, cwd: folder });
-  process.once('exit', () => {
-    if (existsSync(join(folder, 'cluster/postmaster.pid'))) run('pg_ctl', 'stop', '-mimmediate');
-    rmSync(folder, { recursive: true, force: true });
-  });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
-
-  const password = randomUUID();
-  writeFileSync(join(folder, 'password'), password, { mode: 0o644 });
-  const access = ['--username=gainline', '--pwfile=password', '--auth=md5'];
-  run('initdb', ...access, '--encoding=UTF8', '--no-locale', '--no-sync');
-  const options = `-h 127.0.0.1 -p ${port} -k '' -c fsync=off -c max_connections=300`;
-  run('pg_ctl', 'start', '--wait', '--log=log', `--options=${options}`);
-  process.env.PATH = [binaries, process.env.PATH].join(delimiter);
-  return `postgres://gainline:${password}@127.0.0.1:${port}/postgres`;
-}
-
-const TEST_DATABASE_URL = process.env.DATABASE_URL || (await startCluster());
+const TEST_DATABASE_URL = process.env.DATABASE_URL || (await startCluster({ durable: false }));
 const vitest = ['node_modules/vitest/vitest.mjs', 'run', '--config=postgres/vitest.config.js'];
 const { status } = spawnSync(process.execPath, [...vitest, ...process.argv.slice(2)], {
   stdio: 'inherit',
