@@ -35,6 +35,9 @@ export async function bundleServer(outfile) {
     target: 'node20',
     // Libraries compare the names of classes, which bundling would otherwise change.
     keepNames: true,
+    // Node keeps the text in memory. Names and short lines keep its stack traces readable.
+    minifyWhitespace: true,
+    lineLimit: 200,
     metafile: true,
     external: Object.keys(readJson(join(root, 'package.json')).dependencies),
     plugins: [keepSourceUrls(outfile)],

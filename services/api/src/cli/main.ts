@@ -1,5 +1,4 @@
-// Compiles each schema as it is first used. It must load before any schema is made.
-import 'zod/compile';
+import './tune-runtime';
 import { Command } from 'commander';
 import { z } from 'zod';
 import { addAccountCommands } from './accounts';
