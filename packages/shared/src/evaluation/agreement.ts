@@ -1,5 +1,6 @@
 import { groupBy } from '../collections/group-by';
 import { ordinalAlpha } from './ordinal-alpha';
+import { WIDE_GAP } from './review';
 import { mean } from './statistics';
 
 /** One coach's submitted band for one player on one pillar. "Not observed" is no rating. */
@@ -51,7 +52,6 @@ const MIN_PLAYERS = 5;
 const MIN_UNITS = 20;
 const MIN_COMPARISONS = 10;
 const NOTICEABLE_OFFSET = 0.25;
-const WIDE_GAP = 2;
 const SLIGHT_GAP = 0.2;
 // Krippendorff's thresholds for reliable and for tentative conclusions.
 const STRONG_ALPHA = 0.8;

@@ -48,7 +48,9 @@ export function unshared(player: Player, stamp: number): Player {
   return { ...player, pathwayShared: false, unsharedAt: Math.max(player.unsharedAt, stamp) };
 }
 
-function save(player: Player, { now }: RuleContext): Outcome {
+function save(player: Player, { rows, now }: RuleContext): Outcome {
+  // Notifications and sign-ins name a coach or a player by the id alone.
+  if (rows.get('users', player.id)) return refuse('invalid', 'This id belongs to a coach.');
   return Date.parse(player.dob) > now
     ? refuse('invalid', 'The date of birth is in the future.')
     : apply({ table: 'players', row: player });

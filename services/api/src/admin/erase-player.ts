@@ -17,8 +17,15 @@ function withDescendants(rows: RowReader, ref: RowRef): RowRef[] {
   return [ref, ...children.flatMap((child) => withDescendants(rows, child))];
 }
 
-function takeOffSheet(tx: Transaction, match: Match, playerIds: string[]): void {
-  const sheet = match.sheet.filter(({ playerId }) => !playerIds.includes(playerId));
+/** A starter who was replaced leaves a nameless place, or their substitute would never have played. */
+async function takeOffSheet(tx: Transaction, match: Match, playerIds: string[]): Promise<void> {
+  if (!match.sheet.some(({ playerId }) => playerIds.includes(playerId))) return;
+  const actions = await tx.read((rows) => rows.under('matchActions', match.id));
+  const replaced = actions.flatMap(({ type, playerOffId }) => (type === 'sub' ? playerOffId : []));
+  const sheet = match.sheet.filter(
+    ({ playerId, starts }) =>
+      !playerIds.includes(playerId) || (starts && replaced.includes(playerId)),
+  );
   if (sheet.length < match.sheet.length) tx.put({ table: 'matches', row: { ...match, sheet } });
 }
 
@@ -65,7 +72,7 @@ export async function deletePlayer(tx: Transaction, playerId: string): Promise<R
   await deleteRows(tx, refs);
   await endSignInsOf(tx.db, { programId: tx.programId, subjectId: playerId, kind: 'player' });
   for (const match of await tx.read((rows) => rows.all('matches'))) {
-    takeOffSheet(tx, match, [playerId]);
+    await takeOffSheet(tx, match, [playerId]);
   }
   // A pull names no deleted rows, so whoever held one must start afresh.
   const recipients = notifications.map(({ recipientId }) => recipientId);
@@ -98,5 +105,5 @@ export const keepErasedOffSheets: Reaction = async (tx, changes) => {
   const matches = await tx.read((rows) =>
     [...new Set(matchIds)].flatMap((id) => rows.get('matches', id) ?? []),
   );
-  for (const match of matches) takeOffSheet(tx, match, erasedIds);
+  for (const match of matches) await takeOffSheet(tx, match, erasedIds);
 };

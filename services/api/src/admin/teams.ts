@@ -4,6 +4,7 @@ import { defaultMatchFormat, type Team } from '@gainline/shared/people/team';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
 import type { Workspace } from '../ledger/workspace';
+import { withdrawNewsOfLostPlayers } from '../notifications/withdraw';
 
 export async function requireTeam(workspace: Workspace, teamId: string): Promise<Team> {
   const team = await workspace.read((rows) => rows.get('teams', teamId));
@@ -25,6 +26,7 @@ export async function saveTeam(tx: Transaction, { id, name, coachIds }: AdminTea
   }
   const format = teams.find((team) => team.id === id)?.format ?? defaultMatchFormat;
   tx.put({ table: 'teams', row: { id, name, coachIds: [...new Set(coachIds)], format } });
+  await withdrawNewsOfLostPlayers(tx);
 }
 
 /** Submitted scores stand. The new team's coaches take the place of those who are left behind. */
@@ -64,4 +66,5 @@ export async function movePlayers(tx: Transaction, { playerIds, teamId }: Move):
       tx.put({ table: 'windows', row: handedOver(window, team, tx.now) });
     }
   }
+  await withdrawNewsOfLostPlayers(tx);
 }

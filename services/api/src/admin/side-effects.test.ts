@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { matchStateOf } from '@gainline/shared/match/match-state';
+import { addPlayer } from '@gainline/shared/people/player-commands';
+import { writing } from '@gainline/shared/protocol/command';
+import { expect, test } from 'vitest';
+import { addSharedPlayer, openWindow } from '../pathway/testing/pathway-club';
+import { openClub } from '../testing/open-club';
+import type { TestClub, TestCoach } from '../testing/test-club';
+
+async function newsFor(club: TestClub, { userId }: TestCoach): Promise<string[]> {
+  const all = await club.read((rows) => rows.all('notifications'));
+  return all.flatMap(({ recipientId, title }) => (recipientId === userId ? title : []));
+}
+
+test("a coach who leaves a team keeps no notification that names its players, and keeps their own team's", async () => {
+  const club = await openClub();
+  const u15 = await club.addTeam('U15', [club.admin]);
+  const sam = await club.addCoach('Sam Okafor', [club.teamId, u15]);
+  await openWindow(club, await club.addPlayer('Kit Marsh'), [club.admin, sam]);
+  await openWindow(club, await club.addPlayer('Robin Vale', { teamId: u15 }), [club.admin, sam]);
+
+  const team = { name: 'U18', coachIds: [club.admin.userId] };
+  await club.call('PUT', `/api/admin/teams/${club.teamId}`, club.admin.token, team);
+
+  expect(await newsFor(club, sam)).toEqual([expect.stringContaining('Robin Vale')]);
+});
+
+test("a moved player's name leaves the old coach's notifications, and the player keeps their own", async () => {
+  const club = await openClub();
+  const seniors = await club.addTeam('Seniors', [club.admin]);
+  const sam = await club.addCoach('Sam Okafor');
+  const noor = await addSharedPlayer(club);
+  await openWindow(club, noor.id, [club.admin, sam]);
+  const goal = { id: randomUUID(), playerId: noor.id, text: 'Tackle low', dueDate: null };
+  await club.run(club.admin, writing({ table: 'goals', op: 'insert', payload: goal }));
+
+  const move = { playerIds: [noor.id], teamId: seniors };
+  await club.call('POST', '/api/admin/players/move', club.admin.token, move);
+
+  expect(await newsFor(club, sam)).toEqual([]);
+  const { body } = await club.call('GET', '/api/pathway', noor.token);
+  expect(body).toMatchObject({ notifications: [{ title: 'Your coach set you a goal' }] });
+});
+
+test("a player cannot have a coach's id, which would give them that coach's notifications", async () => {
+  const club = await openClub();
+  const sam = await club.addCoach('Sam Okafor');
+  const player = { name: 'Noor', dob: '2001-05-17', email: null, position: null };
+
+  await expect(
+    club.run(sam, addPlayer({ ...player, id: club.admin.userId, teamId: club.teamId })),
+  ).rejects.toThrow('This id belongs to a coach.');
+});
+
+test('erasing a starter does not undo the substitution that brought a teammate on', async () => {
+  const club = await openClub();
+  const [starter, reserve] = [await club.addPlayer('Kit'), await club.addPlayer('Robin')];
+  const [id, start] = [randomUUID(), club.services.now()];
+  const event = { id, teamId: club.teamId, type: 'match', title: 'Cup', location: null } as const;
+  const sheet = [
+    { playerId: starter, shirt: 1, starts: true },
+    { playerId: reserve, shirt: 16, starts: false },
+  ];
+  const tap = { matchId: id, side: 'us', atSec: 0, deviceId: id } as const;
+  const sub = {
+    playerOffId: starter,
+    playerOnId: reserve,
+    seen: { lineup: [starter], sentOff: [] },
+  };
+  await club.run(club.admin, () => [
+    [
+      {
+        table: 'events',
+        op: 'insert',
+        payload: { ...event, start, end: start + 1, cancelled: false },
+      },
+      {
+        table: 'matches',
+        op: 'insert',
+        payload: { id, eventId: id, opponent: 'Oakmere', liveSlug: 'a'.repeat(32) },
+      },
+      { table: 'matches', op: 'update', payload: { id, sheet } },
+      {
+        table: 'matchActions',
+        op: 'insert',
+        payload: { ...tap, ...sub, id: randomUUID(), type: 'sub' },
+      },
+    ],
+  ]);
+
+  const { status } = await club.call('DELETE', `/api/admin/players/${starter}`, club.admin.token);
+
+  expect(status).toBe(200);
+  expect(await club.read((rows) => matchStateOf(rows, id)?.lineup)).toEqual([reserve]);
+});
