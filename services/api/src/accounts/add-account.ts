@@ -1,3 +1,4 @@
+import { teamSchema } from '@gainline/shared/people/team';
 import type { User } from '@gainline/shared/people/user';
 import { Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
@@ -16,7 +17,11 @@ export async function addAccount(tx: Transaction, account: NewAccount): Promise<
 
   tx.put({ table: 'users', row: { ...user, removed: false } });
   for (const team of teams) {
-    tx.put({ table: 'teams', row: { ...team, coachIds: [...team.coachIds, user.id] } });
+    const coachIds = [...team.coachIds, user.id];
+    if (!teamSchema.shape.coachIds.safeParse(coachIds).success) {
+      throw new Problem(409, 'limitReached', `${team.name} cannot take more coaches.`);
+    }
+    tx.put({ table: 'teams', row: { ...team, coachIds } });
   }
   await tx.flush();
 

@@ -93,3 +93,14 @@ test('erasing a starter does not undo the substitution that brought a teammate o
   expect(status).toBe(200);
   expect(await club.read((rows) => matchStateOf(rows, id)?.lineup)).toEqual([reserve]);
 });
+
+test('a full team takes no more coaches, since phones would refuse its row and stop syncing', async () => {
+  const club = await openClub();
+  const coaches = Array.from({ length: 250 }, () => ({ ...club.admin, userId: randomUUID() }));
+  const teamIds = [await club.addTeam('Minis', coaches)];
+  const account = { name: 'Sam Okafor', email: 'sam@example.org', role: 'coach', teamIds };
+
+  const reply = await club.call('POST', '/api/admin/accounts', club.admin.token, account);
+
+  expect(reply).toMatchObject({ status: 409, body: { code: 'limitReached' } });
+});
