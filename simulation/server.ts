@@ -6,7 +6,6 @@ import type { Commit } from '@gainline/api/ledger/ledger';
 import { Workspace } from '@gainline/api/ledger/workspace';
 import type { Services } from '@gainline/api/services';
 import { sync } from '@gainline/api/sync/sync';
-import { entryOf } from '@gainline/shared/collections/group-by';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import { syncRequestSchema, type Verdict } from '@gainline/shared/protocol/sync';
 import { bytesOf, settings, type Club } from './club';
@@ -110,10 +109,9 @@ export class Server {
     const { sqlite } = database;
     if (sqlite) {
       const prepare = sqlite.prepare.bind(sqlite);
-      const statements = new Map<string, unknown>();
       const prepareOrFail = (sql: string): unknown => {
         if (sql !== 'rollback') this.failIfDue();
-        return entryOf(statements, sql, () => prepare(sql));
+        return prepare(sql);
       };
       Object.assign(sqlite, { prepare: prepareOrFail });
     }
