@@ -3,7 +3,7 @@ import { KICK_OFF } from './club';
 import { Dice } from './dice';
 
 /** Nothing in a run waits on real I/O, so one turn of the event loop finishes all that can be. */
-export const settle = (): Promise<void> => new Promise(setImmediate);
+const settle = (): Promise<void> => new Promise(setImmediate);
 
 /** What every part of one run shares: time, chance, the trace and the counts. */
 export class World {

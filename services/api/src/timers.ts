@@ -1,5 +1,6 @@
 import { backUpDaily } from './backup/backups';
 import { allProgramIds } from './ledger/ledger-state';
+import { discardOldMail } from './mail/mailer';
 import { sendReminders } from './notifications/reminders';
 import type { Services } from './services';
 import { closeDueWindows } from './sync/close-due-windows';
@@ -14,6 +15,7 @@ export async function runDueWork(services: Services): Promise<void> {
       await job(services, programId).catch(services.reportFault);
     }
   }
+  await discardOldMail(services.settings, now());
   await db.deleteFrom('attempts').where('resetsAt', '<=', now()).execute();
   for (const table of ['signIns', 'oneTimeLinks', 'playerCodes'] as const) {
     await db.deleteFrom(table).where('expiresAt', '<=', now()).execute();

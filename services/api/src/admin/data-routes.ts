@@ -22,7 +22,8 @@ const upload = { config, bodyLimit: 1.5 * MAX_ROSTER_BYTES };
 /** Times are for people to read here, not for a program. */
 function withIsoTimes(key: string, value: unknown): unknown {
   const isTime = typeof value === 'number' && /^(at|start|\w+At)$/.test(key);
-  if (!isTime) return value;
+  // A sub-attribute may be called "Start", and its band is not a time.
+  if (!isTime || (value >= 1 && value <= 5)) return value;
   return value === 0 ? null : new Date(value).toISOString();
 }
 

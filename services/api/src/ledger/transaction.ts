@@ -1,6 +1,6 @@
 import { groupBy } from '@gainline/shared/collections/group-by';
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
-import { tableNames } from '@gainline/shared/protocol/tables';
+import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
 import { inBatches } from '../db/batches';
 import { columnsOf, encodeRow } from '../db/row-codec';
 import { untyped, type Db } from '../db/schema';
@@ -39,6 +39,8 @@ export class Transaction extends Workspace {
   }
 
   private async upsert(table: TableName, rows: Row[]): Promise<void> {
+    // A row that devices would reject must fail its own write, not every pull after it.
+    for (const row of rows) tableOf(table).row.parse(row);
     const records = rows.map((row) => encodeRow(table, row, this.programId, ++this.ledger.counter));
     this.ledger.tableSeqs[table] = this.ledger.counter;
     const columns = ['seq', ...columnsOf(table).flatMap(({ name }) => (name === 'id' ? [] : name))];

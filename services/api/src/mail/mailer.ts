@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
@@ -29,4 +30,15 @@ export async function sendMail(settings: Settings, mail: Mail): Promise<void> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const name = `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID().slice(0, 8)}.eml`;
   await writeFile(join(folder, name), written.message, { mode: 0o600 });
+}
+
+const MAIL_KEPT_MS = 3_600_000;
+
+/** A code is of no use after minutes, and its address must not outlive a player's erasure. */
+export async function discardOldMail(settings: Settings, now: number): Promise<void> {
+  const folder = mailFolder(settings);
+  for (const name of existsSync(folder) ? await readdir(folder) : []) {
+    const file = join(folder, name);
+    if ((await stat(file)).mtimeMs < now - MAIL_KEPT_MS) await rm(file, { force: true });
+  }
 }

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { openClub } from '@gainline/api/testing/open-club';
-import { TestPhone } from '@gainline/sync/testing/test-phone';
+import { TestPhone } from './testing/test-phone';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { cancelEvent, createEvent, editEvent, moveEventBy, moveEventToDay } from './event-commands';
-import { dayOf, instantAt, timeOf } from './local-time';
-import { saveSession } from './session-commands';
+import {
+  cancelEvent,
+  createEvent,
+  editEvent,
+  moveEventBy,
+  moveEventToDay,
+} from '@gainline/shared/schedule/event-commands';
+import { dayOf, instantAt, timeOf } from '@gainline/shared/schedule/local-time';
+import { saveSession } from '@gainline/shared/schedule/session-commands';
 
 const HOUR = 3_600_000;
 
