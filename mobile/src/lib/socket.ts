@@ -1,4 +1,5 @@
-import { io, type Socket } from 'socket.io-client';
+import type { Socket } from 'socket.io-client';
+import { withSocketClient } from './socket-client';
 import { readToken } from './token';
 
 let current: Socket | undefined;
@@ -10,21 +11,23 @@ interface Listeners {
 
 /** Connects, and reconnects whenever it drops. Returns a function that closes it. */
 export function openSocket(server: string, { onConnect, onChange }: Listeners): () => void {
-  const socket = io(server, {
-    forceNew: true,
-    transports: ['websocket'],
-    reconnectionDelayMax: 30_000,
-    // Closing the transport makes it try again later, by when the keychain may be unlocked.
-    auth: (send) =>
-      readToken().then(
-        (token) => send({ token }),
-        () => socket.io.engine.close(),
-      ),
+  return withSocketClient((io) => {
+    const socket = io(server, {
+      forceNew: true,
+      transports: ['websocket'],
+      reconnectionDelayMax: 30_000,
+      // Closing the transport makes it try again later, by when the keychain may be unlocked.
+      auth: (send) =>
+        readToken().then(
+          (token) => send({ token }),
+          () => socket.io.engine.close(),
+        ),
+    });
+    socket.on('connect', onConnect);
+    socket.on('changed', onChange);
+    current = socket;
+    return () => void socket.disconnect();
   });
-  socket.on('connect', onConnect);
-  socket.on('changed', onChange);
-  current = socket;
-  return () => void socket.disconnect();
 }
 
 /** Only ever a nudge, so it is dropped where the socket is down. */
