@@ -1,0 +1,53 @@
+import { issueLink } from '@gainline/api/accounts/one-time-links';
+import { defaultPillars } from '@gainline/shared/standard/default-standard';
+import { expect, PASSWORD, test } from './support/fixtures';
+import { button, field } from './support/labelled';
+import { band, closeEarly } from './support/scoring';
+
+test('a newcomer goes from the set-up link to a sealed evaluation and a scored match', async ({
+  club,
+  newDevice,
+}) => {
+  const page = await newDevice();
+  await page.goto(await issueLink(club.services, null));
+  const answers = {
+    'Program name': 'Valley RFC',
+    'First team': 'Colts',
+    'Your name': 'Bo Lane',
+    'E-mail': 'bo@example.org',
+    Password: PASSWORD,
+  };
+  for (const [name, answer] of Object.entries(answers))
+    await page.getByRole('textbox', { name }).fill(answer);
+  await button(page, 'Create program').click();
+
+  await page.getByRole('tab', { name: 'Players' }).click();
+  await button(page, 'Add player').click();
+  await field(page, 'Name').fill('Noor Haddad');
+  await field(page, 'Date of birth').fill('2010-05-06');
+  await button(page, 'Save player').click();
+  await button(page, /Noor Haddad/).click();
+
+  await button(page, 'New evaluation').click();
+  await button(page, 'Open evaluation').click();
+  for (const { name } of defaultPillars) await band(page, name, 4).click();
+  await button(page, 'Submit my scores').click();
+  await closeEarly(page);
+  await button(page, 'Seal evaluation').click();
+  await button(page, 'Seal').click();
+  await expect(page.getByText('Sealed · read-only')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/\/players\/.+/);
+  await expect(page.getByText('Strong under pressure').locator('visible=true')).not.toHaveCount(0);
+
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await button(page, 'New event').click();
+  await page.getByRole('radio', { name: 'Match' }).click();
+  await field(page, 'Opponent').fill('Oakmere');
+  await button(page, 'Save event').click();
+  await button(page, /^Colts v Oakmere/).click();
+  await button(page, 'Open match command').click();
+  for (const name of ['Start', 'Try for us', 'Conversion for us']) await button(page, name).click();
+  await expect(page.getByTestId('score-us')).toHaveText('7');
+  await expect(page.getByTestId('queue-badge')).toContainText('All synced');
+});

@@ -1,0 +1,93 @@
+import type { TestClub } from '@gainline/api/testing/test-club';
+import { addTestMatch } from '@gainline/api/testing/test-match';
+import type { Page } from '@playwright/test';
+import {
+  expect,
+  expectAccessible,
+  givePassword,
+  goOffline,
+  goOnline,
+  signIn,
+  test,
+} from './support/fixtures';
+import { button } from './support/labelled';
+
+const actionsIn = (club: TestClub) => () => club.read((rows) => rows.all('matchActions'));
+
+async function scoreTry(page: Page): Promise<void> {
+  await button(page, 'Try for us').click();
+  await expect(page.getByTestId('queue-badge')).toContainText('1 queued');
+}
+
+async function signOut(page: Page): Promise<void> {
+  await button(page, /Sign out/).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+}
+
+test.describe('while the server cannot be reached', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('waiting work is listed in plain words, and Retry sends it', async ({ club, phoneOf }) => {
+    const match = await addTestMatch(club);
+    const page = await phoneOf(club.admin, `/match/${match.id}`);
+    await page.route('**/api/sync', (route) => route.abort());
+    await scoreTry(page);
+    await page.goto('/settings');
+    await expect(page.getByText('1 waiting to sync')).toBeVisible();
+    await expect(page.getByText(/^Try, .+, v Oakmere$/)).toBeVisible();
+    await expectAccessible(page);
+
+    // The server is back only as the tap lands, so that no automatic retry removes the button.
+    await page.exposeFunction('reconnect', () => page.unrouteAll());
+    await page.evaluate("addEventListener('pointerdown', () => reconnect(), true)");
+    await button(page, 'Retry now').click({ delay: 200 });
+    await expect(page.getByText('Nothing waiting to sync')).toBeVisible();
+    expect(await actionsIn(club)()).toHaveLength(1);
+  });
+});
+
+test("unsent work outlasts sign-out, and is never the next coach's to see or send", async ({
+  club,
+  phoneOf,
+}) => {
+  const [match, jo] = [await addTestMatch(club), await club.addCoach('Jo Marsh')];
+  await givePassword(club, jo);
+  const page = await phoneOf(club.admin, `/match/${match.id}`);
+  await goOffline(page);
+  await scoreTry(page);
+  await page.goto('/settings');
+  await button(page, /Sign out/).click();
+  await expect(page.getByText('1 not sent yet')).toBeVisible();
+  await button(page, 'Sign out anyway').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+
+  await goOnline(page);
+  await signIn(page, jo.email);
+  await expect(page).not.toHaveURL(/sign-in/);
+  await page.goto('/settings');
+  await expect(page.getByText('Last synced just now')).toBeVisible();
+  await expect(page.getByText('Nothing waiting to sync')).toBeVisible();
+  expect(await actionsIn(club)()).toEqual([]);
+
+  await signOut(page);
+  await signIn(page, club.admin.email);
+  await expect.poll(actionsIn(club)).toHaveLength(1);
+});
+
+test('two tabs that each record an action offline send exactly two', async ({ club, phoneOf }) => {
+  const path = `/match/${(await addTestMatch(club)).id}`;
+  const first = await phoneOf(club.admin, path);
+  const second = await first.context().newPage();
+  await second.goto(path);
+  await expect(second.getByTestId('score-us')).toHaveText('0');
+  await goOffline(first);
+  await scoreTry(first);
+  await button(second, 'Penalty for Oakmere').click();
+  await expect(second.getByTestId('queue-badge')).toContainText('2 queued');
+
+  await goOnline(first);
+  for (const tab of [first, second])
+    await expect(tab.getByTestId('queue-badge')).toContainText('All synced');
+  expect(await actionsIn(club)()).toHaveLength(2);
+});
