@@ -72,11 +72,13 @@ export function planAlerts({
   );
 
   const deadlines = { events: rows.all('events'), windows: rows.all('windows') };
-  const reminders = new Map(
+  // A round repeats its reminder for each player, and an id takes a hash, so repeats go first.
+  const distinct = new Map(
     remindersOf(rows, deadlines, now)
       .filter(({ recipientId }) => recipientId === userId)
-      .map((reminder) => [notificationId(reminder), reminder]),
+      .map((reminder) => [`${reminder.kind}/${reminder.key}`, reminder]),
   );
+  const reminders = new Map([...distinct.values()].map((each) => [notificationId(each), each]));
   const schedule = [...reminders]
     .filter(([id, each]) => canSchedule && each.at > now && isWanted(each) && !dealtWith.has(id))
     .map(([id, each]) => ({ ...alertOf({ ...each, id }), at: each.at }))
