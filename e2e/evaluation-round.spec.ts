@@ -68,6 +68,7 @@ test('three coaches score a squad of 30, one offline until after the close, and 
   );
   await club.run(joMarsh, inOneTap(josScores));
   await closeEarly(alex);
+  await expect(button(alex, /Player 11 2 of 3 submitted/)).toBeVisible();
   await button(alex, 'Seal 30 agreed').click();
   await expect(alex.getByRole('dialog')).toContainText('not submitted by Amir Khan');
   await button(alex, 'Not yet').click();

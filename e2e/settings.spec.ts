@@ -1,3 +1,4 @@
+import { write } from '@gainline/api/ledger/ledger';
 import type { TestClub } from '@gainline/api/testing/test-club';
 import { addTestMatch } from '@gainline/api/testing/test-match';
 import type { Page } from '@playwright/test';
@@ -7,10 +8,11 @@ import {
   givePassword,
   goOffline,
   goOnline,
+  PASSWORD,
   signIn,
   test,
 } from './support/fixtures';
-import { button } from './support/labelled';
+import { button, field } from './support/labelled';
 
 const actionsIn = (club: TestClub) => () => club.read((rows) => rows.all('matchActions'));
 
@@ -90,4 +92,50 @@ test('two tabs that each record an action offline send exactly two', async ({ cl
   for (const tab of [first, second])
     await expect(tab.getByTestId('queue-badge')).toContainText('All synced');
   expect(await actionsIn(club)()).toHaveLength(2);
+});
+
+test('a refusal shows where the coach is, and can be resent once its cause is mended', async ({
+  club,
+  phoneOf,
+}) => {
+  const jo = await club.addCoach('Jo Marsh');
+  const match = await addTestMatch(club);
+  const page = await phoneOf(jo, `/match/${match.id}`);
+  const staffTeam = (coachIds) =>
+    write(club.services, club.programId, async (tx) => {
+      const team = await tx.read((rows) => rows.get('teams', club.teamId));
+      tx.put({ table: 'teams', row: { ...team, coachIds } });
+    });
+  await goOffline(page);
+  await scoreTry(page);
+  await button(page, 'Penalty for us').click();
+  await expect(page.getByTestId('queue-badge')).toContainText('2 queued');
+  await staffTeam([club.admin.userId]);
+  await goOnline(page);
+
+  await expect(page.getByText(/^Not accepted: You do not coach/).last()).toBeVisible();
+  await button(page, 'Review').click();
+  await staffTeam([club.admin.userId, jo.userId]);
+  await button(page, /^Dismiss Penalty, .+, v Oakmere/).click();
+  await expectAccessible(page);
+  await button(page, /^Resend Try/).click();
+  await expect.poll(actionsIn(club)).toMatchObject([{ type: 'try' }]);
+  await expect(page.getByText(/^Not accepted/i).locator('visible=true')).toHaveCount(0);
+});
+
+test('a coach changes their password, and signs in with the new one', async ({ club, phoneOf }) => {
+  const page = await phoneOf(club.admin);
+  await button(page, 'Settings').click();
+  await button(page, /Change password/).click();
+  await field(page, 'Current password').fill('not the password');
+  await field(page, 'New password').fill('another long password');
+  await button(page, 'Save password').click();
+  await expect(page.getByText('This is not your current password.')).toBeVisible();
+  await field(page, 'Current password').fill(PASSWORD);
+  await button(page, 'Save password').click();
+  await expect(page.getByText(/^Password changed/)).toBeVisible();
+
+  await signOut(page);
+  await signIn(page, club.admin.email, 'another long password');
+  await expect(page).not.toHaveURL(/sign-in/);
 });

@@ -10,7 +10,6 @@ const coachSchema = z.object({
   name: z.string(),
   email: z.string(),
 });
-export type CoachSession = z.infer<typeof coachSchema>;
 
 const sessionSchema = z.union([coachSchema, z.object({ kind: z.literal('player') })]);
 export type Session = z.infer<typeof sessionSchema>;

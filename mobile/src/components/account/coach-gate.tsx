@@ -36,6 +36,7 @@ export function CoachGate({ children }: { children: ReactNode }): ReactElement {
 function ToSignIn(): ReactElement {
   const href = useUnstableGlobalHref();
   const [next] = useState(href);
+  // Signing out happens in Settings, and the next coach should start at Home.
   const isDeepLink = !['/', '/settings'].includes(next);
   return <Redirect href={{ pathname: '/sign-in', params: isDeepLink ? { next } : {} }} />;
 }

@@ -20,7 +20,7 @@ export function SyncBanners(): ReactElement {
 function RefusalBanner({ message }: { message: string }): ReactElement | null {
   if (usePathname() === '/settings') return null;
   const action = { label: 'Review', onPress: () => router.push('/settings') };
-  return <Banner flush tone="danger" message={`Not accepted: ${message}`} action={action} />;
+  return <Banner flush large tone="danger" message={`Not accepted: ${message}`} action={action} />;
 }
 
 function StandingBanners(): ReactElement {

@@ -23,6 +23,8 @@ interface Props {
   onDismiss?: () => void;
   /** A slim, square strip that runs from edge to edge under the header. */
   flush?: boolean;
+  /** Makes its action touchline size. */
+  large?: boolean;
 }
 
 export function Banner({
@@ -33,6 +35,7 @@ export function Banner({
   action,
   onDismiss,
   flush,
+  large,
 }: Props): ReactElement {
   const { ink, fill } = tones[tone];
   return (
@@ -52,7 +55,7 @@ export function Banner({
         </Text>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable onPress={action.onPress} style={[styles.action, large && styles.large]}>
           <Text variant="label" color={ink} style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -79,5 +82,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  large: { minHeight: target.large, minWidth: target.large },
   actionLabel: { textDecorationLine: 'underline' },
 });
