@@ -1,9 +1,12 @@
+import { noteAccessChange } from '../backup/journal';
 import type { Db } from '../db/schema';
 import { Problem } from '../http/problem';
+import type { Transaction } from '../ledger/transaction';
 import type { Services } from '../services';
 import { countAttempt, forgetAttempts } from './attempts';
 import { matchesPassword } from './passwords';
 import { endSignInsOf, type Coach } from './sign-ins';
+import { hashOf } from './tokens';
 
 const LOCK_MS = 15 * 60_000;
 
@@ -68,4 +71,19 @@ export async function setPasswordHash(
 ): Promise<void> {
   await tx.updateTable('accounts').set({ passwordHash }).where('userId', '=', userId).execute();
   await endSignInsOf(tx, { programId, subjectId: userId, kind: 'coach' });
+}
+
+/** Ends the present password for good, so that no restore brings it back. */
+export async function replacePassword(
+  tx: Transaction,
+  userId: string,
+  passwordHash: string | null,
+): Promise<void> {
+  const account = inProgram(await findAccount(tx.db, 'userId', userId));
+  if (account.passwordHash) {
+    // The digest hides the salt, without which no guess at the password can be tested.
+    const passwordId = hashOf(account.passwordHash);
+    noteAccessChange(tx, { kind: 'passwordEnded', userId, passwordId });
+  }
+  await setPasswordHash(tx.db, account, passwordHash);
 }

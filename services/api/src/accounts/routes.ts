@@ -10,10 +10,12 @@ import {
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
+import { write } from '../ledger/ledger';
 import {
   checkCredentials,
   findAccount,
   inProgram,
+  replacePassword,
   setPasswordHash,
   type Account,
 } from './credentials';
@@ -110,7 +112,9 @@ export const accountRoutes: Routes = (app, services) => {
       const { email } = inProgram(await findAccount(db, 'userId', coachOf(request).userId));
       const account = await checkCredentials(services, { email, password: current }, request.ip);
       const passwordHash = await hashPassword(password);
-      await db.transaction().execute((tx) => setPasswordHash(tx, account, passwordHash));
+      await write(services, account.programId, (tx) =>
+        replacePassword(tx, account.userId, passwordHash),
+      );
       return signIn(reply, client, account);
     },
   );

@@ -1,7 +1,8 @@
 import type { NewAccountDetails } from '@gainline/shared/admin/program-overview';
 import type { User } from '@gainline/shared/people/user';
 import { addAccount } from '../accounts/add-account';
-import { findAccount, setPasswordHash } from '../accounts/credentials';
+import { findAccount, replacePassword } from '../accounts/credentials';
+import { noteAccessChange } from '../backup/journal';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
 import { removeAccount } from './remove-account';
@@ -40,13 +41,14 @@ export async function issueAccount(
 
 export async function endPassword(tx: Transaction, userId: string): Promise<void> {
   await activeUser(tx, userId);
-  await setPasswordHash(tx.db, { userId, programId: tx.programId }, null);
+  await replacePassword(tx, userId, null);
 }
 
 export async function setRole(tx: Transaction, userId: string, role: User['role']): Promise<void> {
   const user = await activeUser(tx, userId);
   if (role !== 'admin') await requireAnotherAdmin(tx, userId);
   tx.put({ table: 'users', row: { ...user, role } });
+  noteAccessChange(tx, { kind: 'roleChanged', userId, role });
 }
 
 export async function dismiss(tx: Transaction, userId: string): Promise<void> {

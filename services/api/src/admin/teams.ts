@@ -1,6 +1,8 @@
 import type { AdminTeam, Move } from '@gainline/shared/admin/program-overview';
 import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
+import type { Player } from '@gainline/shared/people/player';
 import { defaultMatchFormat, type Team } from '@gainline/shared/people/team';
+import { noteAccessChange } from '../backup/journal';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
 import type { Workspace } from '../ledger/workspace';
@@ -24,8 +26,14 @@ export async function saveTeam(tx: Transaction, { id, name, coachIds }: AdminTea
   if (!coachIds.every((coachId) => users.some((user) => user.id === coachId && !user.removed))) {
     throw notFound('One of these coaches');
   }
-  const format = teams.find((team) => team.id === id)?.format ?? defaultMatchFormat;
+  const before = teams.find((team) => team.id === id);
+  const format = before?.format ?? defaultMatchFormat;
   tx.put({ table: 'teams', row: { id, name, coachIds: [...new Set(coachIds)], format } });
+  for (const { id: userId } of users) {
+    const joined = coachIds.includes(userId);
+    if (joined === (before?.coachIds.includes(userId) ?? false)) continue;
+    noteAccessChange(tx, { kind: 'staffChanged', teamId: id, userId, joined });
+  }
   await withdrawNewsOfLostPlayers(tx);
 }
 
@@ -34,13 +42,7 @@ function handedOver(window: EvaluationWindow, team: Team, now: number): Evaluati
   const { raterIds, submittedBy } = window;
   const follows = (coachId: string): boolean => team.coachIds.includes(coachId);
   const leadCoachId = [window.leadCoachId, ...raterIds, ...team.coachIds].find(follows);
-  if (!leadCoachId) {
-    throw new Problem(
-      409,
-      'noCoach',
-      `Give ${team.name} a coach first, to finish the evaluations that are under way.`,
-    );
-  }
+  if (!leadCoachId) return window;
   const keepsRaters = statusAt(window, now) !== 'open' || raterIds.every(follows);
   return {
     ...window,
@@ -50,21 +52,27 @@ function handedOver(window: EvaluationWindow, team: Team, now: number): Evaluati
   };
 }
 
+/** Returns how many evaluations that are under way went with the player. */
+export async function relocate(tx: Transaction, player: Player, team: Team): Promise<number> {
+  if (player.teamId === team.id) return 0;
+  const windows = await tx.read((rows) => rows.under('windows', player.id));
+  const underWay = windows.filter(({ status }) => status === 'open' || status === 'closed');
+  tx.put({ table: 'players', row: { ...player, teamId: team.id } });
+  for (const window of underWay)
+    tx.put({ table: 'windows', row: handedOver(window, team, tx.now) });
+  return underWay.length;
+}
+
 export async function movePlayers(tx: Transaction, { playerIds, teamId }: Move): Promise<void> {
   const team = await requireTeam(tx, teamId);
-  const moves = await tx.read((rows) =>
-    playerIds.map((id) => ({
-      player: rows.get('players', id),
-      windows: rows.under('windows', id),
-    })),
-  );
-  for (const { player, windows } of moves) {
+  for (const player of await tx.read((rows) => playerIds.map((id) => rows.get('players', id)))) {
     if (!player) throw notFound('One of these players');
-    if (player.teamId === teamId) continue;
-    tx.put({ table: 'players', row: { ...player, teamId } });
-    for (const window of windows.filter(({ status }) => status === 'open' || status === 'closed')) {
-      tx.put({ table: 'windows', row: handedOver(window, team, tx.now) });
+    const underWay = await relocate(tx, player, team);
+    if (underWay > 0 && team.coachIds.length === 0) {
+      const message = `Give ${team.name} a coach first, to finish the evaluations that are under way.`;
+      throw new Problem(409, 'noCoach', message);
     }
+    noteAccessChange(tx, { kind: 'playerMoved', playerId: player.id, teamId });
   }
   await withdrawNewsOfLostPlayers(tx);
 }

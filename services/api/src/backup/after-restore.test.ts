@@ -4,39 +4,13 @@ import { matchStateOf } from '@gainline/shared/match/match-state';
 import { replaceLiveLink } from '@gainline/shared/match/setup-commands';
 import { tableNames } from '@gainline/shared/protocol/tables';
 import { TestPhone } from '@gainline/sync/testing/test-phone';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { issueLink } from '../accounts/one-time-links';
-import { createServer } from '../http/server';
 import { PASSWORD, syncRequest, tokenIn } from '../testing/api-client';
+import { backUp } from '../testing/back-up';
 import { openClub } from '../testing/open-club';
 import { addMatch, stockClub } from '../testing/stock-club';
 import type { TestClub, TestCoach } from '../testing/test-club';
-import { openTestDatabase } from '../testing/test-database';
-import { afterRestore } from './after-restore';
-
-const otherTables = [
-  'accounts',
-  'signIns',
-  'oneTimeLinks',
-  'receipts',
-  'absentRows',
-  'replacedLinks',
-];
-
-/** Copies the database row by row, which works on both kinds. Returns what restores that copy. */
-async function backUp(club: TestClub): Promise<() => Promise<void>> {
-  const { drop, ...copy } = await openTestDatabase();
-  for (const table of ['ledgers', ...tableNames, ...otherTables]) {
-    const records = await club.services.db.selectFrom(table).selectAll().execute();
-    if (records.length > 0) await copy.db.insertInto(table).values(records).execute();
-  }
-  onTestFinished(() => club.app.close().then(drop));
-  return async () => {
-    await club.app.close();
-    await afterRestore(Object.assign(club.services, copy));
-    club.app = await createServer(club.services);
-  };
-}
 
 async function signInAgain(phone: TestPhone): Promise<void> {
   phone.coach = await phone.club.signIn(phone.coach);

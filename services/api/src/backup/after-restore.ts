@@ -6,6 +6,7 @@ import { allProgramIds } from '../ledger/ledger-state';
 import type { Transaction } from '../ledger/transaction';
 import type { Services } from '../services';
 import { readJournal, type Fact } from './journal';
+import { withdrawLostAccess } from './lost-access';
 import { dropReplacedLink, retireLink } from './replaced-links';
 
 async function reapply(tx: Transaction, fact: Fact): Promise<void> {
@@ -24,14 +25,16 @@ async function reapply(tx: Transaction, fact: Fact): Promise<void> {
 /**
  * Makes a database that came from a backup safe to serve: phones are told to hand back their
  * work, and nobody regains access that they had lost. It is safe to run twice.
+ * Returns what is left for the operator to do.
  */
-export async function afterRestore(services: Services): Promise<void> {
+export async function afterRestore(services: Services): Promise<string[]> {
   const { db, settings } = services;
+  const advice: string[] = [];
   for (const table of ['signIns', 'oneTimeLinks', 'playerCodes'] as const) {
     await db.deleteFrom(table).execute();
   }
   for (const programId of await allProgramIds(db)) {
-    const facts = await readJournal(settings, programId);
+    const { facts, access } = await readJournal(settings, programId);
     await write(services, programId, async (tx) => {
       for (const fact of facts) await reapply(tx, fact);
       for (const fact of facts) {
@@ -39,10 +42,12 @@ export async function afterRestore(services: Services): Promise<void> {
       }
     });
     await write(services, programId, async (tx) => {
+      advice.push(...(await withdrawLostAccess(tx, access)));
       Object.assign(tx.ledger, { epoch: services.newId(), restoredAt: tx.now });
       for (const player of await tx.read((rows) => rows.all('players'))) {
         tx.put({ table: 'players', row: unshared(player, tx.now) });
       }
     });
   }
+  return advice;
 }

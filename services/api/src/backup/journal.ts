@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { userSchema } from '@gainline/shared/people/user';
 import { tableNames } from '@gainline/shared/protocol/tables';
 import { z } from 'zod';
 import type { Transaction } from '../ledger/transaction';
@@ -22,25 +23,53 @@ const factSchema = z.discriminatedUnion('kind', [
 /** Something that no backup may undo. Facts hold ids only, so they outlive an erasure. */
 export type Fact = z.infer<typeof factSchema>;
 
-const lineSchema = z.object({ programId: id, facts: z.array(factSchema) });
+const accessChangeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('staffChanged'), teamId: id, userId: id, joined: z.boolean() }),
+  z.object({ kind: z.literal('playerMoved'), playerId: id, teamId: id }),
+  z.object({ kind: z.literal('roleChanged'), userId: id, role: userSchema.shape.role }),
+  z.object({ kind: z.literal('passwordEnded'), userId: id, passwordId: id }),
+]);
 
-const noted = new WeakMap<Transaction, Fact[]>();
+/** A change to who may do what. Unlike a fact, it gives way to a later one. */
+export type AccessChange = z.infer<typeof accessChangeSchema>;
+
+/** Version 0.1.0 writes only `facts`, and refuses new kinds of them but passes over new keys. */
+const lineSchema = z.object({
+  programId: id,
+  at: z.number().default(0),
+  facts: z.array(factSchema),
+  access: z.array(accessChangeSchema).default([]),
+});
+
+type Notes = Pick<z.infer<typeof lineSchema>, 'facts' | 'access'>;
+
+const noted = new WeakMap<Transaction, Notes>();
+
+function notesOf(tx: Transaction): Notes {
+  const notes = noted.get(tx) ?? { facts: [], access: [] };
+  noted.set(tx, notes);
+  return notes;
+}
 
 const journalFile = ({ dataFolder }: Settings): string => join(dataFolder, 'journal.jsonl');
 
 export function noteInJournal(tx: Transaction, fact: Fact): void {
-  noted.set(tx, [...(noted.get(tx) ?? []), fact]);
+  notesOf(tx).facts.push(fact);
+}
+
+export function noteAccessChange(tx: Transaction, change: AccessChange): void {
+  notesOf(tx).access.push(change);
 }
 
 /** Runs just before the commit, so that the database never holds a fact that the journal lacks. */
 export async function saveJournal(settings: Settings, tx: Transaction): Promise<void> {
-  const facts = noted.get(tx);
-  if (!facts) return;
+  const notes = noted.get(tx);
+  if (!notes) return;
   const isNew = !existsSync(journalFile(settings));
   const file = await open(journalFile(settings), 'a', 0o600);
   try {
     // The line break comes first, which keeps this line apart from one that a crash cut short.
-    await file.appendFile(`\n${JSON.stringify({ programId: tx.programId, facts })}`);
+    await file.appendFile(`\n${JSON.stringify({ programId: tx.programId, at: tx.now, ...notes })}`);
     await file.datasync();
   } finally {
     await file.close();
@@ -59,8 +88,16 @@ function parseLine(line: string): z.infer<typeof lineSchema>[] {
   return [lineSchema.parse(json)];
 }
 
-export async function readJournal(settings: Settings, programId: string): Promise<Fact[]> {
-  if (!existsSync(journalFile(settings))) return [];
-  const lines = (await readFile(journalFile(settings), 'utf8')).split('\n').flatMap(parseLine);
-  return lines.flatMap((line) => (line.programId === programId ? line.facts : []));
+/** In order of time, since the file may be several servers' journals joined. */
+export async function readJournal(settings: Settings, programId: string): Promise<Notes> {
+  const file = journalFile(settings);
+  const lines = (existsSync(file) ? await readFile(file, 'utf8') : '')
+    .split('\n')
+    .flatMap(parseLine)
+    .filter((line) => line.programId === programId)
+    .sort((a, b) => a.at - b.at);
+  return {
+    facts: lines.flatMap(({ facts }) => facts),
+    access: lines.flatMap(({ access }) => access),
+  };
 }

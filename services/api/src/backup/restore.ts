@@ -10,10 +10,11 @@ import { backupsFolder, timeForName } from './backups';
 import { copyDatabase, removeDatabase } from './copy-database';
 import { syncToDisk } from './sync-to-disk';
 
-async function prepare(settings: Settings, file: string): Promise<void> {
+async function prepare(settings: Settings, file: string): Promise<string[]> {
   const services = servicesOn(await migrated(connectSqlite(file)), settings);
-  await afterRestore(services).finally(() => services.db.destroy());
+  const advice = await afterRestore(services).finally(() => services.db.destroy());
   await syncToDisk(file);
+  return advice;
 }
 
 /** Copied as plain files, since damage may be the very reason for the restore. */
@@ -31,22 +32,22 @@ async function keepAside(settings: Settings, current: string): Promise<string | 
 }
 
 /**
- * Puts a backup in the place of the SQLite database, and returns where the old one is kept.
+ * Puts a backup in the place of the SQLite database, and returns what the operator should know.
  * The backup is checked and made safe on the side, so a failure leaves the database as it was.
  */
-export function restore(settings: Settings, backup: string): Promise<string | undefined> {
+export function restore(settings: Settings, backup: string): Promise<string[]> {
   const current = sqliteFileIn(settings.dataFolder);
   const staged = `${current}.restoring`;
   return whileLocked(settings, async () => {
     removeDatabase(staged);
     try {
       await copyDatabase(backup, staged);
-      await prepare(settings, staged);
+      const advice = await prepare(settings, staged);
       const kept = await keepAside(settings, current);
       for (const suffix of ['-wal', '-shm']) await rm(current + suffix, { force: true });
       await rename(staged, current);
       await syncToDisk(settings.dataFolder);
-      return kept;
+      return kept ? [...advice, `The database that it replaced is kept at ${kept}`] : advice;
     } finally {
       removeDatabase(staged);
     }

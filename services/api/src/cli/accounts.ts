@@ -3,7 +3,7 @@ import { email } from '@gainline/shared/protocol/fields';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { addAccount } from '../accounts/add-account';
-import { findAccount, inProgram, setPasswordHash } from '../accounts/credentials';
+import { findAccount, inProgram, replacePassword } from '../accounts/credentials';
 import { issueLink } from '../accounts/one-time-links';
 import { write } from '../ledger/ledger';
 import type { Services } from '../services';
@@ -45,8 +45,9 @@ async function addCoach(services: Services, options: z.infer<typeof coachOptions
 async function resetPassword(services: Services, address: string): Promise<void> {
   const account = await findAccount(services.db, 'email', email.parse(address));
   if (!account) throw new Error(`No account uses ${address}.`);
-  await setPasswordHash(services.db, inProgram(account), null);
-  const link = await issueLink(services, account.userId);
+  const { programId, userId } = inProgram(account);
+  await write(services, programId, (tx) => replacePassword(tx, userId, null));
+  const link = await issueLink(services, userId);
   console.log(`${account.name} is signed out, and chooses a new password at:\n${link}`);
 }
 

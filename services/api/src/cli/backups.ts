@@ -10,7 +10,7 @@ import { withServices } from './with-services';
 const WHAT_FOLLOWS =
   'Everyone is signed out and pathway sharing is off. ' +
   'As coaches sign in, their phones send back the matches and evaluations that they hold. ' +
-  'Passwords, roles and who coaches each team are as they were in the backup.';
+  'Access that was taken away since the backup stays so. Access that was given must be given again.';
 
 function sqliteSettings(): Settings {
   const settings = readSettings(process.env);
@@ -29,14 +29,13 @@ async function makeBackup(file: string | undefined): Promise<void> {
 }
 
 async function restoreBackup(file: string): Promise<void> {
-  const kept = await restore(sqliteSettings(), resolve(file));
-  console.log(`Restored ${file}. ${WHAT_FOLLOWS}`);
-  if (kept) console.log(`The database that it replaced is kept at ${kept}`);
+  const advice = await restore(sqliteSettings(), resolve(file));
+  console.log([`Restored ${file}. ${WHAT_FOLLOWS}`, ...advice].join('\n'));
 }
 
 async function finishRestore(): Promise<void> {
-  await whileLocked(readSettings(process.env), () => withServices(afterRestore));
-  console.log(`The database is ready to serve. ${WHAT_FOLLOWS}`);
+  const advice = await whileLocked(readSettings(process.env), () => withServices(afterRestore));
+  console.log([`The database is ready to serve. ${WHAT_FOLLOWS}`, ...advice].join('\n'));
 }
 
 export function addBackupCommands(program: Command): void {

@@ -2,13 +2,13 @@ import { openServices, type Services } from '../services';
 import { readSettings } from '../settings';
 
 /** Opens the database for one job. It takes no lock, so the job can run beside a server. */
-export async function withServices(
-  job: (services: Services) => Promise<void>,
+export async function withServices<Result>(
+  job: (services: Services) => Promise<Result>,
   settings = readSettings(process.env),
-): Promise<void> {
+): Promise<Result> {
   const services = await openServices(settings);
   try {
-    await job(services);
+    return await job(services);
   } finally {
     await services.db.destroy();
   }

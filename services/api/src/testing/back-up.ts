@@ -1,0 +1,32 @@
+import { tableNames } from '@gainline/shared/protocol/tables';
+import { onTestFinished } from 'vitest';
+import { afterRestore } from '../backup/after-restore';
+import { untyped } from '../db/schema';
+import { createServer } from '../http/server';
+import type { TestClub } from './test-club';
+import { openTestDatabase } from './test-database';
+
+const otherTables = [
+  'accounts',
+  'signIns',
+  'oneTimeLinks',
+  'receipts',
+  'absentRows',
+  'replacedLinks',
+];
+
+/** Copies the database row by row, which works on both kinds. Returns what restores that copy. */
+export async function backUp(club: TestClub): Promise<() => ReturnType<typeof afterRestore>> {
+  const { drop, ...copy } = await openTestDatabase();
+  for (const table of ['ledgers', ...tableNames, ...otherTables]) {
+    const records = await untyped(club.services.db).selectFrom(table).selectAll().execute();
+    if (records.length > 0) await untyped(copy.db).insertInto(table).values(records).execute();
+  }
+  onTestFinished(() => club.app.close().then(drop));
+  return async () => {
+    await club.app.close();
+    const advice = await afterRestore(Object.assign(club.services, copy));
+    club.app = await createServer(club.services);
+    return advice;
+  };
+}
