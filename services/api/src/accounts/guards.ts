@@ -20,8 +20,17 @@ declare module 'fastify' {
 const COOKIE = 'gainline';
 const COOKIE_SECONDS = 400 * 24 * 3600;
 
-export function tokenOf({ headers, cookies }: FastifyRequest): string | undefined {
+export function tokenOf({
+  headers,
+  cookies,
+}: Pick<FastifyRequest, 'headers' | 'cookies'>): string | undefined {
   return headers.authorization?.replace(/^Bearer /, '') ?? cookies[COOKIE];
+}
+
+export function socketTokenOf(app: FastifyInstance, { handshake }: Socket): string | undefined {
+  const { auth, headers } = handshake;
+  if (typeof auth.token === 'string') return auth.token;
+  return tokenOf({ headers, cookies: app.parseCookie(headers.cookie ?? '') });
 }
 
 /** A browser gets the token as a cookie that scripts cannot read. A phone gets it in the reply. */
@@ -46,6 +55,9 @@ export function takeBackToken(reply: FastifyReply): void {
   reply.clearCookie(COOKIE, { path: '/' });
 }
 
+export const notAnAdmin = (): Problem =>
+  new Problem(403, 'forbidden', 'Only an admin can do this.');
+
 async function isAdmin({ db }: Services, { programId, subjectId }: SignIn): Promise<boolean> {
   const user = await db
     .selectFrom('users')
@@ -68,9 +80,7 @@ export function guardRoutes(app: FastifyInstance, services: Services): void {
     if (access === 'anyone') return;
     const signIn = await findSignIn(services, tokenOf(request));
     if (signIn?.kind !== (access === 'player' ? 'player' : 'coach')) throw signedOut();
-    if (access === 'admin' && !(await isAdmin(services, signIn))) {
-      throw new Problem(403, 'forbidden', 'Only an admin can do this.');
-    }
+    if (access === 'admin' && !(await isAdmin(services, signIn))) throw notAnAdmin();
     request.signIn = signIn;
   });
 }
@@ -88,10 +98,7 @@ export function coachOf(request: FastifyRequest): Coach {
 /** Socket.IO middleware that lets only coaches in, and leaves `socket.data.coach`. */
 export function identifyCoachSocket(app: FastifyInstance, services: Services) {
   return (socket: Socket, next: (error?: Error) => void): void => {
-    const { auth, headers } = socket.handshake;
-    const token =
-      typeof auth.token === 'string' ? auth.token : app.parseCookie(headers.cookie ?? '')[COOKIE];
-    findCoach(services, token).then((coach) => {
+    findCoach(services, socketTokenOf(app, socket)).then((coach) => {
       socket.data.coach = coach;
       next(coach ? undefined : signedOut());
     }, next);

@@ -4,7 +4,7 @@ import { issueLink } from '../accounts/one-time-links';
 import { Problem } from '../http/problem';
 import type { Routes } from '../http/routes';
 import { dismiss, endPassword, issueAccount, setRole } from './accounts';
-import { config, done, params, writeAsAdmin } from './admin-write';
+import { config, done, nothing, params, writeAsAdmin } from './admin-write';
 
 const response = { 200: oneTimeLinkSchema };
 
@@ -58,7 +58,9 @@ export const staffRoutes: Routes = (app, services) => {
       },
     },
     (request) =>
-      writeAsAdmin(services, request, (tx) => setRole(tx, request.params.id, request.body.role)),
+      writeAsAdmin(services, request, (tx) =>
+        setRole(tx, request.params.id, request.body.role),
+      ).then(nothing),
   );
 
   app.delete(
@@ -67,6 +69,7 @@ export const staffRoutes: Routes = (app, services) => {
       config,
       schema: { summary: 'Remove an account and sign it out everywhere', params, response: done },
     },
-    (request) => writeAsAdmin(services, request, (tx) => dismiss(tx, request.params.id)),
+    (request) =>
+      writeAsAdmin(services, request, (tx) => dismiss(tx, request.params.id)).then(nothing),
   );
 };

@@ -1,7 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { coachOf } from '../accounts/guards';
-import { Problem } from '../http/problem';
+import { coachOf, notAnAdmin } from '../accounts/guards';
 import { write } from '../ledger/ledger';
 import type { Transaction } from '../ledger/transaction';
 import type { Services } from '../services';
@@ -11,18 +10,18 @@ export const params = z.object({ id: z.uuid() });
 export const done = { 200: z.object({}) };
 
 /** Checks the caller again under the program's lock: they may have been removed while waiting. */
-export async function writeAsAdmin(
+export function writeAsAdmin<Result>(
   services: Services,
   request: FastifyRequest,
-  work: (tx: Transaction) => Promise<unknown>,
-): Promise<Record<string, never>> {
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
   const { userId, programId } = coachOf(request);
-  await write(services, programId, async (tx) => {
+  return write(services, programId, async (tx) => {
     const user = await tx.read((rows) => rows.get('users', userId));
-    if (user?.role !== 'admin' || user.removed) {
-      throw new Problem(403, 'forbidden', 'Only an admin can do this.');
-    }
-    await work(tx);
+    if (user?.role !== 'admin' || user.removed) throw notAnAdmin();
+    return work(tx);
   });
-  return {};
 }
+
+/** For a write that has nothing to report. */
+export const nothing = (): Record<string, never> => ({});

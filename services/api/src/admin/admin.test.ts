@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import {
   oneTimeLinkSchema,
   programOverviewSchema,
   type ProgramOverview,
 } from '@gainline/shared/admin/program-overview';
+import { defaultPillars } from '@gainline/shared/standard/default-standard';
 import { expect, test } from 'vitest';
 import { openWindow, score, seal } from '../pathway/testing/pathway-club';
 import { openClub } from '../testing/open-club';
@@ -133,3 +135,32 @@ test("a moved player's open window keeps its scores and is finished by the new t
   await seal(club, windowId, { lead });
   expect((await club.read((rows) => rows.get('seals', windowId)))?.basedOn).toHaveLength(2);
 });
+
+test.for([
+  ['import', { base64: btoa('Name,DOB\nKit Rao,2010-05-02') }],
+  [
+    'standard',
+    { basedOn: 1, pillars: defaultPillars.map((each) => ({ ...each, name: each.key })) },
+  ],
+] as const)(
+  'an admin who is made a coach while their %s uploads is refused',
+  async ([path, body]) => {
+    const club = await openClub();
+    const { userId, token } = await club.addCoach('Jo Marsh');
+    await asAdmin(club, 'PUT', `accounts/${userId}/role`, { role: 'admin' });
+    // The server asks for a body only once it has let the caller in.
+    async function* slowly(): AsyncGenerator<string> {
+      await asAdmin(club, 'PUT', `accounts/${userId}/role`, { role: 'coach' });
+      yield JSON.stringify({ ...body, teamId: club.teamId });
+    }
+
+    const reply = await club.app.inject({
+      method: 'POST',
+      url: `/api/admin/${path}`,
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+      payload: Readable.from(slowly()),
+    });
+
+    expect(reply.statusCode).toBe(403);
+  },
+);

@@ -52,7 +52,7 @@ export const dataRoutes: Routes = (app, services, io) => {
       },
     },
     async (request) => ({
-      added: await importSquad(services, coachOf(request).programId, request.body),
+      added: await importSquad(services, request, request.body),
     }),
   );
 

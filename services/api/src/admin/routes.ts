@@ -7,7 +7,7 @@ import { coachOf } from '../accounts/guards';
 import type { Routes } from '../http/routes';
 import { Workspace } from '../ledger/workspace';
 import { staffRoutes } from './account-routes';
-import { config, done, params, writeAsAdmin } from './admin-write';
+import { config, done, nothing, params, writeAsAdmin } from './admin-write';
 import { dataRoutes } from './data-routes';
 import { readOverview } from './overview';
 import { standardRoutes } from './standard-routes';
@@ -42,7 +42,9 @@ export const adminRoutes: Routes = async (app, services, io) => {
       },
     },
     (request) =>
-      writeAsAdmin(services, request, (tx) => saveTeam(tx, { ...request.body, ...request.params })),
+      writeAsAdmin(services, request, (tx) =>
+        saveTeam(tx, { ...request.body, ...request.params }),
+      ).then(nothing),
   );
 
   app.post(
@@ -51,6 +53,7 @@ export const adminRoutes: Routes = async (app, services, io) => {
       config,
       schema: { summary: 'Move players to another team', body: moveSchema, response: done },
     },
-    (request) => writeAsAdmin(services, request, (tx) => movePlayers(tx, request.body)),
+    (request) =>
+      writeAsAdmin(services, request, (tx) => movePlayers(tx, request.body)).then(nothing),
   );
 };

@@ -1,15 +1,15 @@
 import type { SquadFile, SquadImport, SquadPreview } from '@gainline/shared/admin/squad-import';
 import { groupBy } from '@gainline/shared/collections/group-by';
-import { dayIn } from '@gainline/shared/people/age';
-import { newPlayer, playerDetailsSchema } from '@gainline/shared/people/player';
-import { programOf } from '@gainline/shared/people/program';
+import { newPlayer, playerDetailsSchema, programDay } from '@gainline/shared/people/player';
 import type { Roster } from '@gainline/shared/people/roster';
 import type { RowReader } from '@gainline/shared/protocol/rows';
+import type { FastifyRequest } from 'fastify';
+import { coachOf } from '../accounts/guards';
 import { Problem } from '../http/problem';
-import { write } from '../ledger/ledger';
 import { Workspace } from '../ledger/workspace';
 import { readRoster } from '../roster/read-roster';
 import type { Services } from '../services';
+import { writeAsAdmin } from './admin-write';
 import { requireTeam } from './teams';
 
 /** The same for "Léo  O’Neill" and "leo o'neill". */
@@ -40,7 +40,7 @@ function compare(roster: Roster, rows: RowReader): SquadPreview {
 }
 
 async function readFile(workspace: Workspace, file: SquadFile, now: number): Promise<Roster> {
-  const today = dayIn((await workspace.read(programOf))?.timeZone ?? 'UTC', now);
+  const today = await workspace.read((rows) => programDay(rows, now));
   return readRoster(Buffer.from(file.base64, 'base64'), { dateOrder: file.dateOrder, today });
 }
 
@@ -57,10 +57,10 @@ export async function previewSquad(
 /** Adds every new player in the file, or nobody. It gives how many were added. */
 export async function importSquad(
   services: Services,
-  programId: string,
+  request: FastifyRequest,
   file: SquadImport,
 ): Promise<number> {
-  const workspace = new Workspace(services.db, programId);
+  const workspace = new Workspace(services.db, coachOf(request).programId);
   await requireTeam(workspace, file.teamId);
   const roster = await readFile(workspace, file, services.now());
   const [problem] = roster.problems;
@@ -69,7 +69,7 @@ export async function importSquad(
     throw new Problem(400, 'invalid', `Nothing was imported. ${place}${problem.message}`);
   }
 
-  return write(services, programId, async (tx) => {
+  return writeAsAdmin(services, request, async (tx) => {
     const { known } = await tx.read((rows) => compare(roster, rows));
     const fresh = roster.players.filter(({ row }) => !known.some((held) => held.row === row));
     for (const listed of fresh) {

@@ -2,10 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { programOf } from '@gainline/shared/people/program';
 import { publicationSchema, publishedSchema } from '@gainline/shared/standard/publication';
 import { standardId, standardOf } from '@gainline/shared/standard/standard';
-import { coachOf } from '../accounts/guards';
 import { notFound, Problem } from '../http/problem';
 import type { Routes } from '../http/routes';
-import { write } from '../ledger/ledger';
+import { config, writeAsAdmin } from './admin-write';
 
 /** Room for the largest valid Standard in any script. */
 const STANDARD_BYTES = 1024 * 1024;
@@ -14,7 +13,7 @@ export const standardRoutes: Routes = (app, services) => {
   app.post(
     '/api/admin/standard',
     {
-      config: { access: 'admin' },
+      config,
       bodyLimit: STANDARD_BYTES,
       schema: {
         summary: 'Publish the next version of the Standard',
@@ -23,7 +22,7 @@ export const standardRoutes: Routes = (app, services) => {
       },
     },
     (request) =>
-      write(services, coachOf(request).programId, async (tx) => {
+      writeAsAdmin(services, request, async (tx) => {
         const { basedOn, pillars } = request.body;
         const program = await tx.read(programOf);
         const current =

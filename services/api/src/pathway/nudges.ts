@@ -1,6 +1,5 @@
-import type { FastifyRequest } from 'fastify';
 import type { Server } from 'socket.io';
-import { tokenOf } from '../accounts/guards';
+import { socketTokenOf } from '../accounts/guards';
 import { findSignIn } from '../accounts/sign-ins';
 import { signedOut } from '../http/problem';
 import type { Routes } from '../http/routes';
@@ -27,11 +26,7 @@ export const nudgePlayers: Routes = (app, services, io) => {
   const players = io.of(NAMESPACE);
 
   players.use((socket, next) => {
-    const { auth, headers } = socket.handshake;
-    const cookies = app.parseCookie(headers.cookie ?? '');
-    const token =
-      typeof auth.token === 'string' ? auth.token : tokenOf({ headers, cookies } as FastifyRequest);
-    findSignIn(services, token).then((signIn) => {
+    findSignIn(services, socketTokenOf(app, socket)).then((signIn) => {
       if (signIn?.kind !== 'player') return next(signedOut());
       socket.data.room = roomOf(signIn.programId, signIn.subjectId);
       next();
