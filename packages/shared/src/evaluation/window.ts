@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requestsLeftBy } from '../pathway/evaluation-request';
 import { id, instant, requiredText } from '../protocol/fields';
 import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
 import { tableRow, type TableRow } from '../protocol/rows';
@@ -82,13 +83,13 @@ const windowChangeSchema = z.discriminatedUnion('change', [
 
 function steer(
   request: z.infer<typeof windowChangeSchema>,
-  { userId, stamp, now }: RuleContext,
+  { rows, userId, stamp, now }: RuleContext,
   window: EvaluationWindow,
 ): Outcome {
   const status = statusAt(window, now);
   const updatedAt = Math.max(stamp, window.updatedAt);
-  const save = (fields: Partial<EvaluationWindow>): Outcome =>
-    apply({ table: 'windows', row: { ...window, ...fields, updatedAt } });
+  const save = (fields: Partial<EvaluationWindow>, ...more: TableRow[]): Outcome =>
+    apply({ table: 'windows', row: { ...window, ...fields, updatedAt } }, ...more);
 
   if (request.change === 'takeOver') return save({ leadCoachId: userId });
   if (request.change === 'close' && status !== 'open') return apply();
@@ -101,7 +102,7 @@ function steer(
     case 'cancel':
       return window.submittedBy.length > 0
         ? refuse('outOfDate', 'A coach has submitted a score, so this cannot be cancelled.')
-        : save({ status: 'cancelled' });
+        : save({ status: 'cancelled' }, ...requestsLeftBy(rows, window));
     case 'extend':
       if (request.closesAt === window.closesAt) return apply();
       if (status !== 'open') return refuse('outOfDate', 'This window has closed for good.');
@@ -134,7 +135,11 @@ function restore(
   // A pull brings only rows that changed, and these have just come into somebody's view.
   const widened = row.revealedTo.length > (current?.revealedTo.length ?? 0);
   const scores = widened ? rows.under('staffScores', row.id) : [];
-  return apply({ table: 'windows', row }, ...scores.map((score) => tableRow('staffScores', score)));
+  return apply(
+    { table: 'windows', row },
+    ...scores.map((score) => tableRow('staffScores', score)),
+    ...(stillCancelled ? requestsLeftBy(rows, row) : []),
+  );
 }
 
 export const windows = {

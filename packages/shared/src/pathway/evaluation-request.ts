@@ -2,9 +2,10 @@ import { z } from 'zod';
 import type { EvaluationWindow } from '../evaluation/window';
 import { id, instant, text } from '../protocol/fields';
 import { apply, refuse, supersede, type Outcome } from '../protocol/outcome';
+import { tableRow, type RowReader, type TableRow } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
 
-/** Made by a player. Opening a window that names it makes it scheduled. */
+/** Made by a player. Opening a window that names it makes it scheduled, until that is cancelled. */
 export const evaluationRequestSchema = z.object({
   id,
   playerId: id,
@@ -13,6 +14,25 @@ export const evaluationRequestSchema = z.object({
   createdAt: instant,
 });
 export type EvaluationRequest = z.infer<typeof evaluationRequestSchema>;
+
+const couldAnswer = ({ status, closesAt }: EvaluationWindow, request: EvaluationRequest): boolean =>
+  status !== 'cancelled' && closesAt >= request.createdAt;
+
+/** The requests that go back to pending when this window is cancelled. */
+export function requestsLeftBy(rows: RowReader, cancelled: EvaluationWindow): TableRow[] {
+  const others = rows.under('windows', cancelled.playerId).filter(({ id }) => id !== cancelled.id);
+  // A window that was open already answers a request without naming it.
+  const isAnswered = (request: EvaluationRequest): boolean =>
+    others.some((other) =>
+      other.requestId === request.id
+        ? other.status !== 'cancelled'
+        : cancelled.requestId !== request.id && couldAnswer(other, request),
+    );
+  return rows
+    .under('requests', cancelled.playerId)
+    .filter((request) => request.status === 'scheduled' && !isAnswered(request))
+    .map((request) => tableRow('requests', { ...request, status: 'pending' }));
+}
 
 const answerSchema = z.object({ id, status: z.enum(['declined', 'scheduled']) });
 
@@ -24,9 +44,8 @@ function answer(
   if (status === 'declined' && request.status === 'scheduled') {
     return supersede('A coach had already opened an evaluation for this request.');
   }
-  const answersIt = ({ status, closesAt }: EvaluationWindow): boolean =>
-    status !== 'cancelled' && closesAt >= request.createdAt;
-  if (status === 'scheduled' && !rows.under('windows', request.playerId).some(answersIt)) {
+  const windows = rows.under('windows', request.playerId);
+  if (status === 'scheduled' && !windows.some((window) => couldAnswer(window, request))) {
     return refuse('outOfDate', 'This player has no open evaluation. Start a new one.');
   }
   return apply({ table: 'requests', row: { ...request, status } });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { closeWindows } from '@gainline/shared/evaluation/window-commands';
 import { matchStateOf } from '@gainline/shared/match/match-state';
 import { addPlayer } from '@gainline/shared/people/player-commands';
 import { writing } from '@gainline/shared/protocol/command';
 import { expect, test } from 'vitest';
-import { addSharedPlayer, openWindow } from '../pathway/testing/pathway-club';
+import { addSharedPlayer, openWindow, score } from '../pathway/testing/pathway-club';
 import { openClub } from '../testing/open-club';
 import type { TestClub, TestCoach } from '../testing/test-club';
 
@@ -103,4 +104,23 @@ test('a full team takes no more coaches, since phones would refuse its row and s
   const reply = await club.call('POST', '/api/admin/accounts', club.admin.token, account);
 
   expect(reply).toMatchObject({ status: 409, body: { code: 'limitReached' } });
+});
+
+test("a moved player's new coach hears what is left to score and to seal", async () => {
+  const club = await openClub();
+  const teamId = await club.addTeam('Seniors');
+  const sam = await club.addCoach('Sam Okafor', [teamId]);
+  const [kit, robin] = [await club.addPlayer('Kit'), await club.addPlayer('Robin')];
+  await openWindow(club, kit);
+  const closed = await openWindow(club, robin);
+  await score(club, club.admin, closed);
+  await club.run(club.admin, closeWindows([closed]));
+
+  const move = { playerIds: [kit, robin], teamId };
+  await club.call('POST', '/api/admin/players/move', club.admin.token, move);
+
+  expect((await newsFor(club, sam)).sort()).toEqual([
+    'Kit’s evaluation is open for your scores',
+    'Robin’s evaluation is ready to seal',
+  ]);
 });

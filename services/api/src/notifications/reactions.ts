@@ -16,33 +16,30 @@ const coachName = (rows: RowReader, userId: string): string =>
 const isReadyToSeal = ({ status, submittedBy }: EvaluationWindow): boolean =>
   status === 'closed' && submittedBy.length > 0;
 
-function ofWindow(rows: RowReader, change: ChangeTo<'windows'>, now: number): Message[] {
+function ofWindow(
+  rows: RowReader,
+  { before, after, cause }: ChangeTo<'windows'>,
+  now: number,
+): Message[] {
   // Work done offline arrives in one go, so the window may already have moved on.
-  const window = rows.get('windows', change.after.id) ?? change.after;
-  const opened = !change.before && statusAt(window, now) === 'open';
-  const becameReady =
-    isReadyToSeal(change.after) && !(change.before && isReadyToSeal(change.before));
-  if (!opened && !(becameReady && isReadyToSeal(window))) return [];
+  const window = rows.get('windows', after.id) ?? after;
+  const tell = (recipientIds: string[], occasion: 'Opened' | 'ToSeal', news: string): Message[] =>
+    recipientIds
+      .filter((recipientId) => recipientId !== cause?.userId)
+      .map((recipientId) => {
+        const { scope, name, ...about } = subjectOf(rows, window);
+        const title = `${name} ${news}`;
+        return { ...about, recipientId, kind: `${scope}${occasion}`, key: about.refId, title };
+      });
 
-  const { scope, name, ...about } = subjectOf(rows, window);
-  const messages: Message[] = opened
-    ? window.raterIds.map((recipientId) => ({
-        ...about,
-        recipientId,
-        kind: `${scope}Opened`,
-        key: about.refId,
-        title: `${name} is open for your scores`,
-      }))
-    : [
-        {
-          ...about,
-          recipientId: window.leadCoachId,
-          kind: `${scope}ToSeal`,
-          key: about.refId,
-          title: `${name} is ready to seal`,
-        },
-      ];
-  return messages.filter(({ recipientId }) => recipientId !== change.cause?.userId);
+  if (statusAt(window, now) === 'open') {
+    const newRaters = window.raterIds.filter((id) => !before?.raterIds.includes(id));
+    return tell(newRaters, 'Opened', 'is open for your scores');
+  }
+  const leadKnew = before && isReadyToSeal(before) && before.leadCoachId === after.leadCoachId;
+  return isReadyToSeal(after) && isReadyToSeal(window) && !leadKnew
+    ? tell([window.leadCoachId], 'ToSeal', 'is ready to seal')
+    : [];
 }
 
 const whySetAside: Record<NonNullable<StaffScore['setAside']>['reason'], string> = {
@@ -75,18 +72,20 @@ function ofScore(rows: RowReader, { before, after }: ChangeTo<'staffScores'>): M
 
 function ofPlayer(
   rows: RowReader,
-  { table, before, after }: ChangeTo<'requests' | 'goals' | 'takes'>,
+  { table, before, after, cause }: ChangeTo<'requests' | 'goals' | 'takes'>,
   { kind, refId, deed }: Pick<Message, 'kind' | 'refId'> & { deed: string },
 ): Message[] {
-  if (before) return [];
-  return (teamOf(rows, table, after)?.coachIds ?? []).map((recipientId) => ({
-    recipientId,
-    kind,
-    key: after.id,
-    refId,
-    title: `${playerName(rows, after.playerId)} ${deed}`,
-    aboutPlayerId: after.playerId,
-  }));
+  const staff = teamOf(rows, table, after)?.coachIds ?? [];
+  return staff
+    .filter((id) => id !== cause?.userId)
+    .map((recipientId) => ({
+      recipientId,
+      kind,
+      key: before ? `${after.id}/${cause?.entry.id}` : after.id,
+      refId,
+      title: `${playerName(rows, after.playerId)} ${deed}`,
+      aboutPlayerId: after.playerId,
+    }));
 }
 
 /** Tells a coach that their edit was replaced by a colleague who had not seen it. */
@@ -119,13 +118,13 @@ function newsOf(rows: RowReader, change: Change, now: number): Message[] {
       return ofEdit(rows, change);
     case 'requests': {
       const { status, playerId: refId } = change.after;
-      const news = { kind: 'request', refId, deed: 'asked for an evaluation' } as const;
-      return status === 'pending' ? ofPlayer(rows, change, news) : [];
+      const deed = change.before ? 'is still waiting for an evaluation' : 'asked for an evaluation';
+      return status === 'pending' ? ofPlayer(rows, change, { kind: 'request', refId, deed }) : [];
     }
     case 'goals': {
       const { status, playerId: refId } = change.after;
       const news = { kind: 'goalProposed', refId, deed: 'proposed a goal' } as const;
-      return status === 'proposed' ? ofPlayer(rows, change, news) : [];
+      return status === 'proposed' && !change.before ? ofPlayer(rows, change, news) : [];
     }
     case 'takes': {
       const refId = change.after.evaluationId;

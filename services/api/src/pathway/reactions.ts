@@ -17,6 +17,8 @@ function newsIn({ table, before, after }: Change): string | undefined {
     }
   }
   if (table === 'requests' && before && after.status !== before.status) {
+    if (after.status === 'pending')
+      return 'Your evaluation was cancelled. Your request still stands';
     return `Your coach ${after.status === 'declined' ? 'declined' : 'accepted'} your request for an evaluation`;
   }
   return undefined;
@@ -26,7 +28,9 @@ function messageFor(change: Change): Message[] {
   const [title, row] = [newsIn(change), change.after];
   if (!title || !('playerId' in row)) return [];
   const about = { recipientId: row.playerId, aboutPlayerId: row.playerId, refId: row.id };
-  return [{ ...about, kind: 'published', key: `${row.id}/${title}`, title }];
+  // A request can be accepted more than once, if its evaluation is cancelled in between.
+  const occasion = change.table === 'requests' ? change.cause?.entry.id : title;
+  return [{ ...about, kind: 'published', key: `${row.id}/${occasion}`, title }];
 }
 
 export const reactForPlayers: Reaction = async (tx, changes) => {

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { cancelWindows, openWindow } from '@gainline/shared/evaluation/window-commands';
+import { writing } from '@gainline/shared/protocol/command';
+import { answerWithOpenWindow } from '@gainline/shared/progress/development-commands';
+import { TestPhone } from '@gainline/sync/testing/test-phone';
+import { beforeEach, expect, test } from 'vitest';
+import { backUp } from '../testing/back-up';
+import { termsFor } from '../testing/evaluation-steps';
+import { openClub } from '../testing/open-club';
+import type { TestClub } from '../testing/test-club';
+import { addSharedPlayer, evaluate } from './testing/pathway-club';
+
+let club: TestClub;
+let playerId: string;
+const requestId = randomUUID();
+
+beforeEach(async () => {
+  club = await openClub();
+  const { id, token } = await addSharedPlayer(club);
+  playerId = id;
+  await club.call('POST', '/api/pathway/requests', token, { id: requestId, note: null });
+});
+
+async function open(requestId: string | null): Promise<string> {
+  const id = randomUUID();
+  await club.run(
+    club.admin,
+    openWindow({ id, playerId, requestId, ...termsFor(club, [club.admin]) }),
+  );
+  return id;
+}
+
+const cancel = (id: string): Promise<void> => club.run(club.admin, cancelWindows([id]));
+
+const status = (): Promise<string | undefined> =>
+  club.read((rows) => rows.get('requests', requestId)?.status);
+
+async function newsFor(id: string): Promise<string[]> {
+  const all = await club.read((rows) => rows.all('notifications'));
+  return all.flatMap(({ recipientId, title }) => (recipientId === id ? title : [])).sort();
+}
+
+test('cancelling the evaluation that a player asked for puts their request back, and says so', async () => {
+  const jo = await club.addCoach('Jo Marsh');
+  await evaluate(club, playerId, 'This one was not for the request.');
+
+  await cancel(await open(requestId));
+
+  expect(await status()).toBe('pending');
+  expect(await newsFor(jo.userId)).toEqual(['Noor Haddad is still waiting for an evaluation']);
+  await open(requestId);
+  expect(await newsFor(playerId)).toEqual([
+    'Your coach accepted your request for an evaluation',
+    'Your coach accepted your request for an evaluation',
+    'Your evaluation was cancelled. Your request still stands',
+  ]);
+});
+
+test('so does cancelling one that was open already and was given as the answer', async () => {
+  const windowId = await open(null);
+  await club.run(club.admin, answerWithOpenWindow(requestId));
+
+  await cancel(windowId);
+
+  expect(await status()).toBe('pending');
+});
+
+test('so does a cancellation that a phone hands back after a restore', async () => {
+  const windowId = await open(requestId);
+  const restore = await backUp(club);
+  await cancel(windowId);
+  const phone = await TestPhone.of(club, club.admin);
+
+  await restore();
+  phone.coach = await club.signIn(club.admin);
+  await phone.restart();
+  await phone.sync();
+
+  expect(await status()).toBe('pending');
+});
+
+test('a request stays answered while a second window for it stands', async () => {
+  const first = await open(requestId);
+  const twin = { ...(await club.read((rows) => rows.get('windows', first))), id: randomUUID() };
+  await club.run(club.admin, writing({ table: 'windows', op: 'insert', payload: twin }));
+
+  await cancel(first);
+
+  expect(await status()).toBe('scheduled');
+});
