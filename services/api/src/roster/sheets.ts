@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { MAX_ROSTER_BYTES } from '@gainline/shared/people/roster';
 import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
@@ -11,12 +12,18 @@ const MAX_UNPACKED_BYTES = 10 * 1024 * 1024;
 const MAX_WORKBOOK_CELLS = 5_000_000;
 const ZIP_SIGNATURE = '504b0304';
 const OLD_EXCEL_SIGNATURE = 'd0cf11e0';
+/** Latin code pages that share so many letters with Western European that only chance picks them. */
+const LOOK_ALIKE = /8859-[29]|125[0478]/;
 const SAVE_AGAIN = 'Save it as .xlsx or CSV UTF-8, without a password, and try again.';
 
 export interface Sheet {
   name: string;
   rows: string[][];
+  /** The file is text in a code page, which it has no way to name. */
+  lettersInDoubt?: boolean;
 }
+
+type RawSheet = Omit<Sheet, 'rows'> & { rows: unknown[][] };
 
 /** A fault in the whole file, with a message for the admin. */
 export class UnreadableRoster extends Error {}
@@ -32,15 +39,11 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
     throw new UnreadableRoster(`This is an old .xls or a protected workbook. ${SAVE_AGAIN}`);
   }
   try {
-    const sheets =
-      signature === ZIP_SIGNATURE ? await readXlsx(bytes) : [{ sheet: '', data: readText(bytes) }];
-    if (sheets.some(({ data }) => data.length > MAX_ROWS)) {
+    const sheets = signature === ZIP_SIGNATURE ? await readXlsx(bytes) : [readText(bytes)];
+    if (sheets.some(({ rows }) => rows.length > MAX_ROWS)) {
       throw new UnreadableRoster('The file has more than the limit of 5,000 rows.');
     }
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.map((row) => row.map(tidy)),
-    }));
+    return sheets.map((sheet) => ({ ...sheet, rows: sheet.rows.map((row) => row.map(tidy)) }));
   } catch (cause) {
     if (cause instanceof UnreadableRoster) throw cause;
     const message =
@@ -51,11 +54,12 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   }
 }
 
-function readText(bytes: Uint8Array): unknown[][] {
-  const text = iconv.decode(Buffer.from(bytes), chardet.detect(bytes) as iconv.Encoding);
+function readText(bytes: Uint8Array): RawSheet {
+  const encoding = chardet.analyse(bytes).find(({ name }) => !LOOK_ALIKE.test(name))?.name;
+  const text = iconv.decode(Buffer.from(bytes), encoding as iconv.Encoding);
   // Papa Parse is the better judge of a separator, and csv-parse of quotes and line ends.
   const { delimiter } = Papa.parse(belowTitle(text), { preview: 1, skipEmptyLines: 'greedy' }).meta;
-  return parse(text, {
+  const rows = parse(text, {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
@@ -63,6 +67,7 @@ function readText(bytes: Uint8Array): unknown[][] {
     trim: true,
     to: MAX_ROWS + 1,
   });
+  return { name: '', rows, lettersInDoubt: !isAscii(bytes) && !encoding?.startsWith('UTF') };
 }
 
 /** A title above the headings has no separators to judge by. */
@@ -70,7 +75,7 @@ function belowTitle(text: string): string {
   return text.slice(Math.max(0, text.search(/^.*(of\s+birth|birth|\bborn\b|\bd\W?o\W?b\b)/im)));
 }
 
-async function readXlsx(bytes: Uint8Array): Promise<{ sheet: string; data: unknown[][] }[]> {
+async function readXlsx(bytes: Uint8Array): Promise<RawSheet[]> {
   const tooLarge = new UnreadableRoster(
     'The workbook is too large (the limits are 10 MB unpacked and 5 million cells). Copy the squad list into a new one.',
   );
@@ -84,7 +89,8 @@ async function readXlsx(bytes: Uint8Array): Promise<{ sheet: string; data: unkno
   });
   const cells = Object.values(parts).reduce((total, part) => total + gridSize(strFromU8(part)), 0);
   if (cells > MAX_WORKBOOK_CELLS) throw tooLarge;
-  return readWorkbook(new Uint8Array(bytes).buffer);
+  const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
+  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
 }
 
 /** The reader fills in every cell up to the furthest one, so a tiny file can ask for billions. */
