@@ -60,13 +60,21 @@ export class TestClub {
   }
 
   /** Call `close` when done. */
-  static async open({ environment, webFolder, startAt }: ClubOptions = {}): Promise<TestClub> {
+  static async open(options?: ClubOptions): Promise<TestClub> {
+    const club = await TestClub.on(await openTestDatabase(), options);
+    return Object.assign(club, await club.addProgram('Harbour RFC', 'Alex Reid'));
+  }
+
+  /** A server on a database as it stands. The caller sets `admin` and `teamId`. */
+  static async on(
+    database: TestDatabase,
+    { environment, webFolder, startAt }: ClubOptions = {},
+  ): Promise<TestClub> {
     const GAINLINE_DATA = await mkdtemp(join(tmpdir(), 'gainline-test-'));
     const clock = new ManualClock(startAt ?? A_SATURDAY_MORNING);
-    const club = new TestClub(await openTestDatabase(), clock, { GAINLINE_DATA, ...environment });
+    const club = new TestClub(database, clock, { GAINLINE_DATA, ...environment });
     club.app = await createServer(club.services, webFolder);
-    const { admin, teamId } = await club.addProgram('Harbour RFC', 'Alex Reid');
-    return Object.assign(club, { admin, teamId });
+    return club;
   }
 
   get programId(): string {
