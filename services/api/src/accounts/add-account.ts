@@ -2,12 +2,21 @@ import { teamSchema } from '@gainline/shared/people/team';
 import type { User } from '@gainline/shared/people/user';
 import { Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
+import { findAccount } from './credentials';
 
 export interface NewAccount extends Omit<User, 'removed'> {
   email: string;
   /** Null until the coach chooses a password through their link. */
   passwordHash: string | null;
   teamIds: string[];
+}
+
+/** A removed account gives up its address. Its user stays, as the author of old scores. */
+async function freeAddress({ db }: Transaction, email: string): Promise<void> {
+  const earlier = await findAccount(db, 'email', email);
+  if (!earlier?.removed) return;
+  await db.deleteFrom('oneTimeLinks').where('userId', '=', earlier.userId).execute();
+  await db.deleteFrom('accounts').where('userId', '=', earlier.userId).execute();
 }
 
 export async function addAccount(tx: Transaction, account: NewAccount): Promise<void> {
@@ -25,6 +34,7 @@ export async function addAccount(tx: Transaction, account: NewAccount): Promise<
   }
   await tx.flush();
 
+  await freeAddress(tx, email);
   const added = await tx.db
     .insertInto('accounts')
     .values({ userId: user.id, programId: tx.programId, email, passwordHash })

@@ -1,9 +1,10 @@
 import { newAccountSchema, oneTimeLinkSchema } from '@gainline/shared/admin/program-overview';
+import { addAccount } from '../accounts/add-account';
 import { coachOf } from '../accounts/guards';
 import { issueLink } from '../accounts/one-time-links';
 import { Problem } from '../http/problem';
 import type { Routes } from '../http/routes';
-import { dismiss, endPassword, issueAccount, setRole } from './accounts';
+import { dismiss, endPassword, setRole } from './accounts';
 import { config, done, nothing, params, writeAsAdmin } from './admin-write';
 
 const response = { 200: oneTimeLinkSchema };
@@ -21,7 +22,8 @@ export const staffRoutes: Routes = (app, services) => {
     },
     async (request) => {
       const id = services.newId();
-      await writeAsAdmin(services, request, (tx) => issueAccount(tx, id, request.body));
+      const account = { ...request.body, id, passwordHash: null };
+      await writeAsAdmin(services, request, (tx) => addAccount(tx, account));
       return { link: await issueLink(services, id) };
     },
   );

@@ -1,7 +1,5 @@
-import type { NewAccountDetails } from '@gainline/shared/admin/program-overview';
 import type { User } from '@gainline/shared/people/user';
-import { addAccount } from '../accounts/add-account';
-import { findAccount, replacePassword } from '../accounts/credentials';
+import { replacePassword } from '../accounts/credentials';
 import { noteAccessChange } from '../backup/journal';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
@@ -23,20 +21,6 @@ async function requireAnotherAdmin(tx: Transaction, leavingId: string): Promise<
       'This is the last admin. Make someone else an admin first.',
     );
   }
-}
-
-/** A removed account gives up its address. Its user stays, as the author of old scores. */
-export async function issueAccount(
-  tx: Transaction,
-  id: string,
-  details: NewAccountDetails,
-): Promise<void> {
-  const earlier = await findAccount(tx.db, 'email', details.email);
-  if (earlier?.removed) {
-    await tx.db.deleteFrom('oneTimeLinks').where('userId', '=', earlier.userId).execute();
-    await tx.db.deleteFrom('accounts').where('userId', '=', earlier.userId).execute();
-  }
-  await addAccount(tx, { ...details, id, passwordHash: null });
 }
 
 export async function endPassword(tx: Transaction, userId: string): Promise<void> {

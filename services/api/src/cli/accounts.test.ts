@@ -17,7 +17,7 @@ async function runningClub() {
 }
 
 test('add-coach issues an account beside a running server, or says why not', async () => {
-  const { gainline, url, choosePassword } = await runningClub();
+  const { gainline, url, admin, choosePassword } = await runningClub();
   const addJo = (team: string, email = 'Jo@Example.org') =>
     gainline.run('add-coach', '--name', 'Jo Marsh', '--email', email, '--team', team);
 
@@ -33,6 +33,11 @@ test('add-coach issues an account beside a running server, or says why not', asy
   const { body: jo } = await choosePassword((await addJo('U18')).output);
   expect(jo).toMatchObject({ name: 'Jo Marsh', email: 'jo@example.org' });
   expect((await syncOver(url, jo)).rows.teams).toMatchObject([{ name: 'U18' }]);
+  expect((await addJo('U18')).output).toMatch(/already uses this e-mail/);
+
+  const headers = { authorization: `Bearer ${admin.token}` };
+  await fetch(`${url}/api/admin/accounts/${jo.userId}`, { method: 'DELETE', headers });
+  expect(await addJo('U18')).toMatchObject({ status: 0 });
   expect((await addJo('U18')).output).toContain('already uses this e-mail');
 });
 
