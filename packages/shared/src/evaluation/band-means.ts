@@ -1,10 +1,11 @@
 import type { Pillar } from '../standard/pillar';
 import type { ScoreSheet } from './score-sheet';
+import { mean } from './statistics';
 
 /** The mean of the bands among `marks`. "Not observed" and blanks stay out of it. */
 export function meanBand(marks: readonly (number | string | undefined)[]): number | null {
   const bands = marks.filter((mark) => typeof mark === 'number');
-  return bands.length > 0 ? bands.reduce((sum, band) => sum + band) / bands.length : null;
+  return bands.length > 0 ? mean(bands) : null;
 }
 
 /** Each pillar's mean, halves rounding up, or null where nobody observed it. */
@@ -14,8 +15,8 @@ export function defaultBands(
 ): Record<string, number | null> {
   return Object.fromEntries(
     pillars.map(({ key }) => {
-      const mean = meanBand(sheets.map((sheet) => sheet.pillars[key]));
-      return [key, mean && Math.round(mean)];
+      const band = meanBand(sheets.map((sheet) => sheet.pillars[key]));
+      return [key, band && Math.round(band)];
     }),
   );
 }
@@ -28,8 +29,8 @@ export function subAttributeMeans(
     pillars
       .flatMap((pillar) => pillar.subAttributes)
       .flatMap(({ key }) => {
-        const mean = meanBand(sheets.map((sheet) => sheet.subAttributes[key]));
-        return mean === null ? [] : [[key, mean]];
+        const band = meanBand(sheets.map((sheet) => sheet.subAttributes[key]));
+        return band === null ? [] : [[key, band]];
       }),
   );
 }

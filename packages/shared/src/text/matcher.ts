@@ -13,7 +13,7 @@ const plainLetters: Record<string, string> = {
 };
 
 /** Drops case, accents and apostrophes, and reads a hyphen as a space. */
-function fold(text: string): string {
+export function fold(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFKD')

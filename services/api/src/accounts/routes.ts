@@ -20,10 +20,11 @@ import {
   type Account,
 } from './credentials';
 import { foundProgram } from './found-program';
-import { coachOf, handOverToken, takeBackToken, tokenOf } from './guards';
+import { coachOf } from './guards';
 import { redeemLink } from './one-time-links';
 import { hashPassword } from './passwords';
 import { endSignIn, startSignIn } from './sign-ins';
+import { handOverToken, takeBackToken, tokenOf } from './token-carriers';
 
 /** These hash a password, which is slow on purpose. A whole club may share one address. */
 const rateLimit = { max: 60 };

@@ -42,6 +42,13 @@ test('a preview changes nothing, and importing again, even at once, makes no dup
   ]);
 });
 
+test('a name is known again where a letter such as ø was typed plainly', async () => {
+  const club = await openClub();
+  await club.addPlayer('Søren Łuczak', { dob: '2009-11-23' });
+  const plainly = ['Name,DOB', 'Soren Luczak,2009-11-23'];
+  expect((await upload(club, 'import', plainly)).body).toEqual({ added: 0 });
+});
+
 test('one bad row imports nobody', async () => {
   const club = await openClub();
   const reply = await upload(club, 'import', [...squad, 'Rory Quinn,31/02/2010,,']);

@@ -1,5 +1,4 @@
-import { dayIn } from '@gainline/shared/people/age';
-import { programOf } from '@gainline/shared/people/program';
+import { programDay } from '@gainline/shared/people/player';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import { standardOf } from '@gainline/shared/standard/standard';
 import { stringify } from 'csv-stringify/sync';
@@ -24,7 +23,6 @@ const headings = [
 
 /** One line for each pillar of each sealed evaluation, so every version of the Standard fits. */
 export function evaluationsCsv(rows: RowReader): string {
-  const timeZone = programOf(rows)?.timeZone ?? 'UTC';
   const seals = [...rows.all('seals')].sort((a, b) => a.sealedAt - b.sealedAt);
   const lines = seals.flatMap((seal) => {
     const player = rows.get('players', seal.playerId);
@@ -33,9 +31,9 @@ export function evaluationsCsv(rows: RowReader): string {
       player?.dob,
       player && rows.get('teams', player.teamId)?.name,
       rows.get('windows', seal.id)?.roundName,
-      dayIn(timeZone, seal.sealedAt),
+      programDay(rows, seal.sealedAt),
       rows.get('users', seal.sealedBy)?.name,
-      seal.publishedAt === null ? null : dayIn(timeZone, seal.publishedAt),
+      seal.publishedAt === null ? null : programDay(rows, seal.publishedAt),
       seal.standardVersion,
       seal.basedOn.length,
     ];

@@ -5,13 +5,8 @@ import { addPlayer } from '@gainline/shared/people/player-commands';
 import { writing } from '@gainline/shared/protocol/command';
 import { expect, test } from 'vitest';
 import { addSharedPlayer, openWindow, score } from '../pathway/testing/pathway-club';
+import { newsFor } from '../testing/news';
 import { openClub } from '../testing/open-club';
-import type { TestClub, TestCoach } from '../testing/test-club';
-
-async function newsFor(club: TestClub, { userId }: TestCoach): Promise<string[]> {
-  const all = await club.read((rows) => rows.all('notifications'));
-  return all.flatMap(({ recipientId, title }) => (recipientId === userId ? title : []));
-}
 
 test("a coach who leaves a team keeps no notification that names its players, and keeps their own team's", async () => {
   const club = await openClub();
@@ -23,7 +18,7 @@ test("a coach who leaves a team keeps no notification that names its players, an
   const team = { name: 'U18', coachIds: [club.admin.userId] };
   await club.call('PUT', `/api/admin/teams/${club.teamId}`, club.admin.token, team);
 
-  expect(await newsFor(club, sam)).toEqual([expect.stringContaining('Robin Vale')]);
+  expect(await newsFor(club, sam.userId)).toEqual([expect.stringContaining('Robin Vale')]);
 });
 
 test("a moved player's name leaves the old coach's notifications, and the player keeps their own", async () => {
@@ -38,7 +33,7 @@ test("a moved player's name leaves the old coach's notifications, and the player
   const move = { playerIds: [noor.id], teamId: seniors };
   await club.call('POST', '/api/admin/players/move', club.admin.token, move);
 
-  expect(await newsFor(club, sam)).toEqual([]);
+  expect(await newsFor(club, sam.userId)).toEqual([]);
   const { body } = await club.call('GET', '/api/pathway', noor.token);
   expect(body).toMatchObject({ notifications: [{ title: 'Your coach set you a goal' }] });
 });
@@ -119,7 +114,7 @@ test("a moved player's new coach hears what is left to score and to seal", async
   const move = { playerIds: [kit, robin], teamId };
   await club.call('POST', '/api/admin/players/move', club.admin.token, move);
 
-  expect((await newsFor(club, sam)).sort()).toEqual([
+  expect(await newsFor(club, sam.userId)).toEqual([
     'Kit’s evaluation is open for your scores',
     'Robin’s evaluation is ready to seal',
   ]);

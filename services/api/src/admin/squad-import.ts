@@ -3,6 +3,7 @@ import { groupBy } from '@gainline/shared/collections/group-by';
 import { newPlayer, playerDetailsSchema, programDay } from '@gainline/shared/people/player';
 import type { Roster } from '@gainline/shared/people/roster';
 import type { RowReader } from '@gainline/shared/protocol/rows';
+import { fold } from '@gainline/shared/text/matcher';
 import type { FastifyRequest } from 'fastify';
 import { coachOf } from '../accounts/guards';
 import { Problem } from '../http/problem';
@@ -13,11 +14,7 @@ import { writeAsAdmin } from './admin-write';
 import { requireTeam } from './teams';
 
 /** The same for "Léo  O’Neill" and "leo o'neill". */
-const nameKey = ({ name }: { name: string }): string =>
-  name
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\p{P}\s]/gu, '')
-    .toLowerCase();
+const nameKey = ({ name }: { name: string }): string => fold(name).replace(/[\p{P}\s]/gu, '');
 
 /** A player is already held, in any team, where both name and date of birth match. */
 function compare(roster: Roster, rows: RowReader): SquadPreview {

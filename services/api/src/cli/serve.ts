@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Command } from 'commander';
 import { issueLink } from '../accounts/one-time-links';
@@ -8,6 +7,7 @@ import { whileLocked } from '../db/folder-lock';
 import type { App } from '../http/routes';
 import { createServer } from '../http/server';
 import { allProgramIds } from '../ledger/ledger-state';
+import { mailFolder } from '../mail/mailer';
 import type { Services } from '../services';
 import { readSettings, type Settings } from '../settings';
 import { startTimers } from '../timers';
@@ -41,8 +41,9 @@ function toldToStop(): Promise<void> {
   });
 }
 
-function describe({ publicUrl, databaseUrl, dataFolder, smtpUrl }: Settings): string[] {
-  const mail = `SMTP_URL is not set, so mail is written to ${join(dataFolder, 'mail')}`;
+function describe(settings: Settings): string[] {
+  const { publicUrl, databaseUrl, dataFolder, smtpUrl } = settings;
+  const mail = `SMTP_URL is not set, so mail is written to ${mailFolder(settings)}`;
   return [
     `Gainline is running at ${publicUrl}`,
     `Data is kept in ${databaseUrl ? 'PostgreSQL' : dataFolder}`,

@@ -1,4 +1,5 @@
-import type { StaffScore } from '@gainline/shared/evaluation/staff-score';
+import { coachName } from '@gainline/shared/evaluation/staff-names';
+import type { SetAsideReason } from '@gainline/shared/evaluation/staff-score';
 import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { Message } from '@gainline/shared/notifications/message';
 import { playerName, subjectOf } from '@gainline/shared/notifications/subject';
@@ -9,9 +10,6 @@ import { teamOf } from '../sync/access';
 import { localPushGateway } from './push-gateway';
 
 type ChangeTo<Name extends Change['table']> = Extract<Change, { table: Name }>;
-
-const coachName = (rows: RowReader, userId: string): string =>
-  rows.get('users', userId)?.name ?? 'A colleague';
 
 const isReadyToSeal = ({ status, submittedBy }: EvaluationWindow): boolean =>
   status === 'closed' && submittedBy.length > 0;
@@ -42,7 +40,7 @@ function ofWindow(
     : [];
 }
 
-const whySetAside: Record<NonNullable<StaffScore['setAside']>['reason'], string> = {
+const whySetAside: Record<SetAsideReason, string> = {
   afterSeal: 'arrived after the seal',
   afterReveal: 'came after you were shown the others',
   changedAfterClose: 'were changed after the close',

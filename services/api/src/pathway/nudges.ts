@@ -1,6 +1,6 @@
 import type { Server } from 'socket.io';
-import { socketTokenOf } from '../accounts/guards';
 import { findSignIn } from '../accounts/sign-ins';
+import { socketTokenOf } from '../accounts/token-carriers';
 import { signedOut } from '../http/problem';
 import type { Routes } from '../http/routes';
 import type { Change } from '../ledger/workspace';

@@ -6,6 +6,7 @@ import { TestPhone } from '@gainline/sync/testing/test-phone';
 import { beforeEach, expect, test } from 'vitest';
 import { backUp } from '../testing/back-up';
 import { termsFor } from '../testing/evaluation-steps';
+import { newsFor } from '../testing/news';
 import { openClub } from '../testing/open-club';
 import type { TestClub } from '../testing/test-club';
 import { addSharedPlayer, evaluate } from './testing/pathway-club';
@@ -35,11 +36,6 @@ const cancel = (id: string): Promise<void> => club.run(club.admin, cancelWindows
 const status = (): Promise<string | undefined> =>
   club.read((rows) => rows.get('requests', requestId)?.status);
 
-async function newsFor(id: string): Promise<string[]> {
-  const all = await club.read((rows) => rows.all('notifications'));
-  return all.flatMap(({ recipientId, title }) => (recipientId === id ? title : [])).sort();
-}
-
 test('cancelling the evaluation that a player asked for puts their request back, and says so', async () => {
   const jo = await club.addCoach('Jo Marsh');
   await evaluate(club, playerId, 'This one was not for the request.');
@@ -47,9 +43,11 @@ test('cancelling the evaluation that a player asked for puts their request back,
   await cancel(await open(requestId));
 
   expect(await status()).toBe('pending');
-  expect(await newsFor(jo.userId)).toEqual(['Noor Haddad is still waiting for an evaluation']);
+  expect(await newsFor(club, jo.userId)).toEqual([
+    'Noor Haddad is still waiting for an evaluation',
+  ]);
   await open(requestId);
-  expect(await newsFor(playerId)).toEqual([
+  expect(await newsFor(club, playerId)).toEqual([
     'Your coach accepted your request for an evaluation',
     'Your coach accepted your request for an evaluation',
     'Your evaluation was cancelled. Your request still stands',

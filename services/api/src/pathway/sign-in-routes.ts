@@ -8,8 +8,8 @@ import {
 } from '@gainline/shared/pathway/player-sign-in';
 import { clientKind } from '@gainline/shared/people/account';
 import { z } from 'zod';
-import { handOverToken } from '../accounts/guards';
 import { startSignIn } from '../accounts/sign-ins';
+import { handOverToken } from '../accounts/token-carriers';
 import type { Routes } from '../http/routes';
 import { checkCode, checkDob, issueCode, mailCode } from './sign-in';
 

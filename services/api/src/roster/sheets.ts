@@ -1,4 +1,5 @@
 import { isAscii } from 'node:buffer';
+import { FILE_TOO_LARGE } from '@gainline/shared/admin/squad-import';
 import { MAX_ROSTER_BYTES } from '@gainline/shared/people/roster';
 import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
@@ -32,7 +33,7 @@ export class UnreadableRoster extends Error {}
 export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   if (bytes.length === 0) throw new UnreadableRoster('The file is empty.');
   if (bytes.length > MAX_ROSTER_BYTES) {
-    throw new UnreadableRoster('The file is larger than the limit of 2 MB.');
+    throw new UnreadableRoster(FILE_TOO_LARGE);
   }
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === OLD_EXCEL_SIGNATURE) {
