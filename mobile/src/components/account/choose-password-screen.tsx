@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { choosePassword } from '@/api/account';
-import { Banner } from '@/components/ui/banner';
 import { BrandGround } from '@/components/ui/brand-ground';
 import { Button } from '@/components/ui/button';
 import { useForm } from '@/components/ui/use-form';
@@ -23,8 +22,8 @@ export function ChoosePasswordScreen(): ReactElement {
     <BrandGround
       title="Choose a password"
       message="With your e-mail, it signs you in here and on your phone."
+      error={form.error}
     >
-      {form.error && <Banner tone="danger" message={form.error} />}
       <NewPasswordField label="Password" onSubmitEditing={submit} {...form.field('password')} />
       <Button label="Save and sign in" busy={form.busy} onPress={submit} />
     </BrandGround>

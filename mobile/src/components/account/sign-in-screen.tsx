@@ -1,6 +1,7 @@
 import { credentialsSchema } from '@gainline/shared/people/account';
 import { Redirect, router, useLocalSearchParams, type Href } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { signIn } from '@/api/account';
 import { Banner } from '@/components/ui/banner';
 import { BrandGround } from '@/components/ui/brand-ground';
@@ -9,7 +10,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
 import { serverAddressSchema } from '@/lib/server-address';
 import { useSession } from '@/lib/session';
-import { ServerField } from './server-field';
+import { SignInFields } from './sign-in-fields';
 
 const signInSchema = credentialsSchema.extend({ server: serverAddressSchema });
 
@@ -24,21 +25,26 @@ export function SignInScreen(): ReactElement {
     email: device?.lapsed?.email ?? '',
     password: '',
   });
+  const password = useRef<TextInput>(null);
   const submit = form.submit(signIn);
 
   if (device?.session) return <Redirect href={(OWN_PATH.test(next) ? next : '/') as Href} />;
   return (
-    <BrandGround title="Sign in" message="Use the account that your program gave you.">
+    <BrandGround
+      title="Sign in"
+      message="Use the account that your program gave you."
+      error={form.error}
+    >
       {device?.lapsed && !form.error && (
         <Banner
           tone="warning"
           message="Your sign-in has ended. Your work is safe on this device, and syncs when you sign in again."
         />
       )}
-      {form.error && <Banner tone="danger" message={form.error} />}
-      <ServerField {...form.field('server')} />
-      <TextField label="E-mail" kind="email" autoComplete="username" {...form.field('email')} />
+
+      <SignInFields field={form.field} onNext={() => password.current?.focus()} />
       <TextField
+        ref={password}
         label="Password"
         kind="password"
         autoComplete="current-password"

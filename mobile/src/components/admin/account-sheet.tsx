@@ -1,11 +1,11 @@
 import type { AdminAccount } from '@gainline/shared/admin/program-overview';
 import { useState, type ReactElement } from 'react';
 import { useRemoveAccount, useResetPassword, useSetRole } from '@/api/admin';
+import { ActionSheet } from '@/components/ui/action-sheet';
 import { Row, Rows } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { useMe } from '@/hooks/store/use-me';
-import { ActionSheet } from './action-sheet';
 import type { IssuedLink } from './link-sheet';
 
 interface Props {

@@ -1,5 +1,6 @@
 import type { AdminTeam } from '@gainline/shared/admin/program-overview';
 import { FILE_TOO_LARGE } from '@gainline/shared/admin/squad-import';
+import { counted } from '@gainline/shared/agenda/when';
 import { MAX_ROSTER_BYTES, type DateOrder } from '@gainline/shared/people/roster';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -7,15 +8,15 @@ import { useImportSquad, useSquadPreview } from '@/api/admin';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { choicesOf } from '@/components/ui/choice';
 import { RadioChips } from '@/components/ui/pills';
 import { Screen } from '@/components/ui/screen';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
+import { useAttempt } from '@/components/ui/use-form';
 import { base64Of, pickFile } from '@/lib/files';
-import { useAttempt } from './action-sheet';
 import { AdminPage } from './admin-page';
-import { choicesOf, countOfPlayers } from './choices';
 import { SquadReading } from './squad-reading';
 
 const TITLE = 'Import squad';
@@ -56,7 +57,7 @@ function SquadImport({ teams }: { teams: AdminTeam[] }): ReactElement {
   const submit = attempt.submit(async () => {
     if (!file || !teamId) return;
     const { added } = await importSquad({ ...file, teamId });
-    showToast(`Imported ${countOfPlayers(added)}`, 'success');
+    showToast(`Imported ${counted(added, 'player')}`, 'success');
     router.dismissTo('/admin?tab=players');
   });
 
@@ -74,7 +75,7 @@ function SquadImport({ teams }: { teams: AdminTeam[] }): ReactElement {
         preview && (
           <Button
             grow
-            label={obstacle || `Import ${countOfPlayers(newCount)}`}
+            label={obstacle || `Import ${counted(newCount, 'player')}`}
             disabled={Boolean(obstacle)}
             busy={attempt.busy}
             onPress={submit}

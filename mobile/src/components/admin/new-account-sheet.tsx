@@ -5,11 +5,11 @@ import {
 } from '@gainline/shared/admin/program-overview';
 import type { ReactElement } from 'react';
 import { useIssueAccount } from '@/api/admin';
-import { FormSheet } from '@/components/players/form-sheet';
+import { choicesOf } from '@/components/ui/choice';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { CheckChips, RadioChips } from '@/components/ui/pills';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
-import { choicesOf } from './choices';
 import type { IssuedLink } from './link-sheet';
 
 interface Props {

@@ -1,4 +1,5 @@
 import type { AdminPlayer, ProgramOverview } from '@gainline/shared/admin/program-overview';
+import { counted } from '@gainline/shared/agenda/when';
 import { matcherFor } from '@gainline/shared/text/matcher';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -7,19 +8,20 @@ import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { CheckRow } from '@/components/ui/check-row';
 import { toggled } from '@/components/ui/choice';
+import { dotted } from '@/components/ui/dotted';
 import { IconButton } from '@/components/ui/icon-button';
 import { HStack, VStack } from '@/components/ui/layout';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/metrics';
-import { countOfPlayers } from './choices';
-import { MoveSheet, PlayerDataSheet } from './player-sheets';
+import { MoveSheet } from './move-sheet';
+import { PlayerDataSheet } from './player-data-sheet';
 
 const aboveList = { paddingHorizontal: space.md, paddingTop: space.md };
 
 function captionOf({ position, dob, archived }: AdminPlayer): string {
-  return [position, dateInFull(dob), archived && 'archived'].filter(Boolean).join(' · ');
+  return dotted(position, dateInFull(dob), archived && 'archived');
 }
 
 export function PlayersTab({ program }: { program: ProgramOverview }): ReactElement {
@@ -52,7 +54,7 @@ export function PlayersTab({ program }: { program: ProgramOverview }): ReactElem
           <Button
             grow
             size="small"
-            label={ticked.length > 0 ? `Move ${countOfPlayers(ticked.length)}` : 'Tick to move'}
+            label={ticked.length > 0 ? `Move ${counted(ticked.length, 'player')}` : 'Tick to move'}
             disabled={ticked.length === 0}
             onPress={() => setOpen('move')}
           />

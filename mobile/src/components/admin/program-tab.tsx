@@ -4,7 +4,7 @@ import { downloadEvaluations } from '@/api/admin';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Row, Rows } from '@/components/ui/row';
-import { useAttempt } from './action-sheet';
+import { useAttempt } from '@/components/ui/use-form';
 
 export function ProgramTab(): ReactElement {
   const download = useAttempt();

@@ -1,15 +1,16 @@
 import type { SquadPreview } from '@gainline/shared/admin/squad-import';
+import { counted } from '@gainline/shared/agenda/when';
 import type { RosterColumn, RosterRemark } from '@gainline/shared/people/roster';
 import type { ReactElement } from 'react';
 import { dateInFull } from '@/components/progress/dates';
 import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
+import { dotted } from '@/components/ui/dotted';
 import { HStack } from '@/components/ui/layout';
 import { Row, Rows } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/colors';
-import { countOfPlayers } from './choices';
 
 const readings: Record<RosterColumn['readAs'], string> = {
   name: 'name',
@@ -42,7 +43,7 @@ export function SquadReading({ preview }: { preview: SquadPreview }): ReactEleme
         </Card>
       )}
       {players.length > 0 && (
-        <Card title={countOfPlayers(players.length)}>
+        <Card title={counted(players.length, 'player')}>
           {known.length > 0 && (
             <Text variant="caption">Those already in the program are left as they are.</Text>
           )}
@@ -54,7 +55,7 @@ export function SquadReading({ preview }: { preview: SquadPreview }): ReactEleme
                 <Row
                   key={row}
                   title={name}
-                  caption={[dateInFull(dob), position, email].filter(Boolean).join(' · ')}
+                  caption={dotted(dateInFull(dob), position, email)}
                   trailing={<Badge label={place ?? 'New'} tone={place ? 'neutral' : 'success'} />}
                 />
               );

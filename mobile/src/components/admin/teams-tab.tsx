@@ -4,16 +4,17 @@ import {
   type AdminTeam,
   type ProgramOverview,
 } from '@gainline/shared/admin/program-overview';
+import { counted } from '@gainline/shared/agenda/when';
 import { useState, type ReactElement } from 'react';
 import { useSaveTeam } from '@/api/admin';
-import { FormSheet } from '@/components/players/form-sheet';
 import { Card } from '@/components/ui/card';
+import { choicesOf } from '@/components/ui/choice';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { CheckChips } from '@/components/ui/pills';
 import { Row, Rows } from '@/components/ui/row';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
 import { newId } from '@/lib/ids';
-import { choicesOf, countOfPlayers } from './choices';
 
 export function TeamsTab({ program }: { program: ProgramOverview }): ReactElement {
   const { teams, accounts, players } = program;
@@ -23,7 +24,7 @@ export function TeamsTab({ program }: { program: ProgramOverview }): ReactElemen
   const captionOf = ({ id, coachIds }: AdminTeam): string => {
     const squad = players.filter(({ teamId, archived }) => teamId === id && !archived);
     const coaches = accounts.flatMap((each) => (coachIds.includes(each.id) ? each.name : []));
-    return `${countOfPlayers(squad.length)} · ${coaches.join(', ') || 'no coach yet'}`;
+    return `${counted(squad.length, 'player')} · ${coaches.join(', ') || 'no coach yet'}`;
   };
 
   return (

@@ -2,9 +2,7 @@ import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { editEvent } from '@gainline/shared/schedule/event-commands';
 import { eventFormSchema, fieldsOf } from '@gainline/shared/schedule/event-form';
 import { useState, type ReactElement } from 'react';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useForm } from '@/components/ui/use-form';
 import { useSave } from '@/hooks/store/use-record';
 import { useRow } from '@/hooks/store/use-rows';
@@ -27,14 +25,14 @@ export function EditEventSheet({ event, onClose }: Props): ReactElement {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Edit event"
-      dirty={form.dirty}
+      saveLabel="Save changes"
+      form={form}
+      onSave={submit}
       onClose={onClose}
-      footer={<Button grow label="Save changes" busy={form.busy} onPress={submit} />}
     >
-      {form.error && <Banner tone="danger" message={form.error} />}
       <EventInputs form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { dotted } from '@/components/ui/dotted';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -15,7 +16,7 @@ import { useRecord } from '@/hooks/store/use-record';
 import { useRow } from '@/hooks/store/use-rows';
 import { EditEventSheet } from './edit-event-sheet';
 import { FixtureCard, PlanCard } from './event-cards';
-import { dotted, eventKinds, slotText } from './event-wording';
+import { eventKinds, slotText } from './event-wording';
 import { MissingEvent } from './missing-event';
 import { QuickMoves } from './quick-moves';
 

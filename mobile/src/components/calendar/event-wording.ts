@@ -33,9 +33,7 @@ export function slotText(slot: Slot): string {
   return `${format(slot.start, 'EEE d MMM')}, ${hoursText(slot)}`;
 }
 
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+export { dotted } from '@/components/ui/dotted';
 
 export function spokenEvent(event: CalendarEvent): string {
   const kind = `${event.cancelled ? 'cancelled ' : ''}${event.type}`;

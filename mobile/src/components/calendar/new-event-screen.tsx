@@ -12,7 +12,9 @@ import { z } from 'zod';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { choicesOf } from '@/components/ui/choice';
 import { VStack } from '@/components/ui/layout';
+import { LeaveGuard } from '@/components/ui/leave-guard';
 import { RadioChips } from '@/components/ui/pills';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
@@ -26,7 +28,6 @@ import { useServerNow } from '@/hooks/store/use-server-now';
 import { newId } from '@/lib/ids';
 import { EventInputs, RepeatInputs } from './event-inputs';
 import { eventKinds, slotText } from './event-wording';
-import { LeaveGuard } from './leave-guard';
 
 const halfTypedSchema = z.custom<EventFields>();
 const types = eventTypeSchema.options.map((value) => ({ value, label: eventKinds[value].label }));
@@ -86,11 +87,7 @@ function NewEventForm({ teams, day }: { teams: Team[]; day: string | undefined }
       <Card>
         <VStack gap="ms">
           <RadioChips label="Type" options={types} {...form.field('type')} />
-          <RadioChips
-            label="Team"
-            options={teams.map(({ id, name }) => ({ value: id, label: name }))}
-            {...form.field('teamId')}
-          />
+          <RadioChips label="Team" options={choicesOf(teams)} {...form.field('teamId')} />
           <EventInputs form={form} />
           <RepeatInputs form={form} />
         </VStack>

@@ -2,6 +2,7 @@ import type { PillarReview, Review } from '@gainline/shared/evaluation/review';
 import { OVERRIDE_REASON_LIMIT } from '@gainline/shared/evaluation/seal';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
+import { dotted } from '@/components/ui/dotted';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -9,7 +10,7 @@ import { TextField } from '@/components/ui/text-field';
 import { Tile } from '@/components/ui/tile';
 import { useSealChoices } from '@/hooks/evaluation/use-seal-choices';
 import { BandPicker, BandWords } from './band-picker';
-import { dotted, markInWords, overLimit } from './wording';
+import { markInWords, overLimit } from './wording';
 
 interface Props {
   windowId: string;

@@ -4,26 +4,21 @@ import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/win
 import {
   cancelWindows,
   closeWindows,
-  extendWindows,
   takeOverWindows,
 } from '@gainline/shared/evaluation/window-commands';
-import { extensionForm } from '@gainline/shared/evaluation/window-form';
 import type { Command } from '@gainline/shared/protocol/command';
-import { dayAfter, dayOf, timeOf } from '@gainline/shared/schedule/local-time';
 import { useState, type ReactElement } from 'react';
-import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Divider, VStack } from '@/components/ui/layout';
 import { Row, Rows } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
-import { useForm } from '@/components/ui/use-form';
 import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
-import { useRecord, useSave } from '@/hooks/store/use-record';
+import { useRecord } from '@/hooks/store/use-record';
 import { useRows } from '@/hooks/store/use-rows';
+import { ExtendSheet } from './extend-sheet';
 import { StaffTally } from './staff-tally';
-import { ClosingFields } from './terms-fields';
 import { closingTime } from './wording';
 
 interface Props {
@@ -134,31 +129,5 @@ export function ManageSheet({ windows, onClose }: Props): ReactElement {
         </Rows>
       </VStack>
     </Sheet>
-  );
-}
-
-function ExtendSheet({ windows, onClose }: Props): ReactElement {
-  const save = useSave();
-  const latest = Math.max(...windows.map(({ closesAt }) => closesAt));
-  const form = useForm(extensionForm(latest), {
-    day: dayAfter(dayOf(latest), 1),
-    time: timeOf(latest),
-  });
-  const extend = form.submit(async ({ closesAt }) => {
-    await save(extendWindows(idsOf(windows), closesAt));
-    showToast('Extended', 'success');
-    onClose();
-  });
-  return (
-    <ConfirmSheet
-      title="Extend scoring"
-      confirmLabel="Extend"
-      busy={form.busy}
-      onConfirm={extend}
-      onClose={onClose}
-    >
-      <ClosingFields day={form.field('day')} time={form.field('time')} />
-      {form.error ? <Banner tone="danger" message={form.error} /> : null}
-    </ConfirmSheet>
   );
 }

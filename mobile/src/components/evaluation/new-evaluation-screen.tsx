@@ -1,16 +1,13 @@
 import { openWindow, openWindowOf } from '@gainline/shared/evaluation/window-commands';
 import { windowForm } from '@gainline/shared/evaluation/window-form';
 import type { Player } from '@gainline/shared/people/player';
-import { searchPlayers } from '@gainline/shared/people/player-search';
 import type { Team } from '@gainline/shared/people/team';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { CardList } from '@/components/ui/card-list';
-import { Row } from '@/components/ui/row';
+import { dotted } from '@/components/ui/dotted';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
 import { useForm } from '@/components/ui/use-form';
 import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
@@ -20,8 +17,9 @@ import { useRow, useRows } from '@/hooks/store/use-rows';
 import { newId } from '@/lib/ids';
 import { Identity } from './identity';
 import { NotHere } from './not-here';
+import { PlayerChooser } from './player-chooser';
 import { TermsCard, usualTerms } from './terms-fields';
-import { closingTime, dotted } from './wording';
+import { closingTime } from './wording';
 
 const TITLE = 'New evaluation';
 
@@ -33,45 +31,11 @@ interface Props {
 export function NewEvaluationScreen({ playerId, requestId }: Props): ReactElement {
   const player = useRow('players', playerId);
   const team = useRow('teams', player?.teamId);
-  if (!playerId) return <PlayerChooser />;
+  if (!playerId) return <PlayerChooser title={TITLE} />;
   if (!player || !team) {
     return <NotHere title={TITLE} message="This player is not in one of your teams." />;
   }
   return <WindowForm player={player} team={team} requestId={requestId} />;
-}
-
-function PlayerChooser(): ReactElement {
-  const rows = useRows('players', 'teams');
-  const [query, setQuery] = useState('');
-  const active = rows.all('players').filter(({ archived }) => !archived);
-  return (
-    <Screen
-      title={TITLE}
-      body="list"
-      pinned={<SearchField label="Search players" value={query} onChange={setQuery} />}
-    >
-      <CardList
-        title="Choose a player"
-        items={searchPlayers(active, query)}
-        keyOf={({ id }) => id}
-        renderItem={({ id, name, position, teamId }) => (
-          <Row
-            title={name}
-            caption={dotted(position, rows.get('teams', teamId)?.name)}
-            onPress={() => router.setParams({ playerId: id })}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon="people-outline"
-            title="No players found"
-            message="Check the spelling, or add the player first."
-            action={{ label: 'Go to Players', onPress: () => router.replace('/players') }}
-          />
-        }
-      />
-    </Screen>
-  );
 }
 
 function WindowForm({ player, team, requestId }: Props & { player: Player; team: Team }) {

@@ -10,16 +10,15 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CheckRow } from '@/components/ui/check-row';
-import { toggled } from '@/components/ui/choice';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { choicesOf, toggled } from '@/components/ui/choice';
 import { VStack } from '@/components/ui/layout';
+import { LeaveGuard } from '@/components/ui/leave-guard';
 import { RadioChips } from '@/components/ui/pills';
 import { Rows } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
-import { useGoBack } from '@/components/ui/use-go-back';
 import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useMyTeams } from '@/hooks/players/use-my-teams';
 import { useEngine } from '@/hooks/store/use-engine';
@@ -40,8 +39,7 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
   const now = useWindowClock();
   const rows = useRows('players', 'windows');
   const save = useSave();
-  const goBack = useGoBack('/evaluate');
-  const [leaving, setLeaving] = useState(false);
+  const [opened, setOpened] = useState(false);
 
   const squadOf = (teamId: string) =>
     rows
@@ -70,6 +68,7 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
   const open = form.submit(async (round) => {
     const id = newId();
     await save(openRound({ ...round, id }));
+    setOpened(true);
     router.replace(`/round/${id}`);
   });
   const problem =
@@ -81,7 +80,7 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
   return (
     <Screen
       title="New round"
-      onBack={form.dirty ? () => setLeaving(true) : goBack}
+
       bottomBar={
         <VStack grow>
           {problem ? <Banner tone="danger" message={problem} /> : null}
@@ -99,7 +98,7 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
           {teams.length > 1 && (
             <RadioChips
               label="Team"
-              options={teams.map(({ id, name }) => ({ value: id, label: name }))}
+              options={choicesOf(teams)}
               value={team.id}
               onChange={chooseTeam}
             />
@@ -134,16 +133,7 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
           ))}
         </Rows>
       </Card>
-      <ConfirmSheet
-        danger
-        visible={leaving}
-        title="Discard this round?"
-        message="It has not been opened yet."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={goBack}
-        onClose={() => setLeaving(false)}
-      />
+      <LeaveGuard active={form.dirty && !form.busy && !opened} />
     </Screen>
   );
 }

@@ -1,25 +1,23 @@
-import { reviewOf, type Review } from '@gainline/shared/evaluation/review';
+import { reviewOf } from '@gainline/shared/evaluation/review';
 import { COMMENT_LIMIT } from '@gainline/shared/evaluation/score-sheet';
-import { coachName, namesInWords } from '@gainline/shared/evaluation/staff-names';
-import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
 import { useState, type ReactElement } from 'react';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { dotted } from '@/components/ui/dotted';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useSealChoices, useSealWasRefused } from '@/hooks/evaluation/use-seal-choices';
+import { useSealChoices } from '@/hooks/evaluation/use-seal-choices';
 import { useEvaluationRows } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
-import { useRows } from '@/hooks/store/use-rows';
 import { FinalBandSheet } from './final-band-sheet';
 import { Identity } from './identity';
 import { ManagedScreen } from './managed-screen';
+import { ReviewBanners } from './review-banners';
 import { SealSheet, type Seen } from './seal-sheet';
 import { StaffComments, UncountedScores } from './staff-notes';
 import { StaffTable } from './staff-table';
 import type { SubjectProps } from './subject';
-import { dotted, overLimit, submittedCount } from './wording';
+import { overLimit, submittedCount } from './wording';
 
 /** A closed window: the lead settles and seals it, and the others look on. */
 export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
@@ -105,59 +103,5 @@ export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
         </SealSheet>
       )}
     </ManagedScreen>
-  );
-}
-
-function ReviewBanners({ window, review }: { window: EvaluationWindow; review: Review }) {
-  const { userId } = useEngine();
-  const rows = useRows('users');
-  const wasRefused = useSealWasRefused(window.id);
-  const { awaitedIds, unsubmittedIds } = review;
-  const leads = window.leadCoachId === userId;
-  const mayRead = leads || window.submittedBy.includes(userId);
-
-  return (
-    <>
-      {leads && wasRefused && (
-        <Banner
-          tone="warning"
-          title="Take a second look"
-          message="Your seal was not accepted. Your overrides and summary are kept: check them against these scores and seal again."
-        />
-      )}
-      {!leads && (
-        <Banner
-          icon="lock-open-outline"
-          title={`Waiting for ${coachName(rows, window.leadCoachId)} to seal`}
-          message={
-            mayRead
-              ? 'Scoring has closed. The lead may change a default.'
-              : 'Scoring has closed. Only the lead and the coaches who submitted see the scores.'
-          }
-        />
-      )}
-      {mayRead && awaitedIds.length > 0 && (
-        <Banner
-          tone="warning"
-          icon="cloud-download-outline"
-          title={`Scores from ${namesInWords(rows, awaitedIds, userId)} are not on this device yet`}
-          message="They arrive at the next sync. Until then the defaults leave them out, and it cannot be sealed."
-        />
-      )}
-      {window.submittedBy.length === 0 ? (
-        <Banner
-          tone="warning"
-          title="Nobody submitted a score"
-          message="One may still arrive from a phone that had no signal. Otherwise the lead can cancel this under Staff and options."
-        />
-      ) : (
-        unsubmittedIds.length > 0 && (
-          <Banner
-            icon="person-outline"
-            message={`Not submitted by ${namesInWords(rows, unsubmittedIds, userId)}.`}
-          />
-        )
-      )}
-    </>
   );
 }

@@ -2,9 +2,9 @@ import { counted } from '@gainline/shared/agenda/when';
 import { tallyByCoach } from '@gainline/shared/evaluation/round';
 import { namesInWords } from '@gainline/shared/evaluation/staff-names';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { ActionSheet } from '@/components/ui/action-sheet';
 import { Banner } from '@/components/ui/banner';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useSeal } from '@/hooks/evaluation/use-seal-choices';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRows } from '@/hooks/store/use-rows';
@@ -25,23 +25,22 @@ export function SealSheet({ seen, onClose, children }: Props): ReactElement {
   const { userId } = useEngine();
   const rows = useRows('users');
   const seal = useSeal();
-  const [busy, setBusy] = useState(false);
+
   const behind = tallyByCoach(seen.map(({ window }) => window))
     .filter(({ submitted, asked }) => submitted < asked)
     .map(({ coachId }) => coachId);
 
   const confirm = async () => {
-    setBusy(true);
     await seal(seen.map(({ window, basedOn }) => ({ windowId: window.id, basedOn })));
     onClose();
   };
   return (
-    <ConfirmSheet
+    <ActionSheet
       title={seen.length > 1 ? `Seal ${counted(seen.length, 'evaluation')}?` : 'Seal for good?'}
       message="A seal goes on the player's record and can never be changed. A mistake takes a new evaluation to correct."
       confirmLabel="Seal"
       cancelLabel="Not yet"
-      busy={busy}
+
       onConfirm={confirm}
       onClose={onClose}
     >
@@ -53,6 +52,6 @@ export function SealSheet({ seen, onClose, children }: Props): ReactElement {
         />
       )}
       {children}
-    </ConfirmSheet>
+    </ActionSheet>
   );
 }

@@ -11,16 +11,17 @@ import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { dotted } from '@/components/ui/dotted';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { Tile } from '@/components/ui/tile';
 import { useForgetChoicesOnce } from '@/hooks/evaluation/use-seal-choices';
+import { useTakes } from '@/hooks/evaluation/use-takes';
 import { useEvaluationRows } from '@/hooks/evaluation/use-window-rows';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
 import { useEngine } from '@/hooks/store/use-engine';
-import { useRowsUnder } from '@/hooks/store/use-rows';
 import { BandPicker, BandWords } from './band-picker';
 import { Identity } from './identity';
 import { ManagedScreen } from './managed-screen';
@@ -28,7 +29,6 @@ import { PublishSheet } from './publish-sheet';
 import { StaffComments, UncountedScores } from './staff-notes';
 import { StaffTable } from './staff-table';
 import type { SubjectProps } from './subject';
-import { dotted } from './wording';
 
 export function SealedScreen({
   window,
@@ -40,9 +40,7 @@ export function SealedScreen({
   const rows = useEvaluationRows();
   const review = reviewOf(rows, window, userId);
   const isPending = useUnsentSeals().includes(seal.id);
-  const takes = useRowsUnder('takes', player.id)
-    .filter(({ evaluationId }) => evaluationId === seal.id)
-    .sort((a, b) => a.createdAt - b.createdAt);
+  const takes = useTakes(seal);
   const [publishing, setPublishing] = useState(false);
   useForgetChoicesOnce(!isPending, seal.id);
 

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { dotted } from '@/components/ui/dotted';
 import { VStack } from '@/components/ui/layout';
 import { Rows } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
@@ -15,7 +16,7 @@ import { space } from '@/constants/metrics';
 import { useTypedComments } from '@/hooks/evaluation/use-typed-comments';
 import { useEvaluationRows } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
-import { dotted, markInWords } from './wording';
+import { markInWords } from './wording';
 
 const pillarsOf = (review: Review): Pillar[] => review.pillars.map(({ pillar }) => pillar);
 

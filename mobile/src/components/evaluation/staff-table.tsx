@@ -3,13 +3,14 @@ import { monograms } from '@gainline/shared/evaluation/staff-names';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { dotted } from '@/components/ui/dotted';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Rows } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
 import { space } from '@/constants/metrics';
 import { useEngine } from '@/hooks/store/use-engine';
-import { dotted, markInWords } from './wording';
+import { markInWords } from './wording';
 
 interface Props {
   review: Review;

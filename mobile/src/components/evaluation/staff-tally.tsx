@@ -3,10 +3,10 @@ import { coachName } from '@gainline/shared/evaluation/staff-names';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
+import { dotted } from '@/components/ui/dotted';
 import { Row, Rows } from '@/components/ui/row';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRows } from '@/hooks/store/use-rows';
-import { dotted } from './wording';
 
 /** Who has submitted. */
 export function StaffTally({ windows }: { windows: readonly EvaluationWindow[] }): ReactElement {

@@ -36,6 +36,4 @@ export function overLimit(text: string, limit: number): string | undefined {
   return text.length > limit ? `Use at most ${limit} characters.` : undefined;
 }
 
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+export { dotted } from '@/components/ui/dotted';

@@ -1,7 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { Screen } from '@/components/ui/screen';
-import { EmptyState, LoadingState } from '@/components/ui/states';
+import { MissingEvent } from '@/components/calendar/missing-event';
 import { useMatchDay, type MatchDay } from '@/hooks/match/use-match-day';
 import { useSyncStatus } from '@/hooks/store/use-sync-status';
 
@@ -20,18 +19,5 @@ export function MatchRoute({ screen: Shown }: { screen: ComponentType<MatchProps
   // An old match's actions are read from storage last. Until then it would look unplayed.
   if (day && !(loading && day.match.format && day.state.timeline.length === 0))
     return <Shown day={day} />;
-  return (
-    <Screen title="Match">
-      {loading ? (
-        <LoadingState />
-      ) : (
-        <EmptyState
-          icon="american-football-outline"
-          title="Match not found"
-          message="It belongs to a team that you do not coach, or has not reached this phone yet."
-          action={{ label: 'Open the calendar', onPress: () => router.navigate('/calendar') }}
-        />
-      )}
-    </Screen>
-  );
+  return <MissingEvent title="Match" />;
 }

@@ -2,8 +2,10 @@ import { groupBy } from '@gainline/shared/collections/group-by';
 import type { Pathway, PathwayMatch } from '@gainline/shared/pathway/pathway';
 import { format } from 'date-fns/format';
 import type { ComponentProps, ReactElement } from 'react';
+import { eventKinds } from '@/components/calendar/event-wording';
 import { Badge } from '@/components/ui/badge';
 import { CardList } from '@/components/ui/card-list';
+import { dotted } from '@/components/ui/dotted';
 import { HStack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
@@ -39,12 +41,6 @@ function Sections<Item extends { id: string }>(props: SectionsProps<Item>): Reac
 
 const monthOf = ({ start }: { start: number }): string => format(start, 'MMMM yyyy');
 
-const eventIcons = {
-  training: 'stopwatch-outline',
-  match: 'american-football-outline',
-  event: 'calendar-outline',
-} as const;
-
 export function ScheduleTab({ pathway, onRefresh }: Props): ReactElement {
   return (
     <Sections
@@ -52,9 +48,9 @@ export function ScheduleTab({ pathway, onRefresh }: Props): ReactElement {
       items={pathway.schedule}
       titleOf={monthOf}
       rowOf={({ type, title, start, location, cancelled }) => ({
-        icon: eventIcons[type],
+        icon: eventKinds[type].icon,
         title,
-        caption: [format(start, 'EEE d MMM'), location].filter(Boolean).join(' · '),
+        caption: dotted(format(start, 'EEE d MMM'), location),
         ...(cancelled
           ? { trailing: <Badge tone="danger" label="Cancelled" /> }
           : { value: format(start, 'HH:mm') }),
@@ -86,12 +82,10 @@ export function GoalsTab({ pathway: { goals }, onRefresh }: Props): ReactElement
       rowOf={({ text, status, proposedBy, dueDate }) => ({
         icon: goalSections[status].icon,
         title: text,
-        caption: [
+        caption: dotted(
           proposedBy === 'player' ? 'Proposed by you' : 'Set by your coach',
           dueDate && `due ${dateInFull(dueDate)}`,
-        ]
-          .filter(Boolean)
-          .join(' · '),
+        ),
       })}
       empty={{
         icon: 'flag-outline',

@@ -4,11 +4,11 @@ import { newRequestSchema, newTakeSchema } from '@gainline/shared/pathway/player
 import { derivedId } from '@gainline/shared/protocol/derived-id';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAddTake, useAskForEvaluation, useProposeGoal } from '@/api/pathway';
-import { blankAsNull, FormSheet } from '@/components/players/form-sheet';
 import { DateField } from '@/components/ui/date-field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
-import { useForm, type Form } from '@/components/ui/use-form';
+import { blankAsNull, useForm, type Form } from '@/components/ui/use-form';
 import { newId } from '@/lib/ids';
 
 interface Closable {

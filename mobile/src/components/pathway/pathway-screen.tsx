@@ -3,6 +3,7 @@ import type { Pathway } from '@gainline/shared/pathway/pathway';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
+import { dotted } from '@/components/ui/dotted';
 import { VStack } from '@/components/ui/layout';
 import { Pills } from '@/components/ui/pills';
 import { Screen } from '@/components/ui/screen';
@@ -72,7 +73,7 @@ function PathwayTabs({ pathway, refresh }: { pathway: Pathway; refresh: () => un
               {name}
             </Text>
             <Text variant="caption" align="center" numberOfLines={2}>
-              {[position, teamName, programName].filter(Boolean).join(' · ')}
+              {dotted(position, teamName, programName)}
             </Text>
           </VStack>
           <Pills

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { usePathway } from '@/api/pathway';
+import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row, Rows } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -39,7 +39,7 @@ export function PlayerAccountScreen(): ReactElement {
         label="Sign out"
         onPress={() => setLeaving(true)}
       />
-      <ConfirmSheet
+      <ActionSheet
         visible={leaving}
         title="Sign out?"
         message="You will need a new code to sign in again."

@@ -7,8 +7,7 @@ import {
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { requestCode, verifyCode, verifyDob, type Applicant } from '@/api/pathway-sign-in';
-import { ServerField } from '@/components/account/server-field';
-import { Banner } from '@/components/ui/banner';
+import { SignInFields } from '@/components/account/sign-in-fields';
 import { BrandGround } from '@/components/ui/brand-ground';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
@@ -55,17 +54,9 @@ function EmailStep({ applicant, goTo }: StepProps): ReactElement {
     <BrandGround
       title="Player sign-in"
       message="You need no account. Enter the e-mail that your coach has on file, and we will send you a code."
+      error={form.error}
     >
-      {form.error && <Banner tone="danger" message={form.error} />}
-      <ServerField {...form.field('server')} />
-      <TextField
-        label="E-mail"
-        kind="email"
-        autoComplete="email"
-        returnKeyType="send"
-        onSubmitEditing={submit}
-        {...form.field('email')}
-      />
+      <SignInFields field={form.field} onNext={submit} />
       <Button label="Send code" busy={form.busy} onPress={submit} />
       <Button variant="link" label="Are you a coach?" onPress={goBack} />
     </BrandGround>
@@ -81,8 +72,8 @@ function CodeStep({ applicant, goTo }: StepProps): ReactElement {
     <BrandGround
       title="Enter your code"
       message={`If a pathway is shared with ${applicant.email}, a code is on its way. It lasts ${CODE_MINUTES} minutes.`}
+      error={form.error}
     >
-      {form.error && <Banner tone="danger" message={form.error} />}
       <TextField
         label="6-digit code"
         kind="code"
@@ -104,8 +95,11 @@ function DobStep({ applicant, goTo, ticket }: StepProps & { ticket: string }): R
   const form = useForm(dobAnswerSchema, { dob: '' });
   const submit = form.submit(({ dob }) => verifyDob(applicant, ticket, dob));
   return (
-    <BrandGround title="One last check" message="Confirm that this is your pathway.">
-      {form.error && <Banner tone="danger" message={form.error} />}
+    <BrandGround
+      title="One last check"
+      message="Confirm that this is your pathway."
+      error={form.error}
+    >
       <DateField label="Date of birth" {...form.field('dob')} />
       <Button label="Open my pathway" busy={form.busy} onPress={submit} />
       <Button

@@ -2,10 +2,10 @@ import { goalDetailsSchema, type Goal } from '@gainline/shared/pathway/goal';
 import { addGoal, editGoal } from '@gainline/shared/progress/development-commands';
 import type { ReactElement } from 'react';
 import { DateField } from '@/components/ui/date-field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
-import { useForm } from '@/components/ui/use-form';
+import { blankAsNull, useForm } from '@/components/ui/use-form';
 import { useSave } from '@/hooks/store/use-record';
-import { blankAsNull, FormSheet } from './form-sheet';
 
 const { text, dueDate } = goalDetailsSchema.shape;
 const formSchema = goalDetailsSchema.extend({ dueDate: blankAsNull(dueDate) });

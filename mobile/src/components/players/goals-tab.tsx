@@ -1,27 +1,20 @@
-import type { EvaluationRequest } from '@gainline/shared/pathway/evaluation-request';
 import type { Goal } from '@gainline/shared/pathway/goal';
 import type { Player } from '@gainline/shared/people/player';
-import {
-  answerWithOpenWindow,
-  declineRequest,
-  setGoalStatus,
-} from '@gainline/shared/progress/development-commands';
-import { router } from 'expo-router';
+import { setGoalStatus } from '@gainline/shared/progress/development-commands';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { dateInBrief } from '@/components/progress/dates';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Rows } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/metrics';
 import { useToday } from '@/hooks/players/use-today';
-import { useUnsealedWindows } from '@/hooks/players/use-unsealed-windows';
 import { useRecord } from '@/hooks/store/use-record';
 import { useRowsUnder } from '@/hooks/store/use-rows';
+import { ProposalCard, RequestCard } from './answer-cards';
 import { GoalSheet } from './goal-sheet';
 
 const sections = [
@@ -77,78 +70,6 @@ export function GoalsTab({ player }: { player: Player }): ReactElement {
         <GoalSheet playerId={player.id} goal={sheet.goal} onClose={() => setSheet(undefined)} />
       )}
     </>
-  );
-}
-
-function RequestCard({ request, today }: { request: EvaluationRequest; today: string }) {
-  const { id, playerId, note, createdAt } = request;
-  const record = useRecord();
-  const open = useUnsealedWindows(playerId).find(({ status }) => status === 'open');
-  const [declining, setDeclining] = useState(false);
-  const evaluate = () =>
-    open
-      ? record(answerWithOpenWindow(id))
-      : router.push(`/evaluation/new?playerId=${playerId}&requestId=${id}`);
-  return (
-    <Card title="Evaluation request">
-      <Text>{note || 'They would like a new evaluation.'}</Text>
-      <Text variant="caption">
-        {`Asked ${dateInBrief(createdAt, today)}${open ? ' · An evaluation is already open' : ''}`}
-      </Text>
-      <HStack>
-        <Button
-          grow
-          size="small"
-          variant="quiet"
-          label="Decline"
-          spokenLabel="Decline request"
-          onPress={() => setDeclining(true)}
-        />
-        <Button
-          grow
-          size="small"
-          label={open ? 'Use the open one' : 'New evaluation'}
-          onPress={evaluate}
-        />
-      </HStack>
-      <ConfirmSheet
-        danger
-        visible={declining}
-        title="Decline this request?"
-        message="The player sees that it was declined, and can ask again."
-        confirmLabel="Decline"
-        onConfirm={() => record(declineRequest(id))}
-        onClose={() => setDeclining(false)}
-      />
-    </Card>
-  );
-}
-
-function ProposalCard({ goal, today }: { goal: Goal; today: string }) {
-  const record = useRecord();
-  const due = goal.dueDate ? ` · Due ${dateInBrief(goal.dueDate, today)}` : '';
-  return (
-    <Card title="Proposed goal">
-      <Text>{goal.text}</Text>
-      <Text variant="caption">{`Proposed ${dateInBrief(goal.createdAt, today)}${due}`}</Text>
-      <HStack>
-        <Button
-          grow
-          size="small"
-          variant="quiet"
-          label="Decline"
-          spokenLabel={`Decline goal: ${goal.text}`}
-          onPress={() => record(setGoalStatus(goal.id, 'declined'))}
-        />
-        <Button
-          grow
-          size="small"
-          label="Accept"
-          spokenLabel={`Accept goal: ${goal.text}`}
-          onPress={() => record(setGoalStatus(goal.id, 'active'))}
-        />
-      </HStack>
-    </Card>
   );
 }
 

@@ -15,8 +15,9 @@ import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/metrics';
+import { useTakes } from '@/hooks/evaluation/use-takes';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
-import { useRow, useRows, useRowsUnder } from '@/hooks/store/use-rows';
+import { useRow, useRows } from '@/hooks/store/use-rows';
 import { UnderWay } from './under-way';
 
 export function HistoryTab({ player }: { player: Player }): ReactElement {
@@ -51,9 +52,7 @@ export function HistoryTab({ player }: { player: Player }): ReactElement {
 
 function SealedEntry({ seal, pending }: { seal: Seal; pending: boolean }): ReactElement {
   const roundName = useRow('windows', seal.id)?.roundName;
-  const takes = useRowsUnder('takes', seal.playerId)
-    .filter(({ evaluationId }) => evaluationId === seal.id)
-    .sort((a, b) => a.createdAt - b.createdAt);
+  const takes = useTakes(seal);
   const date = dateInFull(seal.sealedAt);
   const stage = pending ? 'Seal pending' : seal.publishedAt === null ? 'Sealed' : 'Published';
   return (

@@ -1,8 +1,9 @@
 import { ageOn } from '@gainline/shared/people/age';
 import type { Player } from '@gainline/shared/people/player';
 import type { Team } from '@gainline/shared/people/team';
+import { dotted } from '@/components/ui/dotted';
 
 /** Such as "Fly-half · 18 · U18", with the age that the player is on `day`. */
 export function identityLine(player: Player, team: Team | undefined, day: string): string {
-  return [player.position, ageOn(day, player.dob), team?.name].filter(Boolean).join(' · ');
+  return dotted(player.position, ageOn(day, player.dob), team?.name);
 }

@@ -3,16 +3,17 @@ import { addPlayer, editPlayer } from '@gainline/shared/people/player-commands';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Banner } from '@/components/ui/banner';
+import { choicesOf } from '@/components/ui/choice';
 import { DateField } from '@/components/ui/date-field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { RadioChips } from '@/components/ui/pills';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
-import { useForm } from '@/components/ui/use-form';
+import { blankAsNull, useForm } from '@/components/ui/use-form';
 import { useMyTeams } from '@/hooks/players/use-my-teams';
 import { useToday } from '@/hooks/players/use-today';
 import { useSave } from '@/hooks/store/use-record';
 import { newId } from '@/lib/ids';
-import { blankAsNull, FormSheet } from './form-sheet';
 
 const { dob, email, position } = playerDetailsSchema.shape;
 
@@ -68,11 +69,7 @@ export function PlayerSheet({ player, teamId, onClose }: Props): ReactElement {
     >
       <TextField label="Name" kind="name" autoComplete="off" {...form.field('name')} />
       {!opened && teams.length > 1 && (
-        <RadioChips
-          label="Team"
-          options={teams.map(({ id, name }) => ({ value: id, label: name }))}
-          {...form.field('teamId')}
-        />
+        <RadioChips label="Team" options={choicesOf(teams)} {...form.field('teamId')} />
       )}
       <DateField label="Date of birth" max={today} {...form.field('dob')} />
       <TextField label="Position (optional)" {...form.field('position')} />

@@ -13,6 +13,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardList } from '@/components/ui/card-list';
+import { choicesOf } from '@/components/ui/choice';
 import { Pills } from '@/components/ui/pills';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
@@ -53,7 +54,7 @@ export function SquadGridScreen(): ReactElement {
           {team && teams.length > 1 && (
             <Pills
               label="Teams"
-              options={teams.map(({ id, name }) => ({ value: id, label: name }))}
+              options={choicesOf(teams)}
               value={team.id}
               onChange={(id) => router.setParams({ team: id })}
             />

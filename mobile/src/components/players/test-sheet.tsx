@@ -6,12 +6,12 @@ import {
 import { addTestResult, editTestResult } from '@gainline/shared/progress/development-commands';
 import type { ReactElement } from 'react';
 import { DateField } from '@/components/ui/date-field';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { HStack } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
 import { useToday } from '@/hooks/players/use-today';
 import { useSave } from '@/hooks/store/use-record';
-import { FormSheet } from './form-sheet';
 
 const formSchema = testDetailsSchema.extend({
   value: typedNumber.pipe(testDetailsSchema.shape.value),

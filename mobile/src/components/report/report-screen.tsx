@@ -1,18 +1,17 @@
 import { dayIn } from '@gainline/shared/people/age';
 import { programOf } from '@gainline/shared/people/program';
 import { progressAt } from '@gainline/shared/progress/record';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { identityLine } from '@/components/players/identity-line';
 import { PlayerName } from '@/components/players/player-name';
 import { dateInFull } from '@/components/progress/dates';
 import { BandsCard, NextStepCard, RadarCard } from '@/components/progress/progress-cards';
+import { NotOnDevice } from '@/components/sync/not-on-device';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { VStack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState, LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
@@ -33,18 +32,11 @@ export function ReportScreen({ sealId }: { sealId: string }): ReactElement {
   // Until earlier seasons are read, the report could lack its comparison.
   if (!historyLoaded || !progress || !player || !program) {
     return (
-      <Screen title="Report">
-        {historyLoaded ? (
-          <EmptyState
-            icon="document-text-outline"
-            title="No report here"
-            message="A report needs a sealed evaluation of a player in one of your teams."
-            action={{ label: 'See all players', onPress: () => router.replace('/players') }}
-          />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
+      <NotOnDevice
+        title="Report"
+        tab="players"
+        message="A report needs a sealed evaluation of a player in one of your teams."
+      />
     );
   }
 

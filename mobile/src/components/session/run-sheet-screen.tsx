@@ -10,11 +10,11 @@ import {
 } from '@gainline/shared/schedule/run';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { dotted } from '@/components/calendar/event-wording';
 import { MissingEvent } from '@/components/calendar/missing-event';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { dotted } from '@/components/ui/dotted';
 import { Icon } from '@/components/ui/icon';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Row, Rows } from '@/components/ui/row';

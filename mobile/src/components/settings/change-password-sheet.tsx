@@ -4,9 +4,7 @@ import { z } from 'zod';
 import { changePassword } from '@/api/account';
 import { ApiError } from '@/api/call-server';
 import { NewPasswordField } from '@/components/account/new-password-field';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useForm } from '@/components/ui/use-form';
@@ -32,12 +30,13 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
   );
 
   return (
-    <Sheet
+    <FormSheet
       title="Change password"
+      saveLabel="Save password"
+      form={form}
+      onSave={submit}
       onClose={onClose}
-      footer={<Button grow label="Save password" busy={form.busy} onPress={submit} />}
     >
-      {form.error && <Banner tone="danger" message={form.error} />}
       <TextField
         label="Current password"
         kind="password"
@@ -45,6 +44,6 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
         {...form.field('current')}
       />
       <NewPasswordField label="New password" onSubmitEditing={submit} {...form.field('password')} />
-    </Sheet>
+    </FormSheet>
   );
 }

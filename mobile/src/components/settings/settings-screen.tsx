@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { Identity } from '@/components/evaluation/identity';
 import { NotificationSettings } from '@/components/notifications/notification-settings';
 import { RefusedWorkCard } from '@/components/sync/refused-work-card';
 import { SyncCard } from '@/components/sync/sync-card';
 import { Card } from '@/components/ui/card';
-import { VStack } from '@/components/ui/layout';
+import { dotted } from '@/components/ui/dotted';
 import { Row, Rows } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/store/use-me';
 import { useAllRows } from '@/hooks/store/use-rows';
 import { useSession } from '@/lib/session';
@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactElement {
   const closeSheet = (): void => setSheet(undefined);
 
   return (
-    <Screen title="Settings" right="none" pinned={<Identity />}>
+    <Screen title="Settings" right="none" pinned={<SignedInAs />}>
       <RefusedWorkCard />
       <SyncCard />
       <NotificationSettings />
@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactElement {
             <Row
               icon="shield-checkmark-outline"
               title="Program admin"
-              caption="Coaches, teams, squad import and the standard"
+              caption="Coaches, teams, squad import and the Standard"
               onPress={() => router.push('/admin')}
             />
           )}
@@ -50,18 +50,9 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-function Identity(): ReactElement | null {
+function SignedInAs(): ReactElement | null {
   const session = useSession(({ device }) => device?.session);
   const [program] = useAllRows('programs');
   if (session?.kind !== 'coach') return null;
-  return (
-    <VStack gap="xs" align="center">
-      <Text variant="display" align="center">
-        {session.name}
-      </Text>
-      <Text variant="caption" align="center">
-        {[session.email, program?.name].filter(Boolean).join(' · ')}
-      </Text>
-    </VStack>
-  );
+  return <Identity name={session.name} caption={dotted(session.email, program?.name)} />;
 }

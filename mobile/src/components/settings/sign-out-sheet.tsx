@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
+import { ActionSheet } from '@/components/ui/action-sheet';
 import { Banner } from '@/components/ui/banner';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { showToast } from '@/components/ui/toast';
 import { useSyncStatus } from '@/hooks/store/use-sync-status';
 import { signOut } from '@/lib/session';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const pending = useSyncStatus((status) => status.pending);
   return (
-    <ConfirmSheet
+    <ActionSheet
       danger
       title="Sign out?"
       message="Your teams' data is cleared from this device, and you need a signal to sign in again."
       confirmLabel={pending > 0 ? 'Sign out anyway' : 'Sign out'}
       onClose={onClose}
-      onConfirm={() =>
-        signOut().catch(() => showToast('Sign-out did not finish. Try again.', 'danger'))
-      }
+      onConfirm={signOut}
     >
       {pending > 0 && (
         <Banner
@@ -25,6 +22,6 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
           message="Unsent work stays on this device, and syncs when you next sign in here. Nobody else can see or send it."
         />
       )}
-    </ConfirmSheet>
+    </ActionSheet>
   );
 }

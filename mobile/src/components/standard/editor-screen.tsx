@@ -36,7 +36,7 @@ export function StandardEditorScreen(): ReactElement {
           icon="lock-closed-outline"
           title="For admins"
           message="Your program's admins edit the Standard in the web version."
-          action={{ label: 'Read the Standard', onPress: () => router.replace('/standard') }}
+          action={{ label: 'Read the Standard', onPress: () => router.dismissTo('/standard') }}
         />
       )}
     </Screen>

@@ -12,17 +12,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { columnWidth, radius, space } from '@/constants/metrics';
 import { useDocumentTitle } from '@/lib/document-title';
+import { Banner } from './banner';
 import { VStack } from './layout';
 import { Text } from './text';
 
 interface Props {
   title: string;
   message?: string;
+  /** Why the form was not accepted. */
+  error?: string;
   children: ReactNode;
 }
 
 /** The scaffold of screens seen before signing in: the wordmark on green, the form on a sheet. */
-export function BrandGround({ title, message, children }: Props): ReactElement {
+export function BrandGround({ title, message, error, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const focused = useIsFocused();
@@ -72,6 +75,7 @@ export function BrandGround({ title, message, children }: Props): ReactElement {
             </Text>
             {message ? <Text color="secondary">{message}</Text> : null}
           </VStack>
+          {error ? <Banner tone="danger" message={error} /> : null}
           {children}
         </VStack>
       </ScrollView>

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Banner } from './banner';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -13,6 +14,8 @@ interface Props {
   onClose: () => void;
   danger?: boolean;
   busy?: boolean;
+  /** Why the last try failed. */
+  error?: string;
   large?: boolean;
   children?: ReactNode;
 }
@@ -25,6 +28,7 @@ export function ConfirmSheet({
   onConfirm,
   danger,
   busy,
+  error,
   children,
   ...sheet
 }: Props): ReactElement {
@@ -46,6 +50,7 @@ export function ConfirmSheet({
         </>
       }
     >
+      {error ? <Banner tone="danger" message={error} /> : null}
       {message ? <Text color="secondary">{message}</Text> : null}
       {children}
     </Sheet>

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { ZodType } from 'zod';
+import { z } from 'zod';
 
 type Errors<Values> = Partial<Record<keyof Values, string>>;
 
@@ -22,7 +22,7 @@ export interface Form<Values, Parsed> {
 
 /** Holds what was typed, and checks it against `schema` on submit. A failure clears nothing. */
 export function useForm<Values extends object, Parsed>(
-  schema: ZodType<Parsed>,
+  schema: z.ZodType<Parsed>,
   initial: Values,
 ): Form<Values, Parsed> {
   const [start, setStart] = useState(initial);
@@ -78,6 +78,18 @@ export function useForm<Values extends object, Parsed>(
     busy,
     dirty: JSON.stringify(values) !== JSON.stringify(start),
   };
+}
+
+const noFields = z.object({});
+
+/** The busy and failed states of a call that has nothing to fill in. */
+export function useAttempt(): Pick<Form<object, object>, 'submit' | 'busy' | 'error'> {
+  return useForm(noFields, {});
+}
+
+/** For a field that may be left empty, which a form holds as text and a row as null. */
+export function blankAsNull<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
+  return z.preprocess((typed: string) => typed.trim() || null, schema);
 }
 
 function placeIssues<Values extends object>(

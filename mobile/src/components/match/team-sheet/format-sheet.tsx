@@ -2,8 +2,7 @@ import { setMatchFormat } from '@gainline/shared/match/setup-commands';
 import { matchFormatSchema } from '@gainline/shared/people/team';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
@@ -28,12 +27,7 @@ export function FormatSheet({ day, onClose }: MatchProps & { onClose: () => void
   });
   const save = form.submit((format) => tap(setMatchFormat(match.id, format), onClose));
   return (
-    <Sheet
-      title="Match format"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button grow label="Save" onPress={save} />}
-    >
+    <FormSheet title="Match format" saveLabel="Save" form={form} onSave={save} onClose={onClose}>
       <Text color="secondary">
         {match.format
           ? 'This match has begun, so a change applies to it alone.'
@@ -42,6 +36,6 @@ export function FormatSheet({ day, onClose }: MatchProps & { onClose: () => void
       <TextField kind="integer" label="Players a side" {...form.field('playersASide')} />
       <TextField kind="integer" label="Minutes a half" {...form.field('halfMinutes')} />
       <TextField kind="integer" label="Minutes in the sin bin" {...form.field('sinBinMinutes')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,8 +2,7 @@ import { changeShirt } from '@gainline/shared/match/setup-commands';
 import { shirtSchema, type SheetPlace } from '@gainline/shared/match/team-sheet';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
 import { useTap } from '@/hooks/match/use-tap';
@@ -27,11 +26,12 @@ export function ShirtSheet({ day, place, onClose }: Props): ReactElement {
     tap(changeShirt(day.match.id, place.playerId, shirt), onClose),
   );
   return (
-    <Sheet
+    <FormSheet
       title={playerName(day, place.playerId)}
-      dirty={form.dirty}
+      saveLabel={wearer ? 'Swap shirts' : 'Save'}
+      form={form}
+      onSave={save}
       onClose={onClose}
-      footer={<Button grow label={wearer ? 'Swap shirts' : 'Save'} onPress={save} />}
     >
       <TextField
         autoFocus
@@ -42,6 +42,6 @@ export function ShirtSheet({ day, place, onClose }: Props): ReactElement {
         onSubmitEditing={save}
         {...form.field('shirt')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

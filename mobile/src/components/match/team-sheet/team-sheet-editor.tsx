@@ -1,4 +1,5 @@
 import { startersOf, type SheetPlace } from '@gainline/shared/match/team-sheet';
+import { byName } from '@gainline/shared/people/player-search';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
@@ -34,7 +35,7 @@ export function TeamSheetEditor({ day }: MatchProps): ReactElement {
   const starters = startersOf(sheet).length;
   const squad = day.players
     .filter((player) => !player.archived || places.has(player.id))
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .sort(byName)
     .map((player) => player.id);
   const lineup = [...sheet]
     .sort((a, b) => Number(b.starts) - Number(a.starts) || a.shirt - b.shirt)
@@ -51,7 +52,7 @@ export function TeamSheetEditor({ day }: MatchProps): ReactElement {
         icon="people-outline"
         title="No players yet"
         message={`Add players to ${day.team.name}, then pick them here. Scoring works without them.`}
-        action={{ label: 'Go to Players', onPress: () => router.navigate('/players') }}
+        action={{ label: 'Go to Players', onPress: () => router.dismissTo('/players') }}
       />
     ) : (
       <EmptyState

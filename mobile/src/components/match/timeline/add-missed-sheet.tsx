@@ -6,12 +6,9 @@ import {
 } from '@gainline/shared/match/timeline-commands';
 import { actionNames, halfNames } from '@gainline/shared/match/wording';
 import type { ReactElement } from 'react';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { ChoiceField } from '@/components/ui/choice-field';
-import { VStack } from '@/components/ui/layout';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { RadioChips } from '@/components/ui/pills';
-import { Sheet } from '@/components/ui/sheet';
 import { useForm } from '@/components/ui/use-form';
 import { useMatchNow } from '@/hooks/match/use-match-now';
 import { useTap } from '@/hooks/match/use-tap';
@@ -53,21 +50,13 @@ export function AddMissedSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Add what was missed"
-      dirty={form.dirty}
+      saveLabel={like ? 'Add another' : 'Add'}
+      warning={like && `${playTitle(day, like)} is already recorded at ${playTime(like)}.`}
+      form={form}
+      onSave={save}
       onClose={onClose}
-      footer={
-        <VStack grow>
-          {like && (
-            <Banner
-              tone="warning"
-              message={`${playTitle(day, like)} is already recorded at ${playTime(like)}.`}
-            />
-          )}
-          <Button label={like ? 'Add another' : 'Add'} onPress={save} />
-        </VStack>
-      }
     >
       <RadioChips
         label="What happened"
@@ -96,6 +85,6 @@ export function AddMissedSheet({
         {...form.field('half')}
       />
       <ClockTimeFields field={form.field} />
-    </Sheet>
+    </FormSheet>
   );
 }

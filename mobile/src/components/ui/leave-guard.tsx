@@ -3,11 +3,11 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/build/react-navigation/core/usePreventRemove';
 import type { NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmSheet } from './confirm-sheet';
 
 interface Props {
   active: boolean;
-  onDiscard: () => void;
+  onDiscard?: () => void;
 }
 
 /** While `active`, asks before its screen is left. A browser's own Back gets past it. */
@@ -24,7 +24,7 @@ export function LeaveGuard({ active, onDiscard }: Props): ReactElement | null {
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={() => {
-        onDiscard();
+        onDiscard?.();
         navigation.dispatch(leaving);
       }}
       onClose={() => setLeaving(undefined)}

@@ -1,14 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { z } from 'zod';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { VStack } from '@/components/ui/layout';
-import { Sheet } from '@/components/ui/sheet';
-
-/** For a field that may be left empty, which a form holds as text and a row as null. */
-export function blankAsNull<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
-  return z.preprocess((typed: string) => typed.trim() || null, schema);
-}
+import { Banner } from './banner';
+import { Button } from './button';
+import { VStack } from './layout';
+import { Sheet } from './sheet';
 
 interface Props {
   title: string;
@@ -16,10 +10,20 @@ interface Props {
   form: { dirty: boolean; busy: boolean; error: string | undefined };
   onSave: () => void;
   onClose: () => void;
+  /** Stays in sight above the button, as a failed save does. */
+  warning?: string;
   children: ReactNode;
 }
 
-export function FormSheet({ saveLabel, form, onSave, children, ...sheet }: Props): ReactElement {
+/** A short form. It asks before what was typed is lost. */
+export function FormSheet({
+  saveLabel,
+  form,
+  onSave,
+  warning,
+  children,
+  ...sheet
+}: Props): ReactElement {
   return (
     <Sheet
       {...sheet}
@@ -27,6 +31,7 @@ export function FormSheet({ saveLabel, form, onSave, children, ...sheet }: Props
       footer={
         <VStack grow>
           {form.error ? <Banner tone="danger" message={form.error} /> : null}
+          {warning ? <Banner tone="warning" message={warning} /> : null}
           <Button label={saveLabel} busy={form.busy} onPress={onSave} />
         </VStack>
       }

@@ -1,58 +1,21 @@
-import type { AdminPlayer, AdminTeam } from '@gainline/shared/admin/program-overview';
+import type { AdminPlayer } from '@gainline/shared/admin/program-overview';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { downloadPlayerRecord, useErasePlayer, useMovePlayers } from '@/api/admin';
+import { downloadPlayerRecord, useErasePlayer } from '@/api/admin';
 import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { RadioChips } from '@/components/ui/pills';
 import { Row, Rows } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
-import { useForm } from '@/components/ui/use-form';
-import { useAttempt } from './action-sheet';
-import { choicesOf, countOfPlayers } from './choices';
+import { useAttempt, useForm } from '@/components/ui/use-form';
 
-interface MoveProps {
-  players: AdminPlayer[];
-  teams: AdminTeam[];
-  onMoved: () => void;
-  onClose: () => void;
-}
-
-const destinationSchema = z.object({ teamId: z.string().min(1, 'Choose a team.') });
-
-export function MoveSheet({ players, teams, onMoved, onClose }: MoveProps): ReactElement {
-  const movePlayers = useMovePlayers();
-  const form = useForm(destinationSchema, { teamId: '' });
-  const count = countOfPlayers(players.length);
-  const submit = form.submit(async ({ teamId }) => {
-    await movePlayers({ teamId, playerIds: players.map(({ id }) => id) });
-    showToast(`Moved ${count}`, 'success');
-    onClose();
-    onMoved();
-  });
-  return (
-    <ConfirmSheet
-      title={`Move ${count}`}
-      message={`${players.map(({ name }) => name).join(', ')}. Their history goes with them, and the new team's coaches finish any evaluation that is under way.`}
-      confirmLabel="Move"
-      busy={form.busy}
-      onConfirm={submit}
-      onClose={onClose}
-    >
-      {form.error && <Banner tone="danger" message={form.error} />}
-      <RadioChips label="To team" options={choicesOf(teams)} {...form.field('teamId')} />
-    </ConfirmSheet>
-  );
-}
-
-interface PlayerProps {
+interface Props {
   player: AdminPlayer;
   onClose: () => void;
 }
 
-export function PlayerDataSheet({ player, onClose }: PlayerProps): ReactElement {
+export function PlayerDataSheet({ player, onClose }: Props): ReactElement {
   const [erasing, setErasing] = useState(false);
   const download = useAttempt();
   if (erasing) return <EraseSheet player={player} onClose={onClose} />;
@@ -78,7 +41,7 @@ export function PlayerDataSheet({ player, onClose }: PlayerProps): ReactElement 
   );
 }
 
-function EraseSheet({ player: { id, name }, onClose }: PlayerProps): ReactElement {
+function EraseSheet({ player: { id, name }, onClose }: Props): ReactElement {
   const erasePlayer = useErasePlayer();
   const isConfirmation = (typed: string) => typed.trim().toLowerCase() === 'erase';
   const schema = z.object({ typed: z.string().refine(isConfirmation, 'Type the word ERASE.') });
@@ -96,9 +59,9 @@ function EraseSheet({ player: { id, name }, onClose }: PlayerProps): ReactElemen
       confirmLabel="Erase for good"
       busy={form.busy}
       onConfirm={submit}
+      error={form.error}
       onClose={onClose}
     >
-      {form.error && <Banner tone="danger" message={form.error} />}
       <TextField label="Type ERASE to confirm" autoCorrect={false} {...form.field('typed')} />
     </ConfirmSheet>
   );
