@@ -42,6 +42,11 @@ test('Android keeps the data out of backups, and has room for it', () => {
   expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
 });
 
+test('both platforms keep their pickers and system bars light in dark mode', () => {
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/interface_style".*>light</);
+  expect(infoPlist()).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Light</);
+});
+
 test('Android asks only for what the app uses, and strikes out what libraries would add', () => {
   const tags = manifest().match(/<uses-permission [^>]*>/g);
   const names = (removed) =>

@@ -20,23 +20,35 @@ function placesInCode(frames: Sentry.StackFrame[] = []): Sentry.StackFrame[] {
 
 /** Builds the report afresh from what is known to be safe. An error's message can quote a row. */
 function withoutPersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
-  const { event_id, timestamp, level, platform, release, environment, exception } = event;
+  const { event_id, timestamp, level, platform, release, dist, environment, exception } = event;
   const values = exception?.values?.map(({ type = '', mechanism, stacktrace }) => ({
     type: builtInErrors.test(type) ? type : 'Error',
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
     stacktrace: { frames: placesInCode(stacktrace?.frames) },
   }));
   const os = { name: Platform.OS, version: String(Platform.Version) };
-  const identity = { type: undefined, event_id, timestamp, level, platform, release, environment };
+  const identity = {
+    type: undefined,
+    event_id,
+    timestamp,
+    level,
+    platform,
+    release,
+    dist,
+    environment,
+  };
   return { ...identity, contexts: { os }, exception: { values } };
 }
 
 /** Without a DSN, Sentry is never started. */
 export function startCrashReports(dsn: string | undefined): void {
   if (!dsn) return;
+  const version = Constants.expoConfig?.version;
   Sentry.init({
     dsn,
-    release: `gainline@${Constants.expoConfig?.version}`,
+    // Sentry finds a build's source map by these two.
+    release: `gainline@${version}`,
+    dist: version,
     beforeSend: withoutPersonalData,
     // Each of these would send something that `beforeSend` never sees.
     enableNative: false,

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { PROTOCOL_VERSION } from '@gainline/shared/protocol/sync';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Keychain from 'react-native-keychain';
@@ -80,8 +81,13 @@ test('a sign-in that the server has ended leads back to signing in', async () =>
   });
 });
 
-test('signing out tells the server and empties the keychain', async () => {
+test('signing out tells the server and empties the keychain, even if that is slow to read', async () => {
+  const read = Keychain.getGenericPassword.getMockImplementation();
+  Keychain.getGenericPassword.mockImplementationOnce((options) =>
+    delay(20).then(() => read(options)),
+  );
   await signOut();
+  await delay(0);
   const [url, { headers }] = fetch.mock.lastCall;
   expect([url, headers.authorization]).toEqual([`${SERVER}/api/sign-out`, 'Bearer secret-token']);
   expect(await Keychain.getGenericPassword({ service: 'gainline' })).toBe(false);

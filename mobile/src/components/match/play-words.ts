@@ -10,7 +10,9 @@ export function playerName({ players }: MatchDay, playerId: string): string {
 
 /** "7 Ellis Morgan". */
 export function playerLabel(day: MatchDay, playerId: string): string {
-  return [shirtOf(day.state.sheet, playerId), playerName(day, playerId)].filter(Boolean).join(' ');
+  return [shirtOf(day.state.sheet, playerId), playerName(day, playerId)]
+    .filter(Boolean)
+    .join('\u00a0');
 }
 
 /** "No. 7", for where there is little room. */

@@ -100,7 +100,7 @@ function DobStep({ applicant, goTo, ticket }: StepProps & { ticket: string }): R
       message="Confirm that this is your pathway."
       error={form.error}
     >
-      <DateField label="Date of birth" {...form.field('dob')} />
+      <DateField yearFirst label="Date of birth" {...form.field('dob')} />
       <Button label="Open my pathway" busy={form.busy} onPress={submit} />
       <Button
         variant="link"

@@ -71,7 +71,7 @@ export function PlayerSheet({ player, teamId, onClose }: Props): ReactElement {
       {!opened && teams.length > 1 && (
         <RadioChips label="Team" options={choicesOf(teams)} {...form.field('teamId')} />
       )}
-      <DateField label="Date of birth" max={today} {...form.field('dob')} />
+      <DateField yearFirst label="Date of birth" max={today} {...form.field('dob')} />
       <TextField label="Position (optional)" {...form.field('position')} />
       <TextField
         label="E-mail (optional)"

@@ -116,11 +116,9 @@ function Line({
           style={styles.words}
         >
           <VStack grow gap="xxs">
-            <Text variant={drill ? 'strong' : 'value'} numberOfLines={1}>
-              {name}
-            </Text>
+            <Text variant={drill ? 'strong' : 'value'}>{name}</Text>
             {caption ? (
-              <Text variant="caption" numberOfLines={1}>
+              <Text variant="caption" numberOfLines={2}>
                 {caption}
               </Text>
             ) : null}
@@ -184,5 +182,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     minHeight: target.large,
+    paddingVertical: space.sm,
   },
 });

@@ -1,18 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { columnWidth, radius, space } from '@/constants/metrics';
 import { useDocumentTitle } from '@/lib/document-title';
 import { Banner } from './banner';
+import { FormScroll } from './form-scroll';
 import { VStack } from './layout';
 import { Text } from './text';
 
@@ -41,8 +36,7 @@ export function BrandGround({ title, message, error, children }: Props): ReactEl
           { width: 2 * (width + height), height: width + height, left: -width / 2 - height },
         ]}
       />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScroll
         bounces={false}
         contentContainerStyle={[styles.content, floats && styles.centred]}
       >
@@ -78,7 +72,7 @@ export function BrandGround({ title, message, error, children }: Props): ReactEl
           {error ? <Banner tone="danger" message={error} /> : null}
           {children}
         </VStack>
-      </ScrollView>
+      </FormScroll>
     </KeyboardAvoidingView>
   );
 }

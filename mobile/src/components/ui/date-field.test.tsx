@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateField, TimeField } from './date-field';
 
@@ -9,17 +9,22 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-function pick(field: string, moment: Date) {
+async function pick(field: string, moment: Date) {
   fireEvent.press(screen.getByRole('button', { name: field }));
   if (Platform.OS === 'android') {
     jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onValueChange?.({} as never, moment);
     return;
   }
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, moment);
+  fireEvent(
+    await waitFor(() => screen.UNSAFE_getByType(DateTimePicker)),
+    'valueChange',
+    {},
+    moment,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 }
 
-test('the phone’s picker gives the local day and time as text', () => {
+test('the phone’s picker gives the local day and time as text', async () => {
   const onChange = jest.fn();
   render(
     <>
@@ -28,7 +33,7 @@ test('the phone’s picker gives the local day and time as text', () => {
     </>,
   );
   const lateEvening = new Date(2027, 2, 9, 23, 45);
-  pick('Date: 6 Jan 2027', lateEvening);
-  pick('Start: Pick a time', lateEvening);
+  await pick('Date: 6 Jan 2027', lateEvening);
+  await pick('Start: Pick a time', lateEvening);
   expect(onChange.mock.calls).toEqual([['2027-03-09'], ['23:45']]);
 });

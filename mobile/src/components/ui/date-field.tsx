@@ -9,6 +9,8 @@ export interface MomentFieldProps extends FieldProps {
   disabled?: boolean;
   /** Lets a phone clear the value again, as a browser always can. */
   optional?: boolean;
+  /** For a date of birth: Android's calendar opens on its list of years. */
+  yearFirst?: boolean;
   min?: string;
   max?: string;
 }

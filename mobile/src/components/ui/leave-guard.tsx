@@ -24,6 +24,7 @@ export function LeaveGuard({ active, onDiscard }: Props): ReactElement | null {
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={() => {
+        setLeaving(undefined);
         onDiscard?.();
         navigation.dispatch(leaving);
       }}

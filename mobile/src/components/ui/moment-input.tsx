@@ -19,6 +19,7 @@ export function MomentInput({
   value,
   onChange,
   optional,
+  yearFirst,
   min,
   max,
   ...field
@@ -42,6 +43,7 @@ export function MomentInput({
       ...picker,
       value: start,
       is24Hour: true,
+      startOnYearSelection: yearFirst && !current,
       onValueChange: (_event, picked) => finish(picked),
       ...(optional && { neutralButton: { label: 'Clear' }, onNeutralButtonPress: () => finish() }),
     });

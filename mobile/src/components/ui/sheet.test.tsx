@@ -1,7 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { Sheet } from './sheet';
 import { showToast, ToastHost } from './toast';
+
+const letLastSheetGo = () => jest.advanceTimersByTime(200);
+
+jest.useFakeTimers();
+beforeEach(letLastSheetGo);
 
 const pressAndroidBack = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
@@ -37,4 +42,19 @@ test('a toast shows once over a sheet, and outlasts it', () => {
   expect(screen.getAllByText('Player added')).toHaveLength(1);
   screen.rerender(app(false));
   expect(screen.getAllByText('Player added')).toHaveLength(1);
+});
+
+test('on iOS, a sheet that takes the place of another waits until that one has gone', () => {
+  const app = (title: string) => (
+    <View>
+      <Sheet key={title} title={title} onClose={jest.fn()} />
+    </View>
+  );
+  render(app('Clock'));
+  expect(screen.getByText('Clock')).toBeTruthy();
+
+  screen.rerender(app('End the match?'));
+  expect(screen.queryByText('End the match?') === null).toBe(Platform.OS === 'ios');
+  act(letLastSheetGo);
+  expect(screen.getByText('End the match?')).toBeTruthy();
 });

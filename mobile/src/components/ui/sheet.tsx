@@ -1,22 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { columnWidth, radius, space } from '@/constants/metrics';
 import { Button } from './button';
+import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
 import { HStack } from './layout';
 import { useScreenChrome } from './screen-chrome';
 import { Text } from './text';
 import { ToastHost } from './toast';
+import { useModalTurn } from './use-modal-turn';
 
 interface Props {
   /** Leave it out where the sheet is mounted only while it is open. */
@@ -40,6 +34,7 @@ export function Sheet({ visible = true, ...sheet }: Props): ReactElement | null 
 
 function OpenSheet({ title, onClose, children, footer, dirty, large }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const isTurn = useModalTurn();
   const [asking, setAsking] = useState(false);
   const requestClose = () => (dirty ? setAsking(true) : onClose());
   const size = large ? 'large' : 'regular';
@@ -49,8 +44,9 @@ function OpenSheet({ title, onClose, children, footer, dirty, large }: Props): R
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      // A browser's dialog takes neither focus nor Escape until its animation has ended.
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      visible={isTurn}
+      // While it fades, a browser's dialog takes no focus or Escape, and iOS opens no other.
+      animationType={Platform.OS === 'android' ? 'fade' : 'none'}
       aria-label={title}
       onRequestClose={requestClose}
     >
@@ -67,9 +63,7 @@ function OpenSheet({ title, onClose, children, footer, dirty, large }: Props): R
             </Text>
             <IconButton icon="close" label="Close" large={large} onPress={requestClose} />
           </HStack>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
           {asking && dirty ? (
             <View role="alert" style={[styles.footer, styles.question]}>
               <Text variant="strong">Discard your changes?</Text>

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/metrics';
 import { Field, inputStyles, type FieldProps } from './field';
@@ -63,5 +63,11 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 104, paddingVertical: space.ms, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 104,
+    paddingVertical: space.ms,
+    textAlignVertical: 'top',
+    // A phone's field grows with its text unasked.
+    ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
+  },
 });
