@@ -1,13 +1,12 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/chromium.js';
+import { findChromium } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,
-  // A test that needs its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
+
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

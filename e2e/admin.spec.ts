@@ -2,10 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { evaluate } from '@gainline/api/pathway/testing/pathway-club';
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, PASSWORD, signIn, test } from './support/fixtures';
+import { button } from './support/labelled';
 
 const laptop = { viewport: { width: 1280, height: 800 }, hasTouch: false };
-
-const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name });
 
 async function takeLink(admin: Page): Promise<string> {
   const link = await admin.getByText(/choose-password/).innerText();
@@ -22,7 +21,7 @@ async function choosePassword(page: Page, link: string): Promise<void> {
 
 /** Picks an action on an account's sheet, and confirms it. */
 async function actOn(admin: Page, name: string, action: string): Promise<void> {
-  await button(admin, name).click();
+  await admin.getByRole('button', { name }).click();
   await button(admin, action).click();
   await expect(button(admin, 'Cancel')).toBeVisible();
   await button(admin, action).click();
@@ -40,7 +39,7 @@ test('an admin issues an account, resets its password and removes it', async ({
 }) => {
   const admin = await phoneOf(club.admin, '/', laptop);
   await button(admin, 'Settings').click();
-  await button(admin, 'Program admin').click();
+  await button(admin, /^Program admin/).click();
   await expect(button(admin, 'Issue account')).toBeVisible();
   await expectAccessible(admin);
   await button(admin, 'Issue account').click();
@@ -62,7 +61,7 @@ test('an admin issues an account, resets its password and removes it', async ({
   await choosePassword(jo, await takeLink(admin));
 
   await actOn(admin, 'Jo Marsh', 'Remove account');
-  await expect(button(admin, 'Jo Marsh')).toHaveCount(0);
+  await expect(button(admin, /^Jo Marsh/)).toHaveCount(0);
   await signIn(jo, 'jo@example.org');
   await expect(jo.getByText(/No program/)).toBeVisible();
 
@@ -80,7 +79,7 @@ test("a player moved to a new team appears on its coach's phone", async ({ club,
   await admin.getByRole('textbox', { name: 'Name' }).fill('Seniors');
   await admin.getByRole('checkbox', { name: 'Jo Marsh' }).click();
   await button(admin, 'Save team').click();
-  await expect(button(admin, 'Seniors')).toContainText('0 players · Jo Marsh');
+  await expect(button(admin, /^Seniors/)).toContainText('0 players · Jo Marsh');
   await expectAccessible(admin);
 
   await admin.getByRole('tab', { name: 'Players' }).click();
@@ -88,7 +87,7 @@ test("a player moved to a new team appears on its coach's phone", async ({ club,
   await expectAccessible(admin);
   await button(admin, 'Move 1 player').click();
   await admin.getByRole('radio', { name: 'Seniors' }).click();
-  await button(admin, /^Move$/).click();
+  await button(admin, 'Move').click();
   await expect(admin.getByRole('heading', { name: 'Seniors' })).toBeVisible();
   await expect(jo.getByText('Noor Haddad')).toBeVisible();
 });
@@ -102,23 +101,23 @@ test('an admin downloads evaluations and one record, and erases the player from 
   await expect(jo.getByText('Noor Haddad')).toBeVisible();
   const admin = await phoneOf(club.admin, '/admin?tab=program', laptop);
 
-  expect(await downloadBy(button(admin, 'Download sealed evaluations'))).toContain(`"'=1+1"`);
+  expect(await downloadBy(button(admin, /^Download sealed evaluations/))).toContain(`"'=1+1"`);
   await expectAccessible(admin);
-  await button(admin, 'Export or erase one player').click();
+  await button(admin, /^Export or erase one player/).click();
   await button(admin, 'Export or erase Noor Haddad').click();
-  expect(JSON.parse(await downloadBy(button(admin, 'Download their data')))).toMatchObject({
+  expect(JSON.parse(await downloadBy(button(admin, /^Download their data/)))).toMatchObject({
     player: { name: 'Noor Haddad' },
     evaluations: [{ seal: { summary: '=1+1' } }],
   });
 
-  await button(admin, 'Erase player').click();
+  await button(admin, /^Erase player/).click();
   await button(admin, 'Erase for good').click();
   await expect(admin.getByText('Type the word ERASE.')).toBeVisible();
   await admin.getByRole('textbox', { name: 'Type ERASE' }).fill('ERASE');
   await button(admin, 'Erase for good').click();
   await expect(admin.getByText('No players yet')).toBeVisible();
   await expect(jo.getByText('Noor Haddad')).toHaveCount(0);
-  const stored = JSON.stringify(await jo.context().storageState({ indexedDB: true }));
-  expect(stored).toContain('Jo Marsh');
-  expect(stored).not.toContain('Haddad');
+  const stored = async () => JSON.stringify(await jo.context().storageState({ indexedDB: true }));
+  await expect.poll(stored).not.toContain('Haddad');
+  expect(await stored()).toContain('Jo Marsh');
 });

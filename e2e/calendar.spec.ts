@@ -1,8 +1,9 @@
 import type { TestClub, TestCoach } from '@gainline/api/testing/test-club';
 import type { Page } from '@playwright/test';
-import { centreOf, fingerOn, mouseOn, slide } from './support/dragging';
+import { centreOf, fingerOn, mouseOn, slide, swipe } from './support/dragging';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
 import { button, errorBeside, field } from './support/labelled';
+import { restart } from './support/restart';
 import { addEvent } from './support/schedule';
 
 /** Next month, whose middle is always on one page. The browser is in London. */
@@ -106,9 +107,7 @@ test('a full week scrolls under a swipe, and under an event held at its edge', a
 
   await button(page, /^Clinic 9/).scrollIntoViewIfNeeded();
   const clinic = await centreOf(button(page, /^Clinic 5/));
-  await finger.down(clinic);
-  await slide(finger, clinic, { x: clinic.x, y: clinic.y + 250 });
-  await finger.up();
+  await swipe(finger, clinic, 250);
   await expect
     .poll(async () => (await centreOf(button(page, /^Clinic 5/))).y)
     .toBeGreaterThan(clinic.y);
@@ -142,7 +141,7 @@ test('quick moves work from a long press and from the event, and wait out a lost
   await field(page, 'New date').fill('2040-07-04');
   await button(page, 'Move to this date').click();
   await expect(page.getByTestId('toast')).toContainText('Moved to Wed 4 Jul');
-  await page.reload();
+  await restart(page);
   await expect(page.getByText(`Wed 4 Jul, ${time}`)).toBeVisible();
   await goOnline(page);
   await expect.poll(() => starts(club)).toEqual([`2040-07-04 ${time}`]);

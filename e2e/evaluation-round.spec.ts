@@ -4,7 +4,8 @@ import { inOneTap } from '@gainline/shared/protocol/command';
 import { defaultPillars } from '@gainline/shared/standard/default-standard';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
-import { button, closeEarly } from './support/scoring';
+import { button } from './support/labelled';
+import { closeEarly } from './support/scoring';
 
 const names = Array.from({ length: 30 }, (_, index) => `Player ${index + 10}`);
 

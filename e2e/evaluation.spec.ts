@@ -4,7 +4,9 @@ import { closeWindows } from '@gainline/shared/evaluation/window-commands';
 import { defaultPillars } from '@gainline/shared/standard/default-standard';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
-import { band, button, closeEarly } from './support/scoring';
+import { button } from './support/labelled';
+import { restart } from './support/restart';
+import { band, closeEarly } from './support/scoring';
 
 async function scoreAll(page: Page, level: number): Promise<void> {
   for (const { name } of defaultPillars) await band(page, name, level).click();
@@ -100,7 +102,7 @@ test('taps and a half-typed comment survive the app being killed offline', async
   await comment.pressSequentially('Low and square', { delay: 20 });
   await expect(page.getByText('14 / 2000')).toBeVisible();
 
-  await page.reload();
+  await restart(page);
   await expect(band(page, 'Skills', 2)).toBeChecked();
   await expect(page.getByRole('checkbox', { name: 'Not observed: Self-care' })).toBeChecked();
   await button(page, 'Details and comment: Skills').click();

@@ -1,13 +1,14 @@
 import { recordClock, recordScore } from '@gainline/shared/match/live-commands';
+import { HOUR, middayZone, openRound, openWindow, proposeGoal } from './support/coach-week';
 import {
-  addEvent,
-  HOUR,
-  middayZone,
-  openRound,
-  openWindow,
-  proposeGoal,
-} from './support/coach-week';
-import { expect, expectAccessible, givePassword, signIn, test } from './support/fixtures';
+  expect,
+  expectAccessible,
+  failSyncs,
+  givePassword,
+  signIn,
+  test,
+} from './support/fixtures';
+import { addEvent } from './support/schedule';
 
 const agenda = (page) => page.getByTestId(/^agenda-/);
 
@@ -98,16 +99,15 @@ test('a first sync that stalls shows its progress, and never an empty day', asyn
 }) => {
   await addEvent(club, { title: 'Training', start: Date.now() + HOUR });
   await givePassword(club, club.admin);
-  const page = await newDevice();
-  await page.route('**/api/sync', (route) => route.abort());
+  const page = await newDevice({ serviceWorkers: 'block' });
+  const mendAndTap = await failSyncs(page);
   await page.goto('/');
   await signIn(page, club.admin.email);
   await expect(page.getByText(/The download has paused/)).toBeVisible();
   await expect(page.getByText('Nothing needs you today')).toBeHidden();
   await expectAccessible(page);
 
-  await page.unroute('**/api/sync');
-  await page.getByRole('button', { name: 'Try now' }).click();
+  await mendAndTap(page.getByRole('button', { name: 'Try now' }));
   await expect(agenda(page)).toHaveCount(1);
   await expect(page.getByRole('progressbar', { name: 'Download' })).toBeHidden();
 });

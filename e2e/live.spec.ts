@@ -1,8 +1,7 @@
 import { addTestMatch } from '@gainline/api/testing/test-match';
 import { recordScore } from '@gainline/shared/match/live-commands';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { press } from './support/labelled';
 
 test('acceptance 12: a family sees a synced score within 5 s, until the link is replaced', async ({
   club,
@@ -27,7 +26,7 @@ test('acceptance 12: a family sees a synced score within 5 s, until the link is 
   );
   await expectAccessible(family);
 
-  for (const name of ['Share live link', 'Replace', 'Replace link']) await press(coach, name);
+  await press(coach, 'Share live link', 'Replace', 'Replace link');
   await expect(family.getByRole('heading', { name: 'This link is not live' })).toBeVisible();
 });
 

@@ -1,14 +1,14 @@
 import { addTestMatch } from '@gainline/api/testing/test-match';
 import { recordClock } from '@gainline/shared/match/live-commands';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
+import { button, press } from './support/labelled';
+import { restart } from './support/restart';
 
 const NAMES =
   'Ellis Morgan,Kofi Boateng,Rory Quinn,Sione Taufa,Tom Reilly,Idris Pryce,Finn Walsh,Noor Haddad'.split(
     ',',
   );
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const press = (page, name) => button(page, name).click();
 const badge = (page) => page.getByTestId('queue-badge');
 
 async function expectScore(page, us, them) {
@@ -51,8 +51,7 @@ test('acceptance 5: three offline actions show as queued, and a resend leaves ex
   const page = await phoneOf(club.admin, `/match/${match.id}`);
   await expectScore(page, 0, 0);
   await goOffline(page);
-  for (const name of ['Try for us', 'Conversion for us', 'Penalty for Oakmere'])
-    await press(page, name);
+  await press(page, 'Try for us', 'Conversion for us', 'Penalty for Oakmere');
   await expect(badge(page)).toContainText('3 queued');
   const stored = () => club.read((rows) => rows.under('matchActions', match.id));
   expect(await stored()).toHaveLength(0);
@@ -122,7 +121,7 @@ test('two offline phones, one reloaded midway, end with the same timeline', asyn
     await goOffline(page);
   }
   const sub = async (page, on) => {
-    for (const name of ['Sub', /^1 Ellis/, on]) await press(page, name);
+    await press(page, 'Sub', /^1 Ellis/, on);
     await expect(page.getByTestId('latest-play')).toContainText('for No. 1');
   };
 
@@ -130,13 +129,13 @@ test('two offline phones, one reloaded midway, end with the same timeline', asyn
   await Promise.all([press(a, 'Try for us'), press(b, 'Try for us')]);
   await press(b, 'Conversion for us');
   await sub(a, /^6 Idris/);
-  await a.reload();
+  await restart(a);
   await expect(badge(a)).toContainText('3 queued');
   await expect(a.getByTestId('match-phase')).toHaveText('1st half');
   await expect(a.getByTestId('match-clock')).not.toHaveText('0:00');
   await sub(b, /^7 Finn/);
   await press(a, 'Penalty for Oakmere');
-  for (const name of ['Clock', 'End match']) await press(a, name);
+  await press(a, 'Clock', 'End match');
   await expect(a.getByRole('dialog', { name: 'End the match?' })).toBeVisible();
   await press(a, 'End match');
 
@@ -162,27 +161,26 @@ test('a copied team sheet, a card, a refused sub and a missed try reach the summ
   await matchWithSheet(club, { opponent: 'Fenwick', start: Date.now() - 7 * 24 * 3_600_000 });
   const match = await addTestMatch(club);
   const page = await phoneOf(club.admin, `/match/${match.id}`);
-  for (const name of ['Pick the team', 'Copy last match (Fenwick)', 'Start Noor Haddad'])
-    await press(page, name);
+  await press(page, 'Pick the team', 'Copy last match (Fenwick)', 'Start Noor Haddad');
   await expect(page.getByText('6 of 15 starting · 2 on the bench')).toBeVisible();
   await expectAccessible(page);
-  for (const name of ['Done', 'Start', 'More', 'Yellow card', /^2 Kofi/]) await press(page, name);
+  await press(page, 'Done', 'Start', 'More', 'Yellow card', /^2 Kofi/);
   await expect(page.getByText(/No\. 2 · (10:00|9:\d\d)/)).toBeVisible();
 
   await press(page, 'More');
   await button(page, 'Red card').dblclick();
   await expect(page.getByTestId('latest-play')).toContainText('Yellow card');
   await press(page, /^7 Finn/);
-  for (const name of ['Sub', /^1 Ellis/, /^7 Finn/]) await press(page, name);
+  await press(page, 'Sub', /^1 Ellis/, /^7 Finn/);
   await expect(page.getByTestId('toast')).toContainText('sent off cannot come on again');
-  for (const name of ['Close', 'Timeline', 'Add what was missed']) await press(page, name);
+  await press(page, 'Close', 'Timeline', 'Add what was missed');
   await page.getByRole('textbox', { name: 'Minutes' }).fill('30');
   await press(page, 'Add');
   await expect(page.getByText('The clock has only reached')).toBeVisible();
   await page.getByRole('textbox', { name: 'Minutes' }).fill('0');
-  for (const name of ['Add', /^Add conversion/, 'Back']) await press(page, name);
+  await press(page, 'Add', /^Add conversion/, 'Back');
   await expectScore(page, 7, 0);
 
-  for (const name of ['More', 'Minutes played']) await press(page, name);
+  await press(page, 'More', 'Minutes played');
   await expect(page.getByTestId('minutes-row').nth(1)).toContainText('Started · Yellow card');
 });

@@ -10,9 +10,8 @@ import type { TestClub } from '@gainline/api/testing/test-club';
 import { editPlayer } from '@gainline/shared/people/player-commands';
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/labelled';
 
-const button = (page: Page, name: string): Locator =>
-  page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name });
 
 async function enterEmailAndCode(page: Page, club: TestClub): Promise<void> {

@@ -1,6 +1,7 @@
 import { addSeal } from '@gainline/api/testing/player-record';
 import { editPlayer } from '@gainline/shared/people/player-commands';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
+import { restart } from './support/restart';
 
 test('a coach adds a first player offline, and bad input is explained beside its field', async ({
   club,
@@ -28,7 +29,7 @@ test('a coach adds a first player offline, and bad input is explained beside its
   await page.getByLabel('E-mail (optional)').fill(' ');
   await page.getByRole('button', { name: 'Save player' }).click();
   await expect(page.getByRole('button', { name: /Noor Haddad/ })).toBeVisible();
-  await page.reload();
+  await restart(page);
   await expect(page.getByRole('button', { name: /Noor Haddad/ })).toBeVisible();
 
   await goOnline(page);

@@ -9,6 +9,7 @@ import {
 } from '@gainline/shared/standard/pillar';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, goOffline, test } from './support/fixtures';
+import { restart } from './support/restart';
 
 const prose = (length: number) =>
   'Communicates throughout demanding matches and works hard. '.repeat(40).slice(0, length - 1) +
@@ -36,7 +37,7 @@ test("offline, a report prints on one page, with users' text as text and no staf
   });
   const page = await phoneOf(club.admin, `/players/${id}`);
   await goOffline(page);
-  await page.reload();
+  await restart(page);
   await page.getByRole('button', { name: 'One-page report' }).click();
   await expectAccessible(page);
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, goOffline, test } from './support/fixtures';
 import { button } from './support/labelled';
+import { restart } from './support/restart';
 import { addEvent, addPlannedTraining } from './support/schedule';
 
 const plan = { 'Warm-up': { 'Passing lanes': 20 }, Attack: { 'Overlap game': 2 } };
@@ -81,7 +82,7 @@ test('pause, +1 minute and next steer a countdown that outlasts a restart with n
 
   await goOffline(page);
   await wait(90);
-  await page.reload();
+  await restart(page);
   await expect(timer).toHaveText('19:00');
 
   await button(page, 'Next').click();

@@ -1,9 +1,10 @@
 import type { TestClub } from '@gainline/api/testing/test-club';
 import { saveSession } from '@gainline/shared/schedule/session-commands';
 import type { Page } from '@playwright/test';
-import { centreOf, fingerOn, mouseOn, slide, type Pointer } from './support/dragging';
+import { centreOf, fingerOn, mouseOn, slide, swipe, type Pointer } from './support/dragging';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, errorBeside, field } from './support/labelled';
+import { restart } from './support/restart';
 import { addEvent, addPlannedTraining } from './support/schedule';
 
 const inSheet = (page: Page, name: string) =>
@@ -85,10 +86,7 @@ test('a long plan scrolls under a swipe, and reorders at its far end', async ({
   const page = await phoneOf(club.admin, `/session/${id}`);
   const finger = await fingerOn(page);
 
-  const from = await centreOf(button(page, /^Edit drill C/));
-  await finger.down(from);
-  await slide(finger, from, { x: from.x, y: from.y - 450 });
-  await finger.up();
+  await swipe(finger, await centreOf(button(page, /^Edit drill C/)), -450);
   await expect(page.getByTestId('drag-I')).toBeInViewport();
   await button(page, 'Add block').scrollIntoViewIfNeeded();
   await button(page, 'Add block').hover();
@@ -150,7 +148,7 @@ test("unsaved edits outlast Back and a restart, and warn of a colleague's versio
   await expect(page.getByText('Unsaved changes')).toBeVisible();
 
   await club.run(await club.addCoach('Jo Marsh'), saveSession(id, { title: 'Jo', blocks: [] }, 0));
-  await page.reload();
+  await restart(page);
   await button(page, 'Plan session').click();
   await expect(page.getByText('changed on another device')).toBeVisible();
   await button(page, 'Save session').click();

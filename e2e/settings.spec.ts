@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   expectAccessible,
+  failSyncs,
   givePassword,
   goOffline,
   goOnline,
@@ -13,6 +14,7 @@ import {
   test,
 } from './support/fixtures';
 import { button, field } from './support/labelled';
+import { restart } from './support/restart';
 
 const actionsIn = (club: TestClub) => () => club.read((rows) => rows.all('matchActions'));
 
@@ -33,17 +35,14 @@ test.describe('while the server cannot be reached', () => {
   test('waiting work is listed in plain words, and Retry sends it', async ({ club, phoneOf }) => {
     const match = await addTestMatch(club);
     const page = await phoneOf(club.admin, `/match/${match.id}`);
-    await page.route('**/api/sync', (route) => route.abort());
+    const mendAndTap = await failSyncs(page);
     await scoreTry(page);
-    await page.goto('/settings');
+    await restart(page, '/settings');
     await expect(page.getByText('1 waiting to sync')).toBeVisible();
     await expect(page.getByText(/^Try, .+, v Oakmere$/)).toBeVisible();
     await expectAccessible(page);
 
-    // The server is back only as the tap lands, so that no automatic retry removes the button.
-    await page.exposeFunction('reconnect', () => page.unrouteAll());
-    await page.evaluate("addEventListener('pointerdown', () => reconnect(), true)");
-    await button(page, 'Retry now').click({ delay: 200 });
+    await mendAndTap(button(page, 'Retry now'));
     await expect(page.getByText('Nothing waiting to sync')).toBeVisible();
     expect(await actionsIn(club)()).toHaveLength(1);
   });
@@ -58,7 +57,7 @@ test("unsent work outlasts sign-out, and is never the next coach's to see or sen
   const page = await phoneOf(club.admin, `/match/${match.id}`);
   await goOffline(page);
   await scoreTry(page);
-  await page.goto('/settings');
+  await restart(page, '/settings');
   await button(page, /Sign out/).click();
   await expect(page.getByText('1 not sent yet')).toBeVisible();
   await button(page, 'Sign out anyway').click();

@@ -10,6 +10,7 @@ import {
   signIn,
   test,
 } from './support/fixtures';
+import { restart } from './support/restart';
 
 const homeTab = (page) => page.getByRole('tab', { name: 'Home' });
 
@@ -81,6 +82,6 @@ test('a link opened while signed out leads on after signing in', async ({ club, 
 test('a cached session opens with no signal', async ({ club, phoneOf }) => {
   const page = await phoneOf(club.admin);
   await goOffline(page);
-  await page.reload();
+  await restart(page);
   await expect(page.getByText('Offline · you can keep working')).toBeVisible();
 });

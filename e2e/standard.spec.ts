@@ -5,6 +5,7 @@ import { describeBand, type Edit } from '@gainline/shared/standard/draft';
 import { currentStandard } from '@gainline/shared/standard/standard';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
+import { restart } from './support/restart';
 
 async function publishElsewhere(club: TestClub, edit: Edit) {
   const body = { basedOn: 1, pillars: edit(defaultPillars) };
@@ -23,7 +24,7 @@ test("acceptance 8: offline, the Standard shows every pillar's band descriptors"
 }) => {
   const page = await phoneOf(await club.addCoach('Jo Marsh'));
   await goOffline(page);
-  await page.goto('/standard');
+  await restart(page, '/standard');
 
   for (const pillar of defaultPillars) {
     await expect(page.getByRole('heading', { name: pillar.name, exact: true })).toBeVisible();
@@ -53,7 +54,7 @@ test('the cached Standard serves until the new version can be fetched, and only 
   const page = await phoneOf(await club.addCoach('Jo Marsh'), '/standard');
   await goOffline(page);
   await publishElsewhere(club, describeBand('skills', 1, 'Our own first band.'));
-  await page.reload();
+  await restart(page);
   await expect(page.getByText(/^Version 1/)).toBeVisible();
   await goOnline(page);
   await expect(page.getByText('Our own first band.')).toBeVisible();
@@ -85,7 +86,7 @@ test('an admin edits and publishes a version, and an old evaluation keeps its wo
   await page.getByRole('tab', { name: 'Band labels' }).click();
   await field('Band 3').fill('Solid');
 
-  await page.reload();
+  await restart(page);
   await expect(field('3 · Solid')).toHaveValue('Does the basics well.');
   await page.getByRole('tab', { name: 'Mindset' }).click();
   await page.getByRole('button', { name: 'Publish' }).click();

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { write } from '@gainline/api/ledger/ledger';
 import type { TestClub } from '@gainline/api/testing/test-club';
 import { writing } from '@gainline/shared/protocol/command';
-import { createEvent, type NewEvent } from '@gainline/shared/schedule/event-commands';
 
 export const HOUR = 3_600_000;
 
@@ -10,15 +9,6 @@ export const HOUR = 3_600_000;
 export function middayZone(): { timezoneId: string } {
   const hoursBehind = new Date().getUTCHours() - 12;
   return { timezoneId: `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}` };
-}
-
-export async function addEvent(
-  club: TestClub,
-  event: Pick<NewEvent, 'title' | 'start'> & Partial<NewEvent>,
-): Promise<string> {
-  const usual = { id: randomUUID(), teamId: club.teamId, location: null, end: event.start + HOUR };
-  await club.run(club.admin, createEvent({ type: 'training', ...usual, ...event }));
-  return usual.id;
 }
 
 /** Opened and led by the admin, for all of the team's coaches, and closing in eight hours. */

@@ -45,3 +45,11 @@ export async function slide(pointer: Pointer, from: Point, to: Point): Promise<v
     await pointer.move({ x: along(from.x, to.x), y: along(from.y, to.y) });
   }
 }
+
+/** The first move is sent with the touch, so that a busy machine cannot make a long press of it. */
+export async function swipe(finger: Pointer, from: Point, distance: number): Promise<void> {
+  const begun = { x: from.x, y: from.y + Math.sign(distance) * 30 };
+  await Promise.all([finger.down(from), finger.move(begun)]);
+  await slide(finger, begun, { x: from.x, y: from.y + distance });
+  await finger.up();
+}

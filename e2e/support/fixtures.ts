@@ -7,6 +7,7 @@ import {
   expect,
   type BrowserContext,
   type BrowserContextOptions,
+  type Locator,
   type Page,
 } from '@playwright/test';
 
@@ -93,9 +94,31 @@ export async function goOnline(page: Page): Promise<void> {
   await page.context().setOffline(false);
 }
 
+/**
+ * Fails every sync until the tap on the returned function's button, so that no automatic retry can
+ * take that button away first. The page's service worker must be blocked.
+ */
+export async function failSyncs(page: Page): Promise<(retry: Locator) => Promise<void>> {
+  await page.route('**/api/sync', async (route) => {
+    const wasTapped = await page.evaluate(() => 'wasTapped' in window).catch(() => false);
+    await (wasTapped ? route.continue() : route.abort());
+  });
+  return async (retry) => {
+    await page.evaluate("addEventListener('click', () => (window.wasTapped = true), true)");
+    await retry.click();
+  };
+}
+
+export async function accessFaults(page: Page): Promise<string[]> {
+  // Unless told otherwise, each run sends the whole of axe again, and opens a page to join frames.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const axe = new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' ')}`);
+}
+
 export async function expectAccessible(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' ')}`),
-  ).toEqual([]);
+  expect(await accessFaults(page)).toEqual([]);
 }

@@ -1,7 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
-export function button(page: Page, name: string | RegExp): Locator {
+export function button(page: Page | Locator, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** Clicks each of these buttons in turn. */
+export async function press(page: Page | Locator, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await button(page, name).click();
 }
 
 export function field(page: Page, label: string): Locator {

@@ -1,14 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
+import { button } from './labelled';
 
 /** The tile for `level` among the five that `group` names: a pillar, a detail or a player. */
 export function band(page: Page, group: string, level: number): Locator {
   return page
     .getByRole('radiogroup', { name: group, exact: true })
     .getByRole('radio', { name: `${level},` });
-}
-
-export function button(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function closeEarly(page: Page): Promise<void> {
