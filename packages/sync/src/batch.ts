@@ -9,14 +9,6 @@ const MOST_CHARACTERS = syncLimits.bodyBytes / 3.2;
 const FEWEST_CHARACTERS = 64_000;
 const FEWEST_ROWS = 200;
 
-const lengths = new WeakMap<Group, number>();
-
-function lengthOf(group: Group): number {
-  const length = lengths.get(group) ?? JSON.stringify(group.entries).length;
-  lengths.set(group, length);
-  return length;
-}
-
 /** Decides how much goes into one request: half as much after a timeout, twice after a reply. */
 export class Batcher {
   pageSize = syncLimits.rowsInPage;
@@ -34,7 +26,7 @@ export class Batcher {
         for (const entry of group.entries) heldLanes.add(laneOf(entry));
         continue;
       }
-      characters += lengthOf(group);
+      characters += group.characters;
       entries += group.entries.length;
       if (batch.length > 0 && (characters > this.characters || entries > syncLimits.entries)) break;
       batch.push(group);
@@ -44,7 +36,7 @@ export class Batcher {
 
   /** Returns whether the next request will be smaller. */
   shrink(batch: readonly Group[]): boolean {
-    const sent = batch.reduce((sum, group) => sum + lengthOf(group), 0);
+    const sent = batch.reduce((sum, group) => sum + group.characters, 0);
     this.characters = Math.max(FEWEST_CHARACTERS, sent / 2);
     this.pageSize = Math.max(FEWEST_ROWS, this.pageSize >> 1);
     return batch.length > 1 && this.characters < sent;

@@ -1,3 +1,4 @@
+import { packList } from '@gainline/shared/protocol/packed-list';
 import { gzipSync, strToU8 } from 'fflate';
 import type { Transport } from './ports';
 
@@ -14,7 +15,7 @@ interface HttpOptions {
 export function httpTransport({ server, fetch, token }: HttpOptions): Transport {
   return async (request, signal) => {
     const bearer = await token();
-    const json = JSON.stringify(request);
+    const json = JSON.stringify({ ...request, groups: packList(request.groups) });
     const large = json.length >= GZIP_FROM_CHARACTERS;
     const response = await fetch(`${server}/api/sync`, {
       method: 'POST',

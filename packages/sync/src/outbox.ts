@@ -18,6 +18,8 @@ export interface Group {
   /** The id of its first entry. */
   id: string;
   entries: Entries;
+  /** The length of its JSON, known ahead so that a backlog can be sent at once. */
+  characters: number;
   tapName: string;
   failuresBefore: number;
 }
@@ -36,7 +38,10 @@ function nameOf({ id, op, stamp }: Entry): string {
 }
 
 function groupsOf(tapName: string, { groups, failuresBefore }: z.infer<typeof tapSchema>): Group[] {
-  return groups.map((entries) => ({ id: entries[0].id, entries, tapName, failuresBefore }));
+  return groups.map((entries) => {
+    const characters = JSON.stringify(entries).length;
+    return { id: entries[0].id, entries, characters, tapName, failuresBefore };
+  });
 }
 
 export class Outbox {

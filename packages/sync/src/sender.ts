@@ -4,6 +4,7 @@ import {
   syncReplySchema,
   type SyncReply,
   type SyncRequest,
+  type Verdict,
 } from '@gainline/shared/protocol/sync';
 import { Batcher } from './batch';
 import type { Group } from './outbox';
@@ -86,8 +87,8 @@ export class Sender {
   private requestFor(batch: Group[]): SyncRequest {
     const carried = new Set(batch);
     const unsentScores = this.unsent()
-      .flatMap((group) => (carried.has(group) ? [] : group.entries))
-      .filter(({ table }) => table === 'staffScores');
+      .filter((group) => !carried.has(group))
+      .flatMap(({ entries }) => entries.filter(({ table }) => table === 'staffScores'));
     return {
       protocol: PROTOCOL_VERSION,
       userId: this.options.userId,
@@ -121,11 +122,10 @@ export class Sender {
 
   /** Records the groups whose every entry has a final verdict, and returns the others. */
   private judge(batch: Group[], reply: SyncReply): Group[] {
-    const final = new Map(
-      reply.verdicts.flatMap((verdict) =>
-        verdict.status === 'later' ? [] : [[verdict.id, verdict] as const],
-      ),
-    );
+    const final = new Map<string, Verdict>();
+    for (const verdict of reply.verdicts) {
+      if (verdict.status !== 'later') final.set(verdict.id, verdict);
+    }
     return batch.filter((group) => {
       const verdict = group.entries.every(({ id }) => final.has(id)) && final.get(group.id);
       if (verdict) this.replica.judged.set(group, verdict);

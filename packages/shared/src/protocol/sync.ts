@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { id, instant } from './fields';
 import { syncLimits } from './limits';
+import { unpackList } from './packed-list';
 import type { Row, TableName } from './rows';
 import { tableNames, tableOf } from './tables';
 
+/** Version 2 may pack the long lists of a request and its reply. */
+export const PROTOCOL_VERSION = 2;
+
 /** Raised when an older app can no longer talk to this server. */
-export const PROTOCOL_VERSION = 1;
+export const OLDEST_PROTOCOL = 1;
 
 /** The part of an outbox entry that never changes. Its rule checks the rest of the payload. */
 export const entrySchema = z.object({
@@ -23,7 +27,13 @@ const counter = z.int().min(0);
 export const cursorSchema = z.object({
   since: counter,
   page: z
-    .object({ upTo: counter, table: z.enum(tableNames), below: counter.nullable() })
+    .object({
+      upTo: counter,
+      table: z.enum(tableNames),
+      below: counter.nullable(),
+      /** About this many rows were still to come, which spares counting them for every page. */
+      left: counter.optional(),
+    })
     .optional(),
 });
 export type Cursor = z.infer<typeof cursorSchema>;
@@ -53,8 +63,10 @@ export type Verdict = z.infer<typeof verdictSchema>;
 
 export type RowsByTable = { [Name in TableName]?: Row<Name>[] };
 
+const listOf = <Item extends z.ZodType>(item: Item) => z.preprocess(unpackList, z.array(item));
+
 const rowsByTableSchema = z.object(
-  Object.fromEntries(tableNames.map((name) => [name, z.array(tableOf(name).row).optional()])),
+  Object.fromEntries(tableNames.map((name) => [name, listOf(tableOf(name).row).optional()])),
 ) as z.ZodType<RowsByTable>;
 
 export const syncReplySchema = z.object({
@@ -63,7 +75,7 @@ export const syncReplySchema = z.object({
   time: instant,
   /** No row carries a later stamp. */
   latestStamp: instant,
-  verdicts: z.array(verdictSchema),
+  verdicts: listOf(verdictSchema),
   rows: rowsByTableSchema,
   cursor: cursorSchema,
   /** This page starts everything the user may see. Rows that do not come again are dropped. */

@@ -172,7 +172,7 @@ test('a batch that times out is halved', async () => {
 test('an app too old for the server is told to update, and keeps its outbox', async () => {
   const day = await MatchDay.open();
   await day.score(day.alex, 'try');
-  day.alex.network = (deliver, request) => (request.protocol--, deliver());
+  day.alex.network = (deliver, request) => ((request.protocol = 0), deliver());
   await day.alex.sync();
 
   expect(day.alex.engine.status).toMatchObject({

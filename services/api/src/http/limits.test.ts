@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { writing } from '@gainline/shared/protocol/command';
 import { syncLimits } from '@gainline/shared/protocol/limits';
-import { PROTOCOL_VERSION } from '@gainline/shared/protocol/sync';
+import { OLDEST_PROTOCOL, PROTOCOL_VERSION } from '@gainline/shared/protocol/sync';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
 import { TestPhone } from '@gainline/sync/testing/test-phone';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -85,7 +85,7 @@ test('an app of another version is told which side to update', async () => {
   const club = await openClub();
   const speaking = (protocol: number) => send(club, JSON.stringify({ protocol }));
 
-  expect(await speaking(PROTOCOL_VERSION - 1)).toMatchObject({ status: 426, code: 'appTooOld' });
+  expect(await speaking(OLDEST_PROTOCOL - 1)).toMatchObject({ status: 426, code: 'appTooOld' });
   expect(await speaking(PROTOCOL_VERSION + 1)).toMatchObject({ status: 426, code: 'serverTooOld' });
 });
 

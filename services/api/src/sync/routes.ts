@@ -1,8 +1,11 @@
 import { syncLimits } from '@gainline/shared/protocol/limits';
+import { packList, unpackList } from '@gainline/shared/protocol/packed-list';
 import {
+  OLDEST_PROTOCOL,
   PROTOCOL_VERSION,
   syncReplySchema,
   syncRequestSchema,
+  type SyncReply,
 } from '@gainline/shared/protocol/sync';
 import { z } from 'zod';
 import { coachOf, identifyCoachSocket } from '../accounts/guards';
@@ -15,7 +18,7 @@ const versioned = z.object({ protocol: z.int() });
 /** Checked before the body's shape, which is what differs between versions. */
 function requireOurProtocol(body: unknown): void {
   const protocol = versioned.safeParse(body).data?.protocol ?? PROTOCOL_VERSION;
-  if (protocol < PROTOCOL_VERSION) {
+  if (protocol < OLDEST_PROTOCOL) {
     throw new Problem(
       426,
       'appTooOld',
@@ -44,6 +47,15 @@ function requireFewEnough(body: unknown): void {
   }
 }
 
+function unpackGroups(body: unknown): void {
+  if (body instanceof Object && 'groups' in body) body.groups = unpackList(body.groups);
+}
+
+function packed({ verdicts, rows, ...reply }: SyncReply): object {
+  const tables = Object.entries(rows).map(([table, list]) => [table, packList(list)]);
+  return { ...reply, verdicts: packList(verdicts), rows: Object.fromEntries(tables) };
+}
+
 export const userRoom = (userId: string): string => `user:${userId}`;
 
 export const syncRoutes: Routes = (app, services, io) => {
@@ -59,12 +71,16 @@ export const syncRoutes: Routes = (app, services, io) => {
       },
       preValidation: async ({ body }) => {
         requireOurProtocol(body);
+        unpackGroups(body);
         requireFewEnough(body);
       },
       // Every row was checked on its way in, and the device checks the reply.
       serializerCompiler: () => JSON.stringify,
     },
-    (request) => sync(services, coachOf(request), request.body),
+    async (request) => {
+      const reply = await sync(services, coachOf(request), request.body);
+      return request.body.protocol > 1 ? (packed(reply) as SyncReply) : reply;
+    },
   );
 
   io.use(identifyCoachSocket(app, services));
