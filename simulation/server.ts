@@ -48,6 +48,7 @@ export class Server {
       this.failure = { inQueries: world.dice.between(1, 20), dying: true };
     }
     const dying = this.failure?.dying;
+    world.inHand++;
     try {
       const coach = await findCoach(services, token);
       const { code, message } = signedOut();
@@ -62,6 +63,7 @@ export class Server {
     } finally {
       this.failure = undefined;
       if (dying) await this.restartFrom(bytesOf(services));
+      world.inHand--;
     }
   }
 

@@ -2,9 +2,6 @@ import { ManualClock } from '@gainline/sync/testing/manual-clock';
 import { KICK_OFF } from './club';
 import { Dice } from './dice';
 
-/** Nothing in a run waits on real I/O, so one turn of the event loop finishes all that can be. */
-const settle = (): Promise<void> => new Promise(setImmediate);
-
 /** What every part of one run shares: time, chance, the trace and the counts. */
 export class World {
   readonly clock = new ManualClock(KICK_OFF);
@@ -14,6 +11,8 @@ export class World {
   faults = 0;
   /** False once the faults have stopped. */
   stormy = false;
+  /** Requests that the server is working on. */
+  inHand = 0;
 
   constructor(seed: number) {
     this.dice = new Dice(seed);
@@ -45,7 +44,13 @@ export class World {
   }
 
   async pass(ms: number): Promise<void> {
-    await settle();
-    await this.clock.advance(ms, settle);
+    await this.settle();
+    await this.clock.advance(ms, () => this.settle());
+  }
+
+  /** Nothing in a run waits on real I/O, and only the server takes more than a turn of the loop. */
+  private async settle(): Promise<void> {
+    do await new Promise(setImmediate);
+    while (this.inHand > 0);
   }
 }

@@ -1,3 +1,4 @@
+import { prepared } from '../db/prepared';
 import type { Db, Schema } from '../db/schema';
 import type { Services } from '../services';
 import { hashOf, newToken } from './tokens';
@@ -23,17 +24,12 @@ export async function startSignIn({ db, now }: Services, signIn: SignIn): Promis
   return token;
 }
 
-export async function findSignIn(
-  { db, now }: Services,
-  token: string | undefined,
-): Promise<SignIn | undefined> {
-  if (!token) return undefined;
-  const tokenHash = hashOf(token);
-  const signIn = await db
+const selectSignIn = prepared((db, { tokenHash, now }: { tokenHash: string; now: number }) =>
+  db
     .selectFrom('signIns')
     .selectAll()
     .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now())
+    .where('expiresAt', '>', now)
     // A sign-in that was under way when its account was removed outlives the removal.
     .where(({ not, exists, selectFrom }) =>
       not(
@@ -45,8 +41,16 @@ export async function findSignIn(
             .where('removed', '=', 1),
         ),
       ),
-    )
-    .executeTakeFirst();
+    ),
+);
+
+export async function findSignIn(
+  { db, now }: Services,
+  token: string | undefined,
+): Promise<SignIn | undefined> {
+  if (!token) return undefined;
+  const tokenHash = hashOf(token);
+  const [signIn] = await selectSignIn(db, { tokenHash, now: now() });
   if (!signIn) return undefined;
 
   const expiresAt = now() + LIFETIME_MS[signIn.kind];

@@ -5,6 +5,7 @@ import { createSchedule } from './migrations/0003-schedule';
 import { createMatches } from './migrations/0004-matches';
 import { createEvaluations } from './migrations/0005-evaluations';
 import { createPathway } from './migrations/0006-pathway';
+import { moveViewResets } from './migrations/0008-view-resets';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { untyped } from './schema';
@@ -17,6 +18,7 @@ const migrations: Migration[] = [
   createMatches,
   createEvaluations,
   createPathway,
+  moveViewResets,
 ];
 
 const MIGRATION_LOCK = 1823;

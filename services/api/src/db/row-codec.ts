@@ -32,14 +32,13 @@ export function columnsOf(table: TableName): Column[] {
   );
 }
 
-export function encodeRow(table: TableName, row: Row, programId: string, seq: number): AnyRecord {
-  const record: AnyRecord = { programId, seq };
+/** Adds the row's values to `cells`, in the order of `columnsOf`. */
+export function encodeRow(table: TableName, row: Row, cells: unknown[]): void {
   for (const { name, storedAs } of columnsOf(table)) {
-    const value: unknown = Reflect.get(row, name) ?? null;
-    if (value === null || storedAs === 'itself') record[name] = value;
-    else record[name] = storedAs === 'flag' ? Number(value) : JSON.stringify(value);
+    const value = (row as AnyRecord)[name] ?? null;
+    if (value === null || storedAs === 'itself') cells.push(value);
+    else cells.push(storedAs === 'flag' ? Number(value) : JSON.stringify(value));
   }
-  return record;
 }
 
 export function decodeRow<Name extends TableName>(table: Name, record: AnyRecord): Row<Name> {

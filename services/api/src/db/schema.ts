@@ -25,8 +25,9 @@ export type Schema = { [Name in TableName]: Synced<Name> } & {
     counter: number;
     latestStamp: number;
     tableSeqs: string;
-    viewResets: string;
   };
+  /** The counter at which what a user may see last changed. */
+  viewResets: { programId: string; userId: string; counter: number };
   receipts: {
     userId: string;
     entryId: string;

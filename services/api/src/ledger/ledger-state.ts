@@ -1,4 +1,7 @@
 import type { TableName } from '@gainline/shared/protocol/rows';
+import type { Coach } from '../accounts/sign-ins';
+import { inBatches } from '../db/batches';
+import { prepared } from '../db/prepared';
 import type { Db, Schema } from '../db/schema';
 
 /** One row a program. Every write locks it, so `counter` rises in the order of commits. */
@@ -10,47 +13,89 @@ export interface LedgerState {
   latestStamp: number;
   /** The counter at each table's last change, which lets a pull skip most tables. */
   tableSeqs: Partial<Record<TableName, number>>;
-  /** The counter at which what each user may see last changed. An older cursor starts afresh. */
-  viewResets: Record<string, number>;
 }
 
-function decode(record: Schema['ledgers']): LedgerState {
-  const { tableSeqs, viewResets } = record;
-  return { ...record, tableSeqs: JSON.parse(tableSeqs), viewResets: JSON.parse(viewResets) };
+export interface CoachLedger extends LedgerState {
+  /** The counter at which what this coach may see last changed. An older cursor starts afresh. */
+  viewResetAt: number | null;
+}
+
+type OfProgram = Pick<Coach, 'programId'>;
+
+function decode<Stored extends Schema['ledgers']>([record]: Stored[]): Omit<Stored, 'tableSeqs'> &
+  LedgerState {
+  if (!record) throw new Error('This program has no ledger.');
+  return { ...record, tableSeqs: JSON.parse(record.tableSeqs) };
 }
 
 export async function createLedger(db: Db, programId: string, epoch: string): Promise<void> {
   await db
     .insertInto('ledgers')
-    .values({ programId, epoch, counter: 0, latestStamp: 0, tableSeqs: '{}', viewResets: '{}' })
+    .values({ programId, epoch, counter: 0, latestStamp: 0, tableSeqs: '{}' })
     .execute();
 }
 
+const select = prepared((db, { programId }: OfProgram) =>
+  db.selectFrom('ledgers').selectAll().where('programId', '=', programId),
+);
+
 export async function readLedger(db: Db, programId: string): Promise<LedgerState> {
-  const query = db.selectFrom('ledgers').selectAll().where('programId', '=', programId);
-  return decode(await query.executeTakeFirstOrThrow());
+  return decode(await select(db, { programId }));
+}
+
+const selectForCoach = prepared((db, { programId, userId }: Coach) =>
+  db
+    .selectFrom('ledgers')
+    .selectAll()
+    .select(({ selectFrom }) =>
+      selectFrom('viewResets')
+        .select('viewResets.counter')
+        .where('viewResets.programId', '=', programId)
+        .where('userId', '=', userId)
+        .as('viewResetAt'),
+    )
+    .where('programId', '=', programId),
+);
+
+export async function readLedgerFor(db: Db, { programId, userId }: Coach): Promise<CoachLedger> {
+  return decode(await selectForCoach(db, { programId, userId }));
 }
 
 /** An update that changes nothing takes the write lock on both databases. */
-export async function lockLedger(tx: Db, programId: string): Promise<LedgerState> {
-  const query = tx
+const lock = prepared((db, { programId }: OfProgram) =>
+  db
     .updateTable('ledgers')
     .set((row) => ({ counter: row.ref('counter') }))
     .where('programId', '=', programId)
-    .returningAll();
-  return decode(await query.executeTakeFirstOrThrow());
+    .returningAll(),
+);
+
+export async function lockLedger(tx: Db, programId: string): Promise<LedgerState> {
+  return decode(await lock(tx, { programId }));
 }
 
-export async function saveLedger(tx: Db, { programId, ...state }: LedgerState): Promise<void> {
-  await tx
-    .updateTable('ledgers')
-    .set({
-      ...state,
-      tableSeqs: JSON.stringify(state.tableSeqs),
-      viewResets: JSON.stringify(state.viewResets),
-    })
-    .where('programId', '=', programId)
-    .execute();
+const update = prepared((db, { programId, ...state }: Schema['ledgers']) =>
+  db.updateTable('ledgers').set(state).where('programId', '=', programId),
+);
+
+export async function saveLedger(
+  tx: Db,
+  ledger: LedgerState,
+  viewResets: ReadonlyMap<string, number>,
+): Promise<void> {
+  const { programId } = ledger;
+  await update(tx, { ...ledger, tableSeqs: JSON.stringify(ledger.tableSeqs) });
+  await inBatches([...viewResets], (batch) =>
+    tx
+      .insertInto('viewResets')
+      .values(batch.map(([userId, counter]) => ({ programId, userId, counter })))
+      .onConflict((conflict) =>
+        conflict
+          .columns(['programId', 'userId'])
+          .doUpdateSet(({ ref }) => ({ counter: ref('excluded.counter') })),
+      )
+      .execute(),
+  );
 }
 
 export async function allProgramIds(db: Db): Promise<string[]> {

@@ -37,7 +37,7 @@ export async function write<Result>(
     for (const react of reactions) await react(tx, changes);
     await keepLastingChanges(services.settings, tx);
     await tx.flush();
-    await saveLedger(db, tx.ledger);
+    await saveLedger(db, tx.ledger, tx.viewResets);
 
     const audience = await audienceOf(tx);
     return {

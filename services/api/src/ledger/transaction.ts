@@ -1,16 +1,34 @@
 import { groupBy } from '@gainline/shared/collections/group-by';
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
 import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
-import { inBatches } from '../db/batches';
+import { z } from 'zod';
+import { inBatches, recordsOf } from '../db/batches';
+import { prepared } from '../db/prepared';
 import { columnsOf, encodeRow } from '../db/row-codec';
 import { untyped, type Db } from '../db/schema';
 import type { LedgerState } from './ledger-state';
 import { Workspace } from './workspace';
 
+const upsert = prepared((db, { cells }: { cells: unknown[] }, table: TableName) => {
+  const columns = ['programId', 'seq', ...columnsOf(table).map(({ name }) => name)];
+  const key = ['programId', 'id'];
+  const replaced = columns.filter((column) => !key.includes(column));
+  return untyped(db)
+    .insertInto(table)
+    .values(recordsOf(cells, columns))
+    .onConflict((conflict) =>
+      conflict
+        .columns(key)
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries(replaced.map((column) => [column, ref(`excluded.${column}`)])),
+        ),
+    );
+});
+
 /** A workspace inside a database transaction that holds its program's lock. */
 export class Transaction extends Workspace {
   /** Users whose devices must pull everything again, because rows joined or left their view. */
-  readonly resetUserIds = new Set<string>();
+  readonly viewResets = new Map<string, number>();
   private flushed = 0;
 
   constructor(
@@ -22,10 +40,7 @@ export class Transaction extends Workspace {
   }
 
   resetViews(userIds: Iterable<string>): void {
-    for (const userId of userIds) {
-      this.resetUserIds.add(userId);
-      this.ledger.viewResets[userId] = ++this.ledger.counter;
-    }
+    for (const userId of userIds) this.viewResets.set(userId, ++this.ledger.counter);
   }
 
   /** Writes the staged rows, so that queries on `db` see them. A commit does this by itself. */
@@ -33,29 +48,24 @@ export class Transaction extends Workspace {
     const staged = groupBy(this.changes.slice(this.flushed), (change) => change.table);
     this.flushed = this.changes.length;
     for (const table of tableNames) {
-      const latest = new Map(staged.get(table)?.map(({ after }) => [after.id, after]));
-      if (latest.size > 0) await this.upsert(table, [...latest.values()]);
+      const changes = staged.get(table);
+      if (!changes) continue;
+      const latest = new Map<string, Row>();
+      for (const { after } of changes) latest.set(after.id, after);
+      await inBatches([...latest.values()], (rows) => this.store(table, rows));
+      this.ledger.tableSeqs[table] = this.ledger.counter;
     }
   }
 
-  private async upsert(table: TableName, rows: Row[]): Promise<void> {
-    // A row that devices would reject must fail its own write, not every pull after it.
-    for (const row of rows) tableOf(table).row.parse(row);
-    const records = rows.map((row) => encodeRow(table, row, this.programId, ++this.ledger.counter));
-    this.ledger.tableSeqs[table] = this.ledger.counter;
-    const columns = ['seq', ...columnsOf(table).flatMap(({ name }) => (name === 'id' ? [] : name))];
-    await inBatches(records, (batch) =>
-      untyped(this.db)
-        .insertInto(table)
-        .values(batch)
-        .onConflict((conflict) =>
-          conflict
-            .columns(['programId', 'id'])
-            .doUpdateSet(({ ref }) =>
-              Object.fromEntries(columns.map((column) => [column, ref(`excluded.${column}`)])),
-            ),
-        )
-        .execute(),
-    );
+  private store(table: TableName, rows: Row[]): Promise<unknown[]> {
+    const schema = tableOf(table).row;
+    const cells: unknown[] = [];
+    for (const row of rows) {
+      // A row that devices would reject must fail its own write, not every pull after it.
+      if (!z.validate(schema, row)) throw schema.safeParse(row).error;
+      cells.push(this.programId, ++this.ledger.counter);
+      encodeRow(table, row, cells);
+    }
+    return upsert(this.db, { cells }, table);
   }
 }

@@ -4,6 +4,7 @@ import type { Row, RowReader, RowRef, TableName, TableRow } from '@gainline/shar
 import type { Entry } from '@gainline/shared/protocol/sync';
 import { tableOf } from '@gainline/shared/protocol/tables';
 import { inBatches } from '../db/batches';
+import { prepared } from '../db/prepared';
 import { decodeRow } from '../db/row-codec';
 import { untyped, type Db } from '../db/schema';
 
@@ -16,6 +17,15 @@ export interface Cause {
 export type Change = {
   [Name in TableName]: { table: Name; before?: Row<Name>; after: Row<Name>; cause?: Cause };
 }[TableName];
+
+const selectBy = prepared(
+  (db, match: { programId: string; values: string[] }, table: TableName, column: string) =>
+    untyped(db)
+      .selectFrom(table)
+      .selectAll()
+      .where('programId', '=', match.programId)
+      .where(column, 'in', match.values),
+);
 
 /** Values of one column that have been, or must be, looked up. */
 class Lookups {
@@ -35,7 +45,11 @@ export class Workspace {
   private wanted = new Lookups();
 
   private readonly reader: RowReader = {
-    get: (table, id) => (this.need(table, 'id', id), this.rows.get(table, id)),
+    get: (table, id) => {
+      const row = this.rows.get(table, id);
+      if (!row) this.need(table, 'id', id);
+      return row;
+    },
     under: (table, parentId) => {
       this.need(table, tableOf(table).parent?.key ?? 'id', parentId);
       return this.rows.under(table, parentId);
@@ -99,13 +113,9 @@ export class Workspace {
   }
 
   private async load(table: TableName, column: string, values: string[]): Promise<void> {
+    const { db, programId } = this;
     const records = await inBatches(values, (batch) =>
-      untyped(this.db)
-        .selectFrom(table)
-        .selectAll()
-        .where('programId', '=', this.programId)
-        .where(column, 'in', batch)
-        .execute(),
+      selectBy(db, { programId, values: batch }, table, column),
     );
     const knownIds = this.loaded.of(table, 'id');
     for (const record of records) {

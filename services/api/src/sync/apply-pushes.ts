@@ -33,11 +33,13 @@ async function preload(tx: Transaction, pushes: Push[]): Promise<void> {
   const named: RowRef[] = [];
   const oneOfEachParent = new Map<string, { userId: string; entry: Entry }>();
   for (const { userId, groups } of pushes) {
-    for (const entry of groups.flatMap(({ entries }) => entries ?? [])) {
-      named.push({ table: entry.table, id: entry.payload.id });
-      const parentId = parentOf(entry.table, entry.payload)?.id;
-      if (parentId && !oneOfEachParent.has(parentId))
-        oneOfEachParent.set(parentId, { userId, entry });
+    for (const { entries } of groups) {
+      for (const entry of entries ?? []) {
+        named.push({ table: entry.table, id: entry.payload.id });
+        const parentId = parentOf(entry.table, entry.payload)?.id;
+        if (parentId && !oneOfEachParent.has(parentId))
+          oneOfEachParent.set(parentId, { userId, entry });
+      }
     }
   }
   await tx.preload(named);
@@ -58,7 +60,7 @@ export async function applyPushes(tx: Transaction, pushes: Push[]): Promise<Verd
 
   const judge = async ({ userId, waitingLanes }: Push, group: Group): Promise<Verdict[]> => {
     const { ids, entries } = group;
-    const earlier = ids.flatMap((id) => receipts.earlierVerdict(userId, id) ?? []);
+    const earlier = ids.map((id) => receipts.earlierVerdict(userId, id)).filter((it) => !!it);
     if (earlier.length === ids.length) return earlier;
     if (!entries || earlier.length > 0) return ids.map((id) => ({ id, ...malformed }));
     const mustWait =

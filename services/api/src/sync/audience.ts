@@ -19,7 +19,7 @@ function readersOf(change: Change, rows: RowReader): readonly string[] {
 export function audienceOf(tx: Transaction): Promise<string[]> {
   return tx.read((rows) => {
     const readerLists = new Set(tx.changes.map((change) => readersOf(change, rows)));
-    return [...new Set([...tx.resetUserIds, ...[...readerLists].flat()])];
+    return [...new Set([...tx.viewResets.keys(), ...[...readerLists].flat()])];
   });
 }
 

@@ -1,15 +1,19 @@
 import { statusAt } from '@gainline/shared/evaluation/window';
+import { prepared } from '../db/prepared';
 import { write } from '../ledger/ledger';
 import type { Services } from '../services';
 
-export async function closeDueWindows(services: Services, programId: string): Promise<void> {
-  const due = await services.db
+const selectDue = prepared((db, { programId, now }: { programId: string; now: number }) =>
+  db
     .selectFrom('windows')
     .select('id')
     .where('programId', '=', programId)
     .where('status', '=', 'open')
-    .where('closesAt', '<=', services.now())
-    .execute();
+    .where('closesAt', '<=', now),
+);
+
+export async function closeDueWindows(services: Services, programId: string): Promise<void> {
+  const due = await selectDue(services.db, { programId, now: services.now() });
   if (due.length === 0) return;
 
   await write(services, programId, async (tx) => {

@@ -1,4 +1,5 @@
 import { entrySchema, type Entry, type SyncRequest } from '@gainline/shared/protocol/sync';
+import { z } from 'zod';
 import { stampCapper } from './stamps';
 
 export interface Group {
@@ -9,14 +10,13 @@ export interface Group {
   predictable: boolean;
 }
 
+const isEntry = (entry: unknown): entry is Entry => z.validate(entrySchema, entry);
+
 export function readGroups({ groups, stamp }: SyncRequest, now: number): Group[] {
   const cap = stampCapper(stamp, now);
-  return groups.map((group) => {
-    const ids = group.map(({ id }) => id);
-    const entries = group.map((entry) => entrySchema.safeParse(entry).data);
-    if (!entries.every((entry) => entry !== undefined)) {
-      return { ids, entries: null, predictable: true };
-    }
+  return groups.map((entries) => {
+    const ids = entries.map(({ id }) => id);
+    if (!entries.every(isEntry)) return { ids, entries: null, predictable: true };
     let predictable = true;
     for (const entry of entries) {
       const capped = cap(entry.stamp);

@@ -1,14 +1,20 @@
 import { expect, test } from 'vitest';
 import { inTurns } from './in-turns';
 
-test('calls that arrive during a turn share the next, and each gets its own result', async () => {
+test('calls that wait together share a turn, and each gets its own result', async () => {
   const turns = [];
+  let late;
   const double = inTurns(async (numbers) => {
     turns.push(numbers);
+    late ??= Promise.all([double(3), double(4)]);
     return numbers.map((number) => number * 2);
   });
-  expect(await Promise.all([double(1), double(2), double(3)])).toEqual([2, 4, 6]);
-  expect(turns).toEqual([[1], [2, 3]]);
+  expect(await Promise.all([double(1), double(2)])).toEqual([2, 4]);
+  expect(await late).toEqual([6, 8]);
+  expect(turns).toEqual([
+    [1, 2],
+    [3, 4],
+  ]);
 });
 
 test('a turn that fails rejects its own calls and no others', async () => {
@@ -16,6 +22,6 @@ test('a turn that fails rejects its own calls and no others', async () => {
     if (words.includes('bad')) throw new Error('Refused');
     return words;
   });
-  const results = await Promise.allSettled([echo('bad'), echo('good')]);
-  expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+  await expect(echo('bad')).rejects.toThrow('Refused');
+  expect(await echo('good')).toBe('good');
 });

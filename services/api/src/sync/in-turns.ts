@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 interface Waiter<Item, Result> {
   item: Item;
   resolve(result: Result): void;
@@ -14,6 +16,8 @@ export function inTurns<Item, Result>(
   const drain = async (): Promise<void> => {
     running = true;
     while (queue.length > 0) {
+      // SQLite holds the thread during a turn, so what arrived meanwhile is still in the sockets.
+      await setImmediate();
       const turn = queue.splice(0);
       await run(turn.map(({ item }) => item)).then(
         (results) => results.forEach((result, index) => turn[index]?.resolve(result)),

@@ -1,9 +1,10 @@
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
 import type { Cursor, RowsByTable, SyncReply } from '@gainline/shared/protocol/sync';
 import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
-import type { Db } from '../db/schema';
-import type { LedgerState } from '../ledger/ledger-state';
-import { rowFor, visibleRows, type Viewer } from './visibility';
+import { prepared } from '../db/prepared';
+import type { AnyRecord, Db } from '../db/schema';
+import type { CoachLedger, LedgerState } from '../ledger/ledger-state';
+import { rowFor, visibleRows, type Query, type Viewer } from './visibility';
 
 /** A first page with this many rows ends before the history tables, so Home need not wait. */
 const ENOUGH_FOR_HOME = 300;
@@ -25,15 +26,35 @@ interface PullRequest {
 type Pulled = Pick<SyncReply, 'rows' | 'cursor' | 'fresh' | 'remaining'>;
 type Page = NonNullable<Cursor['page']>;
 
+/** A table's changes between `since` and `below`, apart from those in the range. */
+interface Unread extends Viewer, SeqRange {
+  since: number;
+  below: number;
+}
+
+const NO_RANGE: SeqRange = { after: 0, upTo: 0 };
+
+function unreadRows(db: Db, table: TableName, unread: Unread): Query {
+  const seq = `${table}.seq`;
+  return visibleRows(db, table, unread, unread.since)
+    .where(seq, '<', unread.below)
+    .where((is) => is(seq, '<=', unread.after).or(seq, '>', unread.upTo));
+}
+
+const selectNewest = prepared((db, unread: Unread & { limit: number }, table: TableName) =>
+  unreadRows(db, table, unread)
+    .selectAll(table)
+    .orderBy(`${table}.seq`, 'desc')
+    // SQLite would plan the query anew for each bare value that it was given here.
+    .limit(({ cast, val }) => cast<number>(val(unread.limit), 'integer'))
+    .$castTo<AnyRecord>(),
+);
+
 /** The device's cursor, or null where it must start afresh. */
-export function usableCursor(
-  cursor: Cursor | null,
-  ledger: LedgerState,
-  userId: string,
-): Cursor | null {
+export function usableCursor(cursor: Cursor | null, ledger: CoachLedger): Cursor | null {
   if (!cursor) return null;
   const readUpTo = cursor.page?.upTo ?? cursor.since;
-  return readUpTo < (ledger.viewResets[userId] ?? 0) || readUpTo > ledger.counter ? null : cursor;
+  return readUpTo < (ledger.viewResetAt ?? 0) || readUpTo > ledger.counter ? null : cursor;
 }
 
 /** Reads the changes after the cursor, table by table and newest first, up to a page of them. */
@@ -49,38 +70,41 @@ export async function pull(db: Db, request: PullRequest): Promise<Pulled> {
       .slice(tableNames.indexOf(first))
       .filter((name) => (ledger.tableSeqs[name] ?? 0) > since);
 
-  const unread = (table: TableName, page: Page): ReturnType<typeof visibleRows> => {
-    const seq = `${table}.seq`;
-    let query = visibleRows(db, table, viewer, since);
-    if (table === page.table && page.below !== null) query = query.where(seq, '<', page.below);
-    if (ownWrites && since > 0 && tableOf(table).rowFromInsert) {
-      query = query.where((is) => is(seq, '<=', ownWrites.after).or(seq, '>', ownWrites.upTo));
-    }
-    return query;
+  const unread = (table: TableName, page: Page): Unread => {
+    const below = table === page.table ? page.below : null;
+    const isSpared = ownWrites && since > 0 && tableOf(table).rowFromInsert;
+    const spared = isSpared ? ownWrites : NO_RANGE;
+    return { ...viewer, ...spared, since, below: below ?? Number.MAX_SAFE_INTEGER };
   };
 
-  const endPageAt = async (table: TableName, below: number | null): Promise<Pulled> => {
-    const page = { upTo: start.upTo, table, below };
-    let remaining = 0;
-    for (const name of changedFrom(table)) {
-      const counted = unread(name, page).select(({ fn }) => fn.countAll<number>().as('count'));
-      remaining += (await counted.executeTakeFirstOrThrow()).count;
+  const countFrom = async (page: Page): Promise<number> => {
+    let sum = 0;
+    for (const table of changedFrom(page.table)) {
+      const { count } = await unreadRows(db, table, unread(table, page))
+        .select(({ fn }) => fn.countAll<number>().as('count'))
+        .executeTakeFirstOrThrow();
+      sum += count;
     }
-    return { ...pulled, cursor: { since, page }, remaining: Math.max(1, remaining) };
+    return sum;
   };
 
   let taken = 0;
+  const endPageAt = async (table: TableName, below: number | null): Promise<Pulled> => {
+    const page = { upTo: start.upTo, table, below };
+    const left = Math.max(1, start.left ? start.left - taken : await countFrom(page));
+    return { ...pulled, cursor: { since, page: { ...page, left } }, remaining: left };
+  };
+
   for (const table of changedFrom(start.table)) {
     const homeIsReady = pulled.fresh && tableOf(table).history && taken >= ENOUGH_FOR_HOME;
     if (homeIsReady || taken === pageSize) return endPageAt(table, null);
 
     const room = pageSize - taken;
-    const query = unread(table, start).selectAll(table).orderBy(`${table}.seq`, 'desc');
-    const records = await query.limit(room + 1).execute();
+    const records = await selectNewest(db, { ...unread(table, start), limit: room + 1 }, table);
     const fitting = records.slice(0, room);
     if (fitting.length > 0) rows[table] = fitting.map((record) => rowFor(viewer, table, record));
-    if (records.length > room) return endPageAt(table, Number(fitting.at(-1)?.seq));
     taken += fitting.length;
+    if (records.length > room) return endPageAt(table, Number(fitting.at(-1)?.seq));
   }
   // Rows that changed while the pages were being read are still to come.
   return { ...pulled, cursor: { since: start.upTo }, remaining: ledger.counter - start.upTo };

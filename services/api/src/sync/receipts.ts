@@ -1,9 +1,24 @@
 import { entryOf } from '@gainline/shared/collections/group-by';
 import type { Verdict } from '@gainline/shared/protocol/sync';
-import { inBatches } from '../db/batches';
-import type { Db, Schema } from '../db/schema';
+import { inBatches, recordsOf } from '../db/batches';
+import { prepared } from '../db/prepared';
+import { untyped, type Db, type Schema } from '../db/schema';
 
 type Receipt = Schema['receipts'];
+
+const COLUMNS = ['userId', 'entryId', 'status', 'code', 'message'] as const;
+
+const select = prepared((db, ids: { userIds: string[]; entryIds: string[] }) =>
+  db
+    .selectFrom('receipts')
+    .selectAll()
+    .where('userId', 'in', ids.userIds)
+    .where('entryId', 'in', ids.entryIds),
+);
+
+const insert = prepared((db, { cells }: { cells: unknown[] }) =>
+  untyped(db).insertInto('receipts').values(recordsOf(cells, COLUMNS)),
+);
 
 /** What each entry was told the first time, so that a resend is told the same and does nothing. */
 export class Receipts {
@@ -11,14 +26,7 @@ export class Receipts {
   private readonly issued: Receipt[] = [];
 
   static async lookUp(db: Db, userIds: string[], entryIds: string[]): Promise<Receipts> {
-    const found = await inBatches(entryIds, (batch) =>
-      db
-        .selectFrom('receipts')
-        .selectAll()
-        .where('userId', 'in', userIds)
-        .where('entryId', 'in', batch)
-        .execute(),
-    );
+    const found = await inBatches(entryIds, (batch) => select(db, { userIds, entryIds: batch }));
     const receipts = new Receipts();
     for (const receipt of found) receipts.of(receipt.userId).set(receipt.entryId, receipt);
     return receipts;
@@ -46,7 +54,11 @@ export class Receipts {
   }
 
   async save(db: Db): Promise<void> {
-    await inBatches(this.issued, (batch) => db.insertInto('receipts').values(batch).execute());
+    await inBatches(this.issued, (receipts) => {
+      const cells: unknown[] = [];
+      for (const receipt of receipts) for (const column of COLUMNS) cells.push(receipt[column]);
+      return insert(db, { cells });
+    });
   }
 
   private of(userId: string): Map<string, Receipt> {

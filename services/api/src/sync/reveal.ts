@@ -4,7 +4,7 @@ import type { Db } from '../db/schema';
 import { write } from '../ledger/ledger';
 import { Workspace } from '../ledger/workspace';
 import type { Services } from '../services';
-import { visibleRows, type Viewer } from './visibility';
+import { holding, visibleRows, type Viewer } from './visibility';
 
 /** Once a window closes, its scores go to the lead and to the raters who submitted. */
 function mayRead(window: EvaluationWindow, { userId, blindWindowIds }: Viewer): boolean {
@@ -22,7 +22,7 @@ function mayRead(window: EvaluationWindow, { userId, blindWindowIds }: Viewer): 
 export async function windowsToReveal(db: Db, viewer: Viewer, since: number): Promise<string[]> {
   const records = await visibleRows(db, 'windows', viewer, since)
     .where('windows.status', '!=', 'open')
-    .where('windows.revealedTo', 'not like', `%${viewer.userId}%`)
+    .where('windows.revealedTo', 'not like', holding(viewer.userId))
     .selectAll('windows')
     .execute();
   return records

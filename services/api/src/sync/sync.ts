@@ -2,7 +2,12 @@ import { id as idSchema } from '@gainline/shared/protocol/fields';
 import type { SyncReply, SyncRequest, Verdict } from '@gainline/shared/protocol/sync';
 import type { Coach } from '../accounts/sign-ins';
 import { signedOut } from '../http/problem';
-import { readLedger, type LedgerState } from '../ledger/ledger-state';
+import {
+  readLedger,
+  readLedgerFor,
+  type CoachLedger,
+  type LedgerState,
+} from '../ledger/ledger-state';
 import type { Services } from '../services';
 import { closeDueWindows } from './close-due-windows';
 import { readGroups, type Group } from './groups';
@@ -16,11 +21,13 @@ function scoredWindows(
   groups: Group[],
   verdicts: Verdict[],
 ): { sent: string[]; waiting: string[] } {
-  const later = new Set(verdicts.flatMap(({ id, status }) => (status === 'later' ? id : [])));
+  const later = new Set(verdicts.filter(({ status }) => status === 'later').map(({ id }) => id));
   const windows = { sent: new Set<string>(), waiting: new Set<string>() };
-  for (const { id, table, payload } of groups.flatMap(({ entries }) => entries ?? [])) {
-    const windowId = table === 'staffScores' && idSchema.safeParse(payload.windowId).data;
-    if (windowId) windows[later.has(id) ? 'waiting' : 'sent'].add(windowId);
+  for (const { entries } of groups) {
+    for (const { id, table, payload } of entries ?? []) {
+      const windowId = table === 'staffScores' && idSchema.safeParse(payload.windowId).data;
+      if (windowId) windows[later.has(id) ? 'waiting' : 'sent'].add(windowId);
+    }
   }
   return { sent: [...windows.sent], waiting: [...windows.waiting] };
 }
@@ -30,10 +37,10 @@ async function ledgerAfterReveals(
   services: Services,
   viewer: Viewer,
   { cursor }: SyncRequest,
-): Promise<LedgerState> {
+): Promise<CoachLedger> {
   for (;;) {
-    const ledger = await readLedger(services.db, viewer.programId);
-    const since = usableCursor(cursor, ledger, viewer.userId)?.since ?? 0;
+    const ledger = await readLedgerFor(services.db, viewer);
+    const since = usableCursor(cursor, ledger)?.since ?? 0;
     if ((ledger.tableSeqs.windows ?? 0) <= since) return ledger;
     const owed = await windowsToReveal(services.db, viewer, since);
     if (owed.length === 0) return ledger;
@@ -73,7 +80,7 @@ export async function sync(
   await reveal(services, viewer, sent);
 
   const ledger = await ledgerAfterReveals(services, viewer, request);
-  const cursor = usableCursor(request.cursor, ledger, coach.userId);
+  const cursor = usableCursor(request.cursor, ledger);
   const { pageSize } = request;
   const pulled = await pull(services.db, { viewer, ledger, cursor, pageSize, ownWrites });
   return { ...clockOf(ledger, services.now()), verdicts, ...pulled };

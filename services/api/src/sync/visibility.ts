@@ -1,6 +1,6 @@
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
 import { tableOf } from '@gainline/shared/protocol/tables';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Coach } from '../accounts/sign-ins';
 import { decodeRow } from '../db/row-codec';
 import { untyped, type AnyRecord, type AnySchema, type Db } from '../db/schema';
@@ -10,10 +10,10 @@ export interface Viewer extends Coach {
   blindWindowIds: string[];
 }
 
-type Query = SelectQueryBuilder<AnySchema, string, unknown>;
+export type Query = SelectQueryBuilder<AnySchema, string, unknown>;
 
 /** Lists of ids are JSON text, in which one uuid cannot match part of another. */
-const holding = (id: string): string => `%${id}%`;
+export const holding = (id: string): RawBuilder<string> => sql`'%' || ${id} || '%'`;
 
 /** Joins a table up its chain of parents, and keeps the rows of the viewer's teams. */
 function withinOwnTeams(query: Query, table: TableName, viewer: Viewer): Query {

@@ -1,0 +1,46 @@
+import { entryOf } from '@gainline/shared/collections/group-by';
+import type { Compilable, CompiledQuery } from 'kysely';
+import type { Db } from './schema';
+
+/** Lists can have any length, so the number of forms that a query takes needs a bound. */
+const FORMS_KEPT = 200;
+
+/** Stands in for a value while a query is compiled. */
+class Slot {
+  constructor(readonly index: number) {}
+}
+
+function slotsFor<Values extends object>(values: Values): Values {
+  let count = 0;
+  const next = (): Slot => new Slot(count++);
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      name,
+      Array.isArray(value) ? value.map(next) : next(),
+    ]),
+  ) as Values;
+}
+
+/**
+ * For queries that every sync runs, which Kysely takes longer to build than SQLite takes to run.
+ * `build` is called once for each form: each `variant`, and each length of the lists in `values`.
+ * It is given stand-ins for the values, so it may pass them to Kysely but must not look at them.
+ */
+export function prepared<Values extends object, Variant extends string[], Result>(
+  build: (db: Db, values: Values, ...variant: Variant) => Compilable<Result>,
+): (db: Db, values: Values, ...variant: Variant) => Promise<Result[]> {
+  const forms = new Map<string, CompiledQuery<Result>>();
+  return async (db, values, ...variant) => {
+    const dialect = db.getExecutor().adapter.constructor.name;
+    const shape = Object.entries(values).map(([name, value]) =>
+      Array.isArray(value) ? `${name}[${value.length}]` : name,
+    );
+    if (forms.size > FORMS_KEPT) forms.clear();
+    const query = entryOf(forms, `${dialect} ${variant} ${shape}`, () =>
+      build(db, slotsFor(values), ...variant).compile(),
+    );
+    const given = ([] as unknown[]).concat(...Object.values(values));
+    const parameters = query.parameters.map((it) => (it instanceof Slot ? given[it.index] : it));
+    return (await db.executeQuery<Result>({ ...query, parameters })).rows;
+  };
+}
