@@ -1,6 +1,7 @@
 import { endSignInsOf, findCoach, startSignIn } from '@gainline/api/accounts/sign-ins';
 import { afterRestore } from '@gainline/api/backup/after-restore';
 import { connectSqlite } from '@gainline/api/db/open-database';
+import { keepingStatements } from '@gainline/api/db/sqlite-statements';
 import { signedOut } from '@gainline/api/http/problem';
 import type { Commit } from '@gainline/api/ledger/ledger';
 import { Workspace } from '@gainline/api/ledger/workspace';
@@ -8,6 +9,7 @@ import type { Services } from '@gainline/api/services';
 import { sync } from '@gainline/api/sync/sync';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import { syncRequestSchema, type Verdict } from '@gainline/shared/protocol/sync';
+import { Kysely, SqliteDialect } from 'kysely';
 import { bytesOf, settings, type Club } from './club';
 import type { Witness } from './witness';
 import type { World } from './world';
@@ -107,18 +109,16 @@ export class Server {
 
   private start(bytes: Buffer): Services {
     const { world, witness } = this;
-    const database = connectSqlite(bytes);
-    const { sqlite } = database;
-    if (sqlite) {
-      const prepare = sqlite.prepare.bind(sqlite);
-      const prepareOrFail = (sql: string): unknown => {
-        if (sql !== 'rollback') this.failIfDue();
-        return prepare(sql);
-      };
-      Object.assign(sqlite, { prepare: prepareOrFail });
-    }
+    const { sqlite } = connectSqlite(bytes);
+    const { prepare, close } = keepingStatements(sqlite);
+    const prepareOrFail: typeof prepare = (sql) => {
+      if (sql !== 'rollback') this.failIfDue();
+      return prepare(sql);
+    };
+    const dialect = new SqliteDialect({ database: { close, prepare: prepareOrFail } });
     return {
-      ...database,
+      db: new Kysely({ dialect }),
+      sqlite,
       settings,
       now: world.clock.now,
       newId: world.dice.uuid,

@@ -1,12 +1,12 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { entryOf } from '@gainline/shared/collections/group-by';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
 import type { Db } from './schema';
+import { keepingStatements } from './sqlite-statements';
 
 export interface Database {
   db: Db;
@@ -19,30 +19,19 @@ export function sqliteFileIn(dataFolder: string): string {
   return join(dataFolder, 'gainline.db');
 }
 
-const STATEMENTS_KEPT = 300;
-
-/** Kysely prepares every query anew, which costs more than running most of them. */
-function reuseStatements(sqlite: Sqlite.Database): void {
-  const prepare = sqlite.prepare.bind(sqlite);
-  const statements = new Map<string, unknown>();
-  const reuse = (sql: string): unknown => {
-    if (statements.size > STATEMENTS_KEPT) statements.clear();
-    return entryOf(statements, sql, () => prepare(sql));
-  };
-  Object.assign(sqlite, { prepare: reuse });
-}
-
 /** Takes a file's path, `:memory:`, or the bytes of a database. */
-export function connectSqlite(source: string | Buffer): Database {
+export function connectSqlite(source: string | Buffer): Database & { sqlite: Sqlite.Database } {
   const sqlite = new Sqlite(source);
-  reuseStatements(sqlite);
   sqlite.pragma('journal_mode = WAL');
   // With WAL's usual NORMAL, a power cut loses commits that were already acknowledged.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('fullfsync = ON');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
-  return { db: new Kysely({ dialect: new SqliteDialect({ database: sqlite }) }), sqlite };
+  // Each insert of many rows keeps what it would need to undo, and a file for that doubles its cost.
+  sqlite.pragma('temp_store = MEMORY');
+  const dialect = new SqliteDialect({ database: keepingStatements(sqlite) });
+  return { db: new Kysely({ dialect }), sqlite };
 }
 
 export function connectPostgres(connectionString: string): Database {
