@@ -24,10 +24,12 @@ function likenessOf({ table, payload }: Entry): string {
 function noticesFor(judged: ReadonlyMap<Group, Verdict>, at: number): Notice[] {
   const notices = new Map<string, Notice>();
   for (const [{ id: groupId, entries }, { status, code, message = '' }] of judged) {
+    const wasTaken = status !== 'refused' && status !== 'superseded';
+    if (wasTaken && notices.size === 0) continue;
     const [{ op }] = entries;
     // Of several like edits that lost, only the last matters, and none if a later one won.
     const id = status === 'refused' ? groupId : likenessOf(entries[0]);
-    if (status !== 'refused' && status !== 'superseded') notices.delete(id);
+    if (wasTaken) notices.delete(id);
     else if (code !== 'erased') notices.set(id, { id, status, code, message, at, entries });
     else if (op !== 'restore')
       notices.set(code, { id: code, status, code, message, at, entries: [] });

@@ -10,6 +10,7 @@ const PACKED_FROM_ITEMS = 64;
 const LONGEST_WORD = 64;
 
 type Word = string | boolean | null;
+type Vocabulary = Map<Word, number>;
 type Fields = Record<string, unknown>;
 
 /** Each number is given as its difference from the one before, which gzips to very little. */
@@ -38,23 +39,27 @@ const isKey = (key: unknown): key is string =>
   typeof key === 'string' && isWord(key) && key !== '__proto__';
 
 const stepsOf = (numbers: number[]): Steps =>
-  numbers.map((number, index) => number - (numbers[index - 1] ?? 0));
+  numbers.map((number, index) => number - (index && (numbers[index - 1] ?? 0)));
 
 function sumsOf(steps: Steps): number[] {
   let sum = 0;
   return steps.map((step) => (sum += step));
 }
 
-/** Numbers things in the order in which they are first seen. */
-function placeOf<Thing>(places: Map<Thing, number>, thing: Thing): number {
-  let place = places.get(thing);
-  if (place === undefined) places.set(thing, (place = places.size));
-  return place;
+/** Adds the words to the vocabulary, and gives their places in it. */
+function placesOf(words: Word[], vocabulary: Vocabulary): number[] {
+  let place = 0;
+  return words.map((word, index) => {
+    if (index > 0 && word === words[index - 1]) return place;
+    place = vocabulary.get(word) ?? vocabulary.size;
+    if (place === vocabulary.size) vocabulary.set(word, place);
+    return place;
+  });
 }
 
-function columnOf(values: unknown[], words: Map<Word, number>): Column {
+function columnOf(values: unknown[], words: Vocabulary): Column {
   if (values.every(isCount)) return { numbers: stepsOf(values) };
-  if (values.every(isWord)) return { words: stepsOf(values.map((word) => placeOf(words, word))) };
+  if (values.every(isWord)) return { words: stepsOf(placesOf(values, words)) };
   if (values.every(isObject)) return columnOfObjects(values, words);
   if (!values.every(Array.isArray)) return values;
   const items: unknown[] = [];
@@ -62,22 +67,32 @@ function columnOf(values: unknown[], words: Map<Word, number>): Column {
   return { lengths: values.map(({ length }) => length), items: columnOf(items, words) };
 }
 
-function columnOfObjects(objects: Fields[], words: Map<Word, number>): Column {
+/** A run of keys, and the runs that go on from it. Following these finds an object's shape. */
+interface Path {
+  places: number[];
+  /** The values of its last key, in all the objects. */
+  values: unknown[];
+  next: Map<string, Path>;
+  pick?: number;
+}
+
+function columnOfObjects(objects: Fields[], words: Vocabulary): Column {
   const fields = new Map<string, { place: number; values: unknown[] }>();
-  const newField = () => ({ place: fields.size, values: [] });
+  const extend = ({ places, next }: Path, key: string): Path => {
+    const { place, values } = entryOf(fields, key, () => ({ place: fields.size, values: [] }));
+    return entryOf(next, key, () => ({ places: [...places, place], values, next: new Map() }));
+  };
+  const root: Path = { places: [], values: [], next: new Map() };
   const shapes: number[][] = [];
-  const shapeNames = new Map<string, number>();
   const picks = objects.map((object) => {
-    const shape: number[] = [];
+    let path = root;
     for (const key in object) {
-      if (object[key] === undefined) continue;
-      const field = entryOf(fields, key, newField);
-      field.values.push(object[key]);
-      shape.push(field.place);
+      const value = object[key];
+      if (value === undefined) continue;
+      path = path.next.get(key) ?? extend(path, key);
+      path.values.push(value);
     }
-    const pick = placeOf(shapeNames, shape.join());
-    shapes[pick] ??= shape;
-    return pick;
+    return (path.pick ??= shapes.push(path.places) - 1);
   });
   const keys = [...fields.keys()];
   if (!keys.every(isKey)) return objects;
