@@ -12,9 +12,8 @@ interface Props {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
-  large?: boolean;
+
   leading?: ReactNode;
-  trailing?: ReactNode;
 }
 
 const marks = {
@@ -52,7 +51,6 @@ function CheckableRow({
   value,
   onChange,
   disabled,
-  large,
   children,
   ...content
 }: Props & { role: 'checkbox' | 'radio' | 'switch'; children: ReactNode }): ReactElement {
@@ -62,7 +60,7 @@ function CheckableRow({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[rowStyles.row, large && rowStyles.large]}
+      style={rowStyles.row}
     >
       <RowBody {...content} />
       <View style={disabled && styles.disabled}>{children}</View>

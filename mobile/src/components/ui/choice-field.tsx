@@ -10,8 +10,6 @@ interface Props<Value> extends FieldProps {
   options: readonly Choice<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  placeholder?: string;
-  disabled?: boolean;
 }
 
 /** One choice among many, picked on a sheet. */
@@ -19,7 +17,7 @@ export function ChoiceField<Value extends string | number>({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+
   ...field
 }: Props<Value>): ReactElement {
   const [open, setOpen] = useState(false);
@@ -33,7 +31,7 @@ export function ChoiceField<Value extends string | number>({
         {...field}
         icon="chevron-down"
         shown={options.find((option) => option.value === value)?.label}
-        placeholder={placeholder}
+        placeholder="Choose"
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -6,12 +6,12 @@ export interface MomentFieldProps extends FieldProps {
   /** Empty until one is picked. */
   value: string;
   onChange: (value: string) => void;
-  disabled?: boolean;
+
   /** Lets a phone clear the value again, as a browser always can. */
   optional?: boolean;
   /** For a date of birth: Android's calendar opens on its list of years. */
   yearFirst?: boolean;
-  min?: string;
+
   max?: string;
 }
 
@@ -21,6 +21,6 @@ export function DateField(props: MomentFieldProps): ReactElement {
 }
 
 /** A time of day, as `HH:mm`. */
-export function TimeField(props: Omit<MomentFieldProps, 'min' | 'max'>): ReactElement {
+export function TimeField(props: Omit<MomentFieldProps, 'max' | 'yearFirst'>): ReactElement {
   return <MomentInput {...props} mode="time" />;
 }

@@ -53,7 +53,6 @@ interface PickerFieldProps extends FieldProps {
   placeholder: string;
   icon: IconName;
   onPress: () => void;
-  disabled?: boolean;
 }
 
 /** A field whose value is picked somewhere else, which a tap opens. */
@@ -62,7 +61,6 @@ export function PickerField({
   placeholder,
   icon,
   onPress,
-  disabled,
   ...field
 }: PickerFieldProps): ReactElement {
   return (
@@ -70,13 +68,8 @@ export function PickerField({
       <Touchable
         aria-label={`${field.label}: ${shown ?? placeholder}`}
         onPress={onPress}
-        disabled={disabled}
-        style={[
-          inputStyles.box,
-          styles.picker,
-          Boolean(field.error) && inputStyles.invalid,
-          disabled && inputStyles.disabled,
-        ]}
+
+        style={[inputStyles.box, styles.picker, Boolean(field.error) && inputStyles.invalid]}
       >
         <Text color={shown ? 'text' : 'muted'} style={styles.grow}>
           {shown ?? placeholder}

@@ -20,7 +20,6 @@ export function MomentInput({
   onChange,
   optional,
   yearFirst,
-  min,
   max,
   ...field
 }: MomentFieldProps & { mode: 'date' | 'time' }): ReactElement {
@@ -28,7 +27,7 @@ export function MomentInput({
   const [onWheel, setOnWheel] = useState<Date>();
   const read = (text?: string) => (text ? parse(text, stored, new Date()) : undefined);
   const current = read(value);
-  const picker = { mode, minimumDate: read(min), maximumDate: read(max) };
+  const picker = { mode, maximumDate: read(max) };
 
   const finish = (picked?: Date) => {
     setOnWheel(undefined);

@@ -12,9 +12,8 @@ export function MomentInput({
   mode,
   value,
   onChange,
-  disabled,
   optional,
-  min,
+  yearFirst,
   max,
   ...field
 }: MomentFieldProps & { mode: 'date' | 'time' }): ReactElement {
@@ -25,14 +24,13 @@ export function MomentInput({
         aria-label={field.label}
         aria-invalid={Boolean(field.error)}
         value={value}
-        min={min}
+
         max={mode === 'date' ? (max ?? LAST_DAY) : undefined}
-        disabled={disabled}
+
         onChange={(event) => onChange(event.target.value)}
         style={{
           ...box,
           border: field.error ? `2px solid ${colors.danger}` : `1px solid ${colors.fieldBorder}`,
-          background: disabled ? colors.quiet : colors.surface,
         }}
       />
     </Field>
@@ -47,6 +45,7 @@ const box: CSSProperties = {
   minHeight: target.regular,
   padding: `0 ${space.ms}px`,
   borderRadius: radius.md,
+  background: colors.surface,
   color: colors.text,
   fontFamily: typography.body.fontFamily,
   fontSize: typography.body.fontSize,

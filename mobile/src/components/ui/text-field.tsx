@@ -11,7 +11,12 @@ const kinds = {
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   password: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false },
   integer: { inputMode: 'numeric' },
-  decimal: { inputMode: 'decimal' },
+  // A phone's decimal pad has no minus sign.
+  decimal: Platform.select<TextInputProps>({
+    ios: { keyboardType: 'numbers-and-punctuation' },
+    android: { keyboardType: 'numeric' },
+    default: { inputMode: 'decimal' },
+  }),
   code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
 } satisfies Record<string, TextInputProps>;
 

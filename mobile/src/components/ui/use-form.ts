@@ -13,7 +13,8 @@ export interface Form<Values, Parsed> {
   setError: (name: keyof Values, message: string) => void;
   /** Makes a handler that validates and then saves. Whatever `save` throws becomes `error`. */
   submit: (save: (parsed: Parsed) => unknown) => () => Promise<void>;
-  reset: (values?: Values) => void;
+  /** Goes back to the `initial` values as they are now. */
+  reset: () => void;
   /** A failed save, or a problem that belongs to no one field. */
   error: string | undefined;
   busy: boolean;
@@ -68,9 +69,9 @@ export function useForm<Values extends object, Parsed>(
     set,
     setError: (name, message) => setErrors((current) => ({ ...current, [name]: message })),
     submit: (save) => () => submit(save),
-    reset: (next = initial) => {
-      setStart(next);
-      setValues(next);
+    reset: () => {
+      setStart(initial);
+      setValues(initial);
       setErrors({});
       setFormError(undefined);
     },
