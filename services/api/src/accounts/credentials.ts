@@ -36,6 +36,9 @@ export function findAccount(
     .executeTakeFirst();
 }
 
+const wrongCredentials = (): Problem =>
+  new Problem(401, 'wrongCredentials', 'Wrong e-mail or password.');
+
 export async function checkCredentials(
   services: Services,
   { email, password }: { email: string; password: string },
@@ -51,11 +54,26 @@ export async function checkCredentials(
 
   const account = await findAccount(services.db, 'email', email);
   if (!(await matchesPassword(account?.passwordHash, password)) || !account) {
-    throw new Problem(401, 'wrongCredentials', 'Wrong e-mail or password.');
+    throw wrongCredentials();
   }
   await forgetAttempts(services, fromHere);
   await forgetAttempts(services, fromAnywhere);
   return inProgram(account);
+}
+
+/** Checking a password is slow, and it may have been ended meanwhile. This holds it to the commit. */
+export async function holdPassword(
+  tx: Db,
+  { userId, passwordHash }: Pick<Account, 'userId' | 'passwordHash'>,
+): Promise<void> {
+  const held = await tx
+    .updateTable('accounts')
+    .set({ passwordHash })
+    .where('userId', '=', userId)
+    .where('passwordHash', '=', passwordHash)
+    .returning('userId')
+    .executeTakeFirst();
+  if (!held) throw wrongCredentials();
 }
 
 export function inProgram(account: Account | undefined): Account {

@@ -14,6 +14,7 @@ import { write } from '../ledger/ledger';
 import {
   checkCredentials,
   findAccount,
+  holdPassword,
   inProgram,
   replacePassword,
   setPasswordHash,
@@ -39,9 +40,13 @@ export const accountRoutes: Routes = (app, services) => {
   async function signIn(
     reply: FastifyReply,
     client: ClientKind,
-    { userId, programId, name, email }: Pick<Account, 'userId' | 'programId' | 'name' | 'email'>,
+    account: Omit<Account, 'removed'>,
   ): Promise<SignedIn> {
-    const token = await startSignIn(services, { programId, subjectId: userId, kind: 'coach' });
+    const { userId, programId, name, email } = account;
+    const token = await db.transaction().execute(async (tx) => {
+      await holdPassword(tx, account);
+      return startSignIn({ ...services, db: tx }, { programId, subjectId: userId, kind: 'coach' });
+    });
     return { userId, name, email, ...handOverToken(reply, services, client, token) };
   }
 
@@ -58,7 +63,7 @@ export const accountRoutes: Routes = (app, services) => {
     async ({ body: { token: linkToken, client, password, ...setup } }, reply) => {
       const passwordHash = await hashPassword(password);
       const admin = await foundProgram(services, { ...setup, passwordHash, linkToken });
-      return signIn(reply, client, { ...setup, ...admin });
+      return signIn(reply, client, { ...setup, ...admin, passwordHash });
     },
   );
 
@@ -90,7 +95,7 @@ export const accountRoutes: Routes = (app, services) => {
         await setPasswordHash(tx, account, passwordHash);
         return account;
       });
-      return signIn(reply, body.client, account);
+      return signIn(reply, body.client, { ...account, passwordHash });
     },
   );
 
@@ -113,10 +118,11 @@ export const accountRoutes: Routes = (app, services) => {
       const { email } = inProgram(await findAccount(db, 'userId', coachOf(request).userId));
       const account = await checkCredentials(services, { email, password: current }, request.ip);
       const passwordHash = await hashPassword(password);
-      await write(services, account.programId, (tx) =>
-        replacePassword(tx, account.userId, passwordHash),
-      );
-      return signIn(reply, client, account);
+      await write(services, account.programId, async (tx) => {
+        await holdPassword(tx.db, account);
+        await replacePassword(tx, account.userId, passwordHash);
+      });
+      return signIn(reply, client, { ...account, passwordHash });
     },
   );
 
