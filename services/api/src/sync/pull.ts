@@ -4,7 +4,15 @@ import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
 import { prepared } from '../db/prepared';
 import type { AnyRecord, Db } from '../db/schema';
 import type { CoachLedger, LedgerState } from '../ledger/ledger-state';
-import { rowFor, visibleRows, type Query, type Viewer } from './visibility';
+import {
+  rowFor,
+  seqOf,
+  shareOfTeams,
+  visibleRows,
+  type Query,
+  type Start,
+  type Viewer,
+} from './visibility';
 
 /** A first page with this many rows ends before the history tables, so Home need not wait. */
 const ENOUGH_FOR_HOME = 300;
@@ -34,21 +42,30 @@ interface Unread extends Viewer, SeqRange {
 
 const NO_RANGE: SeqRange = { after: 0, upTo: 0 };
 
-function unreadRows(db: Db, table: TableName, unread: Unread): Query {
-  const seq = `${table}.seq`;
-  return visibleRows(db, table, unread, unread.since)
+function unreadRows(db: Db, unread: Unread, table: TableName, start: Start): Query {
+  const seq = seqOf(table, start);
+  return visibleRows(db, table, unread, unread.since, start)
     .where(seq, '<', unread.below)
     .where((is) => is(seq, '<=', unread.after).or(seq, '>', unread.upTo));
 }
 
-const selectNewest = prepared((db, unread: Unread & { limit: number }, table: TableName) =>
-  unreadRows(db, table, unread)
-    .selectAll(table)
-    .orderBy(`${table}.seq`, 'desc')
-    // SQLite would plan the query anew for each bare value that it was given here.
-    .limit(({ cast, val }) => cast<number>(val(unread.limit), 'integer'))
-    .$castTo<AnyRecord>(),
+const selectNewest = prepared(
+  (db, unread: Unread & { limit: number }, table: TableName, start: Start) =>
+    unreadRows(db, unread, table, start)
+      .selectAll(table)
+      .orderBy(`${table}.seq`, 'desc')
+      // SQLite would plan the query anew for each bare value that it was given here.
+      .limit(({ cast, val }) => cast<number>(val(unread.limit), 'integer'))
+      .$castTo<AnyRecord>(),
 );
+
+/** The cheaper way to fill a page. One team's coach should not pay for the rest of a large club. */
+async function startFor(db: Db, { viewer, ledger, cursor, pageSize }: PullRequest): Promise<Start> {
+  const changes = ledger.counter - (cursor?.since ?? 0);
+  if (changes <= pageSize) return 'changes';
+  const share = await shareOfTeams(db, viewer);
+  return share * ledger.counter < Math.min(changes, pageSize / share) ? 'teams' : 'changes';
+}
 
 /** The device's cursor, or null where it must start afresh. */
 export function usableCursor(cursor: Cursor | null, ledger: CoachLedger): Cursor | null {
@@ -61,13 +78,14 @@ export function usableCursor(cursor: Cursor | null, ledger: CoachLedger): Cursor
 export async function pull(db: Db, request: PullRequest): Promise<Pulled> {
   const { viewer, ledger, cursor, pageSize, ownWrites } = request;
   const since = cursor?.since ?? 0;
-  const start: Page = cursor?.page ?? { upTo: ledger.counter, table: 'programs', below: null };
+  const first: Page = cursor?.page ?? { upTo: ledger.counter, table: 'programs', below: null };
+  const start = await startFor(db, request);
   const rows: Partial<Record<TableName, Row[]>> = {};
   const pulled = { rows: rows as RowsByTable, fresh: cursor === null };
 
-  const changedFrom = (first: TableName): TableName[] =>
+  const changedFrom = (table: TableName): TableName[] =>
     tableNames
-      .slice(tableNames.indexOf(first))
+      .slice(tableNames.indexOf(table))
       .filter((name) => (ledger.tableSeqs[name] ?? 0) > since);
 
   const unread = (table: TableName, page: Page): Unread => {
@@ -80,7 +98,12 @@ export async function pull(db: Db, request: PullRequest): Promise<Pulled> {
   const countFrom = async (page: Page): Promise<number> => {
     let sum = 0;
     for (const table of changedFrom(page.table)) {
-      const { count } = await unreadRows(db, table, unread(table, page))
+      const { count } = await unreadRows(
+        db,
+        unread(table, page),
+        table,
+        since === 0 ? 'teams' : start,
+      )
         .select(({ fn }) => fn.countAll<number>().as('count'))
         .executeTakeFirstOrThrow();
       sum += count;
@@ -90,22 +113,27 @@ export async function pull(db: Db, request: PullRequest): Promise<Pulled> {
 
   let taken = 0;
   const endPageAt = async (table: TableName, below: number | null): Promise<Pulled> => {
-    const page = { upTo: start.upTo, table, below };
-    const left = Math.max(1, start.left ? start.left - taken : await countFrom(page));
+    const page = { upTo: first.upTo, table, below };
+    const left = Math.max(1, first.left ? first.left - taken : await countFrom(page));
     return { ...pulled, cursor: { since, page: { ...page, left } }, remaining: left };
   };
 
-  for (const table of changedFrom(start.table)) {
+  for (const table of changedFrom(first.table)) {
     const homeIsReady = pulled.fresh && tableOf(table).history && taken >= ENOUGH_FOR_HOME;
     if (homeIsReady || taken === pageSize) return endPageAt(table, null);
 
     const room = pageSize - taken;
-    const records = await selectNewest(db, { ...unread(table, start), limit: room + 1 }, table);
+    const records = await selectNewest(
+      db,
+      { ...unread(table, first), limit: room + 1 },
+      table,
+      start,
+    );
     const fitting = records.slice(0, room);
     if (fitting.length > 0) rows[table] = fitting.map((record) => rowFor(viewer, table, record));
     taken += fitting.length;
     if (records.length > room) return endPageAt(table, Number(fitting.at(-1)?.seq));
   }
   // Rows that changed while the pages were being read are still to come.
-  return { ...pulled, cursor: { since: start.upTo }, remaining: ledger.counter - start.upTo };
+  return { ...pulled, cursor: { since: first.upTo }, remaining: ledger.counter - first.upTo };
 }

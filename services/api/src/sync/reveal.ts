@@ -20,7 +20,7 @@ function mayRead(window: EvaluationWindow, { userId, blindWindowIds }: Viewer): 
 
 /** The windows that changed after `since` and whose scores the viewer is now owed. */
 export async function windowsToReveal(db: Db, viewer: Viewer, since: number): Promise<string[]> {
-  const records = await visibleRows(db, 'windows', viewer, since)
+  const records = await visibleRows(db, 'windows', viewer, since, since === 0 ? 'teams' : 'changes')
     .where('windows.status', '!=', 'open')
     .where('windows.revealedTo', 'not like', holding(viewer.userId))
     .selectAll('windows')

@@ -15,17 +15,31 @@ export type Query = SelectQueryBuilder<AnySchema, string, unknown>;
 /** Lists of ids are JSON text, in which one uuid cannot match part of another. */
 export const holding = (id: string): RawBuilder<string> => sql`'%' || ${id} || '%'`;
 
-/** Joins a table up its chain of parents, and keeps the rows of the viewer's teams. */
-function withinOwnTeams(query: Query, table: TableName, viewer: Viewer): Query {
-  if (table === 'teams') return query.where('teams.coachIds', 'like', holding(viewer.userId));
+/**
+ * Where a search begins. Both find the same rows, but one costs as much as all the program's
+ * changes, and the other as much as all that the viewer's teams hold.
+ */
+export type Start = 'changes' | 'teams';
+
+/** The table, and the parents above it. The last is `teams`, unless all coaches share the rows. */
+function chainOf(table: TableName): TableName[] {
   const { parent } = tableOf(table);
-  if (!parent) return query;
-  const joined = query.innerJoin(parent.table, (join) =>
-    join
-      .onRef(`${parent.table}.programId`, '=', `${table}.programId`)
-      .onRef(`${parent.table}.id`, '=', `${table}.${parent.key}`),
-  );
-  return withinOwnTeams(joined, parent.table, viewer);
+  return parent ? [table, ...chainOf(parent.table)] : [table];
+}
+
+/** The rows of the viewer's teams. SQLite keeps the order of cross joins. */
+function withinOwnTeams(db: Db, table: TableName, viewer: Viewer, start: Start): Query {
+  const chain = chainOf(table);
+  const [first = table, ...others] = start === 'teams' ? [...chain].reverse() : chain;
+  let query = untyped(db).selectFrom<string>(first) as Query;
+  for (const name of others) query = query.crossJoin<string>(name) as Query;
+  for (const name of chain) {
+    const { parent } = tableOf(name);
+    query = query.where(`${name}.programId`, '=', viewer.programId);
+    if (parent) query = query.whereRef(`${name}.${parent.key}`, '=', `${parent.table}.id`);
+    if (name === 'teams') query = query.where('teams.coachIds', 'like', holding(viewer.userId));
+  }
+  return query;
 }
 
 /** Tables of which a coach sees less than all that their teams hold. */
@@ -44,14 +58,28 @@ const narrowings: Partial<Record<TableName, (query: Query, viewer: Viewer) => Qu
     ),
 };
 
+/** The plus keeps a search that starts from the teams off the index of all changes. */
+export function seqOf(table: TableName, start: Start): RawBuilder<number> {
+  return sql`${sql.raw(start === 'teams' ? '+' : '')}${sql.ref(`${table}.seq`)}`;
+}
+
 /** The rows of `table` that changed after `since` and that the viewer may see. */
-export function visibleRows(db: Db, table: TableName, viewer: Viewer, since: number): Query {
-  const changed = untyped(db)
-    .selectFrom<string>(table)
-    .where(`${table}.programId`, '=', viewer.programId)
-    .where(`${table}.seq`, '>', since) as Query;
-  const query = withinOwnTeams(changed, table, viewer);
+export function visibleRows(
+  db: Db,
+  table: TableName,
+  viewer: Viewer,
+  since: number,
+  start: Start,
+): Query {
+  const query = withinOwnTeams(db, table, viewer, start).where(seqOf(table, start), '>', since);
   return narrowings[table]?.(query, viewer) ?? query;
+}
+
+/** The part of the program's teams that the viewer coaches, from 0 to 1. */
+export async function shareOfTeams(db: Db, { programId, userId }: Coach): Promise<number> {
+  const query = db.selectFrom('teams').select('coachIds').where('programId', '=', programId);
+  const teams = await query.execute();
+  return teams.filter(({ coachIds }) => coachIds.includes(userId)).length / (teams.length || 1);
 }
 
 /** A visible row as the viewer gets it. Drafts go to nobody but their author. */
