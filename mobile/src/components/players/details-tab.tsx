@@ -71,4 +71,7 @@ export function DetailsTab({ player }: { player: Player }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fact: { paddingVertical: space.ms }, value: { flex: 1 } });
+const styles = StyleSheet.create({
+  fact: { paddingVertical: space.ms },
+  value: { flex: 1, minWidth: 0 },
+});

@@ -95,6 +95,9 @@ export function RunSheetScreen({ eventId }: { eventId: string }): ReactElement {
   );
 }
 
+/** How many letters of a drill's name fit at full size. */
+const TWO_LINES = 40;
+
 function CurrentDrill({ place }: { place: RunPlace }): ReactElement {
   const { block, drill, number, count } = place;
   return (
@@ -103,7 +106,12 @@ function CurrentDrill({ place }: { place: RunPlace }): ReactElement {
         <Text variant="caption" align="center" numberOfLines={1}>
           {`Drill ${number} of ${count} · ${block.name}`}
         </Text>
-        <Text variant="display" heading={2} align="center" numberOfLines={2}>
+        <Text
+          variant={drill.name.length > TWO_LINES ? 'title' : 'display'}
+          heading={2}
+          align="center"
+          numberOfLines={3}
+        >
           {drill.name}
         </Text>
       </VStack>

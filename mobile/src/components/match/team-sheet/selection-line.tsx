@@ -36,7 +36,7 @@ export function SelectionLine({ day, playerId, place, onNumber }: Props): ReactE
   return (
     <Row
       leading={
-        <Tile size="sm" value={place?.shirt ?? '–'} tone={place?.starts ? 'dark' : 'quiet'} />
+        <Tile size="xs" value={place?.shirt ?? '–'} tone={place?.starts ? 'dark' : 'quiet'} />
       }
       title={name}
       caption={position ?? undefined}
