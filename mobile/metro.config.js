@@ -15,6 +15,11 @@ const UNUSED_ZOD = /\/(locales\/index|compile|serialize|from-json-schema)\.c?js$
 const isUnusedZod = (context, name) =>
   UNUSED_ZOD.test(name) && /[\\/]zod[\\/]/.test(context.originModulePath);
 
+// A module runs when it is first used, so start-up pays only for what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 writeRouteNames();
 writeCutDownLibraries();
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Box, Touchable } from '@/components/ui/primitives';
 import { colors } from '@/constants/colors';
 import { radius } from '@/constants/metrics';
 import { dayText, fullDayText } from './event-wording';
@@ -30,11 +30,11 @@ export function EmptySpace({ day, today, style, children }: Props): ReactElement
 export function DayNumber({ day, today }: Pick<Props, 'day' | 'today'>): ReactElement {
   const ink = day < today ? 'muted' : 'text';
   return (
-    <View style={[styles.disc, day === today && styles.today]}>
+    <Box style={[styles.disc, day === today && styles.today]}>
       <Text variant="value" color={day === today ? 'inverse' : ink}>
         {dayText(day, 'd')}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/primitives';
 import { colors } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { useAllRows } from '@/hooks/store/use-rows';

@@ -12,7 +12,7 @@ import { HStack, VStack } from '@/components/ui/layout';
 import { Pills } from '@/components/ui/pills';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/primitives';
 import { space, target } from '@/constants/metrics';
 import { typography } from '@/constants/typography';
 import { useEditDraft, useFromMySheet } from '@/hooks/evaluation/use-my-sheet';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/primitives';
 import { space, target } from '@/constants/metrics';
 
 interface LinkProps {

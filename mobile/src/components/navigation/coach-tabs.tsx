@@ -1,9 +1,9 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Box, Touchable } from '@/components/ui/primitives';
 import { colors } from '@/constants/colors';
 import { columnWidth, space } from '@/constants/metrics';
 import { fonts } from '@/constants/typography';
@@ -33,8 +33,8 @@ export function CoachTabs(): ReactElement {
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const current = state.routes[state.index]?.name;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" aria-label="Sections" style={styles.tabs}>
+    <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" aria-label="Sections" style={styles.tabs}>
         {tabs.map(({ name, label, icon }) => {
           const active = name === current;
           const ink = active ? 'text' : 'muted';
@@ -59,8 +59,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

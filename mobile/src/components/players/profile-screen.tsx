@@ -15,7 +15,7 @@ import { Pills } from '@/components/ui/pills';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/primitives';
 import { space } from '@/constants/metrics';
 import { useToday } from '@/hooks/players/use-today';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';

@@ -19,7 +19,7 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/primitives';
 import { columnWidth, space, target } from '@/constants/metrics';
 import { useMyTeams } from '@/hooks/players/use-my-teams';
 import { useRows } from '@/hooks/store/use-rows';

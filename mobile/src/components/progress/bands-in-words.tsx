@@ -7,14 +7,14 @@ import {
 } from '@gainline/shared/progress/standing';
 import type { Pillar } from '@gainline/shared/standard/pillar';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Rows } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
-import { Touchable } from '@/components/ui/touchable';
+import { Box, Touchable } from '@/components/ui/primitives';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/metrics';
 
@@ -45,7 +45,7 @@ function PillarInWords({ standing, means }: { standing: Standing; means: BandsBy
   const { pillar, band, change, next } = standing;
   const [open, setOpen] = useState(false);
   return (
-    <View>
+    <Box>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.pillar}>
         <HStack gap="ms">
           <Tile size="sm" tone="brand" value={band.level} />
@@ -81,7 +81,7 @@ function PillarInWords({ standing, means }: { standing: Standing; means: BandsBy
           </VStack>
         </VStack>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -2,9 +2,10 @@ import { radarFrame, radarLabelBox, radarShape } from '@gainline/shared/progress
 import { spokenStandings, standingsOf, type BandsByKey } from '@gainline/shared/progress/standing';
 import type { Pillar } from '@gainline/shared/standard/pillar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { HStack } from '@/components/ui/layout';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/metrics';
@@ -32,8 +33,8 @@ export function PillarRadar({
 }: Props): ReactElement {
   const standings = standingsOf(pillars, bands, earlierBands);
   return (
-    <View style={styles.bleed}>
-      <View accessible role="img" aria-label={spokenStandings(standings)} style={styles.chart}>
+    <Box style={styles.bleed}>
+      <Box accessible role="img" aria-label={spokenStandings(standings)} style={styles.chart}>
         <Svg width="100%" height="100%" viewBox={radarFrame.viewBox}>
           <Path d={radarFrame.grid} fill="none" stroke={colors.hairline} />
           <Path d={radarFrame.edge} fill="none" stroke={colors.outline} />
@@ -48,7 +49,7 @@ export function PillarRadar({
           )}
         </Svg>
         {standings.map(({ pillar, band, change }) => (
-          <View key={pillar.key} style={[styles.label, radarLabelBox(pillar)]}>
+          <Box key={pillar.key} style={[styles.label, radarLabelBox(pillar)]}>
             <Text variant="small" align="center" numberOfLines={3} maxFontSizeMultiplier={1.15}>
               {pillar.name}
             </Text>
@@ -56,14 +57,14 @@ export function PillarRadar({
               <Text variant="value">{band.level}</Text>
               <ChangeMark change={change} />
             </HStack>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       <HStack gap="md" justify="center" wrap>
         {label ? <KeyEntry label={label} line={latestLine} /> : null}
         {earlierBands && earlierLabel ? <KeyEntry label={earlierLabel} line={earlierLine} /> : null}
       </HStack>
-    </View>
+    </Box>
   );
 }
 

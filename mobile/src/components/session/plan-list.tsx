@@ -9,7 +9,7 @@ import { dotted } from '@/components/ui/dotted';
 import { Icon } from '@/components/ui/icon';
 import { VStack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/primitives';
 import { colors, shadows } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { haptic } from '@/lib/haptics';

@@ -1,12 +1,12 @@
 import type { Pillar, SubAttribute } from '@gainline/shared/standard/pillar';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import {} from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Divider } from '@/components/ui/layout';
 import { RowBody, Rows, rowStyles } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Box, Touchable } from '@/components/ui/primitives';
 import { BandLadder } from './band-ladder';
 
 /** A pillar's five bands, above its sub-attributes, which open to show theirs. */
@@ -35,12 +35,12 @@ export function PillarCard({ pillar }: { pillar: Pillar }): ReactElement {
 function Branch({ sub }: { sub: SubAttribute }): ReactElement {
   const [open, setOpen] = useState(false);
   return (
-    <View>
+    <Box>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={rowStyles.row}>
         <RowBody title={sub.name} />
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
       </Touchable>
       {open && <BandLadder bands={sub.bands} />}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, tones, type Tone } from '@/constants/colors';
+import { StyleSheet } from 'react-native';
+import { tones, type Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/metrics';
 import { Icon, type IconName } from './icon';
+import { Box } from './primitives';
+import { filled } from './style-for';
 import { Text } from './text';
 
 interface Props {
@@ -16,14 +18,14 @@ export function Badge({ label, tone = 'neutral', icon, testID }: Props): ReactEl
   const { ink, fill } = tones[tone];
   return (
     // The outer row keeps the badge as wide as its words in a parent that stretches children.
-    <View style={styles.fit}>
-      <View testID={testID} style={[styles.badge, { backgroundColor: colors[fill] }]}>
+    <Box style={styles.fit}>
+      <Box testID={testID} style={[styles.badge, filled(fill)]}>
         {icon && <Icon name={icon} size={16} color={ink} />}
         <Text variant="label" color={ink} style={styles.label}>
           {label}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, tones, type Tone } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { Box, Touchable } from './primitives';
 
 export const toneIcons: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -39,12 +39,12 @@ export function Banner({
 }: Props): ReactElement {
   const { ink, fill } = tones[tone];
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, !flush && styles.rounded, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon ?? toneIcons[tone]} size={flush ? 16 : 20} color={ink} />
-      <View style={[styles.words, flush && styles.slim]}>
+      <Box style={[styles.words, flush && styles.slim]}>
         {title ? (
           <Text variant="strong" color={ink}>
             {title}
@@ -53,7 +53,7 @@ export function Banner({
         <Text variant={flush ? 'small' : 'label'} color={ink}>
           {message}
         </Text>
-      </View>
+      </Box>
       {action && (
         <Touchable onPress={action.onPress} style={[styles.action, large && styles.large]}>
           <Text variant="label" color={ink} style={styles.actionLabel}>
@@ -62,7 +62,7 @@ export function Banner({
         </Touchable>
       )}
       {onDismiss && <IconButton icon="close" label="Dismiss" color={ink} onPress={onDismiss} />}
-    </View>
+    </Box>
   );
 }
 

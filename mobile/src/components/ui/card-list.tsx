@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/metrics';
 import { Divider } from './layout';
+import { Box } from './primitives';
 import { useRefreshControl } from './refresh-control';
 import { Text } from './text';
 import { VirtualList } from './virtual-list';
@@ -41,7 +42,7 @@ export function CardList<Item>({
     const closes = sections[index] !== sections[index + 1];
     const heading = opens && (sections[index] || title);
     return (
-      <View style={[styles.cell, opens && styles.opens, closes && styles.closes]}>
+      <Box style={[styles.cell, opens && styles.opens, closes && styles.closes]}>
         {heading ? (
           <Text variant="overline" heading={2} style={styles.heading}>
             {heading}
@@ -49,7 +50,7 @@ export function CardList<Item>({
         ) : null}
         {!opens && <Divider />}
         {renderItem(item, index)}
-      </View>
+      </Box>
     );
   };
 
@@ -58,9 +59,9 @@ export function CardList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={renderCell}
-      ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
-      ListEmptyComponent={empty ? <View style={styles.block}>{empty}</View> : null}
+      ListHeaderComponent={header ? <Box style={styles.block}>{header}</Box> : null}
+      ListFooterComponent={footer ? <Box style={styles.block}>{footer}</Box> : null}
+      ListEmptyComponent={empty ? <Box style={styles.block}>{empty}</Box> : null}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, shadows } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { Icon, type IconName } from './icon';
+import type { BoxProps } from './primitive-props';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { Box, Touchable } from './primitives';
 
 interface CardAction {
   label: string;
@@ -15,7 +16,7 @@ interface CardAction {
   spokenLabel?: string;
 }
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   title?: string;
   action?: CardAction;
   /** Shown to the right of the title, such as a badge. */
@@ -24,18 +25,18 @@ interface Props extends ViewProps {
 
 export function Card({ title, action, aside, children, style, ...rest }: Props): ReactElement {
   return (
-    <View {...rest} style={[styles.card, style]}>
+    <Box {...rest} style={[styles.card, style]}>
       {title !== undefined && (
-        <View style={styles.top}>
+        <Box style={styles.top}>
           <Text variant="overline" heading={2} style={styles.title}>
             {title}
           </Text>
           {aside}
           {action && <ActionLink {...action} />}
-        </View>
+        </Box>
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 

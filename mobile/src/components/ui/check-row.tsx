@@ -4,7 +4,7 @@ import { colors } from '@/constants/colors';
 import { opacity, radius, space } from '@/constants/metrics';
 import { Icon } from './icon';
 import { RowBody, rowStyles } from './row';
-import { Touchable } from './touchable';
+import { Touchable } from './primitives';
 
 interface Props {
   title: string;

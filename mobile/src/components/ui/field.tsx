@@ -5,7 +5,7 @@ import { radius, space, target } from '@/constants/metrics';
 import { typography } from '@/constants/typography';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { Touchable } from './primitives';
 
 export interface FieldProps {
   label: string;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, type ColorName } from '@/constants/colors';
 import { opacity, radius, space, target } from '@/constants/metrics';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { Box, Touchable } from './primitives';
 
 export interface IconButtonProps {
   icon: IconName;
@@ -42,16 +42,16 @@ export function IconButton({
         disabled && styles.disabled,
       ]}
     >
-      <View>
+      <Box>
         <Icon name={icon} size={iconSize} color={color} />
         {count > 0 && (
-          <View aria-hidden style={styles.count}>
+          <Box aria-hidden style={styles.count}>
             <Text variant="small" color="inverse" allowFontScaling={false}>
               {count > 9 ? '9+' : count}
             </Text>
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,8 +1,9 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import { colors, type ColorName } from '@/constants/colors';
+import type { ColorName } from '@/constants/colors';
 import { fonts } from '@/constants/typography';
+import { Words } from './primitives';
+import { inked, styleFor } from './style-for';
 
 export type IconName = keyof typeof glyphs;
 
@@ -15,19 +16,17 @@ interface Props {
 /** An Ionicon. Screen readers skip it, so whatever holds it carries the label. */
 export function Icon({ name, size = 20, color = 'secondary' }: Props): ReactElement {
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[
-        styles.glyph,
-        { fontSize: size, lineHeight: size, width: size, color: colors[color] },
-      ]}
-    >
+    <Words aria-hidden allowFontScaling={false} style={[glyphAt(size), inked(color)]}>
       {String.fromCodePoint(glyphs[name])}
-    </Text>
+    </Words>
   );
 }
 
-const styles = StyleSheet.create({
-  glyph: { fontFamily: fonts.icons, includeFontPadding: false, userSelect: 'none' },
-});
+const glyphAt = styleFor((size: number) => ({
+  fontFamily: fonts.icons,
+  fontSize: size,
+  lineHeight: size,
+  width: size,
+  includeFontPadding: false,
+  userSelect: 'none',
+}));

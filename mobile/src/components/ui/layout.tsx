@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space, type SpaceName } from '@/constants/metrics';
+import type { BoxProps } from './primitive-props';
+import { Box } from './primitives';
+import { styleFor } from './style-for';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   gap?: SpaceName;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -11,9 +14,13 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
+const spaced = styleFor((gap: SpaceName) => ({ gap: space[gap] }));
+const aligned = styleFor((alignItems: Props['align']) => ({ alignItems }));
+const justified = styleFor((justifyContent: Props['justify']) => ({ justifyContent }));
+
 export function VStack({ gap = 'sm', align, justify, grow, style, ...rest }: Props): ReactElement {
-  const flow = { gap: space[gap], alignItems: align, justifyContent: justify };
-  return <View {...rest} style={[flow, grow && styles.grow, style]} />;
+  const flow = [spaced(gap), aligned(align), justified(justify)];
+  return <Box {...rest} style={[flow, grow && styles.grow, style]} />;
 }
 
 export function HStack({
@@ -26,7 +33,7 @@ export function HStack({
 }
 
 export function Divider(): ReactElement {
-  return <View style={styles.divider} />;
+  return <Box style={styles.divider} />;
 }
 
 const styles = StyleSheet.create({

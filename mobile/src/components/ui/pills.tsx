@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type PressableProps } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { fonts } from '@/constants/typography';
@@ -7,7 +7,8 @@ import { toggled, type Choice } from './choice';
 import { Field } from './field';
 import { Icon } from './icon';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import type { TouchableProps } from './primitive-props';
+import { Box, Touchable } from './primitives';
 
 interface PillsProps<Value> {
   /** Names the strip for screen readers. */
@@ -25,13 +26,15 @@ export function Pills<Value extends string | number>({
   onChange,
 }: PillsProps<Value>): ReactElement {
   const strip = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
-  const chosenOffset: number | undefined = offsets[value];
+  const offsets = useRef(new Map<Value, number>());
+  const keepInView = useCallback(() => {
+    const x = Math.max(0, (offsets.current.get(value) ?? 0) - 2 * space.xxl);
+    strip.current?.scrollTo({ x, animated: false });
+  }, [value]);
 
   useEffect(() => {
-    if (chosenOffset === undefined) return;
-    strip.current?.scrollTo({ x: Math.max(0, chosenOffset - 2 * space.xxl), animated: false });
-  }, [chosenOffset]);
+    if (offsets.current.size > 0) keepInView();
+  }, [keepInView]);
 
   return (
     <ScrollView
@@ -41,23 +44,27 @@ export function Pills<Value extends string | number>({
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="tablist" aria-label={label} style={styles.strip}>
+      <Box role="tablist" aria-label={label} style={styles.strip}>
         {options.map((option) => (
-          <Pill
+          <View
             key={option.value}
-            role="tab"
-            aria-selected={option.value === value}
-            aria-label={option.done ? `${option.label}, done` : undefined}
-            label={option.label}
-            chosen={option.value === value}
-            ticked={option.done}
-            onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setOffsets((known) => ({ ...known, [option.value]: layout.x }))
-            }
-          />
+            onLayout={({ nativeEvent: { layout } }) => {
+              offsets.current.set(option.value, layout.x);
+              if (option.value === value) keepInView();
+            }}
+          >
+            <Pill
+              role="tab"
+              aria-selected={option.value === value}
+              aria-label={option.done ? `${option.label}, done` : undefined}
+              label={option.label}
+              chosen={option.value === value}
+              ticked={option.done}
+              onPress={() => onChange(option.value)}
+            />
+          </View>
         ))}
-      </View>
+      </Box>
     </ScrollView>
   );
 }
@@ -83,7 +90,7 @@ export function RadioChips<Value extends string | number>({
 }): ReactElement {
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} style={styles.chips}>
+      <Box role="radiogroup" aria-label={field.label} style={styles.chips}>
         {options.map((option) => (
           <Pill
             key={option.value}
@@ -95,7 +102,7 @@ export function RadioChips<Value extends string | number>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
+      </Box>
     </Field>
   );
 }
@@ -113,7 +120,7 @@ export function CheckChips<Value extends string | number>({
 }): ReactElement {
   return (
     <Field {...field}>
-      <View role="group" aria-label={field.label} style={styles.chips}>
+      <Box role="group" aria-label={field.label} style={styles.chips}>
         {options.map((option) => {
           const chosen = value.includes(option.value);
           return (
@@ -129,12 +136,12 @@ export function CheckChips<Value extends string | number>({
             />
           );
         })}
-      </View>
+      </Box>
     </Field>
   );
 }
 
-interface PillProps extends Omit<PressableProps, 'style'> {
+interface PillProps extends Omit<TouchableProps, 'style'> {
   label: string;
   chosen: boolean;
   ticked?: boolean;

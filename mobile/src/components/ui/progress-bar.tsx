@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, type ColorName } from '@/constants/colors';
 import { radius } from '@/constants/metrics';
+import { Box } from './primitives';
 
 interface Props {
   /** Names the bar for screen readers. */
@@ -14,7 +15,7 @@ interface Props {
 export function ProgressBar({ label, value, max = 1, color = 'brand' }: Props): ReactElement {
   const percent = max > 0 ? Math.round(Math.min(1, Math.max(0, value / max)) * 100) : 0;
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -23,8 +24,8 @@ export function ProgressBar({ label, value, max = 1, color = 'brand' }: Props): 
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
-    </View>
+      <Box style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </Box>
   );
 }
 

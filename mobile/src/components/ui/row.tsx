@@ -1,11 +1,11 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, type ColorName } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { Icon, type IconName } from './icon';
 import { Divider } from './layout';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { Box, Touchable } from './primitives';
 
 interface RowContent {
   title: string;
@@ -22,7 +22,6 @@ interface RowContent {
 
 interface Props extends RowContent {
   onPress?: () => void;
-  onLongPress?: () => void;
   chevron?: boolean;
   /** A control of its own, placed beside the row's target rather than inside it. */
   action?: ReactNode;
@@ -33,7 +32,6 @@ interface Props extends RowContent {
 
 export function Row({
   onPress,
-  onLongPress,
   chevron = Boolean(onPress),
   action,
   large,
@@ -52,16 +50,16 @@ export function Row({
     ),
   };
   const row = onPress ? (
-    <Touchable {...frame} onPress={onPress} onLongPress={onLongPress} aria-label={spokenLabel} />
+    <Touchable {...frame} onPress={onPress} aria-label={spokenLabel} />
   ) : (
-    <View {...frame} />
+    <Box {...frame} />
   );
   if (!action) return row;
   return (
-    <View style={styles.withAction}>
+    <Box style={styles.withAction}>
       {row}
       {action}
-    </View>
+    </Box>
   );
 }
 
@@ -79,18 +77,18 @@ export function RowBody({
     <>
       {leading}
       {icon && (
-        <View style={styles.disc}>
+        <Box style={styles.disc}>
           <Icon name={icon} color={iconColor} />
-        </View>
+        </Box>
       )}
-      <View style={styles.grow}>
+      <Box style={styles.grow}>
         <Text variant="strong">{title}</Text>
         {caption ? (
           <Text variant="caption" color={captionColor}>
             {caption}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {value ? (
         <Text variant="value" color="secondary">
           {value}
@@ -104,14 +102,14 @@ export function RowBody({
 /** Puts a divider between its children. */
 export function Rows({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View style={styles.rows}>
+    <Box style={styles.rows}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <Divider />}
           {child}
         </Fragment>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space, target } from '@/constants/metrics';
 import { IconButton, type IconButtonProps } from './icon-button';
+import { Box } from './primitives';
 import { useScreenChrome } from './screen-chrome';
 import { Text } from './text';
 import { useGoBack } from './use-go-back';
@@ -54,11 +55,11 @@ export function ScreenHeader({
     action ? (
       <IconButton {...action} iconSize={28} large={large} />
     ) : (
-      <View style={{ width: large ? target.large : target.min }} />
+      <Box style={{ width: large ? target.large : target.min }} />
     );
 
   return (
-    <View style={[styles.header, !large && styles.inset]}>
+    <Box style={[styles.header, !large && styles.inset]}>
       {corner(actions[left])}
       <Text
         heading={1}
@@ -71,7 +72,7 @@ export function ScreenHeader({
         {wordmark ? 'Gainline' : title}
       </Text>
       {corner(typeof right === 'string' ? actions[right] : right)}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { columnWidth, space } from '@/constants/metrics';
 import { useDocumentTitle } from '@/lib/document-title';
+import { Box } from './primitives';
 import { useRefreshControl } from './refresh-control';
 import { useScreenChrome } from './screen-chrome';
 import { ScreenHeader, type HeaderProps } from './screen-header';
@@ -40,17 +41,17 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View role="banner" style={[styles.band, { paddingTop: insets.top }]}>
-        <View style={column}>
+      <Box role="banner" style={[styles.band, { paddingTop: insets.top }]}>
+        <Box style={column}>
           <ScreenHeader {...header} />
           {notice}
-        </View>
-      </View>
-      <View role="main" style={[styles.fill, !bottomBar && clearOfHomeBar]}>
+        </Box>
+      </Box>
+      <Box role="main" style={[styles.fill, !bottomBar && clearOfHomeBar]}>
         {pinned ? (
-          <View style={styles.band}>
-            <View style={[column, styles.pinned]}>{pinned}</View>
-          </View>
+          <Box style={styles.band}>
+            <Box style={[column, styles.pinned]}>{pinned}</Box>
+          </Box>
         ) : null}
         {body === 'scroll' ? (
           <ScrollView
@@ -62,14 +63,14 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[column, styles.fill, body === 'fixed' && styles.padded]}>{children}</View>
+          <Box style={[column, styles.fill, body === 'fixed' && styles.padded]}>{children}</Box>
         )}
         {bottomBar ? (
-          <View style={[styles.bottomBand, clearOfHomeBar]}>
-            <View style={[column, styles.bottomBar]}>{bottomBar}</View>
-          </View>
+          <Box style={[styles.bottomBand, clearOfHomeBar]}>
+            <Box style={[column, styles.bottomBar]}>{bottomBar}</Box>
+          </Box>
         ) : null}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

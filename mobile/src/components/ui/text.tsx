@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { colors, type ColorName } from '@/constants/colors';
+import type { ColorName } from '@/constants/colors';
 import { fonts, typography, type TextVariant } from '@/constants/typography';
+import type { WordsProps } from './primitive-props';
+import { Words } from './primitives';
+import { inked, styleFor } from './style-for';
 
-interface Props extends TextProps {
+type Alignment = 'left' | 'center' | 'right';
+
+interface Props extends WordsProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'left' | 'center' | 'right';
+  align?: Alignment;
   /** Makes this a heading of that level for screen readers. */
   heading?: 1 | 2 | 3;
 }
@@ -15,6 +19,9 @@ const secondaryVariants = new Set<TextVariant>(['caption', 'overline', 'small'])
 
 /** Display type is large already, and sits in tiles and headers that cannot grow far. */
 const DISPLAY_SCALE_LIMIT = 1.3;
+
+const setIn = styleFor((variant: TextVariant) => typography[variant]);
+const aligned = styleFor((textAlign: Alignment) => ({ textAlign }));
 
 export function Text({
   variant = 'body',
@@ -27,18 +34,11 @@ export function Text({
   const ink = color ?? (secondaryVariants.has(variant) ? 'secondary' : 'text');
   const isDisplay = typography[variant].fontFamily === fonts.display;
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={isDisplay ? DISPLAY_SCALE_LIMIT : undefined}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[variants[variant], inks[ink], align && { textAlign: align }, style]}
+      style={[setIn(variant), inked(ink), aligned(align), style]}
     />
   );
 }
-
-const variants = StyleSheet.create(typography);
-
-// Registered styles become CSS classes on the web, which cost less than inline ones.
-const inks = StyleSheet.create(
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { typography } from '@/constants/typography';
-import { Touchable } from './touchable';
+import { Box, Touchable, Words } from './primitives';
 
 interface Props {
   value: string | number;
@@ -49,12 +49,12 @@ export function Tile({
       style,
     ],
     children: (
-      <Text maxFontSizeMultiplier={1.2} style={[styles.numeral, numerals[size], inks[tone]]}>
+      <Words maxFontSizeMultiplier={1.2} style={[styles.numeral, numerals[size], inks[tone]]}>
         {value}
-      </Text>
+      </Words>
     ),
   };
-  if (!onPress) return <View {...frame} {...(spokenLabel && { accessible: true, role: 'img' })} />;
+  if (!onPress) return <Box {...frame} {...(spokenLabel && { accessible: true, role: 'img' })} />;
   return (
     <Touchable
       {...frame}

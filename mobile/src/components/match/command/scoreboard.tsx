@@ -2,9 +2,10 @@ import { clockText, displaySeconds, readClock } from '@gainline/shared/match/clo
 import { sinBin } from '@gainline/shared/match/match-state';
 import type { Side } from '@gainline/shared/match/scoring';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { HStack, VStack } from '@/components/ui/layout';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/metrics';
@@ -31,7 +32,7 @@ export function Scoreboard({ day, compact }: MatchProps & { compact: boolean }):
     </VStack>
   );
   return (
-    <View style={[styles.board, compact && styles.compact]}>
+    <Box style={[styles.board, compact && styles.compact]}>
       <HStack justify="center">
         <QueueBadge matchId={day.match.id} />
       </HStack>
@@ -40,7 +41,7 @@ export function Scoreboard({ day, compact }: MatchProps & { compact: boolean }):
         <MatchClock day={day} />
         {sideColumn('them')}
       </HStack>
-    </View>
+    </Box>
   );
 }
 

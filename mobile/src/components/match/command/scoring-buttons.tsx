@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/primitives';
 import { colors } from '@/constants/colors';
 import { radius, space, target, type SpaceName } from '@/constants/metrics';
 import { useMatchNow } from '@/hooks/match/use-match-now';

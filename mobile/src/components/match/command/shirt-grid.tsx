@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/primitives';
 import { colors } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import type { MatchProps } from '../match-route';
