@@ -41,7 +41,6 @@ export function SignInScreen(): ReactElement {
           message="Your sign-in has ended. Your work is safe on this device, and syncs when you sign in again."
         />
       )}
-
       <SignInFields field={form.field} onNext={() => password.current?.focus()} />
       <TextField
         ref={password}

@@ -80,7 +80,6 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
   return (
     <Screen
       title="New round"
-
       bottomBar={
         <VStack grow>
           {problem ? <Banner tone="danger" message={problem} /> : null}

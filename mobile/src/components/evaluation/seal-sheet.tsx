@@ -25,7 +25,6 @@ export function SealSheet({ seen, onClose, children }: Props): ReactElement {
   const { userId } = useEngine();
   const rows = useRows('users');
   const seal = useSeal();
-
   const behind = tallyByCoach(seen.map(({ window }) => window))
     .filter(({ submitted, asked }) => submitted < asked)
     .map(({ coachId }) => coachId);
@@ -40,7 +39,6 @@ export function SealSheet({ seen, onClose, children }: Props): ReactElement {
       message="A seal goes on the player's record and can never be changed. A mistake takes a new evaluation to correct."
       confirmLabel="Seal"
       cancelLabel="Not yet"
-
       onConfirm={confirm}
       onClose={onClose}
     >

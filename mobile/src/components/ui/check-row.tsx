@@ -12,7 +12,6 @@ interface Props {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
-
   leading?: ReactNode;
 }
 

@@ -17,7 +17,6 @@ export function ChoiceField<Value extends string | number>({
   options,
   value,
   onChange,
-
   ...field
 }: Props<Value>): ReactElement {
   const [open, setOpen] = useState(false);

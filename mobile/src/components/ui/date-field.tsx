@@ -6,12 +6,10 @@ export interface MomentFieldProps extends FieldProps {
   /** Empty until one is picked. */
   value: string;
   onChange: (value: string) => void;
-
   /** Lets a phone clear the value again, as a browser always can. */
   optional?: boolean;
   /** For a date of birth: Android's calendar opens on its list of years. */
   yearFirst?: boolean;
-
   max?: string;
 }
 

@@ -68,7 +68,6 @@ export function PickerField({
       <Touchable
         aria-label={`${field.label}: ${shown ?? placeholder}`}
         onPress={onPress}
-
         style={[inputStyles.box, styles.picker, Boolean(field.error) && inputStyles.invalid]}
       >
         <Text color={shown ? 'text' : 'muted'} style={styles.grow}>

@@ -24,9 +24,7 @@ export function MomentInput({
         aria-label={field.label}
         aria-invalid={Boolean(field.error)}
         value={value}
-
         max={mode === 'date' ? (max ?? LAST_DAY) : undefined}
-
         onChange={(event) => onChange(event.target.value)}
         style={{
           ...box,
