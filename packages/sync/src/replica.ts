@@ -81,10 +81,11 @@ export class Replica {
   }
 
   /** Shows the outbox again, on the server's rows as `change` leaves them. */
-  rebase(change: (rows: RowSet) => void = () => {}): void {
-    this.view.rebase(change, () =>
-      this.outbox.groups.filter((group) => !this.judged.has(group) || this.isTaken(group)),
-    );
+  rebase(change: (rows: RowSet) => void = () => {}, caughtUp = false): void {
+    // Work that the server took is shown until its rows have arrived.
+    const isShown = (group: Group): boolean =>
+      !this.judged.has(group) || (!caughtUp && this.isTaken(group));
+    this.view.rebase(change, () => this.outbox.groups.filter(isShown));
     this.options.onChange();
   }
 
@@ -98,7 +99,7 @@ export class Replica {
       for (const table of tableNames)
         for (const row of reply.rows[table] ?? []) this.keep(rows, table, row);
       if (caughtUp) this.dropRowsNotRefetched(rows);
-    });
+    }, caughtUp);
     this.cache.cursor = reply.cursor;
     if (caughtUp) this.syncedAt = reply.time;
 
@@ -169,16 +170,18 @@ export class Replica {
   /** The server does not send back a row that follows from the entry alone. */
   private ownRows(): { table: TableName; row: Row }[] {
     const { userId } = this.options;
-    const taken = [...this.judged.keys()].filter((group) => this.isTaken(group));
-    return taken
-      .flatMap(({ entries }) => entries)
-      .flatMap(({ id: entryId, table, op, stamp, payload }) => {
+    const rows = [];
+    for (const group of this.judged.keys()) {
+      if (!this.isTaken(group)) continue;
+      for (const { id: entryId, table, op, stamp, payload } of group.entries) {
         const { rowFromInsert } = tableOf(table);
-        if (op !== 'insert' || !rowFromInsert) return [];
+        if (op !== 'insert' || !rowFromInsert) continue;
         const shown = this.view.rows.get(table, payload.id);
         const row = shown ?? rowFromInsert(payload, { entryId, userId, stamp });
-        return this.cache.has(table, row) ? [] : { table, row };
-      });
+        if (!this.cache.has(table, row)) rows.push({ table, row });
+      }
+    }
+    return rows;
   }
 
   private dropRowsNotRefetched(rows: RowSet): void {

@@ -2,6 +2,7 @@ import { problemSchema } from '@gainline/shared/protocol/problem';
 import {
   PROTOCOL_VERSION,
   syncReplySchema,
+  type Entry,
   type SyncReply,
   type SyncRequest,
   type Verdict,
@@ -85,10 +86,8 @@ export class Sender {
   }
 
   private requestFor(batch: Group[]): SyncRequest {
-    const carried = new Set(batch);
-    const unsentScores = this.unsent()
-      .filter((group) => !carried.has(group))
-      .flatMap(({ entries }) => entries.filter(({ table }) => table === 'staffScores'));
+    const carried = new Set(scoresIn(batch));
+    const unsentScores = scoresIn(this.unsent()).filter((entry) => !carried.has(entry));
     return {
       protocol: PROTOCOL_VERSION,
       userId: this.options.userId,
@@ -138,6 +137,13 @@ export class Sender {
     const received = Object.values(rows).reduce((sum, list) => sum + list.length, earlier);
     this.progress = remaining > 0 ? { received, remaining } : null;
   }
+}
+
+function scoresIn(groups: Group[]): Entry[] {
+  const scores = [];
+  for (const { entries } of groups)
+    for (const entry of entries) if (entry.table === 'staffScores') scores.push(entry);
+  return scores;
 }
 
 /** Only our own server's words count, so a captive portal cannot sign anybody out. */
