@@ -17,6 +17,9 @@ import {
 /** A first page with this many rows ends before the history tables, so Home need not wait. */
 const ENOUGH_FOR_HOME = 300;
 
+/** Reading this many changes costs less than working out a cheaper way. */
+const FEW_CHANGES = 25;
+
 export interface SeqRange {
   after: number;
   upTo: number;
@@ -62,7 +65,7 @@ const selectNewest = prepared(
 /** The cheaper way to fill a page. One team's coach should not pay for the rest of a large club. */
 async function startFor(db: Db, { viewer, ledger, cursor, pageSize }: PullRequest): Promise<Start> {
   const changes = ledger.counter - (cursor?.since ?? 0);
-  if (changes <= pageSize) return 'changes';
+  if (changes <= FEW_CHANGES) return 'changes';
   const share = await shareOfTeams(db, viewer);
   return share * ledger.counter < Math.min(changes, pageSize / share) ? 'teams' : 'changes';
 }

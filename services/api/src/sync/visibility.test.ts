@@ -3,27 +3,27 @@ import { TestPhone } from '@gainline/sync/testing/test-phone';
 import { expect, test } from 'vitest';
 import { openClub } from '../testing/open-club';
 import { stockClub } from '../testing/stock-club';
+import type { TestClub, TestCoach } from '../testing/test-club';
 
-test("a coach of one team in many gets the same rows whether a pull starts from the team's or the club's", async () => {
+async function rowsOf(club: TestClub, coach: TestCoach) {
+  const { rows } = await TestPhone.of(club, coach);
+  const tables = tableNames.filter((table) => table !== 'teams');
+  return tables.map((table) => new Map(rows.all(table).map((row) => [row.id, row])));
+}
+
+test('a coach is sent the same rows when theirs is one team among many', async () => {
   const club = await openClub();
   await stockClub(club);
+  // While a coach has all of the club's teams, a pull starts from its changes.
+  const inClubOfOne = await rowsOf(club, club.admin);
   const otherTeamId = await club.addTeam('U16');
-  const outsider = await club.addCoach('Jo Marsh', [otherTeamId]);
-  await club.addPlayer('Kit Rao', { teamId: otherTeamId }, outsider);
   for (let team = 0; team < 10; team++) await club.addTeam(`Minis ${team}`);
 
-  const rowsOf = ({ rows }: TestPhone) =>
-    tableNames.map((table) => new Map(rows.all(table).map((row) => [row.id, row])));
-  for (const coach of [club.admin, outsider]) {
-    const inOnePage = await TestPhone.of(club, coach);
-    // Only a pull that is longer than a page starts from the teams.
-    const paged = new TestPhone(club, coach);
-    paged.network = (deliver, request) => ((request.pageSize = 3), deliver());
-    await paged.restart();
-    await paged.sync();
+  expect(inClubOfOne.every(({ size }) => size > 0)).toBe(true);
+  expect(await rowsOf(club, club.admin)).toEqual(inClubOfOne);
 
-    expect(rowsOf(paged)).toEqual(rowsOf(inOnePage));
-    expect(paged.rows.all('players')).toHaveLength(1);
-    expect(rowsOf(paged).every(({ size }) => size > 0)).toBe(coach === club.admin);
-  }
+  const { rows } = await TestPhone.of(club, await club.addCoach('Jo Marsh', [otherTeamId]));
+  const held = tableNames.filter((table) => rows.all(table).length > 0);
+  expect(held).toEqual(['programs', 'users', 'teams', 'standards']);
+  expect(rows.all('teams')).toMatchObject([{ id: otherTeamId }]);
 });
