@@ -1,6 +1,7 @@
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
 import type { Cursor, RowsByTable, SyncReply } from '@gainline/shared/protocol/sync';
 import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
+import type { Database } from '../db/open-database';
 import { prepared } from '../db/prepared';
 import type { AnyRecord, Db } from '../db/schema';
 import type { CoachLedger, LedgerState } from '../ledger/ledger-state';
@@ -63,9 +64,13 @@ const selectNewest = prepared(
 );
 
 /** The cheaper way to fill a page. One team's coach should not pay for the rest of a large club. */
-async function startFor(db: Db, { viewer, ledger, cursor, pageSize }: PullRequest): Promise<Start> {
+async function startFor(
+  { db, pool }: Database,
+  { viewer, ledger, cursor, pageSize }: PullRequest,
+): Promise<Start> {
   const changes = ledger.counter - (cursor?.since ?? 0);
-  if (changes <= FEW_CHANGES) return 'changes';
+  // PostgreSQL keeps statistics, and chooses for itself.
+  if (pool || changes <= FEW_CHANGES) return 'changes';
   const share = await shareOfTeams(db, viewer);
   return share * ledger.counter < Math.min(changes, pageSize / share) ? 'teams' : 'changes';
 }
@@ -78,11 +83,12 @@ export function usableCursor(cursor: Cursor | null, ledger: CoachLedger): Cursor
 }
 
 /** Reads the changes after the cursor, table by table and newest first, up to a page of them. */
-export async function pull(db: Db, request: PullRequest): Promise<Pulled> {
+export async function pull(database: Database, request: PullRequest): Promise<Pulled> {
+  const { db } = database;
   const { viewer, ledger, cursor, pageSize, ownWrites } = request;
   const since = cursor?.since ?? 0;
   const first: Page = cursor?.page ?? { upTo: ledger.counter, table: 'programs', below: null };
-  const start = await startFor(db, request);
+  const start = await startFor(database, request);
   const rows: Partial<Record<TableName, Row[]>> = {};
   const pulled = { rows: rows as RowsByTable, fresh: cursor === null };
 

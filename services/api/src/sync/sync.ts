@@ -82,6 +82,6 @@ export async function sync(
   const ledger = await ledgerAfterReveals(services, viewer, request);
   const cursor = usableCursor(request.cursor, ledger);
   const { pageSize } = request;
-  const pulled = await pull(services.db, { viewer, ledger, cursor, pageSize, ownWrites });
+  const pulled = await pull(services, { viewer, ledger, cursor, pageSize, ownWrites });
   return { ...clockOf(ledger, services.now()), verdicts, ...pulled };
 }
