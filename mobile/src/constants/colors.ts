@@ -23,7 +23,6 @@ export const colors = {
   warningTint: '#FEF3C7',
 
   backdrop: 'rgba(12, 16, 22, 0.5)',
-  clear: 'transparent',
 } as const;
 
 export type ColorName = keyof typeof colors;

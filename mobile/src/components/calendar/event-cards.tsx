@@ -4,13 +4,13 @@ import { minutesIn } from '@gainline/shared/schedule/local-time';
 import { plannedMinutes } from '@gainline/shared/schedule/plan';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ScoreTile } from '@/components/match/score-tile';
 import { SlotTotal } from '@/components/session/slot-total';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { HStack } from '@/components/ui/layout';
 import { Row, Rows } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { Tile } from '@/components/ui/tile';
 import { useMatchSummary } from '@/hooks/calendar/use-match-summary';
 import { useSessionDraft } from '@/hooks/session/use-session-draft';
 import { useRow } from '@/hooks/store/use-rows';
@@ -40,8 +40,8 @@ export function FixtureCard({ event }: { event: CalendarEvent }): ReactElement |
         <Text variant="value" align="center" style={styles.side}>
           {teamName}
         </Text>
-        <Tile size="lg" value={score.us} tone={score.us > score.them ? 'dark' : 'quiet'} />
-        <Tile size="lg" value={score.them} tone={score.them > score.us ? 'dark' : 'quiet'} />
+        <ScoreTile size="lg" score={score} side="us" name={teamName ?? 'Us'} />
+        <ScoreTile size="lg" score={score} side="them" name={opponent} />
         <Text variant="value" align="center" style={styles.side}>
           {opponent}
         </Text>

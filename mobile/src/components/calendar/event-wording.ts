@@ -33,8 +33,6 @@ export function slotText(slot: Slot): string {
   return `${format(slot.start, 'EEE d MMM')}, ${hoursText(slot)}`;
 }
 
-export { dotted } from '@/components/ui/dotted';
-
 export function spokenEvent(event: CalendarEvent): string {
   const kind = `${event.cancelled ? 'cancelled ' : ''}${event.type}`;
   return `${event.title}, ${kind}, ${slotText(event)}`;

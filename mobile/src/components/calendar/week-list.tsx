@@ -4,6 +4,7 @@ import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { dotted } from '@/components/ui/dotted';
 import { Icon } from '@/components/ui/icon';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -14,7 +15,7 @@ import { useMatchSummary } from '@/hooks/calendar/use-match-summary';
 import { useAllRows, useRow } from '@/hooks/store/use-rows';
 import { DropDay, Movable, useReveal } from './day-board';
 import { DayNumber, EmptySpace } from './empty-space';
-import { dayText, dotted, hoursText, lookOf, spokenEvent } from './event-wording';
+import { dayText, hoursText, lookOf, spokenEvent } from './event-wording';
 
 export function WeekList({ pageDay, today }: { pageDay: string; today: string }): ReactElement {
   const reveal = useReveal();

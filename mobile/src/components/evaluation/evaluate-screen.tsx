@@ -10,6 +10,7 @@ import { dateInFull } from '@/components/progress/dates';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
+import { dotted } from '@/components/ui/dotted';
 import type { IconName } from '@/components/ui/icon';
 import { HStack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
@@ -19,7 +20,7 @@ import { space } from '@/constants/metrics';
 import { useEvaluationRows, useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRows } from '@/hooks/store/use-rows';
-import { closingTime, dotted } from './wording';
+import { closingTime } from './wording';
 
 const headings: Record<Duty, { title: string; icon: IconName }> = {
   score: { title: 'To score', icon: 'clipboard-outline' },
@@ -36,6 +37,7 @@ export function EvaluateScreen(): ReactElement {
   return (
     <Screen
       title="Evaluate"
+      wordmark
       left="bell"
       body="list"
       pinned={

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CardList } from '@/components/ui/card-list';
+import { dotted } from '@/components/ui/dotted';
 import { Icon } from '@/components/ui/icon';
 import { Pills } from '@/components/ui/pills';
 import { Row } from '@/components/ui/row';
@@ -22,7 +23,7 @@ import { SealSheet, type Seen } from './seal-sheet';
 import { StaffTally } from './staff-tally';
 import type { RoundProps } from './subject';
 import { SubmitAllButton } from './submit-all-button';
-import { closingTime, dotted } from './wording';
+import { closingTime } from './wording';
 
 const views = [
   { value: 'players', label: 'Players' },

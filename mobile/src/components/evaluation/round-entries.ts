@@ -2,7 +2,8 @@ import { progressOf } from '@gainline/shared/evaluation/my-score';
 import { concernOf, reviewOf } from '@gainline/shared/evaluation/review';
 import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { RowReader } from '@gainline/shared/protocol/rows';
-import { dotted, progressInWords, submittedCount } from './wording';
+import { dotted } from '@/components/ui/dotted';
+import { progressInWords, submittedCount } from './wording';
 
 const sections = [
   'Open',

@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { dotted } from '@/components/ui/dotted';
 import { showToast } from '@/components/ui/toast';
 import { useGoBack } from '@/components/ui/use-go-back';
 import {
@@ -25,7 +26,7 @@ import { ManagedScreen } from './managed-screen';
 import { PillarScoringCard } from './pillar-scoring-card';
 import { StaffTally } from './staff-tally';
 import type { SubjectProps } from './subject';
-import { BLIND_PROMISE, CHANGES_UNSUBMITTED, closingTime, dotted } from './wording';
+import { BLIND_PROMISE, CHANGES_UNSUBMITTED, closingTime } from './wording';
 
 /** One coach's scores for one player. Each card watches its own pillar. */
 export function ScoringScreen(subject: SubjectProps): ReactElement {

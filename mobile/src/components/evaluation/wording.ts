@@ -35,5 +35,3 @@ export function markInWords(mark: Mark | undefined): string {
 export function overLimit(text: string, limit: number): string | undefined {
   return text.length > limit ? `Use at most ${limit} characters.` : undefined;
 }
-
-export { dotted } from '@/components/ui/dotted';

@@ -1,17 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/constants/metrics';
+import { FormScroll } from './form-scroll';
 
 /** The body of a `<Screen body="list">` under pills. Key it by the pill, so each opens at its top. */
 export function PillBody({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView
+    <FormScroll
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+
       contentContainerStyle={styles.body}
     >
       {children}
-    </ScrollView>
+    </FormScroll>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { columnWidth, space } from '@/constants/metrics';
 import { useDocumentTitle } from '@/lib/document-title';
+import { FormScroll } from './form-scroll';
 import { Box } from './primitives';
 import { useRefreshControl } from './refresh-control';
 import { useScreenChrome } from './screen-chrome';
@@ -12,13 +13,13 @@ import { ScreenHeader, type HeaderProps } from './screen-header';
 interface Props extends HeaderProps {
   /** A white block under the header that stays put while the body scrolls. */
   pinned?: ReactNode;
-  /** `fixed` fills the screen without scrolling. `list` is bare, for a child that scrolls itself. */
-  body?: 'scroll' | 'fixed' | 'list';
+  /**  `list` is bare, for a child that scrolls itself. */
+  body?: 'scroll' | 'list';
   /** Pull to refresh, for a body that scrolls. */
   onRefresh?: () => unknown;
   /** Buttons, in a row along the bottom. */
   bottomBar?: ReactNode;
-  wide?: boolean;
+
   children?: ReactNode;
 }
 
@@ -27,7 +28,6 @@ export function Screen({
   body = 'scroll',
   onRefresh,
   bottomBar,
-  wide,
   children,
   ...header
 }: Props): ReactElement {
@@ -36,13 +36,12 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   useDocumentTitle(header.title);
 
-  const column = [styles.column, wide && styles.wide];
   const clearOfHomeBar = { paddingBottom: aboveTabBar ? 0 : insets.bottom };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Box role="banner" style={[styles.band, { paddingTop: insets.top }]}>
-        <Box style={column}>
+        <Box style={styles.column}>
           <ScreenHeader {...header} />
           {notice}
         </Box>
@@ -50,24 +49,24 @@ export function Screen({
       <Box role="main" style={[styles.fill, !bottomBar && clearOfHomeBar]}>
         {pinned ? (
           <Box style={styles.band}>
-            <Box style={[column, styles.pinned]}>{pinned}</Box>
+            <Box style={[styles.column, styles.pinned]}>{pinned}</Box>
           </Box>
         ) : null}
         {body === 'scroll' ? (
-          <ScrollView
+          <FormScroll
             tabIndex={0}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.padded, styles.scrolling]}
+
+            contentContainerStyle={[styles.column, styles.padded, styles.scrolling]}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
-          <Box style={[column, styles.fill, body === 'fixed' && styles.padded]}>{children}</Box>
+          <Box style={[styles.column, styles.fill]}>{children}</Box>
         )}
         {bottomBar ? (
           <Box style={[styles.bottomBand, clearOfHomeBar]}>
-            <Box style={[column, styles.bottomBar]}>{bottomBar}</Box>
+            <Box style={[styles.column, styles.bottomBar]}>{bottomBar}</Box>
           </Box>
         ) : null}
       </Box>
@@ -79,7 +78,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   column: { alignSelf: 'center', width: '100%', maxWidth: columnWidth.regular },
-  wide: { maxWidth: columnWidth.wide },
+
   band: { borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
   pinned: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.ms },
   padded: { gap: space.ms, padding: space.md },

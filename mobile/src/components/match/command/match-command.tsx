@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/metrics';
 import { useScreenAwake } from '@/lib/keep-awake';
@@ -23,15 +24,16 @@ const ROOMY_HEIGHT = 740;
 
 export function MatchCommand({ day }: MatchProps): ReactElement {
   useScreenAwake();
-  const compact = useWindowDimensions().height < ROOMY_HEIGHT;
+  const { top, bottom } = useSafeAreaInsets();
+  const compact = useWindowDimensions().height - top - bottom < ROOMY_HEIGHT;
   const [panel, setPanel] = useState<PanelName>();
-  const [closings, setClosings] = useState(0);
+  const [changes, setChanges] = useState(0);
 
-  const onClose = () => {
-    setPanel(undefined);
-    setClosings(closings + 1);
+  const onOpen = (next?: PanelName) => {
+    setPanel(next);
+    setChanges(changes + 1);
   };
-  const sheet = { day, onOpen: setPanel, onClose };
+  const sheet = { day, onOpen, onClose: () => onOpen() };
 
   return (
     <Screen
@@ -50,7 +52,7 @@ export function MatchCommand({ day }: MatchProps): ReactElement {
         <LatestPlayBar day={day} />
         <Toolbar day={day} onOpen={setPanel} />
       </ScrollView>
-      {closings > 0 && <DoubleTapShield key={closings} />}
+      {changes > 0 && <DoubleTapShield key={changes} />}
 
       {panel === 'sub' && <SubSheet {...sheet} />}
       {panel === 'clock' && <ClockSheet {...sheet} />}

@@ -49,6 +49,7 @@ export function ShirtGrid({ day, title, players, now, chosenId, onPick }: Props)
               <Touchable
                 aria-label={[`${shirt} ${name}`, ...spoken].filter(Boolean).join(', ')}
                 aria-pressed={chosen}
+                accessibilityState={{ selected: chosen }}
                 onPress={() => onPick(playerId)}
                 style={[styles.shirt, card && styles[card], chosen && styles.chosen]}
               >
