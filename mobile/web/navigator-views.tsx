@@ -1,14 +1,16 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/components/ui/primitives';
 
 interface Scenes {
-  state: { index: number; routes: readonly { key: string }[] };
+  state: { index: number; routes: readonly { key: string }[]; preloadedRouteKeys?: string[] };
   descriptors: Record<string, { render: () => ReactNode }>;
 }
 
-/** Shows the focused route. Others are mounted when first shown, and then kept but hidden. */
+/** Shows the focused route. Others are mounted when first shown or preloaded, and then kept. */
 function FocusedScene({ state, descriptors }: Scenes): ReactElement {
   const focused = state.routes[state.index]?.key;
   const [visited, setVisited] = useState([focused]);
@@ -17,15 +19,34 @@ function FocusedScene({ state, descriptors }: Scenes): ReactElement {
   }
 
   return (
-    <View style={styles.fill}>
+    <Box style={styles.fill}>
       {state.routes
-        .filter(({ key }) => visited.includes(key))
+        .filter(({ key }) => visited.includes(key) || state.preloadedRouteKeys?.includes(key))
         .map(({ key }) => (
-          <View key={key} style={key === focused ? styles.fill : styles.hidden}>
+          <Scene key={key} focused={key === focused} visited={visited.includes(key)}>
             {descriptors[key]?.render()}
-          </View>
+          </Scene>
         ))}
-    </View>
+    </Box>
+  );
+}
+
+/** A preloaded scene is drawn apart from the page, and joins it at its first visit. */
+function Scene(props: { focused: boolean; visited: boolean; children: ReactNode }): ReactElement {
+  const [apart] = useState(() => {
+    const element = document.createElement('div');
+    element.style.display = 'contents';
+    return element;
+  });
+  // Placing it again would lose its focus and scroll.
+  const place = useCallback((spot: HTMLElement | null) => spot?.append(apart), [apart]);
+  return (
+    <>
+      {props.visited && (
+        <div ref={place} style={{ display: props.focused ? 'contents' : 'none' }} />
+      )}
+      {createPortal(props.children, apart)}
+    </>
   );
 }
 
@@ -43,11 +64,11 @@ export function BottomTabView({
 }: TabViewProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.fill}>
+    <Box style={styles.fill}>
       <FocusedScene state={state} descriptors={descriptors} />
       {tabBar({ state, descriptors, navigation, insets })}
-    </View>
+    </Box>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -3,13 +3,10 @@ import routeNames from 'gainline:route-names';
 const firstRoutes = require.context(
   '../src/app',
   true,
-  /\/(_layout|\(home\)\/index)\.tsx$/,
+  /\/(_layout|sign-in|\(home\)\/index)\.tsx$/,
   'sync',
 );
 const firstNames = new Set(firstRoutes.keys());
-
-/** Long enough for Home to be drawn first, and shorter than it takes to read it. */
-const PRELOAD_DELAY_MS = 500;
 
 let laterRoutes: ((name: string) => unknown) | undefined;
 
@@ -24,12 +21,6 @@ function loadRoute(name: string): unknown {
   if (firstNames.has(name)) return firstRoutes(name);
   return laterRoutes ? laterRoutes(name) : loadLaterRoutes().then((routes) => routes(name));
 }
-
-// If this fails, opening a screen tries again and reports the failure.
-setTimeout(
-  () => requestAnimationFrame(() => void loadLaterRoutes().catch(() => {})),
-  PRELOAD_DELAY_MS,
-);
 
 /** The routes, in the form that expo-router reads them. */
 export const ctx = Object.assign(loadRoute, { keys: () => routeNames });

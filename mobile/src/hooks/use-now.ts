@@ -7,8 +7,9 @@ export function useNow(intervalMs: number, clock: { now(): number } = Date): num
 
   useEffect(() => {
     const tick = () => setNow(clock.now());
-    // A screen that was covered has missed ticks.
-    tick();
+    // A screen that was covered has missed ticks. One just drawn need not be drawn again.
+    const current = clock.now();
+    setNow((shown) => (Math.abs(current - shown) < intervalMs / 2 ? shown : current));
     const timer = setInterval(tick, intervalMs);
     const returns = AppState.addEventListener('change', tick);
     return () => {

@@ -1,5 +1,5 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -30,8 +30,40 @@ export function CoachTabs(): ReactElement {
   );
 }
 
+/** Long enough for the first screen to be drawn, and shorter than it takes to read it. */
+const PRELOAD_AFTER_MS = 400;
+const PRELOAD_GAP_MS = 100;
+
+/** Draws the other tabs ahead of time, one by one, so that a first visit only has to show them. */
+function usePreloadedTabs(navigation: BottomTabBarProps['navigation']): void {
+  useEffect(() => {
+    const timers = tabs.map(({ name }, turn) =>
+      setTimeout(
+        () => {
+          const { routes, history } = navigation.getState();
+          const { key } = routes.find((route) => route.name === name) ?? {};
+          if (!history?.some((visit) => (visit as { key: string }).key === key))
+            navigation.preload(name);
+        },
+        PRELOAD_AFTER_MS + turn * PRELOAD_GAP_MS,
+      ),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+}
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  usePreloadedTabs(navigation);
   const current = state.routes[state.index]?.name;
+  // A tab leads to its first screen, which a link into its stack may have skipped. Naming that
+  // screen costs a second navigation, so it is named only where another is in front.
+  const open = (name: string) => {
+    const { state: stack, params = {} } = state.routes.find((route) => route.name === name) ?? {};
+    const isCovered = stack
+      ? stack.routes.some((route) => route.name !== 'index')
+      : 'screen' in params;
+    navigation.navigate(name, isCovered ? { screen: 'index', pop: true } : undefined);
+  };
   return (
     <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Box role="tablist" aria-label="Sections" style={styles.tabs}>
@@ -43,8 +75,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               key={name}
               role="tab"
               aria-selected={active}
-              // Always the tab's first screen, which a link into its stack may have skipped.
-              onPress={() => navigation.navigate(name, { screen: 'index', pop: true })}
+              onPress={() => open(name)}
               style={styles.tab}
             >
               <Icon name={active ? icon : `${icon}-outline`} size={24} color={ink} />

@@ -18,7 +18,7 @@ export type WordsProps = Common &
     'style' | 'numberOfLines' | 'maxFontSizeMultiplier' | 'allowFontScaling' | 'selectable'
   >;
 
-export interface TouchableProps extends BoxProps, Pick<AccessibilityProps, 'accessibilityHint'> {
+export interface TouchableProps extends BoxProps, Pick<AccessibilityProps, 'accessibilityHint' | 'accessibilityState'> {
   onPress: () => void;
   disabled?: boolean;
 }

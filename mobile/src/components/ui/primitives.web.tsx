@@ -36,7 +36,8 @@ export function Touchable({
   role = 'button',
   onPress,
   disabled,
-  accessibilityHint: _phonesOnly,
+  accessibilityHint: _hint,
+  accessibilityState: _state,
   ...rest
 }: TouchableProps): ReactElement {
   return (

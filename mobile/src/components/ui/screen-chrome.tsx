@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { shallow } from 'zustand/shallow';
 
 /** What every screen below a layout shares. */
 interface Chrome {
@@ -31,8 +32,11 @@ export function ScreenChrome({
   children,
   ...changes
 }: Partial<Chrome> & { children: ReactNode }): ReactElement {
-  const inherited = useScreenChrome();
-  return <ChromeContext value={{ ...inherited, ...changes }}>{children}</ChromeContext>;
+  const wanted = { ...useScreenChrome(), ...changes };
+  // Every navigation renders this again, and a new value would render every screen below it.
+  const [chrome, setChrome] = useState(wanted);
+  if (!shallow(chrome, wanted)) setChrome(wanted);
+  return <ChromeContext value={chrome}>{children}</ChromeContext>;
 }
 
 export function useScreenChrome(): Chrome {

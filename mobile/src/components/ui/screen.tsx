@@ -13,13 +13,12 @@ import { ScreenHeader, type HeaderProps } from './screen-header';
 interface Props extends HeaderProps {
   /** A white block under the header that stays put while the body scrolls. */
   pinned?: ReactNode;
-  /**  `list` is bare, for a child that scrolls itself. */
+  /** `list` is bare, for a child that scrolls itself. */
   body?: 'scroll' | 'list';
   /** Pull to refresh, for a body that scrolls. */
   onRefresh?: () => unknown;
   /** Buttons, in a row along the bottom. */
   bottomBar?: ReactNode;
-
   children?: ReactNode;
 }
 
@@ -36,7 +35,7 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   useDocumentTitle(header.title);
 
-  const clearOfHomeBar = { paddingBottom: aboveTabBar ? 0 : insets.bottom };
+  const clearOfHomeBar = aboveTabBar ? undefined : { paddingBottom: insets.bottom };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -56,7 +55,6 @@ export function Screen({
           <FormScroll
             tabIndex={0}
             refreshControl={refreshControl}
-
             contentContainerStyle={[styles.column, styles.padded, styles.scrolling]}
           >
             {children}
@@ -78,7 +76,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   column: { alignSelf: 'center', width: '100%', maxWidth: columnWidth.regular },
-
   band: { borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
   pinned: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.ms },
   padded: { gap: space.ms, padding: space.md },

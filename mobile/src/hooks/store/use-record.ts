@@ -15,13 +15,14 @@ export function useSave(): (command: Command) => Promise<boolean> {
   };
 }
 
+export function showNotSaved({ message }: Error): false {
+  haptic('error');
+  showToast(message, 'danger');
+  return false;
+}
+
 /** For taps: shows the reason where the command was not saved. Resolves to whether it changed anything. */
 export function useRecord(): (command: Command) => Promise<boolean> {
   const save = useSave();
-  return (command) =>
-    save(command).catch((error: Error) => {
-      haptic('error');
-      showToast(error.message, 'danger');
-      return false;
-    });
+  return (command) => save(command).catch(showNotSaved);
 }

@@ -1,2 +1,0 @@
-/** A browser runs nothing for a closed tab. */
-export function startBackgroundPull(): void {}
