@@ -1,11 +1,10 @@
-import { entryOf } from '@gainline/shared/collections/group-by';
-import type { Row, TableName } from '@gainline/shared/protocol/rows';
+import type { Row, RowReader, TableName } from '@gainline/shared/protocol/rows';
 import { cursorSchema, type Cursor } from '@gainline/shared/protocol/sync';
-import { tableOf } from '@gainline/shared/protocol/tables';
 import { z } from 'zod';
 import type { Folder } from './folder';
+import { Shards, tableOfShard } from './shards';
 
-/** History untouched for this long is loaded after the first screen, and evicted first. */
+/** History older than this is loaded after the first screen, and evicted first. */
 const COLD_AFTER_MS = 14 * 24 * 3_600_000;
 
 /** Stored after the shards it lists, so its cursor never runs ahead of their rows. */
@@ -18,25 +17,21 @@ type Manifest = z.infer<typeof manifestSchema>;
 /** Its rows were checked on arrival. Checking them again would slow every start. */
 const shardSchema = z.object({ version: z.number(), rows: z.custom<Row[]>(Array.isArray) });
 
-type RowVisitor = (table: TableName, row: Row) => void;
-
-function shardNameOf(table: TableName, row: Row): string {
-  return `${table}/${tableOf(table).history?.shardOf(row) ?? row.id.slice(-1)}`;
-}
-
-const tableOfShard = (name: string): TableName => name.slice(0, name.indexOf('/')) as TableName;
-
 /** The server's rows as this device last heard them. Whatever is lost here is fetched again. */
 export class Cache {
   /** Null where everything must be fetched. */
   cursor: Cursor | null = null;
   private listed: Manifest['shards'] = {};
-  private readonly shards = new Map<string, Map<string, Row>>();
+  private readonly shards: Shards;
   private readonly unsaved = new Set<string>();
   private readonly files: Folder;
   private lastSave = Promise.resolve();
 
-  constructor(private readonly root: Folder) {
+  constructor(
+    private readonly root: Folder,
+    rows: RowReader,
+  ) {
+    this.shards = new Shards(rows);
     this.files = root.folder('cache');
   }
 
@@ -60,34 +55,33 @@ export class Cache {
     return names.map((name, index) => {
       const shard = shardSchema.safeParse(values[index]).data;
       // A version is the server's counter. An older one was written over ours by another tab.
-      if (!shard || shard.version < (this.listed[name]?.version ?? 0)) this.cursor = null;
-      if (!shard) this.unsaved.add(name);
-      const rows = shard?.rows ?? [];
-      this.shards.set(name, new Map(rows.map((row) => [row.id, row])));
+      if (shard && shard.version < (this.listed[name]?.version ?? 0)) this.cursor = null;
+      const rows = this.shards.load(name, shard?.rows ?? []);
+      // Two tabs can each store a row in a shard of their own choice, and one copy may be stale.
+      if (rows.length !== shard?.rows.length) {
+        this.cursor = null;
+        this.unsaved.add(name);
+      }
       return { table: tableOfShard(name), rows };
     });
   }
 
   has(table: TableName, row: Row): boolean {
-    return this.shards.get(shardNameOf(table, row))?.has(row.id) ?? false;
+    return this.shards.has(table, row);
   }
 
   put(table: TableName, row: Row): void {
-    const name = shardNameOf(table, row);
-    entryOf(this.shards, name, () => new Map<string, Row>()).set(row.id, row);
-    this.unsaved.add(name);
+    this.unsaved.add(this.shards.put(table, row));
   }
 
   remove(table: TableName, row: Row): void {
-    const name = shardNameOf(table, row);
-    this.shards.get(name)?.delete(row.id);
-    this.unsaved.add(name);
+    this.unsaved.add(this.shards.remove(table, row));
   }
 
-  forEach(visit: RowVisitor): void {
-    for (const [name, rows] of this.shards) {
+  forEach(visit: (table: TableName, row: Row) => void): void {
+    for (const name of this.shards.names()) {
       const table = tableOfShard(name);
-      for (const row of rows.values()) visit(table, row);
+      for (const row of this.shards.rowsIn(name)) visit(table, row);
     }
   }
 
@@ -99,9 +93,7 @@ export class Cache {
 
   /** Frees storage for a tap. The rows stay in memory, and the next save puts them back. */
   async evict(which: 'cold' | 'all', now: number): Promise<void> {
-    const names = [...this.shards.keys()].filter(
-      (name) => which === 'all' || this.isCold(name, now),
-    );
+    const names = this.shards.names().filter((name) => which === 'all' || this.isCold(name, now));
     // Marked afterwards: a save that ran meanwhile has had its shards removed again.
     await this.files.remove(names).finally(() => names.forEach((name) => this.unsaved.add(name)));
   }
@@ -128,8 +120,7 @@ export class Cache {
   }
 
   private async saveShard(name: string, version: number): Promise<void> {
-    const rows = [...(this.shards.get(name)?.values() ?? [])];
-    const { history } = tableOf(tableOfShard(name));
+    const rows = this.shards.rowsIn(name);
     try {
       if (rows.length === 0) {
         await this.files.remove([name]);
@@ -137,9 +128,7 @@ export class Cache {
         return;
       }
       await this.files.write(name, { version, rows });
-      const touchedAt =
-        history && rows.reduce((at, row) => Math.max(at, history.touchedAt(row)), 0);
-      this.listed[name] = { version, touchedAt };
+      this.listed[name] = { version, touchedAt: this.shards.dateOf(name) };
     } catch (error) {
       this.unsaved.add(name);
       throw error;

@@ -51,7 +51,7 @@ export function workToRecover(rows: RowReader, userId: string, outbox: Entry[]):
     const { history, restore } = tableOf(table);
     if (!restore) return [];
     const ofTable = rows.all(table).filter((row) => chosen.has(row));
-    if (history) ofTable.sort((a, b) => history.touchedAt(a) - history.touchedAt(b));
+    if (history) ofTable.sort((a, b) => history.dateOf(a, rows) - history.dateOf(b, rows));
     return ofTable.map((row) => tableRow(table, row));
   });
 }

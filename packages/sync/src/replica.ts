@@ -47,7 +47,7 @@ export class Replica {
   constructor(private readonly options: ReplicaOptions) {
     this.view = new View(options.userId);
     this.outbox = new Outbox(options.root);
-    this.cache = new Cache(options.root);
+    this.cache = new Cache(options.root, this.view.rows);
     this.notices = new Notices(options.root.folder('notices'));
     this.stamps = new StampClock(options.clock);
     this.newEntryId = entryIds(options.newId());

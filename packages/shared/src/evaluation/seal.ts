@@ -126,7 +126,7 @@ export const seals = {
   parent: { table: 'players', key: 'playerId' },
   sharedIds: true,
   needs: (row) => [{ table: 'windows', id: row.id }],
-  history: { shardOf: (row) => row.id.slice(-2), touchedAt: (row) => row.sealedAt },
+  history: { dateOf: (row) => row.sealedAt },
   insert: rule(sealRequestSchema, seal),
   update: rule(z.object({ id, published: z.literal(true) }), publish),
   restore: rule(sealSchema, restore),

@@ -156,8 +156,7 @@ export const staffScores = {
   parent: { table: 'windows', key: 'windowId' },
   sharedIds: true,
   history: {
-    shardOf: ({ windowId }) => windowId.slice(-2),
-    touchedAt: ({ draft, submission }) => Math.max(draft?.at ?? 0, submission?.at ?? 0),
+    dateOf: ({ draft, submission }) => Math.max(draft?.at ?? 0, submission?.at ?? 0),
   },
   insert: rule(scoreWriteSchema, score),
   restore: rule(staffScoreSchema, restore),

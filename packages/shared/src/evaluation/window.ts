@@ -145,6 +145,10 @@ function restore(
 export const windows = {
   row: windowSchema,
   parent: { table: 'players', key: 'playerId' },
+  history: {
+    dateOf: (window) => window.updatedAt,
+    isUnfinished: ({ status }) => status === 'open' || status === 'closed',
+  },
   needs: (window) => [{ table: 'standards', id: standardId(window.standardVersion) }],
   insert: rule(newWindowSchema, open),
   update: rule(windowChangeSchema, steer),

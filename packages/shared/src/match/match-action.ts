@@ -112,7 +112,7 @@ function actionOf(tap: NewTap, { stamp, userId }: Authorship): MatchAction {
 export const matchActions = {
   row: matchActionSchema,
   parent: { table: 'matches', key: 'matchId' },
-  history: { shardOf: (action) => action.matchId, touchedAt: (action) => action.createdAt },
+  history: { shardOf: (action) => action.matchId, dateOf: (action) => action.createdAt },
   rowFromInsert: (payload, author) => actionOf(newTapSchema.parse(payload), author),
   insert: rule(
     newTapSchema,

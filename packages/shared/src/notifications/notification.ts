@@ -20,6 +20,7 @@ export type Notification = z.infer<typeof notificationSchema>;
 
 export const notifications = {
   row: notificationSchema,
+  history: { dateOf: (notification) => notification.createdAt },
   update: rule(
     z.object({ id, read: z.literal(true) }),
     ({ read }, { userId }, notification: Notification) =>

@@ -20,6 +20,9 @@ class Bucket {
   }
 }
 
+const newBucket = (): Bucket => new Bucket();
+const newFamilies = (): Map<string, Bucket> => new Map();
+
 /** Rows in memory, indexed by id and by parent. */
 export class RowSet implements RowReader {
   private readonly tables = new Map<TableName, Bucket>();
@@ -39,9 +42,10 @@ export class RowSet implements RowReader {
 
   /** Stores the row, or removes it when given none. Returns the one it replaced. */
   set(table: TableName, id: string, row: Row | undefined): Row | undefined {
-    const before = this.get(table, id);
+    const whole = entryOf(this.tables, table, newBucket);
+    const before = whole.byId.get(id);
     if (before === row) return before;
-    entryOf(this.tables, table, () => new Bucket()).set(id, row);
+    whole.set(id, row);
     const oldFamily = before && this.familyOf(table, before);
     const newFamily = row && this.familyOf(table, row);
     if (oldFamily !== newFamily) oldFamily?.set(id, undefined);
@@ -52,7 +56,6 @@ export class RowSet implements RowReader {
   private familyOf(table: TableName, row: Row): Bucket | undefined {
     const parent = parentOf(table, row);
     if (!parent) return undefined;
-    const families = entryOf(this.families, table, () => new Map<string, Bucket>());
-    return entryOf(families, parent.id, () => new Bucket());
+    return entryOf(entryOf(this.families, table, newFamilies), parent.id, newBucket);
   }
 }

@@ -53,5 +53,12 @@ export interface Table<Stored extends { id: string }> {
   /** Other rows that must exist before this one can be restored, its parent aside. */
   needs?(row: Stored): RowRef[];
   /** Set on tables that grow with every season: phones load their old rows last. */
-  history?: { shardOf(row: Stored): string; touchedAt(row: Stored): number };
+  history?: {
+    /** The latest time that the row has to do with, which may be ahead. */
+    dateOf(row: Stored, rows: RowReader): number;
+    /** Whether the row still asks for attention, however old it is. */
+    isUnfinished?(row: Stored): boolean;
+    /** For rows that are stored together, rather than by their dates. */
+    shardOf?(row: Stored): string;
+  };
 }

@@ -18,7 +18,7 @@ import { standards } from '../standard/standard';
 import type { Row, RowRef, TableName } from './rows';
 import type { Table } from './table';
 
-/** Every synced table. A row comes after the rows it refers to, and history comes last. */
+/** Every synced table. A row comes after the rows it refers to, and Home's tables come first. */
 export const tables = {
   programs,
   users,
@@ -40,6 +40,8 @@ export const tables = {
 } satisfies { [Name in TableName]: Table<Row<Name>> };
 
 export const tableNames = Object.keys(tables) as TableName[];
+
+export const tablesOfHome = tableNames.slice(0, tableNames.indexOf('sessions'));
 
 /** A table's definition, for code that handles every table alike. */
 export function tableOf(name: TableName): Table<Row> {

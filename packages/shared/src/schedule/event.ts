@@ -34,6 +34,7 @@ function save(row: CalendarEvent): Outcome {
 
 export const events = {
   row: eventSchema,
+  history: { dateOf: (event) => event.end },
   parent: { table: 'teams', key: 'teamId' },
   insert: rule(newEventSchema, (event, context) => save({ ...event, ...editedBy(context) })),
   update: rule(

@@ -43,7 +43,9 @@ export const sessions = {
   row: sessionSchema,
   parent: { table: 'events', key: 'eventId' },
   sharedIds: true,
-  history: { shardOf: (session) => session.id.slice(-2), touchedAt: (row) => row.updatedAt },
+  history: {
+    dateOf: (session, rows) => rows.get('events', session.eventId)?.end ?? session.updatedAt,
+  },
   insert: rule(
     planSchema.extend(basedOnField).refine((plan) => plan.id === plan.eventId),
     ({ basedOn, ...plan }, context, current: Session | undefined) =>

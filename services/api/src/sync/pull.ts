@@ -1,6 +1,6 @@
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
 import type { Cursor, RowsByTable, SyncReply } from '@gainline/shared/protocol/sync';
-import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
+import { tableNames, tableOf, tablesOfHome } from '@gainline/shared/protocol/tables';
 import type { Database } from '../db/open-database';
 import { prepared } from '../db/prepared';
 import type { AnyRecord, Db } from '../db/schema';
@@ -15,7 +15,7 @@ import {
   type Viewer,
 } from './visibility';
 
-/** A first page with this many rows ends before the history tables, so Home need not wait. */
+/** A first page with this many rows ends after Home's tables, so Home need not wait. */
 const ENOUGH_FOR_HOME = 300;
 
 /** Reading this many changes costs less than working out a cheaper way. */
@@ -128,7 +128,7 @@ export async function pull(database: Database, request: PullRequest): Promise<Pu
   };
 
   for (const table of changedFrom(first.table)) {
-    const homeIsReady = pulled.fresh && tableOf(table).history && taken >= ENOUGH_FOR_HOME;
+    const homeIsReady = pulled.fresh && !tablesOfHome.includes(table) && taken >= ENOUGH_FOR_HOME;
     if (homeIsReady || taken === pageSize) return endPageAt(table, null);
 
     const room = pageSize - taken;

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { moveEventBy } from '@gainline/shared/schedule/event-commands';
+import { expect, test } from 'vitest';
+import { addEvent, MatchDay, MINUTE } from '../testing/match-day';
+import { scoringDay } from '../testing/scoring-day';
+import { TestPhone } from '../testing/test-phone';
+
+const MONTH = 30 * 24 * 60 * MINUTE;
+
+const putOff = (id, days) => (tap) => moveEventBy(tap.rows.get('events', id), days)(tap);
+
+/** Restarts, and gives what `read` finds at the moment when Home would be drawn. */
+async function atFirstScreen(phone, read) {
+  await phone.restart();
+  const found = read(phone.rows);
+  expect(phone.engine.status.historyLoaded).toBe(false);
+  await phone.tap(() => []);
+  return found;
+}
+
+test('a start reads this fortnight first, and earlier seasons after it', async () => {
+  const day = await MatchDay.open();
+  const { alex, club } = day;
+  await day.score(alex, 'try');
+  await alex.sync();
+  day.wait(2 * MONTH);
+  const today = randomUUID();
+  await alex.tap(addEvent(club, today, 'match'));
+  await alex.sync();
+
+  const held = (rows) => ['events', 'matches'].map((table) => rows.all(table).map(({ id }) => id));
+  expect(await atFirstScreen(alex, held)).toEqual([[today], [today]]);
+  expect(day.on(alex).score.us).toBe(5);
+});
+
+test('a window that was never sealed is read first, however old it is', async () => {
+  const { club, lead, id } = await scoringDay();
+  await lead.tap(addEvent(club, randomUUID(), 'training'));
+  await lead.sync();
+  club.clock.time += 2 * MONTH;
+
+  expect(await atFirstScreen(lead, (rows) => rows.get('windows', id))).toBeDefined();
+});
+
+test('an old event that is moved to next week is read first, and held once', async () => {
+  const day = await MatchDay.open();
+  const { alex, matchId } = day;
+  day.wait(2 * MONTH);
+  await alex.tap(putOff(matchId, 67));
+  await alex.sync();
+  const moved = alex.rows.get('events', matchId);
+
+  expect(await atFirstScreen(alex, (rows) => rows.all('events'))).toEqual([moved]);
+  await alex.sync();
+  expect(alex.requests.at(-1).cursor).not.toBeNull();
+});
+
+test('two tabs that first see an event at different dates end with the later one', async () => {
+  const { alex, jo, club } = await MatchDay.open();
+  const otherTab = new TestPhone(club, alex.coach, alex.storage);
+  await otherTab.restart();
+  const id = randomUUID();
+  const steps = [addEvent(club, id, 'training'), putOff(id, 70), putOff(id, 70)];
+  for (const [turn, tab] of [alex, otherTab, alex].entries()) {
+    await jo.tap(steps[turn]);
+    await jo.sync();
+    await tab.sync();
+  }
+
+  for (let starts = 0; starts < 2; starts++) {
+    await alex.restart();
+    await alex.sync();
+    expect(alex.rows.get('events', id)).toEqual(jo.rows.get('events', id));
+  }
+});

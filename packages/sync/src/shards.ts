@@ -1,0 +1,91 @@
+import { entryOf } from '@gainline/shared/collections/group-by';
+import type { Row, RowReader, TableName } from '@gainline/shared/protocol/rows';
+import { tableOf } from '@gainline/shared/protocol/tables';
+
+const PERIOD_MS = 14 * 24 * 3_600_000;
+
+/** Keeps a busy fortnight's shards far below Android's limit of 2 MB a value. */
+const SHARDS_IN_PERIOD = 4;
+
+export function tableOfShard(name: string): TableName {
+  return name.slice(0, name.indexOf('/')) as TableName;
+}
+
+/**
+ * Sorts rows into the values that are stored. History goes by date, so that a start need not read
+ * old seasons. A row then stays in its first shard, since a move could not be stored in one write.
+ */
+export class Shards {
+  private readonly contents = new Map<string, Map<string, Row>>();
+  private readonly homes = new Map<TableName, Map<string, string>>();
+
+  constructor(private readonly rows: RowReader) {}
+
+  names(): string[] {
+    return [...this.contents.keys()];
+  }
+
+  rowsIn(name: string): Row[] {
+    return [...(this.contents.get(name)?.values() ?? [])];
+  }
+
+  /** Takes in a stored shard, and returns those of its rows that no other holds. */
+  load(name: string, stored: Row[]): Row[] {
+    const homes = this.homesOf(tableOfShard(name));
+    const rows = stored.filter(({ id }) => !homes.has(id));
+    const contents = this.contentsOf(name);
+    for (const row of rows) {
+      homes.set(row.id, name);
+      contents.set(row.id, row);
+    }
+    return rows;
+  }
+
+  has(table: TableName, row: Row): boolean {
+    return this.homesOf(table).has(row.id);
+  }
+
+  /** Returns the name of the shard that changed. */
+  put(table: TableName, row: Row): string {
+    const name = entryOf(
+      this.homesOf(table),
+      row.id,
+      () => `${table}/${this.placeFor(table, row)}`,
+    );
+    this.contentsOf(name).set(row.id, row);
+    return name;
+  }
+
+  /** Returns the name of the shard that changed. */
+  remove(table: TableName, row: Row): string {
+    const name = this.put(table, row);
+    this.contentsOf(name).delete(row.id);
+    this.homesOf(table).delete(row.id);
+    return name;
+  }
+
+  /** The latest date of a shard's rows. Undefined where a start always needs them. */
+  dateOf(name: string): number | undefined {
+    const { history } = tableOf(tableOfShard(name));
+    const rows = this.rowsIn(name);
+    if (!history || rows.some((row) => history.isUnfinished?.(row))) return undefined;
+    return rows.reduce((latest, row) => Math.max(latest, history.dateOf(row, this.rows)), 0);
+  }
+
+  private placeFor(table: TableName, row: Row): string {
+    const { history } = tableOf(table);
+    const digit = row.id.slice(-1);
+    if (!history) return digit;
+    if (history.shardOf) return history.shardOf(row);
+    const period = Math.floor(history.dateOf(row, this.rows) / PERIOD_MS);
+    return `${period}-${parseInt(digit, 16) % SHARDS_IN_PERIOD}`;
+  }
+
+  private homesOf(table: TableName): Map<string, string> {
+    return entryOf(this.homes, table, () => new Map<string, string>());
+  }
+
+  private contentsOf(name: string): Map<string, Row> {
+    return entryOf(this.contents, name, () => new Map<string, Row>());
+  }
+}
