@@ -1,3 +1,4 @@
+import { addNetworkStateListener } from 'expo-network';
 import type { Socket } from 'socket.io-client';
 import { withSocketClient } from './socket-client';
 import { readToken } from './token';
@@ -28,7 +29,18 @@ export function openSocket(server: string, { onConnect, onChange }: Listeners): 
     socket.on('connect_error', () => socket.active || onConnect());
     socket.on('changed', onChange);
     current = socket;
-    return () => void socket.disconnect();
+
+    // After a while with no signal, its next try may be half a minute away.
+    let hadCoverage = false;
+    const network = addNetworkStateListener(({ isConnected }) => {
+      const isBack = isConnected && !hadCoverage;
+      hadCoverage = Boolean(isConnected);
+      if (isBack && socket.active && !socket.connected) socket.disconnect().connect();
+    });
+    return () => {
+      network.remove();
+      socket.disconnect();
+    };
   });
 }
 
