@@ -4,7 +4,7 @@ import { colors, type ColorName } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { Box, Touchable } from './primitives';
+import { Touchable } from './primitives';
 
 const inks = {
   primary: 'inverse',

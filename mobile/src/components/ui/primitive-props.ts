@@ -18,7 +18,8 @@ export type WordsProps = Common &
     'style' | 'numberOfLines' | 'maxFontSizeMultiplier' | 'allowFontScaling' | 'selectable'
   >;
 
-export interface TouchableProps extends BoxProps, Pick<AccessibilityProps, 'accessibilityHint' | 'accessibilityState'> {
+export interface TouchableProps
+  extends BoxProps, Pick<AccessibilityProps, 'accessibilityHint' | 'accessibilityState'> {
   onPress: () => void;
   disabled?: boolean;
 }

@@ -1,5 +1,10 @@
-import { startTransition, useState, type CSSProperties } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  startTransition,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 const ROWS_AT_ONCE = 8;

@@ -1,18 +1,19 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import type { AlertPermission } from '@/lib/alert-permission';
 import { askAlertPermission, readAlertPermission } from '@/lib/local-notifications';
 import { refreshAlerts } from '@/lib/push';
+import { useOutsideValue } from '../use-outside-value';
 
-const usePermission = create<AlertPermission | undefined>(() => undefined);
+const permission = createStore<AlertPermission | undefined>(() => undefined);
 
 async function read(): Promise<void> {
-  usePermission.setState(await readAlertPermission());
+  permission.setState(await readAlertPermission());
 }
 
 async function ask(): Promise<void> {
-  usePermission.setState(await askAlertPermission());
+  permission.setState(await askAlertPermission());
   await refreshAlerts();
 }
 
@@ -23,5 +24,5 @@ export function useAlertPermission(): [AlertPermission | undefined, ask: () => P
     const returns = AppState.addEventListener('change', () => void read());
     return () => returns.remove();
   }, []);
-  return [usePermission(), ask];
+  return [useOutsideValue(permission, permission.getState), ask];
 }

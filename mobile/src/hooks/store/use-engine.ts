@@ -1,5 +1,6 @@
 import type { Engine } from '@gainline/sync/engine';
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use } from 'react';
+import { useOutsideValue } from '../use-outside-value';
 
 export const EngineContext = createContext<Engine | undefined>(undefined);
 
@@ -12,5 +13,5 @@ export function useEngine(): Engine {
 /** Renders again when what `select` gives changes, so it must give the same thing until then. */
 export function useFromEngine<Value>(select: (engine: Engine) => Value): Value {
   const engine = useEngine();
-  return useSyncExternalStore(engine.subscribe, () => select(engine));
+  return useOutsideValue(engine, () => select(engine));
 }
