@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const { resolveForWeb, writeCutDownLibraries, writeRouteNames } = require('./web/resolve-for-web');
+const { writeCutDownLibraries } = require('./web/cut-down');
+const { resolveForWeb, writeRouteNames } = require('./web/resolve-for-web');
 
 const config = getDefaultConfig(__dirname);
 

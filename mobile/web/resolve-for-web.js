@@ -1,7 +1,7 @@
 // Keeps the code that a browser must run to show Home small. README.md beside this file says how.
 const fs = require('node:fs');
 const path = require('node:path');
-const { buildSync } = require('esbuild');
+const { cutDownFile, isCutDown } = require('./cut-down');
 
 const ROUTER = /\/node_modules\/expo-router\/(.*)$/;
 const WHOLE_REACT_NATIVE = /^react-native(-web\/dist\/index)?$/;
@@ -24,14 +24,6 @@ const unused = [
   'build/views/Toast.js',
 ];
 
-const ZOD_JSON_SCHEMA = /\/zod\/v4\/core\/(to-json-schema|json-schema-generator)\.c?js$/;
-
-/** All that our own code may import from these libraries in a browser. */
-const usedExports = new Map([
-  ['fflate', 'gzipSync, strToU8'],
-  ['uuid', 'v4, v5'],
-]);
-
 const sourceFile = (name) => ({ type: 'sourceFile', filePath: path.resolve(__dirname, name) });
 const withSlashes = (file) => file.replaceAll(path.sep, '/');
 const pathInRouter = (file) => ROUTER.exec(withSlashes(file))?.[1];
@@ -47,23 +39,9 @@ function writeRouteNames() {
   fs.writeFileSync(filePath, JSON.stringify(names.sort()));
 }
 
-const cutDown = (library) => sourceFile(`../.expo/cut-down/${library}.js`);
-
-/** Metro keeps the exports that nothing uses, so esbuild drops them first. */
-function writeCutDownLibraries() {
-  for (const [library, names] of usedExports) {
-    buildSync({
-      stdin: { contents: `export { ${names} } from '${library}';`, resolveDir: __dirname },
-      outfile: cutDown(library).filePath,
-      bundle: true,
-      format: 'esm',
-    });
-  }
-}
-
 function resolveForWeb(context, name, platform) {
   const isOurs = !context.originModulePath.includes('node_modules');
-  if (isOurs && usedExports.has(name)) return cutDown(name);
+  if (isOurs && isCutDown(name)) return sourceFile(cutDownFile(name));
   if (name === 'gainline:route-names') return sourceFile('../.expo/route-names.json');
   if (WHOLE_REACT_NATIVE.test(name) && pathInRouter(context.originModulePath)) {
     return sourceFile('router-primitives.ts');
@@ -71,7 +49,6 @@ function resolveForWeb(context, name, platform) {
 
   const resolved = context.resolveRequest(context, name, platform);
   if (resolved.type !== 'sourceFile') return resolved;
-  if (ZOD_JSON_SCHEMA.test(withSlashes(resolved.filePath))) return sourceFile('zod-stand-ins.ts');
 
   const file = pathInRouter(resolved.filePath);
   if (!file) return resolved;
@@ -79,4 +56,4 @@ function resolveForWeb(context, name, platform) {
   return unused.some((prefix) => file.startsWith(prefix)) ? { type: 'empty' } : resolved;
 }
 
-module.exports = { resolveForWeb, writeCutDownLibraries, writeRouteNames };
+module.exports = { resolveForWeb, writeRouteNames };
