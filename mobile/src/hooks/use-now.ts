@@ -6,10 +6,12 @@ export function useNow(intervalMs: number, clock: { now(): number } = Date): num
   const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
-    const tick = () => setNow(clock.now());
     // A screen that was covered has missed ticks. One just drawn need not be drawn again.
-    const current = clock.now();
-    setNow((shown) => (Math.abs(current - shown) < intervalMs / 2 ? shown : current));
+    const tick = () => {
+      const time = clock.now();
+      setNow((shown) => (Math.abs(time - shown) < intervalMs / 2 ? shown : time));
+    };
+    tick();
     const timer = setInterval(tick, intervalMs);
     const returns = AppState.addEventListener('change', tick);
     return () => {
