@@ -5,7 +5,7 @@ import { createSchedule } from './migrations/0003-schedule';
 import { createMatches } from './migrations/0004-matches';
 import { createEvaluations } from './migrations/0005-evaluations';
 import { createPathway } from './migrations/0006-pathway';
-import { moveViewResets } from './migrations/0008-view-resets';
+import { moveViewResets } from './migrations/0007-view-resets';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { untyped } from './schema';
