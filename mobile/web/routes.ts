@@ -10,7 +10,7 @@ const firstNames = new Set(firstRoutes.keys());
 
 let laterRoutes: ((name: string) => unknown) | undefined;
 
-async function loadLaterRoutes(): Promise<(name: string) => unknown> {
+export async function loadLaterRoutes(): Promise<(name: string) => unknown> {
   laterRoutes ??= (await import('./later-routes')).laterRoutes;
   return laterRoutes;
 }
