@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports */
+import { showApp } from '../web/root';
 import { startAlerts } from './lib/push';
 import { restoreSession } from './lib/session';
 
@@ -9,5 +10,5 @@ queueMicrotask(() => {
   // Storage and fonts are read while the router starts.
   void restoreSession();
   require('./lib/fonts');
-  require('expo-router/entry');
+  showApp();
 });

@@ -26,18 +26,15 @@ const entries = {
   zod: zodAsUsed,
 };
 
-const isCutDown = (library) => Object.hasOwn(entries, library);
-const cutDownFile = (library) => path.join(__dirname, `../.expo/cut-down/${library}.js`);
-
+/** Returns each library's file, by its name. */
 function writeCutDownLibraries() {
-  for (const [library, entry] of Object.entries(entries)) {
-    buildSync({
-      stdin: { contents: entry(), resolveDir: __dirname },
-      outfile: cutDownFile(library),
-      bundle: true,
-      format: 'esm',
-    });
-  }
+  const files = Object.entries(entries).map(([library, entry]) => {
+    const outfile = path.join(__dirname, `../.expo/cut-down/${library}.js`);
+    const stdin = { contents: entry(), resolveDir: __dirname };
+    buildSync({ stdin, outfile, bundle: true, format: 'esm' });
+    return [library, outfile];
+  });
+  return Object.fromEntries(files);
 }
 
-module.exports = { cutDownFile, isCutDown, writeCutDownLibraries };
+module.exports = { writeCutDownLibraries };

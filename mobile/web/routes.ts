@@ -23,4 +23,8 @@ function loadRoute(name: string): unknown {
 }
 
 /** The routes, in the form that expo-router reads them. */
-export const ctx = Object.assign(loadRoute, { keys: () => routeNames });
+export const routes = Object.assign(loadRoute, {
+  keys: () => routeNames,
+  resolve: String,
+  id: 'routes',
+});

@@ -1,20 +1,6 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Box, Touchable } from '@/components/ui/primitives';
-import { colors } from '@/constants/colors';
-import { columnWidth, space } from '@/constants/metrics';
-import { fonts } from '@/constants/typography';
-
-const tabs = [
-  { name: '(home)', label: 'Home', icon: 'home' },
-  { name: 'calendar', label: 'Calendar', icon: 'calendar' },
-  { name: 'players', label: 'Players', icon: 'people' },
-  { name: 'evaluate', label: 'Evaluate', icon: 'clipboard' },
-  { name: 'standard', label: 'Standard', icon: 'book' },
-] as const;
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { TabBar, tabs } from './tab-bar';
 
 export function CoachTabs(): ReactElement {
   return (
@@ -29,75 +15,3 @@ export function CoachTabs(): ReactElement {
     </Tabs>
   );
 }
-
-/** Long enough for the first screen to be drawn, and shorter than it takes to read it. */
-const PRELOAD_AFTER_MS = 400;
-const PRELOAD_GAP_MS = 100;
-
-/** Draws the other tabs ahead of time, one by one, so that a first visit only has to show them. */
-function usePreloadedTabs(navigation: BottomTabBarProps['navigation']): void {
-  useEffect(() => {
-    const timers = tabs.map(({ name }, turn) =>
-      setTimeout(
-        () => {
-          const { routes, history } = navigation.getState();
-          const { key } = routes.find((route) => route.name === name) ?? {};
-          if (!history?.some((visit) => (visit as { key: string }).key === key))
-            navigation.preload(name);
-        },
-        PRELOAD_AFTER_MS + turn * PRELOAD_GAP_MS,
-      ),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [navigation]);
-}
-
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  usePreloadedTabs(navigation);
-  const current = state.routes[state.index]?.name;
-  // A tab leads to its first screen, which a link into its stack may have skipped. Naming that
-  // screen costs a second navigation, so it is named only where another is in front.
-  const open = (name: string) => {
-    const { state: stack, params = {} } = state.routes.find((route) => route.name === name) ?? {};
-    const isCovered = stack
-      ? stack.routes.some((route) => route.name !== 'index')
-      : 'screen' in params;
-    navigation.navigate(name, isCovered ? { screen: 'index', pop: true } : undefined);
-  };
-  return (
-    <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <Box role="tablist" aria-label="Sections" style={styles.tabs}>
-        {tabs.map(({ name, label, icon }) => {
-          const active = name === current;
-          const ink = active ? 'text' : 'muted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={active}
-              onPress={() => open(name)}
-              style={styles.tab}
-            >
-              <Icon name={active ? icon : `${icon}-outline`} size={24} color={ink} />
-              <Text
-                variant="small"
-                color={ink}
-                maxFontSizeMultiplier={1.1}
-                style={active && styles.active}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Box>
-    </Box>
-  );
-}
-
-const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
-  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: columnWidth.regular },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxs, minHeight: 56 },
-  active: { fontFamily: fonts.semibold },
-});

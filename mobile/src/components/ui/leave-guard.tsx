@@ -1,7 +1,5 @@
 import { useNavigation } from 'expo-router';
-// The public path also loads the router's animated views, which the web build leaves out.
-import { usePreventRemove } from 'expo-router/build/react-navigation/core/usePreventRemove';
-import type { NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from './confirm-sheet';
 
