@@ -1,9 +1,12 @@
 import { entryOf } from '@gainline/shared/collections/group-by';
-import type { Compilable, CompiledQuery } from 'kysely';
+import { sql, type Compilable, type CompiledQuery } from 'kysely';
 import type { Db } from './schema';
 
 /** Lists can have any length, so the number of forms that a query takes needs a bound. */
 const FORMS_KEPT = 200;
+
+/** Tells the databases apart: it is `?` on SQLite and `$1` on PostgreSQL. */
+const placeholder = sql.val(0);
 
 /** Stands in for a value while a query is compiled. */
 class Slot {
@@ -31,7 +34,7 @@ export function prepared<Values extends object, Variant extends string[], Result
 ): (db: Db, values: Values, ...variant: Variant) => Promise<Result[]> {
   const forms = new Map<string, CompiledQuery<Result>>();
   return async (db, values, ...variant) => {
-    const dialect = db.getExecutor().adapter.constructor.name;
+    const dialect = placeholder.compile(db).sql;
     const shape = Object.entries(values).map(([name, value]) =>
       Array.isArray(value) ? `${name}[${value.length}]` : name,
     );

@@ -16,7 +16,9 @@ function storedAs(field: z.core.$ZodType): Column['storedAs'] {
     return storedAs(field.unwrap());
   }
   if (field instanceof z.ZodBoolean) return 'flag';
-  return ['object', 'array', 'record'].includes(field._zod.def.type) ? 'json' : 'itself';
+  return [z.ZodObject, z.ZodArray, z.ZodRecord].some((nested) => field instanceof nested)
+    ? 'json'
+    : 'itself';
 }
 
 const columnsByTable = new Map<TableName, Column[]>();
