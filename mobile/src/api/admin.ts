@@ -17,7 +17,7 @@ import {
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { saveFile } from '@/lib/files';
 import { currentDevice } from '@/lib/session';
-import { callServer } from './call-server';
+import { fetchFile } from './call-server';
 import { callApi } from './client';
 import { queryClient } from './query-client';
 import { useChange, useChangeWithReply, type Change } from './use-change';
@@ -78,8 +78,7 @@ export const useImportSquad = (): Change<SquadImport, { added: number }> =>
   }));
 
 async function download(path: string, name: string): Promise<void> {
-  const response = await callServer((await currentDevice()).server, path);
-  saveFile(name, await response.blob());
+  saveFile(name, await fetchFile((await currentDevice()).server, path));
 }
 
 export const downloadEvaluations = (): Promise<void> =>

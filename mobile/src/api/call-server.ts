@@ -25,31 +25,50 @@ export interface Call {
 export const notOurServer = (): ApiError =>
   new ApiError('unreadable', 'That reply did not come from a Gainline server. Try again later.');
 
-/** Resolves only with a successful response. */
-export async function callServer(server: string, path: string, call: Call = {}): Promise<Response> {
+const offline = (): ApiError =>
+  new ApiError('offline', 'Offline: the server cannot be reached. Find a signal and try again.');
+
+const readJson = (response: Response): Promise<unknown> => response.json().catch(() => undefined);
+
+/** Resolves only for a successful response: with its JSON, or undefined where it has none. */
+export function callServer(server: string, path: string, call: Call = {}): Promise<unknown> {
+  return withinDeadline((signal) => send(server + path, call, signal).then(readJson));
+}
+
+export function fetchFile(server: string, path: string): Promise<Blob> {
+  return withinDeadline(async (signal) => (await send(server + path, {}, signal)).blob());
+}
+
+/** Aborting is not enough: on Android, reading a body that was cut off never settles. */
+function withinDeadline<Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  const aborter = new AbortController();
+  return new Promise((resolve, reject) => {
+    const deadline = setTimeout(() => {
+      reject(offline());
+      aborter.abort();
+    }, DEADLINE_MS);
+    void work(aborter.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(deadline));
+  });
+}
+
+async function send(url: string, call: Call, signal: AbortSignal): Promise<Response> {
   const { body, method = body === undefined ? 'GET' : 'POST', anonymous } = call;
   const token = anonymous ? undefined : await readToken();
-  const aborter = new AbortController();
-  const deadline = setTimeout(() => aborter.abort(), DEADLINE_MS);
-
-  const response = await fetch(server + path, {
+  const response = await fetch(url, {
     method,
-    signal: aborter.signal,
+    signal,
     body: JSON.stringify(body),
     headers: {
       ...(body !== undefined && { 'content-type': 'application/json' }),
       ...(token && { authorization: `Bearer ${token}` }),
     },
-  })
-    .catch(() => {
-      throw new ApiError(
-        'offline',
-        'Offline: the server cannot be reached. Find a signal and try again.',
-      );
-    })
-    .finally(() => clearTimeout(deadline));
+  }).catch(() => {
+    throw offline();
+  });
   if (response.ok) return response;
 
-  const problem = problemSchema.safeParse(await response.json().catch(() => undefined)).data;
+  const problem = problemSchema.safeParse(await readJson(response)).data;
   throw problem ? new ApiError(problem.code, problem.message) : notOurServer();
 }

@@ -8,8 +8,8 @@ export async function callApi<Reply>(
   schema: z.ZodType<Reply>,
   call: Call & { server?: string } = {},
 ): Promise<Reply> {
-  const response = await callServer(call.server ?? (await currentDevice()).server, path, call);
-  const reply = schema.safeParse(await response.json().catch(() => undefined));
+  const body = await callServer(call.server ?? (await currentDevice()).server, path, call);
+  const reply = schema.safeParse(body);
   if (!reply.success) throw notOurServer();
   return reply.data;
 }
