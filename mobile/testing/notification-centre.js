@@ -17,8 +17,16 @@ function tap(request) {
   for (const listener of tapListeners) listener(centre.lastTap);
 }
 
+function fireAlarms() {
+  for (const request of centre.scheduled.values()) {
+    if (request.trigger.date > Date.now()) continue;
+    centre.scheduled.delete(request.identifier);
+    centre.shown.push(request);
+  }
+}
+
 module.exports = {
-  centre: Object.assign(centre, { reset, tap }),
+  centre: Object.assign(centre, { reset, tap, fireAlarms }),
   AndroidImportance: jest.requireActual('expo-notifications/build/NotificationChannelManager.types')
     .AndroidImportance,
   SchedulableTriggerInputTypes: jest.requireActual('expo-notifications/build/Notifications.types')

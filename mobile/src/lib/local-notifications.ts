@@ -38,13 +38,13 @@ export async function askAlertPermission(): Promise<AlertPermission> {
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
 
-async function post({ id, title, path, at }: LocalAlert & { at?: number }): Promise<void> {
+async function post({ id, title, path }: LocalAlert, at?: number): Promise<void> {
   await openChannel();
   const type = Notifications.SchedulableTriggerInputTypes.DATE;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     // The words go in the body, since a title is cut off after one line.
-    content: { body: title, sound: true, data: { url: Linking.createURL(path), at } },
+    content: { body: title, sound: true, data: { url: Linking.createURL(path) } },
     trigger: at === undefined ? { channelId } : { type, date: at, channelId },
   });
 }
@@ -57,18 +57,24 @@ export async function showAlert(alert: LocalAlert): Promise<void> {
 /** A force stop on Android drops the alarms but still lists them, so each launch posts anew. */
 let postedSinceLaunch = false;
 
-/** Makes these the only alerts still to come. Times are by the device's clock. */
-export async function scheduleAlerts(alerts: readonly TimedAlert[]): Promise<void> {
+/**
+ * Makes `alerts` the only ones still to come. Times are by the device's clock. Android can hold an
+ * alarm back for an hour, so any of `due` that is still waiting is shown now.
+ */
+export async function scheduleAlerts(
+  alerts: readonly TimedAlert[],
+  due: readonly LocalAlert[],
+): Promise<void> {
   const waiting = await Notifications.getAllScheduledNotificationsAsync();
-  for (const { identifier, content } of waiting) {
-    // Android can fire an alarm some minutes late. One that is due is left to do so.
-    const isDue = Number(content.data?.at) <= Date.now();
-    if (isDue || alerts.some(({ id }) => id === identifier)) continue;
+  for (const { identifier } of waiting) {
+    if (alerts.some(({ id }) => id === identifier)) continue;
     await Notifications.cancelScheduledNotificationAsync(identifier);
+    const late = due.find(({ id }) => id === identifier);
+    if (late) await post(late);
   }
   const titles = new Map(waiting.map(({ identifier, content }) => [identifier, content.body]));
   for (const alert of alerts) {
-    if (!postedSinceLaunch || titles.get(alert.id) !== alert.title) await post(alert);
+    if (!postedSinceLaunch || titles.get(alert.id) !== alert.title) await post(alert, alert.at);
   }
   postedSinceLaunch = true;
 }

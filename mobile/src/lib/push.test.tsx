@@ -110,12 +110,29 @@ test('the server’s record does not double an alert that was scheduled on the p
   const known = training(Date.now() + 2 * HOUR);
   await start({ events: [known] });
   passTime(1.5 * HOUR);
+  centre.fireAlarms();
   const added = training(known.start);
   const notifications = [reminderOf(known), reminderOf(added)];
   await arrive({ events: [added], notifications });
-  expect(centre.shown).toMatchObject([{ identifier: notifications[1].id }]);
-  // Its alarm is running late, as Android allows, and must still be there to fire.
-  expect([...centre.scheduled.keys()]).toEqual([notifications[0].id]);
+  expect(centre.shown).toMatchObject(notifications.map(({ id }) => ({ identifier: id })));
+});
+
+test('an open app alerts by itself, and once, when an alarm is running late', async () => {
+  const event = training(Date.now() + HOUR + 2000);
+  await start({ events: [event] });
+  expect([centre.shown.length, centre.scheduled.size]).toEqual([0, 1]);
+  await waitFor(() => expect(centre.shown).toHaveLength(1), { timeout: 10_000 });
+
+  await arrive({ notifications: [reminderOf(event)] });
+  expect([centre.shown.length, centre.scheduled.size]).toEqual([1, 0]);
+});
+
+test('a late alarm is dropped once its session has begun or its record has been read', async () => {
+  const [begun, read] = [training(Date.now() + 2 * HOUR), training(Date.now() + 3 * HOUR)];
+  await start({ events: [begun, read] });
+  passTime(2.5 * HOUR);
+  await arrive({ notifications: [{ ...reminderOf(read), read: true }] });
+  expect([centre.shown.length, centre.scheduled.size]).toEqual([0, 0]);
 });
 
 test('a reminder that is pulled after its session began stays in the list alone', async () => {

@@ -1,6 +1,7 @@
 import { alertMemorySchema, planAlerts } from '@gainline/shared/notifications/alert-plan';
 import { topics } from '@gainline/shared/notifications/kinds';
 import type { Engine } from '@gainline/sync/engine';
+import { millisecondsInDay } from 'date-fns/constants';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { reportCrash } from './crash-reports';
@@ -22,7 +23,11 @@ const MEMORY_NOTE = 'alerts';
 /** Keeps this work away from the tap that caused it. */
 const SETTLE_MS = 300;
 
+/** Lets an alarm that is on time fire by itself. */
+const ALARM_GRACE_MS = 2000;
+
 let lastTurn = Promise.resolve();
+let alarmCheck: ReturnType<typeof setTimeout> | undefined;
 
 /** One at a time, or two runs could both find the same record new. */
 function inTurn(work: () => Promise<void>): Promise<void> {
@@ -36,7 +41,7 @@ async function bringUpToDate(engine: Engine): Promise<void> {
   const { rows, userId, notes } = engine;
   const now = engine.now();
   const remembered = alertMemorySchema.safeParse(notes.get(MEMORY_NOTE)).data;
-  const { show, schedule, memory } = planAlerts({
+  const { show, schedule, due, memory } = planAlerts({
     rows,
     userId,
     now,
@@ -45,10 +50,18 @@ async function bringUpToDate(engine: Engine): Promise<void> {
     memory: remembered,
   });
 
+  clearTimeout(alarmCheck);
+  if (schedule[0]) {
+    // A timer cannot hold a delay of weeks.
+    const untilNext = Math.min(schedule[0].at - now, millisecondsInDay);
+    alarmCheck = setTimeout(() => void refreshAlerts(), untilNext + ALARM_GRACE_MS);
+  }
+
   const deviceAhead = Date.now() - now;
   if (JSON.stringify(memory) !== JSON.stringify(remembered)) await notes.set(MEMORY_NOTE, memory);
   for (const alert of show) await showAlert(alert);
-  await scheduleAlerts(schedule.map((alert) => ({ ...alert, at: alert.at + deviceAhead })));
+  const byDeviceClock = schedule.map((alert) => ({ ...alert, at: alert.at + deviceAhead }));
+  await scheduleAlerts(byDeviceClock, due);
 }
 
 /** Shows the signed-in coach what has arrived, and schedules their deadlines. Never rejects. */
@@ -80,6 +93,7 @@ function watch(engine: Engine): () => void {
   const comings = AppState.addEventListener('change', () => void refreshAlerts());
   return () => {
     clearTimeout(timer);
+    clearTimeout(alarmCheck);
     unsubscribe();
     comings.remove();
   };

@@ -37,6 +37,8 @@ interface Situation {
 interface AlertPlan {
   show: LocalAlert[];
   schedule: TimedAlert[];
+  /** Alerts whose time has come and that still matter. One is shown if its alarm has yet to fire. */
+  due: LocalAlert[];
   memory: AlertMemory;
 }
 
@@ -79,9 +81,14 @@ export function planAlerts({
       .map((reminder) => [`${reminder.kind}/${reminder.key}`, reminder]),
   );
   const reminders = new Map([...distinct.values()].map((each) => [notificationId(each), each]));
-  const schedule = [...reminders]
-    .filter(([id, each]) => canSchedule && each.at > now && isWanted(each) && !dealtWith.has(id))
-    .map(([id, each]) => ({ ...alertOf({ ...each, id }), at: each.at }))
+  const timed = [...reminders]
+    .filter(([, each]) => canSchedule && isWanted(each))
+    .map(([id, each]) => ({ ...alertOf({ ...each, id }), at: each.at }));
+  const due = timed.filter(
+    ({ id, at }) => at <= now && dealtWith.has(id) && !rows.get('notifications', id)?.read,
+  );
+  const schedule = timed
+    .filter(({ id, at }) => at > now && !dealtWith.has(id))
     .sort((a, b) => a.at - b.at)
     .slice(0, MOST_SCHEDULED);
   const scheduled = Object.fromEntries(schedule.map(({ id, at }) => [id, at]));
@@ -98,6 +105,7 @@ export function planAlerts({
   return {
     show: memory ? arrived.filter(isNews).map(alertOf) : [],
     schedule,
+    due,
     memory: { dealtWith: Object.fromEntries(dealtWith), scheduled },
   };
 }
