@@ -1,7 +1,9 @@
+import { scoreOf } from '@gainline/shared/evaluation/my-score';
 import { statusAt } from '@gainline/shared/evaluation/window';
 import type { ReactElement } from 'react';
 import { usePillars, useWindowClock } from '@/hooks/evaluation/use-window-rows';
-import { useEngine } from '@/hooks/store/use-engine';
+import { useEngine, useFromEngine } from '@/hooks/store/use-engine';
+import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useRow } from '@/hooks/store/use-rows';
 import { NotHere } from './not-here';
 import { CancelledScreen, WatchingScreen } from './onlooker-screens';
@@ -17,6 +19,8 @@ export function EvaluationScreen({ windowId }: { windowId: string }): ReactEleme
   const seal = useRow('seals', windowId);
   const player = useRow('players', window?.playerId);
   const pillars = usePillars(window?.standardVersion);
+  const hasMyScore = useFromEngine(({ rows }) => scoreOf(rows, windowId, userId) !== undefined);
+  const mayArrive = useMayArrive();
   const missing = (
     <NotHere
       title="Evaluation"
@@ -29,11 +33,9 @@ export function EvaluationScreen({ windowId }: { windowId: string }): ReactEleme
   if (seal) return <SealedScreen {...subject} seal={seal} />;
   switch (statusAt(window, now)) {
     case 'open':
-      return window.raterIds.includes(userId) ? (
-        <ScoringScreen {...subject} />
-      ) : (
-        <WatchingScreen {...subject} />
-      );
+      if (!window.raterIds.includes(userId)) return <WatchingScreen {...subject} />;
+      // A comment typed on a blank sheet would replace the saved one.
+      return mayArrive && !hasMyScore ? missing : <ScoringScreen {...subject} />;
     case 'closed':
       return <ReviewScreen {...subject} />;
     case 'cancelled':

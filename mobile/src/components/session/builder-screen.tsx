@@ -15,6 +15,7 @@ import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useRun } from '@/hooks/session/use-run';
 import { useSessionDraft } from '@/hooks/session/use-session-draft';
+import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useRow } from '@/hooks/store/use-rows';
 import { PlanEditor } from './plan-editor';
 import { SlotTotal } from './slot-total';
@@ -23,7 +24,11 @@ const TITLE = 'Session builder';
 
 export function BuilderScreen({ eventId }: { eventId: string }): ReactElement {
   const event = useRow('events', eventId);
-  return event?.type === 'training' ? <Builder event={event} /> : <MissingEvent title={TITLE} />;
+  const session = useRow('sessions', eventId);
+  // A draft begun on a blank plan would replace the saved one.
+  const awaitsSession = useMayArrive() && !session;
+  if (event?.type !== 'training' || awaitsSession) return <MissingEvent title={TITLE} />;
+  return <Builder event={event} />;
 }
 
 function Builder({ event }: { event: CalendarEvent }): ReactElement {
