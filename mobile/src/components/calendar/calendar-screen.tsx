@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useMoveEvent } from '@/hooks/calendar/use-move-event';
+import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useNote } from '@/hooks/store/use-note';
 import { useAllRows, useRow } from '@/hooks/store/use-rows';
 import { useServerNow } from '@/hooks/store/use-server-now';
@@ -38,6 +39,7 @@ function pageTitle(view: CalendarView, day: string): string {
 export function CalendarScreen(): ReactElement {
   const today = dayOf(useServerNow(60_000));
   const isEmpty = useAllRows('events').length === 0;
+  const mayArrive = useMayArrive();
   const move = useMoveEvent();
   const [storedView, setView] = useNote('calendar-view', viewSchema);
   const [turnedTo, turnTo] = useState<string>();
@@ -83,7 +85,7 @@ export function CalendarScreen(): ReactElement {
             <IconButton icon="chevron-back" label={`Previous ${view}`} onPress={() => turn(-1)} />
             <IconButton icon="chevron-forward" label={`Next ${view}`} onPress={() => turn(1)} />
           </HStack>
-          {isEmpty && <Banner message="No events yet. Tap a day to add one." />}
+          {isEmpty && !mayArrive && <Banner message="No events yet. Tap a day to add one." />}
         </>
       }
     >

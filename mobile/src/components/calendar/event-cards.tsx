@@ -10,9 +10,11 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { HStack } from '@/components/ui/layout';
 import { Row, Rows } from '@/components/ui/row';
+import { LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useMatchSummary } from '@/hooks/calendar/use-match-summary';
 import { useSessionDraft } from '@/hooks/session/use-session-draft';
+import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useRow } from '@/hooks/store/use-rows';
 
 export function FixtureCard({ event }: { event: CalendarEvent }): ReactElement | null {
@@ -52,6 +54,7 @@ export function FixtureCard({ event }: { event: CalendarEvent }): ReactElement |
 
 export function PlanCard({ event }: { event: CalendarEvent }): ReactElement {
   const session = useRow('sessions', event.id);
+  const mayArrive = useMayArrive();
   const { unsaved } = useSessionDraft(event);
   return (
     <Card title="Session" aside={unsaved && <Badge tone="warning" label="Unsaved changes" />}>
@@ -69,6 +72,8 @@ export function PlanCard({ event }: { event: CalendarEvent }): ReactElement {
             ))}
           </Rows>
         </>
+      ) : mayArrive ? (
+        <LoadingState />
       ) : (
         <Text color="secondary">
           Nothing is planned yet. Add blocks and drills to fill the {minutesIn(event)} minutes.

@@ -9,6 +9,7 @@ import {
 } from '@gainline/shared/schedule/event-form';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { z } from 'zod';
+import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -39,11 +40,13 @@ export function NewEventScreen({ day }: { day: string | undefined }): ReactEleme
   }
   return (
     <Screen title="New event">
-      <EmptyState
-        icon="people-outline"
-        title="No team yet"
-        message="Every event belongs to a team. If yours does not appear, ask your program’s admin to add you to it."
-      />
+      <OnceLoaded>
+        <EmptyState
+          icon="people-outline"
+          title="No team yet"
+          message="Every event belongs to a team. If yours does not appear, ask your program’s admin to add you to it."
+        />
+      </OnceLoaded>
     </Screen>
   );
 }

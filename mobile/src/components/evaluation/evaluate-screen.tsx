@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { dateInFull } from '@/components/progress/dates';
+import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
@@ -68,11 +69,13 @@ export function EvaluateScreen(): ReactElement {
         renderItem={(job) => <JobLine job={job} now={now} />}
         onRefresh={() => engine.sync()}
         empty={
-          <EmptyState
-            icon="clipboard-outline"
-            title="No evaluations yet"
-            message="Open a round to score the whole squad on the Standard. Each coach scores alone, then the lead seals the result."
-          />
+          <OnceLoaded>
+            <EmptyState
+              icon="clipboard-outline"
+              title="No evaluations yet"
+              message="Open a round to score the whole squad on the Standard. Each coach scores alone, then the lead seals the result."
+            />
+          </OnceLoaded>
         }
       />
     </Screen>

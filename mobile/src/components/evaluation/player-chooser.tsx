@@ -1,6 +1,7 @@
 import { searchPlayers } from '@gainline/shared/people/player-search';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { OnceLoaded } from '@/components/sync/once-loaded';
 import { CardList } from '@/components/ui/card-list';
 import { dotted } from '@/components/ui/dotted';
 import { Row } from '@/components/ui/row';
@@ -32,12 +33,14 @@ export function PlayerChooser({ title }: { title: string }): ReactElement {
           />
         )}
         empty={
-          <EmptyState
-            icon="people-outline"
-            title="No players found"
-            message="Check the spelling, or add the player first."
-            action={{ label: 'Go to Players', onPress: () => router.dismissTo('/players') }}
-          />
+          <OnceLoaded>
+            <EmptyState
+              icon="people-outline"
+              title="No players found"
+              message="Check the spelling, or add the player first."
+              action={{ label: 'Go to Players', onPress: () => router.dismissTo('/players') }}
+            />
+          </OnceLoaded>
         }
       />
     </Screen>

@@ -15,8 +15,7 @@ interface Props<Item extends Listed> {
   notifications: readonly Item[];
   now: number;
   onOpen: (notification: Item) => void;
-  /** Says what will appear, while nothing has. */
-  emptyMessage: string;
+  empty: ReactElement;
   header?: ReactNode;
   onRefresh?: () => unknown;
 }
@@ -32,7 +31,6 @@ export function NotificationList<Item extends Listed>({
   notifications,
   now,
   onOpen,
-  emptyMessage,
   ...list
 }: Props<Item>): ReactElement {
   const renderItem = (item: Item): ReactElement => {
@@ -57,7 +55,11 @@ export function NotificationList<Item extends Listed>({
       keyOf={({ id }) => id}
       sectionOf={({ createdAt }) => (daysUntil(createdAt, now) < 0 ? 'Earlier' : 'Today')}
       renderItem={renderItem}
-      empty={<EmptyState icon="notifications-outline" title="Nothing yet" message={emptyMessage} />}
     />
   );
+}
+
+/** `message` says what will appear. */
+export function NoNotifications({ message }: { message: string }): ReactElement {
+  return <EmptyState icon="notifications-outline" title="Nothing yet" message={message} />;
 }

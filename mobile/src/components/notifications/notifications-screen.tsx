@@ -3,6 +3,7 @@ import { markRead } from '@gainline/shared/notifications/mark-read';
 import type { Notification } from '@gainline/shared/notifications/notification';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
+import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { useAlertPermission } from '@/hooks/notifications/use-alert-permission';
@@ -11,7 +12,7 @@ import { useRecord } from '@/hooks/store/use-record';
 import { useAllRows } from '@/hooks/store/use-rows';
 import { useServerNow } from '@/hooks/store/use-server-now';
 import { AlertsInvitation } from './alerts-invitation';
-import { NotificationList } from './notification-list';
+import { NoNotifications, NotificationList } from './notification-list';
 
 export function NotificationsScreen(): ReactElement {
   const engine = useEngine();
@@ -43,7 +44,11 @@ export function NotificationsScreen(): ReactElement {
         onOpen={open}
         onRefresh={() => engine.sync()}
         header={permission === 'unasked' && <AlertsInvitation />}
-        emptyMessage="You will hear of evaluations to score or seal, word from players, and matches and sessions about to start."
+        empty={
+          <OnceLoaded>
+            <NoNotifications message="You will hear of evaluations to score or seal, word from players, and matches and sessions about to start." />
+          </OnceLoaded>
+        }
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { Pathway } from '@gainline/shared/pathway/pathway';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useMarkRead } from '@/api/pathway';
-import { NotificationList } from '@/components/notifications/notification-list';
+import { NoNotifications, NotificationList } from '@/components/notifications/notification-list';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
@@ -47,7 +47,9 @@ function News({ pathway, refresh }: { pathway: Pathway; refresh: () => unknown }
         onOpen={open}
         onRefresh={refresh}
         header={permission === 'unasked' && <PlayerAlertsInvitation />}
-        emptyMessage="You will hear when your coach publishes an evaluation, sets a goal or answers you."
+        empty={
+          <NoNotifications message="You will hear when your coach publishes an evaluation, sets a goal or answers you." />
+        }
       />
     </Screen>
   );

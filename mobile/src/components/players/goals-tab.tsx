@@ -4,6 +4,7 @@ import { setGoalStatus } from '@gainline/shared/progress/development-commands';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { dateInBrief } from '@/components/progress/dates';
+import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { HStack, VStack } from '@/components/ui/layout';
@@ -59,12 +60,14 @@ export function GoalsTab({ player }: { player: Player }): ReactElement {
       {goals.length + requests.length > 0 ? (
         <Button variant="outline" {...add} />
       ) : (
-        <EmptyState
-          icon="flag-outline"
-          title="No goals yet"
-          message="Agree one or two things to work on before the next evaluation."
-          action={add}
-        />
+        <OnceLoaded>
+          <EmptyState
+            icon="flag-outline"
+            title="No goals yet"
+            message="Agree one or two things to work on before the next evaluation."
+            action={add}
+          />
+        </OnceLoaded>
       )}
       {sheet && (
         <GoalSheet playerId={player.id} goal={sheet.goal} onClose={() => setSheet(undefined)} />

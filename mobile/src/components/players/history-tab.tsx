@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AverageTile } from '@/components/progress/average-tile';
 import { dateInFull } from '@/components/progress/dates';
 import { PillarTrends } from '@/components/progress/pillar-trends';
+import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { VStack } from '@/components/ui/layout';
@@ -37,13 +38,15 @@ export function HistoryTab({ player }: { player: Player }): ReactElement {
           </Rows>
         </Card>
       ) : (
-        <Card>
-          <EmptyState
-            icon="time-outline"
-            title="No history yet"
-            message="Every sealed evaluation is kept here, each with its report."
-          />
-        </Card>
+        <OnceLoaded>
+          <Card>
+            <EmptyState
+              icon="time-outline"
+              title="No history yet"
+              message="Every sealed evaluation is kept here, each with its report."
+            />
+          </Card>
+        </OnceLoaded>
       )}
       <UnderWay player={player} />
     </>

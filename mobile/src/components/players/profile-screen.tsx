@@ -8,6 +8,7 @@ import { FirstSyncCard } from '@/components/home/first-sync-card';
 import { AverageTile } from '@/components/progress/average-tile';
 import { dateInBrief } from '@/components/progress/dates';
 import { Banner } from '@/components/ui/banner';
+import { dotted } from '@/components/ui/dotted';
 import { Icon } from '@/components/ui/icon';
 import { HStack } from '@/components/ui/layout';
 import { PillBody } from '@/components/ui/pill-body';
@@ -19,6 +20,7 @@ import { Touchable } from '@/components/ui/primitives';
 import { space } from '@/constants/metrics';
 import { useToday } from '@/hooks/players/use-today';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
+import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useRecord } from '@/hooks/store/use-record';
 import { useRow, useRows } from '@/hooks/store/use-rows';
 import { useFromEngine } from '@/hooks/store/use-engine';
@@ -102,8 +104,9 @@ function Identity({ player }: { player: Player }): ReactElement {
   const today = useToday();
   const [latest] = sealsOf(useRows('seals'), player.id);
   const unsent = useUnsentSeals();
+  const mayArrive = useMayArrive();
   const sealed = !latest
-    ? 'not evaluated yet'
+    ? !mayArrive && 'not evaluated yet'
     : unsent.includes(latest.id)
       ? 'seal pending'
       : `last sealed ${dateInBrief(latest.sealedAt, today)}`;
@@ -122,7 +125,7 @@ function Identity({ player }: { player: Player }): ReactElement {
       </HStack>
       <HStack gap="xxs" style={styles.fit}>
         <Text variant="caption" align="center" style={styles.status}>
-          {`${player.pathwayShared ? 'Pathway shared' : 'Not shared'} · ${sealed}`}
+          {dotted(player.pathwayShared ? 'Pathway shared' : 'Not shared', sealed)}
         </Text>
         <Icon name="chevron-forward" size={14} color="muted" />
       </HStack>

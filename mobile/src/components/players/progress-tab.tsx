@@ -3,22 +3,20 @@ import { progressAt, sealsOf } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BandsCard, NextStepCard, RadarCard } from '@/components/progress/progress-cards';
+import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Banner } from '@/components/ui/banner';
 import { BelowTheFold } from '@/components/ui/below-the-fold';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState, LoadingState } from '@/components/ui/states';
+import { EmptyState } from '@/components/ui/states';
 import { useRows, useRowsUnder } from '@/hooks/store/use-rows';
-import { useSyncStatus } from '@/hooks/store/use-sync-status';
 import { UnderWay } from './under-way';
 
 export function ProgressTab({ player }: { player: Player }): ReactElement {
   const rows = useRows('seals', 'standards');
-  const historyLoaded = useSyncStatus((status) => status.historyLoaded);
   const [latest] = sealsOf(rows, player.id);
   const progress = latest && progressAt(rows, latest);
 
-  if (!progress && !historyLoaded) return <LoadingState />;
   return (
     <>
       <AwaitingAnswer playerId={player.id} />
@@ -39,13 +37,15 @@ export function ProgressTab({ player }: { player: Player }): ReactElement {
         </>
       ) : (
         <>
-          <Card>
-            <EmptyState
-              icon="analytics-outline"
-              title="No sealed evaluation yet"
-              message="Their bands, radar and next step appear here once an evaluation is sealed."
-            />
-          </Card>
+          <OnceLoaded>
+            <Card>
+              <EmptyState
+                icon="analytics-outline"
+                title="No sealed evaluation yet"
+                message="Their bands, radar and next step appear here once an evaluation is sealed."
+              />
+            </Card>
+          </OnceLoaded>
           <UnderWay player={player} />
         </>
       )}

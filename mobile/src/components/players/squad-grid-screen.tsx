@@ -12,6 +12,7 @@ import { currentStandard } from '@gainline/shared/standard/standard';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { OnceLoaded } from '@/components/sync/once-loaded';
 import { CardList } from '@/components/ui/card-list';
 import { choicesOf } from '@/components/ui/choice';
 import { Pills } from '@/components/ui/pills';
@@ -93,12 +94,14 @@ export function SquadGridScreen(): ReactElement {
         keyOf={({ player }) => player.id}
         renderItem={(line) => <BandLine {...line} pillars={pillars} />}
         empty={
-          <EmptyState
-            icon="grid-outline"
-            title="No players in this team"
-            message="Add players, and their latest bands line up here."
-            action={{ label: 'See all players', onPress: () => router.dismissTo('/players') }}
-          />
+          <OnceLoaded>
+            <EmptyState
+              icon="grid-outline"
+              title="No players in this team"
+              message="Add players, and their latest bands line up here."
+              action={{ label: 'See all players', onPress: () => router.dismissTo('/players') }}
+            />
+          </OnceLoaded>
         }
       />
     </Screen>

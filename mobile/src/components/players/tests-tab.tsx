@@ -3,6 +3,7 @@ import { signedChange } from '@gainline/shared/progress/standing';
 import { testSeriesOf } from '@gainline/shared/progress/test-series';
 import { useState, type ReactElement } from 'react';
 import { dateInFull } from '@/components/progress/dates';
+import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row, Rows } from '@/components/ui/row';
@@ -47,12 +48,14 @@ export function TestsTab({ player }: { player: Player }): ReactElement {
       {series.length > 0 ? (
         <Button variant="outline" {...add} />
       ) : (
-        <EmptyState
-          icon="stopwatch-outline"
-          title="No test results yet"
-          message="Record a sprint, a Bronco or a jump, and see how it changes over the season."
-          action={add}
-        />
+        <OnceLoaded>
+          <EmptyState
+            icon="stopwatch-outline"
+            title="No test results yet"
+            message="Record a sprint, a Bronco or a jump, and see how it changes over the season."
+            action={add}
+          />
+        </OnceLoaded>
       )}
       {sheet && <TestSheet playerId={player.id} {...sheet} onClose={() => setSheet(undefined)} />}
     </>

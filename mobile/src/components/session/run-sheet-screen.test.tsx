@@ -27,7 +27,8 @@ function engineWithPlan() {
     listeners.add(listener);
     return () => listeners.delete(listener);
   };
-  return { rows, subscribe, notes: { get: (name) => values.get(name), set } };
+  const status = { historyLoaded: true, connection: { state: 'offline' } };
+  return { rows, status, subscribe, notes: { get: (name) => values.get(name), set } };
 }
 
 test('the Run Sheet keeps the display on through five idle minutes, until it is left', () => {

@@ -23,6 +23,7 @@ import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useGoBack } from '@/components/ui/use-go-back';
 import { useRun } from '@/hooks/session/use-run';
+import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useRow } from '@/hooks/store/use-rows';
 import { haptic } from '@/lib/haptics';
 import { useScreenAwake } from '@/lib/keep-awake';
@@ -33,11 +34,12 @@ export function RunSheetScreen({ eventId }: { eventId: string }): ReactElement {
   const goBack = useGoBack(`/event/${eventId}`);
   const event = useRow('events', eventId);
   const session = useRow('sessions', eventId);
+  const awaitsSession = useMayArrive() && !session;
   const blocks = session?.blocks ?? [];
   const { place, setRun } = useRun(eventId, blocks);
   const [restarting, setRestarting] = useState(false);
 
-  if (!event) return <MissingEvent title="Run sheet" />;
+  if (!event || awaitsSession) return <MissingEvent title="Run sheet" />;
   if (!session || drillsOf(blocks).length === 0) {
     const plan = () => router.replace(`/session/${eventId}`);
     return (

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '@/components/ui/states';
+import { ErrorState, LoadingState } from '@/components/ui/states';
 import { useEngine } from '@/hooks/store/use-engine';
+import { useMayArrive } from '@/hooks/store/use-may-arrive';
 
 export function NoStandardYet(): ReactElement {
   const engine = useEngine();
+  const mayArrive = useMayArrive();
+  if (mayArrive) return <LoadingState />;
   return (
     <ErrorState
       title="Not on this device yet"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, LoadingState } from '@/components/ui/states';
+import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useSyncStatus } from '@/hooks/store/use-sync-status';
 
 const waysOut = {
@@ -21,12 +22,12 @@ interface Props {
 /** For a link that arrives before its rows, or after they have gone. */
 export function NotOnDevice({ title, message, tab }: Props): ReactElement {
   const { icon, label, href } = waysOut[tab];
-  const mayArrive = useSyncStatus(
-    ({ historyLoaded, connection }) => !historyLoaded || connection.state === 'unknown',
-  );
+  const mayArrive = useMayArrive();
+  // A link can also name a row that was made since the app was last open.
+  const isConnecting = useSyncStatus(({ connection }) => connection.state === 'unknown');
   return (
     <Screen title={title}>
-      {mayArrive ? (
+      {mayArrive || isConnecting ? (
         <LoadingState />
       ) : (
         <EmptyState
