@@ -49,6 +49,16 @@ test('a player with no seal leads to a new evaluation, and an unknown one to the
   await expect(page.getByRole('heading', { name: '1 player' })).toBeVisible();
 });
 
+test('a double tap on Decline spares the proposal that moves up', async ({ club, phoneOf }) => {
+  const id = await club.addPlayer('Noor Haddad', adult);
+  await addAsks(club, id, ['Kick off both feet', 'Play prop'], 'Before the trials, please');
+  const page = await phoneOf(club.admin, `/players/${id}?tab=goals`);
+  const decline = page.getByRole('button', { name: /^Decline goal/ });
+  await decline.first().dblclick({ delay: 120 });
+  await page.getByRole('button', { name: /^Accept goal/ }).click();
+  await expect(page.getByText('Working on')).toBeVisible();
+});
+
 test('goals are accepted, declined, added, edited and achieved with no signal', async ({
   club,
   phoneOf,

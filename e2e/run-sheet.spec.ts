@@ -97,6 +97,19 @@ test('pause, +1 minute and next steer a countdown that outlasts a restart with n
   await expect(timer).toHaveText('20:00');
 });
 
+test('a double tap on Start run sheet, Next or Finish counts once', async ({ club, phoneOf }) => {
+  const page = await phoneOf(club.admin, `/session/${await addPlannedTraining(club, plan)}`);
+  const bounce = (name: string) => button(page, name).dblclick({ delay: 30 });
+  await bounce('Start run sheet');
+  await expect(page.getByText('Drill 1 of 2')).toBeVisible();
+  await bounce('Next');
+  await expect(page.getByText('Drill 2 of 2')).toBeVisible();
+  await bounce('Finish');
+  await expect(page.getByText('Session complete')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Add block')).toBeVisible();
+});
+
 test('a run sheet with no drills leads to the builder', async ({ club, phoneOf }) => {
   const page = await phoneOf(club.admin, `/run-sheet/${await addEvent(club)}`);
   await button(page, 'Plan session').click();

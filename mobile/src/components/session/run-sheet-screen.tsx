@@ -11,6 +11,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MissingEvent } from '@/components/calendar/missing-event';
+import { DoubleTapShield } from '@/components/match/command/double-tap-shield';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -65,11 +66,14 @@ export function RunSheetScreen({ eventId }: { eventId: string }): ReactElement {
       right={{ icon: 'refresh', label: 'Start again', onPress: () => setRestarting(true) }}
       pinned={place && <CurrentDrill place={place} />}
       bottomBar={
-        place ? (
-          <Controls place={place} setRun={setRun} />
-        ) : (
-          <Button grow size="large" label="Done" onPress={goBack} />
-        )
+        <>
+          {place ? (
+            <Controls place={place} setRun={setRun} />
+          ) : (
+            <Button grow size="large" label="Done" onPress={goBack} />
+          )}
+          <DoubleTapShield key={place?.drill.id} />
+        </>
       }
     >
       {place ? (

@@ -27,7 +27,8 @@ export function useRun(eventId: string, blocks: readonly Block[]): RunControls {
   const underWay = place && hasBegun(place);
   const open = () => {
     if (!underWay) void setRun(runFrom(drillsOf(blocks)[0], Date.now()));
-    router.push(`/run-sheet/${eventId}`);
+    // A push would open a second one for a double tap.
+    router.navigate(`/run-sheet/${eventId}`);
   };
   return { place, setRun, open, openLabel: underWay ? 'Open run sheet' : 'Start run sheet' };
 }
