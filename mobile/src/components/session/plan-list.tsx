@@ -26,25 +26,26 @@ interface Props extends LineActions {
   footer: ReactElement;
 }
 
+type KeyedLine = PlanLine & { key: string };
+
 const quickSettle = { mass: 0.2, stiffness: 400, damping: 20, overshootClamping: true };
 
 /** Blocks and drills as one flat list, since draggable lists cannot be nested in a browser. */
 export function PlanList({ blocks, onMove, header, footer, ...actions }: Props): ReactElement {
-  // A drop can end in another order than the list drew. New keys clear the offsets it left.
+  // The list forgets a drag only when the keys in its data change, so every drop makes new ones.
   const [drops, setDrops] = useState(0);
-  const lines = linesOf(blocks);
+  const lines = linesOf(blocks).map((line) => ({ ...line, key: `${drops}:${line.id}` }));
 
   const list = {
     data: lines,
     initialNumToRender: lines.length,
     animationConfig: quickSettle,
-    keyExtractor: ({ id }: PlanLine) => `${drops}:${id}`,
-    renderItem: (params: RenderItemParams<PlanLine>) => <Line {...params} {...actions} />,
+    keyExtractor: ({ key }: KeyedLine) => key,
+    renderItem: (params: RenderItemParams<KeyedLine>) => <Line {...params} {...actions} />,
     onDragBegin: () => haptic('select'),
     onDragEnd: ({ from, to }: { from: number; to: number }) => {
-      if (from === to) return;
       setDrops(drops + 1);
-      onMove(from, to);
+      if (from !== to) onMove(from, to);
     },
   };
 
