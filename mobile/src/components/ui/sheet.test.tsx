@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal, Platform, View } from 'react-native';
+import { Modal, Platform, TextInput, View } from 'react-native';
 import { Sheet } from './sheet';
+import { TextField } from './text-field';
 import { showToast, ToastHost } from './toast';
 
 const letLastSheetGo = () => jest.advanceTimersByTime(200);
@@ -57,4 +58,19 @@ test('on iOS, a sheet that takes the place of another waits until that one has g
   expect(screen.queryByText('End the match?') === null).toBe(Platform.OS === 'ios');
   act(letLastSheetGo);
   expect(screen.getByText('End the match?')).toBeTruthy();
+});
+
+test('on Android, a field takes its first focus only once the sheet is on show', () => {
+  render(
+    <Sheet title="New block" onClose={jest.fn()}>
+      <TextField autoFocus label="Block name" value="" onChange={jest.fn()} />
+    </Sheet>,
+  );
+  const waits = Platform.OS === 'android';
+  const { props, instance } = screen.UNSAFE_getByType(TextInput);
+  expect(props.autoFocus).toBe(!waits);
+  expect(instance.focus).not.toHaveBeenCalled();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+  expect(instance.focus).toHaveBeenCalledTimes(waits ? 1 : 0);
 });

@@ -10,6 +10,7 @@ import { HStack } from './layout';
 import { useScreenChrome } from './screen-chrome';
 import { Text } from './text';
 import { ToastHost } from './toast';
+import { CanFocusContext } from './use-auto-focus';
 import { useModalTurn } from './use-modal-turn';
 
 interface Props {
@@ -36,6 +37,7 @@ function OpenSheet({ title, onClose, children, footer, dirty, large }: Props): R
   const insets = useSafeAreaInsets();
   const isTurn = useModalTurn();
   const [asking, setAsking] = useState(false);
+  const [canFocus, setCanFocus] = useState(Platform.OS !== 'android');
   const requestClose = () => (dirty ? setAsking(true) : onClose());
   const size = large ? 'large' : 'regular';
 
@@ -48,6 +50,7 @@ function OpenSheet({ title, onClose, children, footer, dirty, large }: Props): R
       // While it fades, a browser's dialog takes no focus or Escape, and iOS opens no other.
       animationType={Platform.OS === 'android' ? 'fade' : 'none'}
       aria-label={title}
+      onShow={() => setCanFocus(true)}
       onRequestClose={requestClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
@@ -63,7 +66,9 @@ function OpenSheet({ title, onClose, children, footer, dirty, large }: Props): R
             </Text>
             <IconButton icon="close" label="Close" large={large} onPress={requestClose} />
           </HStack>
-          <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
+          <FormScroll contentContainerStyle={styles.content}>
+            <CanFocusContext value={canFocus}>{children}</CanFocusContext>
+          </FormScroll>
           {asking && dirty ? (
             <View role="alert" style={[styles.footer, styles.question]}>
               <Text variant="strong">Discard your changes?</Text>

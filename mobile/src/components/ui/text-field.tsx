@@ -1,8 +1,9 @@
-import type { ReactElement, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/metrics';
 import { Field, inputStyles, type FieldProps } from './field';
+import { useAutoFocus } from './use-auto-focus';
 
 const kinds = {
   text: {},
@@ -40,8 +41,12 @@ export function TextField({
   kind = 'text',
   limit,
   disabled,
+  ref,
   ...input
 }: Props): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+  const autoFocus = useAutoFocus(inputRef, input.autoFocus);
   const counter = limit === undefined ? undefined : `${input.value.length} / ${limit}`;
   return (
     <Field label={label} error={error} hint={hint} grow={grow} counter={counter}>
@@ -55,6 +60,8 @@ export function TextField({
         onChangeText={onChange}
         {...kinds[kind]}
         {...input}
+        ref={inputRef}
+        autoFocus={autoFocus}
         style={[
           inputStyles.box,
           inputStyles.text,
