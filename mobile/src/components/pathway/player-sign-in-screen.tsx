@@ -14,6 +14,7 @@ import { DateField } from '@/components/ui/date-field';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
 import { useGoBack } from '@/components/ui/use-go-back';
+import { useBackButton } from '@/lib/back-button';
 import { serverAddressSchema } from '@/lib/server-address';
 import { useSession } from '@/lib/session';
 
@@ -34,10 +35,13 @@ export function PlayerSignInScreen(): ReactElement {
     server: device?.server ?? '',
     email: '',
   });
+  const applicant = { server: progress.server, email: progress.email };
+  // A code works once, so there is no going back to it from the date of birth.
+  useBackButton(progress.step !== 'email', () => goTo({ ...applicant, step: 'email' }));
 
   if (device?.session)
     return <Redirect href={device.session.kind === 'player' ? '/pathway' : '/'} />;
-  const props = { applicant: { server: progress.server, email: progress.email }, goTo };
+  const props = { applicant, goTo };
   if (progress.step === 'email') return <EmailStep {...props} />;
   if (progress.step === 'code') return <CodeStep {...props} />;
   return <DobStep {...props} ticket={progress.ticket} />;
