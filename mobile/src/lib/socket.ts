@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import type { Socket } from 'socket.io-client';
 import { withSocketClient } from './socket-client';
 import { readToken } from './token';
@@ -31,12 +31,14 @@ export function openSocket(server: string, { onConnect, onChange }: Listeners): 
     current = socket;
 
     // After a while with no signal, its next try may be half a minute away.
-    let hadCoverage = false;
-    const network = addNetworkStateListener(({ isConnected }) => {
+    let hadCoverage = true;
+    const noteCoverage = ({ isConnected }: NetworkState): void => {
       const isBack = isConnected && !hadCoverage;
-      hadCoverage = Boolean(isConnected);
+      hadCoverage = isConnected !== false;
       if (isBack && socket.active && !socket.connected) socket.disconnect().connect();
-    });
+    };
+    getNetworkStateAsync().then(noteCoverage, () => {});
+    const network = addNetworkStateListener(noteCoverage);
     return () => {
       network.remove();
       socket.disconnect();
