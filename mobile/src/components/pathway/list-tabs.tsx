@@ -1,4 +1,5 @@
 import { groupBy } from '@gainline/shared/collections/group-by';
+import { resultWord } from '@gainline/shared/match/wording';
 import type { Pathway, PathwayMatch } from '@gainline/shared/pathway/pathway';
 import { format } from 'date-fns/format';
 import type { ComponentProps, ReactElement } from 'react';
@@ -96,9 +97,8 @@ export function GoalsTab({ pathway: { goals }, onRefresh }: Props): ReactElement
   );
 }
 
-function resultOf({ finished, score: { us, them } }: PathwayMatch): string {
-  if (!finished) return 'Not finished';
-  return us === them ? 'Drew' : us > them ? 'Won' : 'Lost';
+function resultOf({ finished, score }: PathwayMatch): string {
+  return finished ? resultWord(score) : 'Not finished';
 }
 
 function partIn({ played }: PathwayMatch): string {

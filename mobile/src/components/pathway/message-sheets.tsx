@@ -1,14 +1,14 @@
-import { goalDetailsSchema } from '@gainline/shared/pathway/goal';
 import { TAKE_LIMIT } from '@gainline/shared/pathway/player-take';
 import { newRequestSchema, newTakeSchema } from '@gainline/shared/pathway/player-writes';
 import { derivedId } from '@gainline/shared/protocol/derived-id';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAddTake, useAskForEvaluation, useProposeGoal } from '@/api/pathway';
+import { GOAL_LIMIT, goalFormSchema } from '@/components/players/goal-form';
 import { DateField } from '@/components/ui/date-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
-import { blankAsNull, useForm, type Form } from '@/components/ui/use-form';
+import { useForm, type Form } from '@/components/ui/use-form';
 import { newId } from '@/lib/ids';
 
 interface Closable {
@@ -55,12 +55,8 @@ export function TakeSheet({
   );
 }
 
-const goalSchema = goalDetailsSchema.extend({
-  dueDate: blankAsNull(goalDetailsSchema.shape.dueDate),
-});
-
 export function GoalSheet({ onClose }: Closable): ReactElement {
-  const form = useForm(goalSchema, { text: '', dueDate: '' });
+  const form = useForm(goalFormSchema, { text: '', dueDate: '' });
   return (
     <MessageSheet title="Propose goal" form={form} send={useProposeGoal()} onClose={onClose}>
       <TextField
@@ -68,7 +64,7 @@ export function GoalSheet({ onClose }: Closable): ReactElement {
         hint="Your coach accepts or declines it."
         multiline
         autoFocus
-        limit={goalSchema.shape.text.maxLength ?? undefined}
+        limit={GOAL_LIMIT}
         {...form.field('text')}
       />
       <DateField label="Due date (optional)" optional {...form.field('dueDate')} />

@@ -1,9 +1,9 @@
 import type { Pathway, PathwayEvaluation } from '@gainline/shared/pathway/pathway';
 import { playerLimits } from '@gainline/shared/pathway/player-writes';
-import { focusOf, standingsOf } from '@gainline/shared/progress/standing';
 import { useState, type ReactElement } from 'react';
 import { BandsInWords } from '@/components/progress/bands-in-words';
 import { PillarRadar } from '@/components/progress/pillar-radar';
+import { NextStepCard } from '@/components/progress/progress-cards';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { VStack } from '@/components/ui/layout';
@@ -24,7 +24,6 @@ export function PublishedEvaluation({ pathway, evaluation }: Props): ReactElemen
   const earlier = pathway.evaluations[pathway.evaluations.indexOf(evaluation) + 1];
   const standard = pathway.standards.find(({ version }) => version === standardVersion);
   const pillars = standard?.pillars ?? [];
-  const focus = focusOf(standingsOf(pillars, finalBands, earlier?.finalBands));
   const bands = {
     pillars,
     bands: finalBands,
@@ -45,11 +44,7 @@ export function PublishedEvaluation({ pathway, evaluation }: Props): ReactElemen
           <Text>{summary}</Text>
         </Card>
       ) : null}
-      {focus?.next && (
-        <Card title={`Next step · ${focus.pillar.name} ${focus.band.level} to ${focus.next.level}`}>
-          <Text>{focus.next.descriptor}</Text>
-        </Card>
-      )}
+      <NextStepCard seal={evaluation} earlier={earlier} pillars={pillars} />
       <Card title="My take">
         {takes.map((take) => (
           <VStack key={take.id} gap="xxs">

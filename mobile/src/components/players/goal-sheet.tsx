@@ -1,14 +1,12 @@
-import { goalDetailsSchema, type Goal } from '@gainline/shared/pathway/goal';
+import type { Goal } from '@gainline/shared/pathway/goal';
 import { addGoal, editGoal } from '@gainline/shared/progress/development-commands';
 import type { ReactElement } from 'react';
 import { DateField } from '@/components/ui/date-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
-import { blankAsNull, useForm } from '@/components/ui/use-form';
+import { useForm } from '@/components/ui/use-form';
 import { useSave } from '@/hooks/store/use-record';
-
-const { text, dueDate } = goalDetailsSchema.shape;
-const formSchema = goalDetailsSchema.extend({ dueDate: blankAsNull(dueDate) });
+import { GOAL_LIMIT, goalFormSchema } from './goal-form';
 
 interface Props {
   playerId: string;
@@ -19,7 +17,7 @@ interface Props {
 
 export function GoalSheet({ playerId, goal, onClose }: Props): ReactElement {
   const save = useSave();
-  const form = useForm(formSchema, { text: goal?.text ?? '', dueDate: goal?.dueDate ?? '' });
+  const form = useForm(goalFormSchema, { text: goal?.text ?? '', dueDate: goal?.dueDate ?? '' });
   const submit = form.submit(async (details) => {
     await save(goal ? editGoal(goal, details) : addGoal(playerId, details));
     onClose();
@@ -32,12 +30,7 @@ export function GoalSheet({ playerId, goal, onClose }: Props): ReactElement {
       onSave={submit}
       onClose={onClose}
     >
-      <TextField
-        multiline
-        label="Goal"
-        limit={text.maxLength ?? undefined}
-        {...form.field('text')}
-      />
+      <TextField multiline label="Goal" limit={GOAL_LIMIT} {...form.field('text')} />
       <DateField optional label="Due date (optional)" {...form.field('dueDate')} />
     </FormSheet>
   );

@@ -1,3 +1,4 @@
+import { counted } from '@gainline/shared/agenda/when';
 import type { Player } from '@gainline/shared/people/player';
 import { searchPlayers } from '@gainline/shared/people/player-search';
 import { sealsOf } from '@gainline/shared/progress/record';
@@ -46,7 +47,7 @@ export function PlayersScreen(): ReactElement {
   const found = searchPlayers(players, query).filter(({ teamId }) => !team || teamId === team.id);
   const active = group === ARCHIVED ? [] : found.filter(({ archived }) => !archived);
   const archived = group === ARCHIVED || searching ? found.filter((each) => each.archived) : [];
-  const activeTitle = active.length === 1 ? '1 player' : `${active.length} players`;
+  const activeTitle = counted(active.length, 'player');
 
   const add = { label: 'Add player', icon: 'add', onPress: () => setAdding(true) } as const;
   const openGrid = () => router.push(`/players/grid?team=${team?.id ?? ''}`);

@@ -2,6 +2,7 @@ import type { Player } from '@gainline/shared/people/player';
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { submittedCount } from '@/components/evaluation/wording';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row, Rows } from '@/components/ui/row';
@@ -15,7 +16,8 @@ export function UnderWay({ player }: { player: Player }): ReactElement {
       {windows.length > 0 && (
         <Card title="Under way">
           <Rows>
-            {windows.map(({ id, status, roundName, closesAt, submittedBy, raterIds }) => {
+            {windows.map((window) => {
+              const { id, status, roundName, closesAt } = window;
               const open = status === 'open';
               const stage = open ? `Closes ${format(closesAt, 'd MMM, HH:mm')}` : 'Not sealed yet';
               return (
@@ -23,7 +25,7 @@ export function UnderWay({ player }: { player: Player }): ReactElement {
                   key={id}
                   icon={open ? 'clipboard-outline' : 'lock-open-outline'}
                   title={roundName ?? (open ? 'Open evaluation' : 'Closed evaluation')}
-                  caption={`${stage} · ${submittedBy.length} of ${raterIds.length} submitted`}
+                  caption={`${stage} · ${submittedCount(window)}`}
                   onPress={() => router.push(`/evaluation/${id}`)}
                 />
               );

@@ -1,3 +1,4 @@
+import type { Seal } from '@gainline/shared/evaluation/seal';
 import type { Progress } from '@gainline/shared/progress/record';
 import { focusOf, standingsOf } from '@gainline/shared/progress/standing';
 import type { ReactElement } from 'react';
@@ -24,7 +25,12 @@ export function RadarCard({ seal, earlier, pillars }: Progress): ReactElement {
   );
 }
 
-export function NextStepCard({ seal, earlier, pillars }: Progress): ReactElement | null {
+interface NextStepProps extends Pick<Progress, 'pillars'> {
+  seal: Pick<Seal, 'finalBands'>;
+  earlier?: Pick<Seal, 'finalBands'>;
+}
+
+export function NextStepCard({ seal, earlier, pillars }: NextStepProps): ReactElement | null {
   const focus = focusOf(standingsOf(pillars, seal.finalBands, earlier?.finalBands));
   if (!focus?.next) return null;
   return (

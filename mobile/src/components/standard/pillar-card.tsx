@@ -1,6 +1,5 @@
 import type { Pillar, SubAttribute } from '@gainline/shared/standard/pillar';
 import { useState, type ReactElement } from 'react';
-import {} from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Divider } from '@/components/ui/layout';

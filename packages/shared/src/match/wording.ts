@@ -52,8 +52,12 @@ export function phaseName({ phase, half }: Pick<Clock, 'phase' | 'half'>): strin
   }[phase];
 }
 
+export function resultWord({ us, them }: Score): string {
+  if (us === them) return 'Drew';
+  return us > them ? 'Won' : 'Lost';
+}
+
 /** "Won 19–12", with our score first. */
-export function resultText({ us, them }: Score): string {
-  if (us === them) return `Drew ${us}–${them}`;
-  return `${us > them ? 'Won' : 'Lost'} ${us}–${them}`;
+export function resultText(score: Score): string {
+  return `${resultWord(score)} ${score.us}–${score.them}`;
 }
