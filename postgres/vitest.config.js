@@ -6,6 +6,6 @@ export default defineConfig({
     ...usual.test,
     include: ['{postgres,services,packages/sync}/**/*.test.ts'],
     // The server compiles its schemas and a phone cannot, so each suite runs them one way.
-    setupFiles: [...usual.test.setupFiles, 'services/api/src/cli/tune-runtime.ts'],
+    setupFiles: [...usual.test.setupFiles, 'services/api/src/cli/compile-schemas.ts'],
   },
 });

@@ -1,4 +1,4 @@
-import './tune-runtime';
+import './compile-schemas';
 import { Command } from 'commander';
 import { z } from 'zod';
 import { addAccountCommands } from './accounts';
