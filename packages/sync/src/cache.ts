@@ -2,15 +2,22 @@ import type { Row, RowReader, TableName } from '@gainline/shared/protocol/rows';
 import { cursorSchema, type Cursor } from '@gainline/shared/protocol/sync';
 import { z } from 'zod';
 import type { Folder } from './folder';
+import { answersRoll, rollOf, rollSchema } from './roll';
 import { Shards, tableOfShard } from './shards';
 
 /** History older than this is loaded after the first screen, and evicted first. */
 const COLD_AFTER_MS = 14 * 24 * 3_600_000;
 
+const listingSchema = z.object({
+  version: z.number(),
+  touchedAt: z.number().optional(),
+  roll: rollSchema.optional(),
+});
+
 /** Stored after the shards it lists, so its cursor never runs ahead of their rows. */
 const manifestSchema = z.object({
   cursor: cursorSchema.nullable(),
-  shards: z.record(z.string(), z.object({ version: z.number(), touchedAt: z.number().optional() })),
+  shards: z.record(z.string(), listingSchema),
 });
 type Manifest = z.infer<typeof manifestSchema>;
 
@@ -54,8 +61,11 @@ export class Cache {
     const values = await this.files.readMany(names);
     return names.map((name, index) => {
       const shard = shardSchema.safeParse(values[index]).data;
+      const { version = 0, roll } = this.listed[name] ?? {};
       // A version is the server's counter. An older one was written over ours by another tab.
-      if (shard && shard.version < (this.listed[name]?.version ?? 0)) this.cursor = null;
+      if (shard && shard.version < version) this.cursor = null;
+      // Another tab keeps one of our rows elsewhere, and we may have written over that shard.
+      if (shard && roll && !answersRoll(shard.rows, roll)) this.cursor = null;
       const rows = this.shards.load(name, shard?.rows ?? []);
       // Two tabs can each store a row in a shard of their own choice, and one copy may be stale.
       if (rows.length !== shard?.rows.length) {
@@ -128,7 +138,7 @@ export class Cache {
         return;
       }
       await this.files.write(name, { version, rows });
-      this.listed[name] = { version, touchedAt: this.shards.dateOf(name) };
+      this.listed[name] = { version, touchedAt: this.shards.dateOf(name), roll: rollOf(rows) };
     } catch (error) {
       this.unsaved.add(name);
       throw error;

@@ -7,6 +7,8 @@ import { TestPhone } from '../testing/test-phone';
 
 const MONTH = 30 * 24 * 60 * MINUTE;
 
+const idInFirstShard = () => `${randomUUID().slice(0, -1)}0`;
+
 const putOff = (id, days) => (tap) => moveEventBy(tap.rows.get('events', id), days)(tap);
 
 /** Restarts, and gives what `read` finds at the moment when Home would be drawn. */
@@ -72,4 +74,27 @@ test('two tabs that first see an event at different dates end with the later one
     await alex.sync();
     expect(alex.rows.get('events', id)).toEqual(jo.rows.get('events', id));
   }
+});
+
+test("an event that two tabs each write out of the other's shard is fetched again", async () => {
+  const { alex, club } = await MatchDay.open();
+  const sleepingTab = new TestPhone(club, alex.coach, alex.storage);
+  await sleepingTab.restart();
+  const [moved, left, added] = [idInFirstShard(), idInFirstShard(), idInFirstShard()];
+  for (const id of [moved, left]) await club.run(club.admin, addEvent(club, id, 'training'));
+  await alex.sync();
+  await club.run(club.admin, putOff(moved, 14));
+  await alex.sync();
+  await sleepingTab.sync();
+  await club.run(club.admin, addEvent(club, added, 'training'));
+  await club.run(club.admin, putOff(added, 14));
+  await alex.sync();
+
+  await alex.restart();
+  await alex.sync();
+  expect(alex.rows.get('events', moved)).toBeDefined();
+
+  await alex.restart();
+  await alex.sync();
+  expect(alex.requests.at(-1).cursor).not.toBeNull();
 });
