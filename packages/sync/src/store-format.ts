@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import type { Folder } from './folder';
 
-/** Raise this, with a tested migration here, whenever a stored value changes shape. */
-const STORE_FORMAT = 1;
+/**
+ * Raise this, with a tested migration here, whenever a stored value changes shape or place.
+ * Format 1 needs none: it names its shards differently, and a shard is read whatever its name.
+ */
+const STORE_FORMAT = 2;
 
 export class NewerStoreError extends Error {
   constructor() {
@@ -13,7 +16,8 @@ export class NewerStoreError extends Error {
 export async function claimStore(root: Folder): Promise<void> {
   const stored = await root.read('format', z.int());
   if (stored !== undefined && stored > STORE_FORMAT) throw new NewerStoreError();
-  if (stored !== undefined || (await root.names()).includes('format')) return;
+  const isUnreadable = stored === undefined && (await root.names()).includes('format');
+  if (stored === STORE_FORMAT || isUnreadable) return;
   // A full disk must not keep the coach from what is already stored.
   await root.write('format', STORE_FORMAT).catch(() => {});
 }

@@ -152,9 +152,19 @@ test('a store in a newer format is refused untouched', async () => {
   const day = await MatchDay.open();
   const { alex } = day;
   await day.score(alex, 'try');
-  alex.storage.values.set(keyWith(alex, '/format'), '2');
+  alex.storage.values.set(keyWith(alex, '/format'), '3');
   const before = new Map(alex.storage.values);
 
   await expect(alex.restart()).rejects.toThrow(NewerStoreError);
   expect(alex.storage.values).toEqual(before);
+});
+
+test('a store in an older format is raised, so that an older app leaves it alone', async () => {
+  const { alex } = await MatchDay.open();
+  const format = keyWith(alex, '/format');
+  alex.storage.values.set(format, '1');
+
+  await alex.restart();
+
+  expect(alex.storage.values.get(format)).toBe('2');
 });
