@@ -31,6 +31,8 @@ export class Cache {
   private listed: Manifest['shards'] = {};
   private readonly shards: Shards;
   private readonly unsaved = new Set<string>();
+  /** Shards whose rows are stored, but whose dates in the manifest may be out. */
+  private readonly undated = new Set<string>();
   private readonly files: Folder;
   private lastSave = Promise.resolve();
 
@@ -82,6 +84,7 @@ export class Cache {
 
   put(table: TableName, row: Row): void {
     this.unsaved.add(this.shards.put(table, row));
+    this.shards.datedBy(table, row)?.forEach((name) => this.undated.add(name));
   }
 
   remove(table: TableName, row: Row): void {
@@ -122,7 +125,16 @@ export class Cache {
     const results = await Promise.allSettled(names.map((name) => this.saveShard(name, version)));
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) throw failure.reason;
+    this.redate();
     await this.root.write('manifest', { cursor, shards: this.listed });
+  }
+
+  private redate(): void {
+    for (const name of this.undated) {
+      const listing = this.listed[name];
+      if (listing) listing.touchedAt = this.shards.dateOf(name);
+    }
+    this.undated.clear();
   }
 
   private isCold(name: string, now: number): boolean {

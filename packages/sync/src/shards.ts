@@ -1,11 +1,16 @@
-import { entryOf } from '@gainline/shared/collections/group-by';
+import { entryOf, groupBy } from '@gainline/shared/collections/group-by';
 import type { Row, RowReader, TableName } from '@gainline/shared/protocol/rows';
-import { tableOf } from '@gainline/shared/protocol/tables';
+import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
 
 const PERIOD_MS = 14 * 24 * 3_600_000;
 
 /** Keeps a busy fortnight's shards far below Android's limit of 2 MB a value. */
 const SHARDS_IN_PERIOD = 4;
+
+const followersByParent = groupBy(
+  tableNames.filter((table) => tableOf(table).history?.followsParent),
+  (table) => tableOf(table).parent?.table,
+);
 
 export function tableOfShard(name: string): TableName {
   return name.slice(0, name.indexOf('/')) as TableName;
@@ -68,8 +73,16 @@ export class Shards {
   dateOf(name: string): number | undefined {
     const { history } = tableOf(tableOfShard(name));
     const rows = this.rowsIn(name);
-    if (!history || rows.some((row) => history.isUnfinished?.(row))) return undefined;
+    if (!history || rows.some((row) => history.isUnfinished?.(row, this.rows))) return undefined;
     return rows.reduce((latest, row) => Math.max(latest, history.dateOf(row, this.rows)), 0);
+  }
+
+  /** The shards of other tables whose dates depend on this row. */
+  datedBy(table: TableName, row: Row): string[] | undefined {
+    return followersByParent.get(table)?.flatMap((follower) => {
+      const homes = this.homesOf(follower);
+      return this.rows.under(follower, row.id).flatMap(({ id }) => homes.get(id) ?? []);
+    });
   }
 
   private placeFor(table: TableName, row: Row): string {

@@ -5,7 +5,7 @@ import { apply, refuse, supersede, waitFor, type Outcome } from '../protocol/out
 import { rule, type RuleContext, type Table } from '../protocol/table';
 import { standardId, standardOf } from '../standard/standard';
 import { fitsStandard, scoreSheetSchema, unscoredPillars, type ScoreSheet } from './score-sheet';
-import { isSealed, statusAt, type EvaluationWindow } from './window';
+import { isSealed, isUnderWay, statusAt, type EvaluationWindow } from './window';
 
 const stampedSheet = z.object({ sheet: scoreSheetSchema, at: instant });
 
@@ -157,6 +157,11 @@ export const staffScores = {
   sharedIds: true,
   history: {
     dateOf: ({ draft, submission }) => Math.max(draft?.at ?? 0, submission?.at ?? 0),
+    isUnfinished({ windowId }, rows) {
+      const window = rows.get('windows', windowId);
+      return window !== undefined && isUnderWay(window);
+    },
+    followsParent: true,
   },
   insert: rule(scoreWriteSchema, score),
   restore: rule(staffScoreSchema, restore),

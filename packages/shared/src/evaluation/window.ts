@@ -44,6 +44,10 @@ export function isSealed({ status }: EvaluationWindow): boolean {
   return status === 'sealed' || status === 'published';
 }
 
+export function isUnderWay({ status }: EvaluationWindow): boolean {
+  return status === 'open' || status === 'closed';
+}
+
 export const ALREADY_SEALED = 'This evaluation is sealed and cannot be changed.';
 
 function open(window: z.infer<typeof newWindowSchema>, context: RuleContext): Outcome {
@@ -145,10 +149,7 @@ function restore(
 export const windows = {
   row: windowSchema,
   parent: { table: 'players', key: 'playerId' },
-  history: {
-    dateOf: (window) => window.updatedAt,
-    isUnfinished: ({ status }) => status === 'open' || status === 'closed',
-  },
+  history: { dateOf: (window) => window.updatedAt, isUnfinished: isUnderWay },
   needs: (window) => [{ table: 'standards', id: standardId(window.standardVersion) }],
   insert: rule(newWindowSchema, open),
   update: rule(windowChangeSchema, steer),

@@ -48,7 +48,10 @@ const sharesEventId = (match: { id: string; eventId: string }): boolean =>
 export const matches = {
   row: matchSchema,
   parent: { table: 'events', key: 'eventId' },
-  history: { dateOf: (match, rows) => rows.get('events', match.eventId)?.end ?? match.updatedAt },
+  history: {
+    dateOf: (match, rows) => rows.get('events', match.eventId)?.end ?? match.updatedAt,
+    followsParent: true,
+  },
   needs: (match) => match.sheet.map(({ playerId }) => ({ table: 'players', id: playerId })),
   insert: rule(newMatchSchema.refine(sharesEventId), (match, { stamp }) =>
     apply({

@@ -57,7 +57,9 @@ export interface Table<Stored extends { id: string }> {
     /** The latest time that the row has to do with, which may be ahead. */
     dateOf(row: Stored, rows: RowReader): number;
     /** Whether the row still asks for attention, however old it is. */
-    isUnfinished?(row: Stored): boolean;
+    isUnfinished?(row: Stored, rows: RowReader): boolean;
+    /** Set where either answer can change when only the row's parent does. */
+    followsParent?: true;
     /** For rows that are stored together, rather than by their dates. */
     shardOf?(row: Stored): string;
   };

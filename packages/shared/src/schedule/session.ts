@@ -45,6 +45,7 @@ export const sessions = {
   sharedIds: true,
   history: {
     dateOf: (session, rows) => rows.get('events', session.eventId)?.end ?? session.updatedAt,
+    followsParent: true,
   },
   insert: rule(
     planSchema.extend(basedOnField).refine((plan) => plan.id === plan.eventId),

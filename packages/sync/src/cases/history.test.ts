@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { cancelWindows } from '@gainline/shared/evaluation/window-commands';
+import { writing } from '@gainline/shared/protocol/command';
 import { moveEventBy } from '@gainline/shared/schedule/event-commands';
 import { expect, test } from 'vitest';
 import { addEvent, MatchDay, MINUTE } from '../testing/match-day';
-import { scoringDay } from '../testing/scoring-day';
+import { draft, scoringDay } from '../testing/scoring-day';
 import { TestPhone } from '../testing/test-phone';
 
 const MONTH = 30 * 24 * 60 * MINUTE;
@@ -47,6 +49,7 @@ test('a window that was never sealed is read first, however old it is', async ()
 test('an old event that is moved to next week is read first, and held once', async () => {
   const day = await MatchDay.open();
   const { alex, matchId } = day;
+  await day.score(alex, 'try');
   day.wait(2 * MONTH);
   await alex.tap(putOff(matchId, 67));
   await alex.sync();
@@ -55,6 +58,39 @@ test('an old event that is moved to next week is read first, and held once', asy
   expect(await atFirstScreen(alex, (rows) => rows.all('events'))).toEqual([moved]);
   await alex.sync();
   expect(alex.requests.at(-1).cursor).not.toBeNull();
+});
+
+test.for([
+  ['match', 'matches'],
+  ['training', 'sessions'],
+])('a %s that was put off is read first on its new day', async ([type, table]) => {
+  const day = await MatchDay.open();
+  const { alex, club } = day;
+  const id = randomUUID();
+  const payload = { id, eventId: id, title: 'Plan', blocks: [], basedOn: 0 };
+  await day.score(alex, 'try');
+  await alex.tap(addEvent(club, id, type));
+  if (table === 'sessions') await alex.tap(writing({ table, op: 'insert', payload }));
+  await alex.sync();
+  await alex.tap(putOff(id, 30));
+  await alex.sync();
+  day.wait(MONTH);
+
+  expect(await atFirstScreen(alex, (rows) => rows.get(table, id))).toBeDefined();
+});
+
+test('an old draft is read first for as long as its window is under way', async () => {
+  const { club, lead, id } = await scoringDay();
+  const scores = (rows) => rows.all('staffScores');
+  await lead.tap(addEvent(club, randomUUID(), 'training'));
+  await lead.tap(draft(id, 3));
+  await lead.sync();
+  club.clock.time += MONTH;
+  expect(await atFirstScreen(lead, scores)).toHaveLength(1);
+
+  await lead.tap(cancelWindows([id]));
+  await lead.sync();
+  expect(await atFirstScreen(lead, scores)).toHaveLength(0);
 });
 
 test('two tabs that first see an event at different dates end with the later one', async () => {

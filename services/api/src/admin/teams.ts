@@ -1,5 +1,5 @@
 import type { AdminTeam, Move } from '@gainline/shared/admin/program-overview';
-import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
+import { isUnderWay, statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { Player } from '@gainline/shared/people/player';
 import { defaultMatchFormat, type Team } from '@gainline/shared/people/team';
 import { noteAccessChange } from '../backup/journal';
@@ -56,7 +56,7 @@ function handedOver(window: EvaluationWindow, team: Team, now: number): Evaluati
 export async function relocate(tx: Transaction, player: Player, team: Team): Promise<number> {
   if (player.teamId === team.id) return 0;
   const windows = await tx.read((rows) => rows.under('windows', player.id));
-  const underWay = windows.filter(({ status }) => status === 'open' || status === 'closed');
+  const underWay = windows.filter(isUnderWay);
   tx.put({ table: 'players', row: { ...player, teamId: team.id } });
   for (const window of underWay)
     tx.put({ table: 'windows', row: handedOver(window, team, tx.now) });
