@@ -8,6 +8,9 @@ import { Shards, tableOfShard } from './shards';
 /** History older than this is loaded after the first screen, and evicted first. */
 const COLD_AFTER_MS = 14 * 24 * 3_600_000;
 
+/** Android cannot read a value of over 2 MB, and a character can take three bytes. */
+const MOST_CHARACTERS_IN_SHARD = 600_000;
+
 const listingSchema = z.object({
   version: z.number(),
   touchedAt: z.number().optional(),
@@ -122,9 +125,7 @@ export class Cache {
     const version = this.cursor?.page?.upTo ?? this.cursor?.since ?? 0;
     const names = [...this.unsaved];
     this.unsaved.clear();
-    const results = await Promise.allSettled(names.map((name) => this.saveShard(name, version)));
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
+    await this.saveShards(names, version);
     this.redate();
     await this.root.write('manifest', { cursor, shards: this.listed });
   }
@@ -141,6 +142,12 @@ export class Cache {
     return (this.listed[name]?.touchedAt ?? now) < now - COLD_AFTER_MS;
   }
 
+  private async saveShards(names: string[], version: number): Promise<void> {
+    const results = await Promise.allSettled(names.map((name) => this.saveShard(name, version)));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+
   private async saveShard(name: string, version: number): Promise<void> {
     const rows = this.shards.rowsIn(name);
     try {
@@ -149,7 +156,14 @@ export class Cache {
         delete this.listed[name];
         return;
       }
-      await this.files.write(name, { version, rows });
+      const json = JSON.stringify({ version, rows });
+      const parts = Math.ceil(json.length / MOST_CHARACTERS_IN_SHARD);
+      if (parts > 1 && rows.length > 1) {
+        // The rows that leave are stored first, so a kill in between loses none.
+        await this.saveShards(this.shards.split(name, parts), version);
+        return await this.saveShard(name, version);
+      }
+      await this.files.writeJson(name, json);
       this.listed[name] = { version, touchedAt: this.shards.dateOf(name), roll: rollOf(rows) };
     } catch (error) {
       this.unsaved.add(name);

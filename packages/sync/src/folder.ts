@@ -36,7 +36,11 @@ export class Folder {
   }
 
   write(name: string, value: unknown): Promise<void> {
-    return this.storage.set(this.prefix + name, JSON.stringify(value));
+    return this.writeJson(name, JSON.stringify(value));
+  }
+
+  writeJson(name: string, json: string): Promise<void> {
+    return this.storage.set(this.prefix + name, json);
   }
 
   async remove(names: string[]): Promise<void> {

@@ -1,10 +1,11 @@
+import { chunks } from '@gainline/shared/collections/chunks';
 import { entryOf, groupBy } from '@gainline/shared/collections/group-by';
 import type { Row, RowReader, TableName } from '@gainline/shared/protocol/rows';
 import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
 
 const PERIOD_MS = 14 * 24 * 3_600_000;
 
-/** Keeps a busy fortnight's shards far below Android's limit of 2 MB a value. */
+/** So that one changed row does not rewrite the whole of a busy fortnight. */
 const SHARDS_IN_PERIOD = 4;
 
 const followersByParent = groupBy(
@@ -18,7 +19,7 @@ export function tableOfShard(name: string): TableName {
 
 /**
  * Sorts rows into the values that are stored. History goes by date, so that a start need not read
- * old seasons. A row then stays in its first shard, since a move could not be stored in one write.
+ * old seasons. A row stays put when its date changes, since a move cannot be stored in one write.
  */
 export class Shards {
   private readonly contents = new Map<string, Map<string, Row>>();
@@ -69,6 +70,18 @@ export class Shards {
     return name;
   }
 
+  /** Cuts a shard into parts, of which it keeps the last. Returns the names of the others. */
+  split(name: string, parts: number): string[] {
+    const rows = this.rowsIn(name);
+    const leaving = chunks(rows, Math.ceil(rows.length / parts)).slice(0, -1);
+    return leaving.map((part) => {
+      const partName = this.unusedNameAfter(name);
+      for (const row of part) this.remove(tableOfShard(name), row);
+      this.load(partName, part);
+      return partName;
+    });
+  }
+
   /** The latest date of a shard's rows. Undefined where a start always needs them. */
   dateOf(name: string): number | undefined {
     const { history } = tableOf(tableOfShard(name));
@@ -92,6 +105,12 @@ export class Shards {
     if (history.shardOf) return history.shardOf(row);
     const period = Math.floor(history.dateOf(row, this.rows) / PERIOD_MS);
     return `${period}-${parseInt(digit, 16) % SHARDS_IN_PERIOD}`;
+  }
+
+  private unusedNameAfter(name: string): string {
+    let number = 1;
+    while (this.contents.has(`${name}.${number}`)) number++;
+    return `${name}.${number}`;
   }
 
   private homesOf(table: TableName): Map<string, string> {

@@ -134,3 +134,26 @@ test("an event that two tabs each write out of the other's shard is fetched agai
   await alex.sync();
   expect(alex.requests.at(-1).cursor).not.toBeNull();
 });
+
+test("no shard passes Android's 2 MB, though its rows grow after they are stored", async () => {
+  const { alex, club } = await MatchDay.open();
+  const ids = Array.from({ length: 8 }, idInFirstShard);
+  for (const id of ids) await alex.tap(addEvent(club, id, 'training'));
+  for (const points of ['Low', '球'.repeat(1000)]) {
+    for (const id of ids) {
+      const drill = { id, name: 'Ruck', minutes: 5, points, equipment: null };
+      const blocks = Array(12).fill({ id, name: 'Contact', drills: Array(12).fill(drill) });
+      const payload = { id, eventId: id, title: 'Plan', blocks, basedOn: 0 };
+      await alex.tap(writing({ table: 'sessions', op: 'insert', payload }));
+    }
+    await alex.sync();
+  }
+  const sizes = [...alex.storage.values.values()].map((value) => Buffer.byteLength(value));
+  expect(sizes.reduce((sum, size) => sum + size)).toBeGreaterThan(3e6);
+  expect(Math.max(...sizes)).toBeLessThan(2e6);
+
+  await alex.restart();
+  expect(alex.rows.all('sessions')).toHaveLength(ids.length);
+  await alex.sync();
+  expect(alex.requests.at(-1).cursor).not.toBeNull();
+});
