@@ -27,17 +27,19 @@ export class Recorder {
   }
 
   record(command: Command): Promise<Recorded> {
-    const run = (): Promise<Recorded> => this.run(command).finally(() => this.inHand--);
+    // Taken now, because the command may wait for earlier taps or for history to be read.
+    const stamp = this.replica.stamps.next();
+    const run = (): Promise<Recorded> => this.run(command, stamp).finally(() => this.inHand--);
     this.inHand++;
     const recorded = this.last.then(run, run);
     this.last = recorded;
     return recorded;
   }
 
-  private async run(command: Command): Promise<Recorded> {
+  private async run(command: Command, stamp: number): Promise<Recorded> {
     let groups: Entries[];
     try {
-      groups = this.prepare(command);
+      groups = this.prepare(command, stamp);
     } catch (error) {
       if (error instanceof Refusal) return { saved: false, message: error.message };
       throw error;
@@ -51,10 +53,9 @@ export class Recorder {
     return { saved: true, changed: true };
   }
 
-  private prepare(command: Command): Entries[] {
-    const { view, stamps, newEntryId } = this.replica;
+  private prepare(command: Command, stamp: number): Entries[] {
+    const { view, newEntryId } = this.replica;
     const { userId, deviceId, newId } = this.author;
-    const stamp = stamps.next();
     const groups = command({ userId, deviceId, newId, stamp, rows: view.rows })
       .map((writes) => writes.map((write) => entryFor(write, newEntryId(), stamp)))
       .filter((entries): entries is Entries => entries.length > 0);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { cancelWindows } from '@gainline/shared/evaluation/window-commands';
+import { recordScore } from '@gainline/shared/match/live-commands';
 import { writing } from '@gainline/shared/protocol/command';
 import { moveEventBy } from '@gainline/shared/schedule/event-commands';
 import { expect, test } from 'vitest';
@@ -156,4 +157,26 @@ test("no shard passes Android's 2 MB, though its rows grow after they are stored
   expect(alex.rows.all('sessions')).toHaveLength(ids.length);
   await alex.sync();
   expect(alex.requests.at(-1).cursor).not.toBeNull();
+});
+
+test('taps that wait for history to be read keep the times at which they were made', async () => {
+  const day = await MatchDay.open();
+  const { alex, matchId } = day;
+  day.wait(MONTH);
+  let finishReading;
+  const reading = new Promise((resolve) => (finishReading = resolve));
+  alex.storage.before = (call, keys) =>
+    call === 'get' && keys.some((key) => key.includes('/cache/events/')) ? reading : undefined;
+  await alex.restart();
+
+  const [times, taps] = [[], []];
+  while (taps.length < 2) {
+    times.push(alex.engine.now());
+    taps.push(alex.tap(recordScore(matchId, 'penalty', 'us')));
+    day.wait(2000);
+  }
+  finishReading();
+  await Promise.all(taps);
+
+  expect(alex.engine.waiting().map(({ entries }) => entries[0].stamp)).toEqual(times);
 });
