@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { packList, unpackList } from './packed-list';
 
 const overTheWire = (list: unknown[]): unknown =>
@@ -58,4 +58,13 @@ test.each([
 ])('a packed list that %s is not unpacked', (_, words, column) => {
   expect(unpackList({ words: [], column: objects })).toEqual([{ a: 1 }]);
   expect(unpackList({ words, column })).toEqual({ words, column });
+});
+
+test('a packed list is read no further than its first fault', () => {
+  const readLaterField = vi.fn();
+  const fields = Object.defineProperty([0, 0], 1, { get: readLaterField });
+
+  unpackList({ words: [], column: { ...objects, fields } });
+
+  expect(readLaterField).not.toHaveBeenCalled();
 });

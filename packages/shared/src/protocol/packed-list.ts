@@ -1,12 +1,11 @@
 // A long list travels column by column, with each id and word spelt once. That is a quarter of the
 // JSON to write, gzip and parse. Packing knows nothing of tables, and unpacking gives back just
 // what JSON would have, with keys in their order.
-import { z } from 'zod';
 import { entryOf } from '../collections/group-by';
 
 const PACKED_FROM_ITEMS = 64;
 
-/** Words and keys are sent once and used often. Short ones cannot make a small body a huge one. */
+/** Words and keys are sent once and used often, so their length bounds how far a list can swell. */
 const LONGEST_WORD = 64;
 
 type Word = string | boolean | null;
@@ -23,6 +22,11 @@ type Column =
   | { lengths: number[]; items: Column }
   /** Each object picks a shape, which lists its keys by their place in `keys`. */
   | { keys: string[]; fields: Column[]; shapes: number[][]; picks: number[] };
+
+interface PackedList {
+  words: Word[];
+  column: Column;
+}
 
 const isWord = (value: unknown): value is Word =>
   typeof value === 'string'
@@ -108,27 +112,27 @@ export function packList(list: unknown[]): unknown[] | PackedList {
   return { words: [...words.keys()], column };
 }
 
-const listOf = <Item>(isItem: (item: unknown) => boolean): z.ZodType<Item[]> =>
-  z.custom<Item[]>((list) => Array.isArray(list) && list.every(isItem));
-const integers = listOf<number>(Number.isSafeInteger);
+const isListOf = (list: unknown, isItem: (item: unknown) => boolean): boolean =>
+  Array.isArray(list) && list.every(isItem);
 
-const columnSchema: z.ZodType<Column> = z.lazy(() =>
-  z.union([
-    z.custom<unknown[]>(Array.isArray),
-    z.strictObject({ numbers: integers }),
-    z.strictObject({ words: integers }),
-    z.strictObject({ lengths: integers, items: columnSchema }),
-    z.strictObject({
-      keys: listOf<string>(isKey),
-      fields: z.array(columnSchema),
-      shapes: z.array(integers),
-      picks: integers,
-    }),
-  ]),
-);
+const isIntegers = (list: unknown): boolean => isListOf(list, Number.isSafeInteger);
 
-const packedListSchema = z.object({ words: listOf<Word>(isWord), column: columnSchema });
-type PackedList = z.infer<typeof packedListSchema>;
+/** Stops at the first fault. A schema would describe every one, which can take seconds. */
+function isColumn(column: unknown): column is Column {
+  if (!isObject(column)) return Array.isArray(column);
+  if ('numbers' in column) return isIntegers(column.numbers);
+  if ('words' in column) return isIntegers(column.words);
+  if ('lengths' in column) return isIntegers(column.lengths) && isColumn(column.items);
+  return (
+    isListOf(column.keys, isKey) &&
+    isListOf(column.fields, isColumn) &&
+    isListOf(column.shapes, isIntegers) &&
+    isIntegers(column.picks)
+  );
+}
+
+const isPackedList = (list: unknown): list is PackedList =>
+  isObject(list) && isListOf(list.words, isWord) && isColumn(list.column);
 
 function at<Item>(list: readonly Item[], place: number): Item {
   const item = list[place];
@@ -173,10 +177,9 @@ function valuesOf(column: Column, words: Word[]): unknown[] {
 
 /** Whatever is not a sound packed list is given back as it is, for a schema to judge. */
 export function unpackList(list: unknown): unknown {
-  if (!isObject(list)) return list;
+  if (!isPackedList(list)) return list;
   try {
-    const { column, words } = packedListSchema.parse(list);
-    return valuesOf(column, words);
+    return valuesOf(list.column, list.words);
   } catch {
     return list;
   }
