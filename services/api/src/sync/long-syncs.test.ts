@@ -1,3 +1,4 @@
+import { packList } from '@gainline/shared/protocol/packed-list';
 import { syncReplySchema } from '@gainline/shared/protocol/sync';
 import { httpTransport } from '@gainline/sync/http-transport';
 import { expect, test } from 'vitest';
@@ -48,6 +49,18 @@ test('packing lifts no limit, and a broken packed list is a bad request', async 
   expect(await send({ groups: { words: [], column: { words: [3] } } })).toMatchObject({
     status: 400,
   });
+});
+
+test.for([
+  ['w', 3000],
+  ['球', 1000],
+])('a small body of %s that unpacks past 16 MB is too large', async ([letter, repeats]) => {
+  const { entries, send } = await withBacklog();
+  const padding = Array(repeats).fill(letter.repeat(64));
+  const groups = packList(entries.map((entry) => [{ ...entry, padding }]));
+  expect(JSON.stringify(groups).length).toBeLessThan(1e6);
+
+  expect(await send({ groups })).toMatchObject({ status: 413, body: { code: 'tooLarge' } });
 });
 
 test('each page of a long pull says how many rows are still to come', async () => {

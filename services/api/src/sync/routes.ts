@@ -1,5 +1,5 @@
 import { syncLimits } from '@gainline/shared/protocol/limits';
-import { packList, unpackList } from '@gainline/shared/protocol/packed-list';
+import { packList } from '@gainline/shared/protocol/packed-list';
 import {
   OLDEST_PROTOCOL,
   PROTOCOL_VERSION,
@@ -12,6 +12,7 @@ import { coachOf, identifyCoachSocket } from '../accounts/guards';
 import { Problem } from '../http/problem';
 import type { Routes } from '../http/routes';
 import { sync } from './sync';
+import { unpackGroups } from './unpack-groups';
 
 const versioned = z.object({ protocol: z.int() });
 
@@ -45,10 +46,6 @@ function requireFewEnough(body: unknown): void {
   if (Math.max(entries, unsentWindowIds.length) > syncLimits.entries) {
     throw new Problem(413, 'tooLarge', `Send at most ${syncLimits.entries} entries at once.`);
   }
-}
-
-function unpackGroups(body: unknown): void {
-  if (body instanceof Object && 'groups' in body) body.groups = unpackList(body.groups);
 }
 
 function packed({ verdicts, rows, ...reply }: SyncReply): object {
