@@ -82,6 +82,16 @@ async function checkServe(server, [, token]) {
   });
 }
 
+/** Pages this short come as plain lists, which need no unpacking. */
+async function pullUntilMatch(server, userId, token, cursor = null) {
+  const pull = { protocol: 2, userId, stamp: 0, epoch: null, cursor, pageSize: 50 };
+  const nothingSent = { unsentWindowIds: [], groups: [] };
+  const reply = await post(`${server}/api/sync`, { ...pull, ...nothingSent }, token);
+  if (reply.rows.matches) return reply.rows.matches[0];
+  assert.ok(reply.remaining > 0, 'The demo has no match.');
+  return pullUntilMatch(server, userId, token, reply.cursor);
+}
+
 async function checkDemo(server, [, email, password]) {
   const { userId, token } = await post(`${server}/api/sign-in`, {
     email,
@@ -89,12 +99,8 @@ async function checkDemo(server, [, email, password]) {
     client: 'phone',
   });
   await (await request(`${server}/api/openapi.json`)).json();
-  // Protocol 1 is answered with plain lists, which need no unpacking.
-  const firstSync = { protocol: 1, userId, stamp: 0, epoch: null, cursor: null };
-  const nothingSent = { pageSize: 5000, unsentWindowIds: [], groups: [] };
-  const { rows } = await post(`${server}/api/sync`, { ...firstSync, ...nothingSent }, token);
-  assert.ok(rows.players.length > 0);
-  await checkPage(`${server}/live/${rows.matches[0].liveSlug}`);
+  const { liveSlug } = await pullUntilMatch(server, userId, token);
+  await checkPage(`${server}/live/${liveSlug}`);
 }
 
 const source = process.argv[2] ?? pack();

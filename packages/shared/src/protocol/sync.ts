@@ -5,11 +5,8 @@ import { unpackList } from './packed-list';
 import type { Row, TableName } from './rows';
 import { tableNames, tableOf } from './tables';
 
-/** Version 2 may pack the long lists of a request and its reply. */
+/** An app and a server sync only if they speak the same version. */
 export const PROTOCOL_VERSION = 2;
-
-/** Raised when an older app can no longer talk to this server. */
-export const OLDEST_PROTOCOL = 1;
 
 /** The part of an outbox entry that never changes. Its rule checks the rest of the payload. */
 export const entrySchema = z.object({

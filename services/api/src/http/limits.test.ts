@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { writing } from '@gainline/shared/protocol/command';
 import { syncLimits } from '@gainline/shared/protocol/limits';
-import { OLDEST_PROTOCOL, PROTOCOL_VERSION } from '@gainline/shared/protocol/sync';
+import { PROTOCOL_VERSION } from '@gainline/shared/protocol/sync';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
-import { TestPhone } from '@gainline/sync/testing/test-phone';
+import { goodSignal, TestPhone } from '@gainline/sync/testing/test-phone';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { newPlayerEntry, syncRequest } from '../testing/api-client';
 import { openClub } from '../testing/open-club';
@@ -85,8 +85,22 @@ test('an app of another version is told which side to update', async () => {
   const club = await openClub();
   const speaking = (protocol: number) => send(club, JSON.stringify({ protocol }));
 
-  expect(await speaking(OLDEST_PROTOCOL - 1)).toMatchObject({ status: 426, code: 'appTooOld' });
+  expect(await speaking(PROTOCOL_VERSION - 1)).toMatchObject({ status: 426, code: 'appTooOld' });
   expect(await speaking(PROTOCOL_VERSION + 1)).toMatchObject({ status: 426, code: 'serverTooOld' });
+});
+
+test('an app that is told to update keeps its outbox, and sends it once it has', async () => {
+  const club = await openClub();
+  const phone = await TestPhone.of(club, club.admin);
+  await phone.tap(writing(newPlayerEntry(club.teamId, 'Kit Rao')));
+  phone.network = (_, request) =>
+    club.call('POST', '/api/sync', club.admin.token, { ...request, protocol: 1 });
+  await phone.sync();
+  expect(phone.engine.status).toMatchObject({ pending: 1, connection: { state: 'outdated' } });
+
+  phone.network = goodSignal;
+  await phone.sync();
+  expect(await club.read((rows) => rows.all('players'))).toMatchObject([{ name: 'Kit Rao' }]);
 });
 
 test('an honest queue past both the entry and the size limit drains, with no refusal', async () => {

@@ -1,7 +1,6 @@
 import { syncLimits } from '@gainline/shared/protocol/limits';
 import { packList } from '@gainline/shared/protocol/packed-list';
 import {
-  OLDEST_PROTOCOL,
   PROTOCOL_VERSION,
   syncReplySchema,
   syncRequestSchema,
@@ -19,7 +18,7 @@ const versioned = z.object({ protocol: z.int() });
 /** Checked before the body's shape, which is what differs between versions. */
 function requireOurProtocol(body: unknown): void {
   const protocol = versioned.safeParse(body).data?.protocol ?? PROTOCOL_VERSION;
-  if (protocol < OLDEST_PROTOCOL) {
+  if (protocol < PROTOCOL_VERSION) {
     throw new Problem(
       426,
       'appTooOld',
@@ -74,10 +73,7 @@ export const syncRoutes: Routes = (app, services, io) => {
       // Every row was checked on its way in, and the device checks the reply.
       serializerCompiler: () => JSON.stringify,
     },
-    async (request) => {
-      const reply = await sync(services, coachOf(request), request.body);
-      return request.body.protocol > 1 ? (packed(reply) as SyncReply) : reply;
-    },
+    async (request) => packed(await sync(services, coachOf(request), request.body)) as SyncReply,
   );
 
   io.use(identifyCoachSocket(app, services));
