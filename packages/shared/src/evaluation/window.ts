@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { requestsLeftBy } from '../pathway/evaluation-request';
+import { requestNamedBy, requestsLeftBy } from '../pathway/evaluation-request';
 import { id, instant, requiredText } from '../protocol/fields';
 import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
-import { tableRow, type TableRow } from '../protocol/rows';
+import { tableRow, type RowReader, type TableRow } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
 import { standardId, standardOf } from '../standard/standard';
 
@@ -61,11 +61,6 @@ function open(window: z.infer<typeof newWindowSchema>, context: RuleContext): Ou
 
   // A colleague may have left the team since the tap. That must not cost the others their scores.
   const staff = rows.get('teams', player.teamId)?.coachIds ?? [];
-  const request = window.requestId ? rows.get('requests', window.requestId) : undefined;
-  const answered: TableRow[] =
-    request?.playerId === player.id
-      ? [{ table: 'requests', row: { ...request, status: 'scheduled' } }]
-      : [];
   const row: EvaluationWindow = {
     ...window,
     raterIds: staff.filter((coachId) => window.raterIds.includes(coachId)),
@@ -77,7 +72,7 @@ function open(window: z.infer<typeof newWindowSchema>, context: RuleContext): Ou
     revealedTo: [],
     updatedAt: stamp,
   };
-  return apply({ table: 'windows', row }, ...answered);
+  return apply({ table: 'windows', row }, ...requestNamedBy(rows, row));
 }
 
 const windowChangeSchema = z.discriminatedUnion('change', [
@@ -116,6 +111,16 @@ function steer(
   }
 }
 
+/** Only what the backup lacks is done again. Its requests already show the rest, and what followed. */
+function requestsAfterRestore(
+  rows: RowReader,
+  restored: EvaluationWindow,
+  current?: EvaluationWindow,
+): TableRow[] {
+  if (restored.status !== 'cancelled') return current ? [] : requestNamedBy(rows, restored);
+  return current && current.status !== 'cancelled' ? requestsLeftBy(rows, restored) : [];
+}
+
 /** Submissions and the seal come back with their own rows, which set what follows from them. */
 function restore(
   held: EvaluationWindow,
@@ -142,7 +147,7 @@ function restore(
   return apply(
     { table: 'windows', row },
     ...scores.map((score) => tableRow('staffScores', score)),
-    ...(stillCancelled ? requestsLeftBy(rows, row) : []),
+    ...requestsAfterRestore(rows, row, current),
   );
 }
 

@@ -18,6 +18,14 @@ export type EvaluationRequest = z.infer<typeof evaluationRequestSchema>;
 const couldAnswer = ({ status, closesAt }: EvaluationWindow, request: EvaluationRequest): boolean =>
   status !== 'cancelled' && closesAt >= request.createdAt;
 
+/** The request that becomes scheduled when this window opens, if there is one. */
+export function requestNamedBy(rows: RowReader, opened: EvaluationWindow): TableRow[] {
+  const request = opened.requestId ? rows.get('requests', opened.requestId) : undefined;
+  return request?.playerId === opened.playerId
+    ? [tableRow('requests', { ...request, status: 'scheduled' })]
+    : [];
+}
+
 /** The requests that go back to pending when this window is cancelled. */
 export function requestsLeftBy(rows: RowReader, cancelled: EvaluationWindow): TableRow[] {
   const others = rows.under('windows', cancelled.playerId).filter(({ id }) => id !== cancelled.id);

@@ -36,6 +36,14 @@ const cancel = (id: string): Promise<void> => club.run(club.admin, cancelWindows
 const status = (): Promise<string | undefined> =>
   club.read((rows) => rows.get('requests', requestId)?.status);
 
+async function handBackAfter(restore: () => Promise<unknown>): Promise<void> {
+  const phone = await TestPhone.of(club, club.admin);
+  await restore();
+  phone.coach = await club.signIn(club.admin);
+  await phone.restart();
+  await phone.sync();
+}
+
 test('cancelling the evaluation that a player asked for puts their request back, and says so', async () => {
   const jo = await club.addCoach('Jo Marsh');
   await evaluate(club, playerId, 'This one was not for the request.');
@@ -67,12 +75,8 @@ test('so does a cancellation that a phone hands back after a restore', async () 
   const windowId = await open(requestId);
   const restore = await backUp(club);
   await cancel(windowId);
-  const phone = await TestPhone.of(club, club.admin);
 
-  await restore();
-  phone.coach = await club.signIn(club.admin);
-  await phone.restart();
-  await phone.sync();
+  await handBackAfter(restore);
 
   expect(await status()).toBe('pending');
 });
@@ -83,6 +87,27 @@ test('a request stays answered while a second window for it stands', async () =>
   await club.run(club.admin, writing({ table: 'windows', op: 'insert', payload: twin }));
 
   await cancel(first);
+
+  expect(await status()).toBe('scheduled');
+});
+
+test('a cancellation that the backup holds does not undo a later answer', async () => {
+  await cancel(await open(requestId));
+  await open(null);
+  await club.run(club.admin, answerWithOpenWindow(requestId));
+
+  await handBackAfter(await backUp(club));
+
+  expect(await status()).toBe('scheduled');
+});
+
+test('a window that is handed back answers its request again', async () => {
+  const first = await open(requestId);
+  const restore = await backUp(club);
+  await cancel(first);
+  await open(requestId);
+
+  await handBackAfter(restore);
 
   expect(await status()).toBe('scheduled');
 });
