@@ -1,24 +1,24 @@
 import { tableNames } from '@gainline/shared/protocol/tables';
 import { onTestFinished } from 'vitest';
 import { afterRestore } from '../backup/after-restore';
-import { untyped } from '../db/schema';
+import { untyped, type Db } from '../db/schema';
 import { createServer } from '../http/server';
 import type { TestClub } from './test-club';
 import { openTestDatabase } from './test-database';
 
-const otherTables = [
-  'accounts',
-  'signIns',
-  'oneTimeLinks',
-  'receipts',
-  'absentRows',
-  'replacedLinks',
-];
+const NOT_COPIED = ['formatVersions', 'broadcasts'];
+
+/** Each comes after those that it refers to. */
+async function tablesOf(db: Db): Promise<Set<string>> {
+  const all = (await db.introspection.getTables()).map(({ name }) => name);
+  const copied = all.filter((name) => !NOT_COPIED.includes(name));
+  return new Set(['ledgers', ...tableNames, 'accounts', ...copied]);
+}
 
 /** Copies the database row by row, which works on both kinds. Returns what restores that copy. */
 export async function backUp(club: TestClub): Promise<() => ReturnType<typeof afterRestore>> {
   const { drop, ...copy } = await openTestDatabase();
-  for (const table of ['ledgers', ...tableNames, ...otherTables]) {
+  for (const table of await tablesOf(club.services.db)) {
     const records = await untyped(club.services.db).selectFrom(table).selectAll().execute();
     if (records.length > 0) await untyped(copy.db).insertInto(table).values(records).execute();
   }
