@@ -1,4 +1,4 @@
-import { noteAccessChange } from '../backup/journal';
+import { noteInJournal } from '../backup/journal';
 import type { Db } from '../db/schema';
 import { Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
@@ -101,7 +101,7 @@ export async function replacePassword(
   if (account.passwordHash) {
     // The digest hides the salt, without which no guess at the password can be tested.
     const passwordId = hashOf(account.passwordHash);
-    noteAccessChange(tx, { kind: 'passwordEnded', userId, passwordId });
+    noteInJournal(tx, { kind: 'passwordEnded', userId, passwordId });
   }
   await setPasswordHash(tx.db, account, passwordHash);
 }

@@ -1,6 +1,6 @@
 import type { User } from '@gainline/shared/people/user';
 import { replacePassword } from '../accounts/credentials';
-import { noteAccessChange } from '../backup/journal';
+import { noteInJournal } from '../backup/journal';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
 import { removeAccount } from './remove-account';
@@ -32,7 +32,7 @@ export async function setRole(tx: Transaction, userId: string, role: User['role'
   const user = await activeUser(tx, userId);
   if (role !== 'admin') await requireAnotherAdmin(tx, userId);
   tx.put({ table: 'users', row: { ...user, role } });
-  noteAccessChange(tx, { kind: 'roleChanged', userId, role });
+  noteInJournal(tx, { kind: 'roleChanged', userId, role });
 }
 
 export async function dismiss(tx: Transaction, userId: string): Promise<void> {

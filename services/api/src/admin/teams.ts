@@ -2,7 +2,7 @@ import type { AdminTeam, Move } from '@gainline/shared/admin/program-overview';
 import { isUnderWay, statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { Player } from '@gainline/shared/people/player';
 import { defaultMatchFormat, type Team } from '@gainline/shared/people/team';
-import { noteAccessChange } from '../backup/journal';
+import { noteInJournal } from '../backup/journal';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
 import type { Workspace } from '../ledger/workspace';
@@ -32,7 +32,7 @@ export async function saveTeam(tx: Transaction, { id, name, coachIds }: AdminTea
   for (const { id: userId } of users) {
     const joined = coachIds.includes(userId);
     if (joined === (before?.coachIds.includes(userId) ?? false)) continue;
-    noteAccessChange(tx, { kind: 'staffChanged', teamId: id, userId, joined });
+    noteInJournal(tx, { kind: 'staffChanged', teamId: id, userId, joined });
   }
   await withdrawNewsOfLostPlayers(tx);
 }
@@ -72,7 +72,7 @@ export async function movePlayers(tx: Transaction, { playerIds, teamId }: Move):
       const message = `Give ${team.name} a coach first, to finish the evaluations that are under way.`;
       throw new Problem(409, 'noCoach', message);
     }
-    noteAccessChange(tx, { kind: 'playerMoved', playerId: player.id, teamId });
+    noteInJournal(tx, { kind: 'playerMoved', playerId: player.id, teamId });
   }
   await withdrawNewsOfLostPlayers(tx);
 }

@@ -9,6 +9,7 @@ import { readJournal, type Fact } from './journal';
 import { withdrawLostAccess } from './lost-access';
 import { dropReplacedLink, retireLink } from './replaced-links';
 
+/** These hold for good. The other kinds give way to later facts: see `withdrawLostAccess`. */
 async function reapply(tx: Transaction, fact: Fact): Promise<void> {
   switch (fact.kind) {
     case 'playerErased':
@@ -34,7 +35,7 @@ export async function afterRestore(services: Services): Promise<string[]> {
     await db.deleteFrom(table).execute();
   }
   for (const programId of await allProgramIds(db)) {
-    const { facts, access } = await readJournal(settings, programId);
+    const facts = await readJournal(settings, programId);
     await write(services, programId, async (tx) => {
       for (const fact of facts) await reapply(tx, fact);
       for (const fact of facts) {
@@ -42,7 +43,7 @@ export async function afterRestore(services: Services): Promise<string[]> {
       }
     });
     await write(services, programId, async (tx) => {
-      advice.push(...(await withdrawLostAccess(tx, access)));
+      advice.push(...(await withdrawLostAccess(tx, facts)));
       Object.assign(tx.ledger, { epoch: services.newId(), restoredAt: tx.now });
       for (const player of await tx.read((rows) => rows.all('players'))) {
         tx.put({ table: 'players', row: unshared(player, tx.now) });

@@ -18,58 +18,41 @@ const factSchema = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('accountRemoved'), userId: id }),
   z.object({ kind: z.literal('linkReplaced'), matchId: id, slug: id, replacedBy: id }),
-]);
-
-/** Something that no backup may undo. Facts hold ids only, so they outlive an erasure. */
-export type Fact = z.infer<typeof factSchema>;
-
-const accessChangeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('staffChanged'), teamId: id, userId: id, joined: z.boolean() }),
   z.object({ kind: z.literal('playerMoved'), playerId: id, teamId: id }),
   z.object({ kind: z.literal('roleChanged'), userId: id, role: userSchema.shape.role }),
   z.object({ kind: z.literal('passwordEnded'), userId: id, passwordId: id }),
 ]);
 
-/** A change to who may do what. Unlike a fact, it gives way to a later one. */
-export type AccessChange = z.infer<typeof accessChangeSchema>;
+/** Something that no backup may undo. Facts hold ids only, so they outlive an erasure. */
+export type Fact = z.infer<typeof factSchema>;
 
-/** Version 0.1.0 writes only `facts`, and refuses new kinds of them but passes over new keys. */
+/** Version 0.1.0's lines have no time. */
 const lineSchema = z.object({
   programId: id,
   at: z.number().default(0),
   facts: z.array(factSchema),
-  access: z.array(accessChangeSchema).default([]),
 });
 
-type Notes = Pick<z.infer<typeof lineSchema>, 'facts' | 'access'>;
-
-const noted = new WeakMap<Transaction, Notes>();
-
-function notesOf(tx: Transaction): Notes {
-  const notes = noted.get(tx) ?? { facts: [], access: [] };
-  noted.set(tx, notes);
-  return notes;
-}
+const noted = new WeakMap<Transaction, Fact[]>();
 
 const journalFile = ({ dataFolder }: Settings): string => join(dataFolder, 'journal.jsonl');
 
 export function noteInJournal(tx: Transaction, fact: Fact): void {
-  notesOf(tx).facts.push(fact);
-}
-
-export function noteAccessChange(tx: Transaction, change: AccessChange): void {
-  notesOf(tx).access.push(change);
+  const facts = noted.get(tx) ?? [];
+  facts.push(fact);
+  noted.set(tx, facts);
 }
 
 /** Runs just before the commit, so that the database never holds a fact that the journal lacks. */
 export async function saveJournal(settings: Settings, tx: Transaction): Promise<void> {
-  const notes = noted.get(tx);
-  if (!notes) return;
+  const facts = noted.get(tx);
+  if (!facts) return;
   const isNew = !existsSync(journalFile(settings));
   const file = await open(journalFile(settings), 'a', 0o600);
   try {
     // The line break comes first, which keeps this line apart from one that a crash cut short.
-    await file.appendFile(`\n${JSON.stringify({ programId: tx.programId, at: tx.now, ...notes })}`);
+    await file.appendFile(`\n${JSON.stringify({ programId: tx.programId, at: tx.now, facts })}`);
     await file.datasync();
   } finally {
     await file.close();
@@ -89,15 +72,12 @@ function parseLine(line: string): z.infer<typeof lineSchema>[] {
 }
 
 /** In order of time, since the file may be several servers' journals joined. */
-export async function readJournal(settings: Settings, programId: string): Promise<Notes> {
+export async function readJournal(settings: Settings, programId: string): Promise<Fact[]> {
   const file = journalFile(settings);
   const lines = (existsSync(file) ? await readFile(file, 'utf8') : '')
     .split('\n')
     .flatMap(parseLine)
     .filter((line) => line.programId === programId)
     .sort((a, b) => a.at - b.at);
-  return {
-    facts: lines.flatMap(({ facts }) => facts),
-    access: lines.flatMap(({ access }) => access),
-  };
+  return lines.flatMap(({ facts }) => facts);
 }

@@ -5,22 +5,22 @@ import { hashOf } from '../accounts/tokens';
 import { relocate } from '../admin/teams';
 import type { Transaction } from '../ledger/transaction';
 import { withdrawNewsOfLostPlayers } from '../notifications/withdraw';
-import type { AccessChange } from './journal';
+import type { Fact } from './journal';
 
-type ChangeOf<Kind extends AccessChange['kind']> = Extract<AccessChange, { kind: Kind }>;
+type FactOf<Kind extends Fact['kind']> = Extract<Fact, { kind: Kind }>;
 
-/** The last change of this kind to each subject. */
-function latest<Kind extends AccessChange['kind']>(
-  changes: AccessChange[],
+/** The last fact of this kind about each subject. */
+function latest<Kind extends Fact['kind']>(
+  facts: Fact[],
   kind: Kind,
-  subjectOf: (change: ChangeOf<Kind>) => string,
-): ChangeOf<Kind>[] {
-  const ofKind = changes.filter((change): change is ChangeOf<Kind> => change.kind === kind);
-  return [...new Map(ofKind.map((change) => [subjectOf(change), change])).values()];
+  subjectOf: (fact: FactOf<Kind>) => string,
+): FactOf<Kind>[] {
+  const ofKind = facts.filter((fact): fact is FactOf<Kind> => fact.kind === kind);
+  return [...new Map(ofKind.map((fact) => [subjectOf(fact), fact])).values()];
 }
 
-async function takeOffTeams(tx: Transaction, changes: AccessChange[]): Promise<void> {
-  const places = latest(changes, 'staffChanged', ({ teamId, userId }) => teamId + userId);
+async function takeOffTeams(tx: Transaction, facts: Fact[]): Promise<void> {
+  const places = latest(facts, 'staffChanged', ({ teamId, userId }) => teamId + userId);
   for (const { teamId, userId } of places.filter(({ joined }) => !joined)) {
     const team = await tx.read((rows) => rows.get('teams', teamId));
     if (!team?.coachIds.includes(userId)) continue;
@@ -29,9 +29,9 @@ async function takeOffTeams(tx: Transaction, changes: AccessChange[]): Promise<v
   }
 }
 
-async function movePlayers(tx: Transaction, changes: AccessChange[]): Promise<string[]> {
+async function movePlayers(tx: Transaction, facts: Fact[]): Promise<string[]> {
   const advice: string[] = [];
-  for (const { playerId, teamId } of latest(changes, 'playerMoved', (move) => move.playerId)) {
+  for (const { playerId, teamId } of latest(facts, 'playerMoved', (move) => move.playerId)) {
     const player = await tx.read((rows) => rows.get('players', playerId));
     if (!player) continue;
     let team = await tx.read((rows) => rows.get('teams', teamId));
@@ -46,8 +46,8 @@ async function movePlayers(tx: Transaction, changes: AccessChange[]): Promise<st
   return advice;
 }
 
-async function demoteAdmins(tx: Transaction, changes: AccessChange[]): Promise<string[]> {
-  for (const { userId, role } of latest(changes, 'roleChanged', (change) => change.userId)) {
+async function demoteAdmins(tx: Transaction, facts: Fact[]): Promise<string[]> {
+  for (const { userId, role } of latest(facts, 'roleChanged', (fact) => fact.userId)) {
     const user = await tx.read((rows) => rows.get('users', userId));
     if (user?.role === 'admin' && role !== 'admin')
       tx.put({ table: 'users', row: { ...user, role } });
@@ -59,9 +59,9 @@ async function demoteAdmins(tx: Transaction, changes: AccessChange[]): Promise<s
   );
 }
 
-async function endPasswords(tx: Transaction, changes: AccessChange[]): Promise<string[]> {
+async function endPasswords(tx: Transaction, facts: Fact[]): Promise<string[]> {
   const advice: string[] = [];
-  for (const { userId, passwordId } of latest(changes, 'passwordEnded', (end) => end.passwordId)) {
+  for (const { userId, passwordId } of latest(facts, 'passwordEnded', (end) => end.passwordId)) {
     const account = await findAccount(tx.db, 'userId', userId);
     if (!account?.passwordHash || hashOf(account.passwordHash) !== passwordId) continue;
     await setPasswordHash(tx.db, account, null);
@@ -77,12 +77,9 @@ async function endPasswords(tx: Transaction, changes: AccessChange[]): Promise<s
  * Leaves each coach what they had both in the backup and at the journal's end, and returns what
  * the operator must put right. It grants nothing, as the journal may hold a change that failed.
  */
-export async function withdrawLostAccess(
-  tx: Transaction,
-  changes: AccessChange[],
-): Promise<string[]> {
-  await takeOffTeams(tx, changes);
-  const advice = [...(await movePlayers(tx, changes)), ...(await demoteAdmins(tx, changes))];
+export async function withdrawLostAccess(tx: Transaction, facts: Fact[]): Promise<string[]> {
+  await takeOffTeams(tx, facts);
+  const advice = [...(await movePlayers(tx, facts)), ...(await demoteAdmins(tx, facts))];
   await withdrawNewsOfLostPlayers(tx);
-  return [...advice, ...(await endPasswords(tx, changes))];
+  return [...advice, ...(await endPasswords(tx, facts))];
 }
