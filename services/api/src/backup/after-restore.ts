@@ -35,8 +35,9 @@ export async function afterRestore(services: Services): Promise<string[]> {
     await db.deleteFrom(table).execute();
   }
   for (const programId of await allProgramIds(db)) {
-    const facts = await readJournal(settings, programId);
+    const { facts, endsAt } = await readJournal(settings, programId);
     await write(services, programId, async (tx) => {
+      tx.ledger.journalledAt = Math.max(tx.ledger.journalledAt, endsAt);
       for (const fact of facts) await reapply(tx, fact);
       for (const fact of facts) {
         if (fact.kind === 'linkReplaced') await dropReplacedLink(tx, fact.matchId);

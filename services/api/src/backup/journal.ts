@@ -48,11 +48,13 @@ export function noteInJournal(tx: Transaction, fact: Fact): void {
 export async function saveJournal(settings: Settings, tx: Transaction): Promise<void> {
   const facts = noted.get(tx);
   if (!facts) return;
+  // Lines are read in order of time, and a clock can step back or lag another server's.
+  const at = (tx.ledger.journalledAt = Math.max(tx.now, tx.ledger.journalledAt + 1));
   const isNew = !existsSync(journalFile(settings));
   const file = await open(journalFile(settings), 'a', 0o600);
   try {
     // The line break comes first, which keeps this line apart from one that a crash cut short.
-    await file.appendFile(`\n${JSON.stringify({ programId: tx.programId, at: tx.now, facts })}`);
+    await file.appendFile(`\n${JSON.stringify({ programId: tx.programId, at, facts })}`);
     await file.datasync();
   } finally {
     await file.close();
@@ -72,12 +74,15 @@ function parseLine(line: string): z.infer<typeof lineSchema>[] {
 }
 
 /** In order of time, since the file may be several servers' journals joined. */
-export async function readJournal(settings: Settings, programId: string): Promise<Fact[]> {
+export async function readJournal(
+  settings: Settings,
+  programId: string,
+): Promise<{ facts: Fact[]; endsAt: number }> {
   const file = journalFile(settings);
   const lines = (existsSync(file) ? await readFile(file, 'utf8') : '')
     .split('\n')
     .flatMap(parseLine)
     .filter((line) => line.programId === programId)
     .sort((a, b) => a.at - b.at);
-  return lines.flatMap(({ facts }) => facts);
+  return { facts: lines.flatMap(({ facts }) => facts), endsAt: lines.at(-1)?.at ?? 0 };
 }

@@ -138,6 +138,23 @@ test("the latest change counts when several servers' journals are joined out of 
   expect(await isAdmin(jo)).toBe(false);
 });
 
+test.for(['with', 'without'])(
+  'the latest change counts when the clock steps back, %s a restore in between',
+  async (between) => {
+    const [restoreEarly, restore] = [await backUp(club), await backUp(club)];
+    club.clock.time += 3_600_000;
+    await setStaff([club.admin]);
+    await setStaff([club.admin, jo]);
+    club.clock.time -= 1_800_000;
+    if (between === 'with') await restoreEarly();
+    await setStaff([club.admin]);
+
+    await restore();
+
+    expect(await hearsOfKit(jo)).toBe(false);
+  },
+);
+
 test('a restore makes nobody an admin, and says so when that leaves none', async () => {
   const restore = await backUp(club);
   await setRole(jo, 'admin');

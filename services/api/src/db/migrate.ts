@@ -6,6 +6,7 @@ import { createMatches } from './migrations/0004-matches';
 import { createEvaluations } from './migrations/0005-evaluations';
 import { createPathway } from './migrations/0006-pathway';
 import { moveViewResets } from './migrations/0007-view-resets';
+import { addJournalTime } from './migrations/0008-journal-time';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { untyped } from './schema';
@@ -19,6 +20,7 @@ const migrations: Migration[] = [
   createEvaluations,
   createPathway,
   moveViewResets,
+  addJournalTime,
 ];
 
 const MIGRATION_LOCK = 1823;

@@ -24,6 +24,7 @@ export type Schema = { [Name in TableName]: Synced<Name> } & {
     restoredAt: number | null;
     counter: number;
     latestStamp: number;
+    journalledAt: number;
     tableSeqs: string;
   };
   /** The counter at which what a user may see last changed. */

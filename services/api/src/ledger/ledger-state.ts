@@ -11,6 +11,8 @@ export interface LedgerState {
   restoredAt: number | null;
   counter: number;
   latestStamp: number;
+  /** The time on the program's last line in the journal, whichever server wrote it. */
+  journalledAt: number;
   /** The counter at each table's last change, which lets a pull skip most tables. */
   tableSeqs: Partial<Record<TableName, number>>;
 }
@@ -31,7 +33,7 @@ function decode<Stored extends Schema['ledgers']>([record]: Stored[]): Omit<Stor
 export async function createLedger(db: Db, programId: string, epoch: string): Promise<void> {
   await db
     .insertInto('ledgers')
-    .values({ programId, epoch, counter: 0, latestStamp: 0, tableSeqs: '{}' })
+    .values({ programId, epoch, counter: 0, latestStamp: 0, journalledAt: 0, tableSeqs: '{}' })
     .execute();
 }
 
