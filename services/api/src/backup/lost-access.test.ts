@@ -112,6 +112,30 @@ test.for(['before', 'after'])(
   },
 );
 
+test.for(['before', 'after'])(
+  'a player whom the backup lacks is handed back into their new team, made %s it',
+  async (when) => {
+    const sam = await club.addCoach('Sam Okoro');
+    const early = when === 'after' && (await backUp(club));
+    const teamId = await club.addTeam('Seniors', [club.admin]);
+    const restore = early || (await backUp(club));
+    const noor = await club.addPlayer('Noor Haddad');
+    await openWindow(club, noor, [jo, sam]);
+    const stalePhone = await TestPhone.of(club, jo);
+    await send('POST', 'admin/players/move', club.admin, { playerIds: [noor], teamId });
+
+    await restore();
+    stalePhone.coach = await club.signIn(jo);
+    await stalePhone.sync();
+
+    expect(await club.read((rows) => rows.get('players', noor))).toMatchObject({ teamId });
+    expect(await club.read((rows) => rows.under('windows', noor))).toHaveLength(1);
+    for (const { rows } of [stalePhone, await TestPhone.of(club, await club.signIn(sam))]) {
+      expect(JSON.stringify([rows.all('players'), rows.all('notifications')])).not.toMatch('Noor');
+    }
+  },
+);
+
 test('access that was taken and given again before the backup is kept', async () => {
   await choosePassword(jo);
   await changePassword(jo);

@@ -5,6 +5,8 @@ import { hashOf } from '../accounts/tokens';
 import { relocate } from '../admin/teams';
 import type { Transaction } from '../ledger/transaction';
 import { withdrawNewsOfLostPlayers } from '../notifications/withdraw';
+import { refuseIfErased } from '../sync/absent-rows';
+import { awaitMove } from './awaited-moves';
 import type { Fact } from './journal';
 
 type FactOf<Kind extends Fact['kind']> = Extract<Fact, { kind: Kind }>;
@@ -32,16 +34,18 @@ async function takeOffTeams(tx: Transaction, facts: Fact[]): Promise<void> {
 async function movePlayers(tx: Transaction, facts: Fact[]): Promise<string[]> {
   const advice: string[] = [];
   for (const { playerId, teamId } of latest(facts, 'playerMoved', (move) => move.playerId)) {
-    const player = await tx.read((rows) => rows.get('players', playerId));
-    if (!player) continue;
+    if (await refuseIfErased(tx, { table: 'players', id: playerId })) continue;
     let team = await tx.read((rows) => rows.get('teams', teamId));
     if (!team) {
       const name = `Team ${teamId.slice(0, 8)}`;
       team = { id: teamId, name, coachIds: [], format: defaultMatchFormat };
       tx.put({ table: 'teams', row: team });
+      await tx.flush();
       advice.push(`"${name}" stands in for a team made after the backup. Name it and staff it.`);
     }
-    await relocate(tx, player, team);
+    const player = await tx.read((rows) => rows.get('players', playerId));
+    if (player) await relocate(tx, player, team);
+    else await awaitMove(tx, playerId, teamId);
   }
   return advice;
 }

@@ -7,6 +7,7 @@ import { createEvaluations } from './migrations/0005-evaluations';
 import { createPathway } from './migrations/0006-pathway';
 import { moveViewResets } from './migrations/0007-view-resets';
 import { addJournalTime } from './migrations/0008-journal-time';
+import { createAwaitedMoves } from './migrations/0009-awaited-moves';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { untyped } from './schema';
@@ -21,6 +22,7 @@ const migrations: Migration[] = [
   createPathway,
   moveViewResets,
   addJournalTime,
+  createAwaitedMoves,
 ];
 
 const MIGRATION_LOCK = 1823;

@@ -40,6 +40,8 @@ export type Schema = { [Name in TableName]: Synced<Name> } & {
   absentRows: { programId: string; tableName: TableName; id: string; code: RefusalCode };
   /** Live links that must never work again. */
   replacedLinks: { programId: string; matchId: string; slug: string; replacedBy: string };
+  /** The teams of moved players whom a restored backup lacked, for when a phone hands them back. */
+  awaitedMoves: { programId: string; playerId: string; teamId: string };
   accounts: { userId: string; programId: string; email: string; passwordHash: string | null };
   signIns: {
     tokenHash: string;
