@@ -5,21 +5,11 @@ import type { Database } from '../db/open-database';
 import { prepared } from '../db/prepared';
 import type { AnyRecord, Db } from '../db/schema';
 import type { CoachLedger, LedgerState } from '../ledger/ledger-state';
-import {
-  rowFor,
-  seqOf,
-  shareOfTeams,
-  visibleRows,
-  type Query,
-  type Start,
-  type Viewer,
-} from './visibility';
+import { startFor } from './search-start';
+import { rowFor, seqOf, visibleRows, type Query, type Start, type Viewer } from './visibility';
 
 /** A first page with this many rows ends after Home's tables, so Home need not wait. */
 const ENOUGH_FOR_HOME = 300;
-
-/** Reading this many changes costs less than working out a cheaper way. */
-const FEW_CHANGES = 25;
 
 export interface SeqRange {
   after: number;
@@ -63,18 +53,6 @@ const selectNewest = prepared(
       .$castTo<AnyRecord>(),
 );
 
-/** The cheaper way to fill a page. One team's coach should not pay for the rest of a large club. */
-async function startFor(
-  { db, pool }: Database,
-  { viewer, ledger, cursor, pageSize }: PullRequest,
-): Promise<Start> {
-  const changes = ledger.counter - (cursor?.since ?? 0);
-  // PostgreSQL keeps statistics, and chooses for itself.
-  if (pool || changes <= FEW_CHANGES) return 'changes';
-  const share = await shareOfTeams(db, viewer);
-  return share * ledger.counter < Math.min(changes, pageSize / share) ? 'teams' : 'changes';
-}
-
 /** The device's cursor, or null where it must start afresh. */
 export function usableCursor(cursor: Cursor | null, ledger: CoachLedger): Cursor | null {
   if (!cursor) return null;
@@ -88,7 +66,8 @@ export async function pull(database: Database, request: PullRequest): Promise<Pu
   const { viewer, ledger, cursor, pageSize, ownWrites } = request;
   const since = cursor?.since ?? 0;
   const first: Page = cursor?.page ?? { upTo: ledger.counter, table: 'programs', below: null };
-  const start = await startFor(database, request);
+  const search = { since, counter: ledger.counter };
+  const start = await startFor(database, viewer, { ...search, limit: pageSize });
   const rows: Partial<Record<TableName, Row[]>> = {};
   const pulled = { rows: rows as RowsByTable, fresh: cursor === null };
 
@@ -105,14 +84,10 @@ export async function pull(database: Database, request: PullRequest): Promise<Pu
   };
 
   const countFrom = async (page: Page): Promise<number> => {
+    const countStart = await startFor(database, viewer, search);
     let sum = 0;
     for (const table of changedFrom(page.table)) {
-      const { count } = await unreadRows(
-        db,
-        unread(table, page),
-        table,
-        since === 0 ? 'teams' : start,
-      )
+      const { count } = await unreadRows(db, unread(table, page), table, countStart)
         .select(({ fn }) => fn.countAll<number>().as('count'))
         .executeTakeFirstOrThrow();
       sum += count;

@@ -1,9 +1,10 @@
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
+import type { Database } from '../db/open-database';
 import { decodeRow } from '../db/row-codec';
-import type { Db } from '../db/schema';
 import { write } from '../ledger/ledger';
 import { Workspace } from '../ledger/workspace';
 import type { Services } from '../services';
+import { startFor } from './search-start';
 import { holding, visibleRows, type Viewer } from './visibility';
 
 /** Once a window closes, its scores go to the lead and to the raters who submitted. */
@@ -19,8 +20,14 @@ function mayRead(window: EvaluationWindow, { userId, blindWindowIds }: Viewer): 
 }
 
 /** The windows that changed after `since` and whose scores the viewer is now owed. */
-export async function windowsToReveal(db: Db, viewer: Viewer, since: number): Promise<string[]> {
-  const records = await visibleRows(db, 'windows', viewer, since, since === 0 ? 'teams' : 'changes')
+export async function windowsToReveal(
+  database: Database,
+  viewer: Viewer,
+  since: number,
+  counter: number,
+): Promise<string[]> {
+  const start = await startFor(database, viewer, { since, counter });
+  const records = await visibleRows(database.db, 'windows', viewer, since, start)
     .where('windows.status', '!=', 'open')
     .where('windows.revealedTo', 'not like', holding(viewer.userId))
     .selectAll('windows')

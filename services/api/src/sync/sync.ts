@@ -42,7 +42,7 @@ async function ledgerAfterReveals(
     const ledger = await readLedgerFor(services.db, viewer);
     const since = usableCursor(cursor, ledger)?.since ?? 0;
     if ((ledger.tableSeqs.windows ?? 0) <= since) return ledger;
-    const owed = await windowsToReveal(services.db, viewer, since);
+    const owed = await windowsToReveal(services, viewer, since, ledger.counter);
     if (owed.length === 0) return ledger;
     await reveal(services, viewer, owed);
   }

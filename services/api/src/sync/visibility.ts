@@ -2,7 +2,6 @@ import type { Row, TableName } from '@gainline/shared/protocol/rows';
 import { tableOf } from '@gainline/shared/protocol/tables';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Coach } from '../accounts/sign-ins';
-import { prepared } from '../db/prepared';
 import { decodeRow } from '../db/row-codec';
 import { untyped, type AnyRecord, type AnySchema, type Db } from '../db/schema';
 
@@ -74,22 +73,6 @@ export function visibleRows(
 ): Query {
   const query = withinOwnTeams(db, table, viewer, start).where(seqOf(table, start), '>', since);
   return narrowings[table]?.(query, viewer) ?? query;
-}
-
-const countTeams = prepared((db, { programId, userId }: Coach) =>
-  db
-    .selectFrom('teams')
-    .select(({ fn }) => [
-      fn.countAll<number>().as('all'),
-      fn.countAll<number>().filterWhere('coachIds', 'like', holding(userId)).as('own'),
-    ])
-    .where('programId', '=', programId),
-);
-
-/** The part of the program's teams that the viewer coaches, from 0 to 1. */
-export async function shareOfTeams(db: Db, { programId, userId }: Coach): Promise<number> {
-  const [teams] = await countTeams(db, { programId, userId });
-  return teams?.own ? teams.own / teams.all : 0;
 }
 
 /** A visible row as the viewer gets it. Drafts go to nobody but their author. */
