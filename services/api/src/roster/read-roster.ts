@@ -40,11 +40,6 @@ function findEntries(sheets: Sheet[], roster: Roster): Entry[] {
     const message = `The sheet ${quote(name)} is left out: only ${quote(sheet.name)} is read. Save it on its own to import it.`;
     roster.notes.push({ row: null, message });
   }
-  if (sheet.lettersInDoubt) {
-    const message =
-      'The file does not name its encoding, so check names with accents. If any letter is wrong, save it as .xlsx or CSV UTF-8.';
-    roster.notes.push({ row: null, message });
-  }
 
   const top = sheet.rows.findIndex(isHeadingRow);
   roster.columns = readHeadings(sheet.rows[top]!, sheet.rows[top - 1]);

@@ -1,4 +1,3 @@
-import { isAscii } from 'node:buffer';
 import { FILE_TOO_LARGE } from '@gainline/shared/admin/squad-import';
 import { MAX_ROSTER_BYTES } from '@gainline/shared/people/roster';
 import chardet from 'chardet';
@@ -13,18 +12,12 @@ const MAX_UNPACKED_BYTES = 10 * 1024 * 1024;
 const MAX_WORKBOOK_CELLS = 5_000_000;
 const ZIP_SIGNATURE = '504b0304';
 const OLD_EXCEL_SIGNATURE = 'd0cf11e0';
-/** Latin code pages that share so many letters with Western European that only chance picks them. */
-const LOOK_ALIKE = /8859-[29]|125[0478]/;
 const SAVE_AGAIN = 'Save it as .xlsx or CSV UTF-8, without a password, and try again.';
 
 export interface Sheet {
   name: string;
   rows: string[][];
-  /** The file is text in a code page, which it has no way to name. */
-  lettersInDoubt?: boolean;
 }
-
-type RawSheet = Omit<Sheet, 'rows'> & { rows: unknown[][] };
 
 /** A fault in the whole file, with a message for the admin. */
 export class UnreadableRoster extends Error {}
@@ -40,11 +33,15 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
     throw new UnreadableRoster(`This is an old .xls or a protected workbook. ${SAVE_AGAIN}`);
   }
   try {
-    const sheets = signature === ZIP_SIGNATURE ? await readXlsx(bytes) : [readText(bytes)];
-    if (sheets.some(({ rows }) => rows.length > MAX_ROWS)) {
+    const sheets =
+      signature === ZIP_SIGNATURE ? await readXlsx(bytes) : [{ sheet: '', data: readText(bytes) }];
+    if (sheets.some(({ data }) => data.length > MAX_ROWS)) {
       throw new UnreadableRoster('The file has more than the limit of 5,000 rows.');
     }
-    return sheets.map((sheet) => ({ ...sheet, rows: sheet.rows.map((row) => row.map(tidy)) }));
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => row.map(tidy)),
+    }));
   } catch (cause) {
     if (cause instanceof UnreadableRoster) throw cause;
     const message =
@@ -55,12 +52,11 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   }
 }
 
-function readText(bytes: Uint8Array): RawSheet {
-  const encoding = chardet.analyse(bytes).find(({ name }) => !LOOK_ALIKE.test(name))?.name;
-  const text = iconv.decode(Buffer.from(bytes), encoding as iconv.Encoding);
+function readText(bytes: Uint8Array): unknown[][] {
+  const text = iconv.decode(Buffer.from(bytes), chardet.detect(bytes) as iconv.Encoding);
   // Papa Parse is the better judge of a separator, and csv-parse of quotes and line ends.
   const { delimiter } = Papa.parse(belowTitle(text), { preview: 1, skipEmptyLines: 'greedy' }).meta;
-  const rows = parse(text, {
+  return parse(text, {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
@@ -68,7 +64,6 @@ function readText(bytes: Uint8Array): RawSheet {
     trim: true,
     to: MAX_ROWS + 1,
   });
-  return { name: '', rows, lettersInDoubt: !isAscii(bytes) && !encoding?.startsWith('UTF') };
 }
 
 /** A title above the headings has no separators to judge by. */
@@ -76,7 +71,7 @@ function belowTitle(text: string): string {
   return text.slice(Math.max(0, text.search(/^.*(of\s+birth|birth|\bborn\b|\bd\W?o\W?b\b)/im)));
 }
 
-async function readXlsx(bytes: Uint8Array): Promise<RawSheet[]> {
+async function readXlsx(bytes: Uint8Array): Promise<{ sheet: string; data: unknown[][] }[]> {
   const tooLarge = new UnreadableRoster(
     'The workbook is too large (the limits are 10 MB unpacked and 5 million cells). Copy the squad list into a new one.',
   );
@@ -90,8 +85,7 @@ async function readXlsx(bytes: Uint8Array): Promise<RawSheet[]> {
   });
   const cells = Object.values(parts).reduce((total, part) => total + gridSize(strFromU8(part)), 0);
   if (cells > MAX_WORKBOOK_CELLS) throw tooLarge;
-  const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
-  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
+  return readWorkbook(new Uint8Array(bytes).buffer);
 }
 
 /** The reader fills in every cell up to the furthest one, so a tiny file can ask for billions. */
