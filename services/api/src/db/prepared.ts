@@ -1,5 +1,5 @@
 import { entryOf } from '@gainline/shared/collections/group-by';
-import { sql, type Compilable, type CompiledQuery } from 'kysely';
+import { CompiledQuery, sql, type Compilable } from 'kysely';
 import type { Db } from './schema';
 
 /** Lists can have any length, so the number of forms that a query takes needs a bound. */
@@ -13,9 +13,20 @@ class Slot {
   constructor(readonly index: number) {}
 }
 
+/** Shared by all forms, since one long insert has thousands. */
+const slots: Slot[] = [];
+
+/** A compiled query without its syntax tree, which is most of its size. */
+type Form = Pick<CompiledQuery, 'sql' | 'parameters'>;
+
+const formOf = ({ sql, parameters }: CompiledQuery): Form => ({ sql, parameters });
+
 function slotsFor<Values extends object>(values: Values): Values {
   let count = 0;
-  const next = (): Slot => new Slot(count++);
+  const next = (): Slot => {
+    const index = count++;
+    return (slots[index] ??= new Slot(index));
+  };
   return Object.fromEntries(
     Object.entries(values).map(([name, value]) => [
       name,
@@ -32,18 +43,18 @@ function slotsFor<Values extends object>(values: Values): Values {
 export function prepared<Values extends object, Variant extends string[], Result>(
   build: (db: Db, values: Values, ...variant: Variant) => Compilable<Result>,
 ): (db: Db, values: Values, ...variant: Variant) => Promise<Result[]> {
-  const forms = new Map<string, CompiledQuery<Result>>();
+  const forms = new Map<string, Form>();
   return async (db, values, ...variant) => {
     const dialect = placeholder.compile(db).sql;
     const shape = Object.entries(values).map(([name, value]) =>
       Array.isArray(value) ? `${name}[${value.length}]` : name,
     );
     if (forms.size > FORMS_KEPT) forms.clear();
-    const query = entryOf(forms, `${dialect} ${variant} ${shape}`, () =>
-      build(db, slotsFor(values), ...variant).compile(),
+    const form = entryOf(forms, `${dialect} ${variant} ${shape}`, () =>
+      formOf(build(db, slotsFor(values), ...variant).compile()),
     );
     const given = ([] as unknown[]).concat(...Object.values(values));
-    const parameters = query.parameters.map((it) => (it instanceof Slot ? given[it.index] : it));
-    return (await db.executeQuery<Result>({ ...query, parameters })).rows;
+    const parameters = form.parameters.map((it) => (it instanceof Slot ? given[it.index] : it));
+    return (await db.executeQuery<Result>(CompiledQuery.raw(form.sql, parameters))).rows;
   };
 }
