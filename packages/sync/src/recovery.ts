@@ -24,6 +24,19 @@ function isOwnWork({ table, row }: TableRow, userId: string): boolean {
 }
 
 /**
+ * A kill can leave a row stored without its parent, whose insert is then still in the outbox.
+ * Handed back first, the row could hold up that insert for good. Its own tap is there too.
+ */
+function awaitsOwnParent(rows: RowReader, outbox: Entry[], work: TableRow): boolean {
+  const parent = parentOf(work.table, work.row);
+  if (!parent || rows.get(parent.table, parent.id)) return false;
+  return outbox.some(
+    ({ table, op, payload }) =>
+      table === parent.table && op === 'insert' && payload.id === parent.id,
+  );
+}
+
+/**
  * One user's work, with the rows that it and the outbox need, in an order in which a restored
  * server can take it back. `rows` holds the server's rows alone.
  */
@@ -52,6 +65,8 @@ export function workToRecover(rows: RowReader, userId: string, outbox: Entry[]):
     if (!restore) return [];
     const ofTable = rows.all(table).filter((row) => chosen.has(row));
     if (history) ofTable.sort((a, b) => history.dateOf(a, rows) - history.dateOf(b, rows));
-    return ofTable.map((row) => tableRow(table, row));
+    return ofTable
+      .map((row) => tableRow(table, row))
+      .filter((work) => !awaitsOwnParent(rows, outbox, work));
   });
 }

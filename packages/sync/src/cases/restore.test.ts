@@ -3,7 +3,8 @@ import { erasePlayer } from '@gainline/api/admin/erase-player';
 import { afterRestore } from '@gainline/api/backup/after-restore';
 import { connectSqlite } from '@gainline/api/db/open-database';
 import { write } from '@gainline/api/ledger/ledger';
-import { closeWindows } from '@gainline/shared/evaluation/window-commands';
+import { termsFor } from '@gainline/api/testing/evaluation-steps';
+import { closeWindows, openWindow } from '@gainline/shared/evaluation/window-commands';
 import { recordScore } from '@gainline/shared/match/live-commands';
 import { matchStateOf } from '@gainline/shared/match/match-state';
 import { pickPlayer } from '@gainline/shared/match/setup-commands';
@@ -72,4 +73,24 @@ test('a lost seal comes back as recorded, and a score made meanwhile does not co
     setAside: { reason: 'afterSeal' },
   });
   expect(jo.rows.get('windows', id).submittedBy).toEqual([lead.coach.userId]);
+});
+
+test('rows that were stored without their parents do not hold those parents back', async () => {
+  const { club, alex, shirts } = await MatchDay.open();
+  const restore = backUp(club);
+  const id = randomUUID();
+  await alex.tap(openWindow({ id, playerId: shirts[7], ...termsFor(club, [alex.coach]) }));
+  await alex.tap(submit(id, 4));
+  await alex.tap(addEvent(club, randomUUID(), 'match'));
+  alex.storage.before = (call, [key]) => {
+    if (call === 'set' && /cache\/(windows|events)/.test(key)) throw new Error('Killed');
+  };
+  await alex.sync();
+  alex.storage.before = () => {};
+  await alex.restart();
+  await restore(alex);
+  await alex.sync();
+
+  expect(alex.engine.status.pending).toBe(0);
+  expect((await storedScore(alex, id)).submission.sheet.comment).toBe('A 4 all round');
 });
