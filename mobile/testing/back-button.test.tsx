@@ -2,10 +2,14 @@ import { signInToSmallClub } from './small-club';
 import { join } from 'node:path';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { signOut } from '@/lib/session';
 
-/** What Android's back button and an iOS swipe both come to. */
-const goBack = () => act(() => router.back());
+/** The event of Android's back button, or what an iOS swipe comes to. */
+const goBack = () =>
+  act(() =>
+    Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : router.back(),
+  );
 
 beforeAll(signInToSmallClub);
 afterAll(() => {
