@@ -3,7 +3,7 @@ import type { Player } from '@gainline/shared/people/player';
 import { setGoalStatus } from '@gainline/shared/progress/development-commands';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { DoubleTapShield } from '@/components/match/command/double-tap-shield';
+import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import { dateInBrief } from '@/components/progress/dates';
 import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Button } from '@/components/ui/button';

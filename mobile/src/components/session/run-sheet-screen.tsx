@@ -11,7 +11,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MissingEvent } from '@/components/calendar/missing-event';
-import { DoubleTapShield } from '@/components/match/command/double-tap-shield';
+import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';

@@ -8,7 +8,7 @@ import { HStack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { useMatchNow } from '@/hooks/match/use-match-now';
 import { useTap } from '@/hooks/match/use-tap';
-import { DoubleTapShield } from './double-tap-shield';
+import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import type { PanelProps } from './panel';
 import { ShirtGrid } from './shirt-grid';
 

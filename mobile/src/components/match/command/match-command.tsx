@@ -8,7 +8,7 @@ import type { MatchProps } from '../match-route';
 import { CardSheet } from './card-sheet';
 import { ClockSheet, EndMatchSheet } from './clock-sheet';
 import { CorrectClockSheet } from './correct-clock-sheet';
-import { DoubleTapShield } from './double-tap-shield';
+import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import { FullTimePanel } from './full-time-panel';
 import { LatestPlayBar } from './latest-play-bar';
 import { LiveLinkSheet } from './live-link-sheet';
