@@ -2,6 +2,7 @@
 // gestures, and renders a Pressable again at each touch. That was most of the cost of a screen.
 import type { CSSProperties, HTMLAttributes, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { onPlainTap } from './plain-tap';
 import type { BoxProps, TouchableProps, WordsProps } from './primitive-props';
 import './primitives.css';
 
@@ -46,6 +47,7 @@ export function Touchable({
       role={role}
       disabled={disabled}
       onClick={() => onPress()}
+      onTouchEnd={disabled ? undefined : onPlainTap(onPress)}
       {...attributesOf('box touchable', rest)}
     />
   );
