@@ -1,13 +1,10 @@
-import { foldMatch, type MatchState } from '@gainline/shared/match/match-state';
-import { formatOf } from '@gainline/shared/match/match';
-import { useRow, useRows, useRowsUnder } from '../store/use-rows';
+import { matchStateOf, type MatchState } from '@gainline/shared/match/match-state';
+import { useFromEngine } from '../store/use-engine';
+import { useRow } from '../store/use-rows';
 
 /** Undefined for an event that is no match. */
 export function useMatchSummary(eventId: string): (MatchState & { opponent: string }) | undefined {
   const match = useRow('matches', eventId);
-  const actions = useRowsUnder('matchActions', eventId);
-  const rows = useRows('teams');
-  if (!match) return undefined;
-  const { sheet, opponent } = match;
-  return { ...foldMatch({ sheet, actions, format: formatOf(rows, match) }), opponent };
+  const state = useFromEngine(({ rows }) => matchStateOf(rows, eventId));
+  return match && state && { ...state, opponent: match.opponent };
 }

@@ -1,5 +1,5 @@
-import { formatOf, type Match } from '@gainline/shared/match/match';
-import { foldMatch, type MatchState } from '@gainline/shared/match/match-state';
+import type { Match } from '@gainline/shared/match/match';
+import { matchStateOf, type MatchState } from '@gainline/shared/match/match-state';
 import type { Player } from '@gainline/shared/people/player';
 import type { Team } from '@gainline/shared/people/team';
 import type { User } from '@gainline/shared/people/user';
@@ -17,11 +17,8 @@ export interface MatchDay {
 export function useMatchDay(matchId: string): MatchDay | undefined {
   const match = useRow('matches', matchId);
   const team = useRow('teams', useRow('events', matchId)?.teamId);
-  const format = useFromEngine(({ rows }) => match && formatOf(rows, match));
-  const actions = useRowsUnder('matchActions', matchId);
+  const state = useFromEngine(({ rows }) => matchStateOf(rows, matchId));
   const players = useRowsUnder('players', team?.id ?? '');
   const coaches = useAllRows('users');
-  if (!match || !team || !format) return undefined;
-  const state = foldMatch({ sheet: match.sheet, format, actions });
-  return { match, team, state, players, coaches };
+  return match && team && state && { match, team, state, players, coaches };
 }

@@ -2,7 +2,7 @@ import type { MatchFormat } from '../people/team';
 import type { RowReader } from '../protocol/rows';
 import { clockBeforeKickOff, readClock, type Clock } from './clock';
 import { followLineup, type Personnel, type Suspension } from './lineup';
-import { formatOf } from './match';
+import { formatOf, type Match } from './match';
 import type { MatchAction } from './match-action';
 import { playsOf } from './plays';
 import type { Score, Side } from './scoring';
@@ -50,11 +50,19 @@ export function foldMatch({ sheet, format, actions }: MatchLog): MatchState {
   };
 }
 
+const lastFolds = new WeakMap<Match, { actions: MatchLog['actions']; state: MatchState }>();
+
+/** The same object until the match changes, so a tap and the screen behind it share one fold. */
 export function matchStateOf(rows: RowReader, matchId: string): MatchState | undefined {
   const match = rows.get('matches', matchId);
   if (!match) return undefined;
   const actions = rows.under('matchActions', matchId);
-  return foldMatch({ sheet: match.sheet, format: formatOf(rows, match), actions });
+  const format = formatOf(rows, match);
+  const last = lastFolds.get(match);
+  if (last?.actions === actions && last.state.format === format) return last.state;
+  const state = foldMatch({ sheet: match.sheet, format, actions });
+  lastFolds.set(match, { actions, state });
+  return state;
 }
 
 const CONVERSION_WINDOW_MS = 120_000;
