@@ -1,7 +1,6 @@
-import { progressOf, scoreOf, workingSheet } from '@gainline/shared/evaluation/my-score';
+import { countScored, progressOf } from '@gainline/shared/evaluation/my-score';
 import { markPillar, type Mark } from '@gainline/shared/evaluation/sheet-edits';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
-import type { RowReader } from '@gainline/shared/protocol/rows';
 import type { Pillar } from '@gainline/shared/standard/pillar';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -9,30 +8,21 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { HStack, VStack } from '@/components/ui/layout';
-import { Pills } from '@/components/ui/pills';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/primitives';
 import { space, target } from '@/constants/metrics';
-import { typography } from '@/constants/typography';
 import { useEditDraft, useFromMySheet } from '@/hooks/evaluation/use-my-sheet';
 import { useEngine, useFromEngine } from '@/hooks/store/use-engine';
-import { useRow, useRows } from '@/hooks/store/use-rows';
+import { useRow } from '@/hooks/store/use-rows';
 import { BandPicker } from './band-picker';
-import { CompareSheet } from './compare-sheet';
 import { ManagedScreen } from './managed-screen';
+import { PillarGuide } from './pillar-guide';
 import { NotObservedToggle } from './small-actions';
 import type { RoundProps } from './subject';
 import { SubmitAllButton } from './submit-all-button';
 import { BLIND_PROMISE, CHANGES_UNSUBMITTED } from './wording';
 
 type Windows = readonly EvaluationWindow[];
-
-function countScored(rows: RowReader, windows: Windows, userId: string, key: string): number {
-  return windows.filter(({ id }) =>
-    Object.hasOwn(workingSheet(scoreOf(rows, id, userId)).pillars, key),
-  ).length;
-}
 
 /** One pillar across the squad. It opens on the first pillar that is not finished. */
 export function RoundByPillar(round: RoundProps): ReactElement | null {
@@ -56,7 +46,15 @@ export function RoundByPillar(round: RoundProps): ReactElement | null {
       title={title}
       windows={windows}
       body="list"
-      pinned={<PillarGuide {...round} pillar={pillar} picked={lastPicked} onTurn={turnTo} />}
+      pinned={
+        <PillarGuide
+          windows={scorable}
+          pillars={pillars}
+          pillar={pillar}
+          picked={lastPicked}
+          onTurn={turnTo}
+        />
+      }
       bottomBar={
         <>
           <Button grow variant="quiet" label="By player" onPress={onSwitch} />
@@ -73,55 +71,6 @@ export function RoundByPillar(round: RoundProps): ReactElement | null {
   );
 }
 
-interface GuideProps extends RoundProps {
-  pillar: Pillar;
-  picked: Mark | undefined;
-  onTurn: (pillarKey: string) => void;
-}
-
-function PillarGuide({ scorable, pillars, pillar, picked, onTurn }: GuideProps): ReactElement {
-  const { userId } = useEngine();
-  const rows = useRows('staffScores');
-  const [comparing, setComparing] = useState(false);
-  const scored = (key: string) => countScored(rows, scorable, userId, key);
-  const band = pillar.bands.find(({ level }) => level === picked);
-  return (
-    <>
-      <Pills
-        label="Pillars"
-        value={pillar.key}
-        onChange={onTurn}
-        options={pillars.map(({ key, name }) => ({
-          value: key,
-          label: name,
-          done: scored(key) === scorable.length,
-        }))}
-      />
-      <Touchable onPress={() => setComparing(true)}>
-        <HStack justify="space-between">
-          <Text variant="strong" numberOfLines={1} style={styles.shrinking}>
-            {band ? `${band.level} · ${band.label}` : pillar.name}
-          </Text>
-          <Text variant="label" color="brand">
-            Compare bands
-          </Text>
-        </HStack>
-        <Text variant="caption" numberOfLines={DESCRIPTOR_LINES} style={styles.descriptor}>
-          {band?.descriptor ??
-            `Tap a band for each player, and its descriptor shows here. ${BLIND_PROMISE}.`}
-        </Text>
-      </Touchable>
-      <HStack gap="ms">
-        <VStack grow>
-          <ProgressBar label={pillar.name} value={scored(pillar.key)} max={scorable.length} />
-        </VStack>
-        <Text variant="overline">{`${scored(pillar.key)} of ${scorable.length} scored`}</Text>
-      </HStack>
-      {comparing && <CompareSheet rubric={pillar} onClose={() => setComparing(false)} />}
-    </>
-  );
-}
-
 interface LineProps {
   pillar: Pillar;
   onPick: (mark: Mark | undefined) => void;
@@ -131,6 +80,7 @@ function SquadList({ windows, ...line }: LineProps & { windows: Windows }): Reac
   return (
     <CardList
       items={windows}
+      firstRows={5}
       keyOf={({ id }) => id}
       renderItem={(window) => <SquadLine window={window} {...line} />}
     />
@@ -170,12 +120,7 @@ function SquadLine({ window, pillar, onPick }: LineProps & { window: EvaluationW
   );
 }
 
-// A fixed height, so that the rows never move under a coach's thumb.
-const DESCRIPTOR_LINES = 3;
-
 const styles = StyleSheet.create({
-  descriptor: { minHeight: DESCRIPTOR_LINES * typography.caption.lineHeight },
-  shrinking: { flexShrink: 1 },
   line: { paddingBottom: space.ms },
   name: { flex: 1, justifyContent: 'center', minHeight: target.min },
 });

@@ -6,6 +6,7 @@ import { dutyOf } from '@gainline/shared/evaluation/workload';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
+import { BelowTheFold } from '@/components/ui/below-the-fold';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { dotted } from '@/components/ui/dotted';
@@ -28,10 +29,15 @@ import { StaffTally } from './staff-tally';
 import type { SubjectProps } from './subject';
 import { BLIND_PROMISE, CHANGES_UNSUBMITTED, closingTime } from './wording';
 
+const CARDS_IN_VIEW = 4;
+
 /** One coach's scores for one player. Each card watches its own pillar. */
 export function ScoringScreen(subject: SubjectProps): ReactElement {
   const { window, player, pillars } = subject;
   const [insist, setInsist] = useState(false);
+  const cards = pillars.map((pillar) => (
+    <PillarScoringCard key={pillar.key} windowId={window.id} pillar={pillar} insist={insist} />
+  ));
   return (
     <ManagedScreen
       title={player.name}
@@ -39,15 +45,16 @@ export function ScoringScreen(subject: SubjectProps): ReactElement {
       pinned={<ScoringStatus {...subject} />}
       bottomBar={<ScoringButtons {...subject} onRefused={() => setInsist(true)} />}
     >
-      {pillars.map((pillar) => (
-        <PillarScoringCard key={pillar.key} windowId={window.id} pillar={pillar} insist={insist} />
-      ))}
-      <Card>
-        <CommentField windowId={window.id} about={OVERALL} label="Overall comment" />
-      </Card>
-      <Card title="Staff">
-        <StaffTally windows={[window]} />
-      </Card>
+      {cards.slice(0, CARDS_IN_VIEW)}
+      <BelowTheFold>
+        {cards.slice(CARDS_IN_VIEW)}
+        <Card>
+          <CommentField windowId={window.id} about={OVERALL} label="Overall comment" />
+        </Card>
+        <Card title="Staff">
+          <StaffTally windows={[window]} />
+        </Card>
+      </BelowTheFold>
     </ManagedScreen>
   );
 }

@@ -1,6 +1,7 @@
 // For the web only.
 import { Navigator } from 'expo-router';
 import {
+  memo,
   startTransition,
   useCallback,
   useEffect,
@@ -39,12 +40,18 @@ function KeptScenes({ state, descriptors, preloadedKeys, wrap }: Props & Routes)
 
   return state.routes
     .filter(({ key }) => visited.includes(key) || preloaded.includes(key))
-    .map(({ key, name }) => {
+    .map((route) => {
+      const { key, name } = route;
       const screen = descriptors[key]?.render();
       return (
-        <Scene key={key} focused={key === focused} visited={visited.includes(key)}>
+        <RestingScene
+          key={key}
+          route={route}
+          focused={key === focused}
+          visited={visited.includes(key)}
+        >
           {wrap ? wrap(name, screen) : screen}
-        </Scene>
+        </RestingScene>
       );
     });
 }
@@ -63,8 +70,21 @@ function usePreloadedKeys(keys: string[] = []): string[] {
   return hasCode ? keys : [];
 }
 
+interface SceneProps {
+  route: unknown;
+  focused: boolean;
+  visited: boolean;
+  children: ReactNode;
+}
+
+/** Every navigation makes every scene's element anew. One that stays out of sight is left be. */
+const RestingScene = memo(
+  Scene,
+  (before, now) => !before.focused && !now.focused && before.route === now.route,
+);
+
 /** A preloaded scene is drawn apart from the page, and joins it at its first visit. */
-function Scene(props: { focused: boolean; visited: boolean; children: ReactNode }): ReactElement {
+function Scene(props: SceneProps): ReactElement {
   const [apart] = useState(() => {
     const element = document.createElement('div');
     element.style.display = 'contents';

@@ -57,31 +57,31 @@ export function TabBar({ state, navigation }: TabBarProps): ReactElement {
   return (
     <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Box role="tablist" aria-label="Sections" style={styles.tabs}>
-        {tabs.map(({ name, label, icon }) => {
-          const active = name === current;
-          const ink = active ? 'text' : 'muted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={active}
-              onPress={() => open(name)}
-              style={styles.tab}
-            >
-              <Icon name={active ? icon : `${icon}-outline`} size={24} color={ink} />
-              <Text
-                variant="small"
-                color={ink}
-                maxFontSizeMultiplier={1.1}
-                style={active && styles.active}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <Touchable
+            key={tab.name}
+            role="tab"
+            aria-selected={tab.name === current}
+            onPress={() => open(tab.name)}
+            style={styles.tab}
+          >
+            <TabFace tab={tab} active={tab.name === current} />
+          </Touchable>
+        ))}
       </Box>
     </Box>
+  );
+}
+
+function TabFace({ tab, active }: { tab: (typeof tabs)[number]; active: boolean }): ReactElement {
+  const ink = active ? 'text' : 'muted';
+  return (
+    <>
+      <Icon name={active ? tab.icon : `${tab.icon}-outline`} size={24} color={ink} />
+      <Text variant="small" color={ink} maxFontSizeMultiplier={1.1} style={active && styles.active}>
+        {tab.label}
+      </Text>
+    </>
   );
 }
 

@@ -11,7 +11,7 @@ import type { Pillar } from '@gainline/shared/standard/pillar';
 import { currentStandard } from '@gainline/shared/standard/standard';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { OnceLoaded } from '@/components/sync/once-loaded';
 import { CardList } from '@/components/ui/card-list';
 import { choicesOf } from '@/components/ui/choice';
@@ -20,7 +20,7 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
-import { Touchable } from '@/components/ui/primitives';
+import { Box, Touchable } from '@/components/ui/primitives';
 import { columnWidth, space, target } from '@/constants/metrics';
 import { useMyTeams } from '@/hooks/players/use-my-teams';
 import { useRows } from '@/hooks/store/use-rows';
@@ -61,14 +61,20 @@ export function SquadGridScreen(): ReactElement {
             />
           )}
           <Pills label="Order" options={orders} value={sortBy} onChange={setSortBy} />
-          <View style={[styles.line, styles.headings]}>
+          <Box style={[styles.line, styles.headings]}>
             <Columns
               name={<Text variant="small">Squad mean</Text>}
               pillars={pillars}
               cell={({ key, name }) => {
                 const mean = squadMean(lines, key)?.toFixed(1) ?? '–';
                 return (
-                  <View accessible role="img" aria-label={`${name}: squad mean ${mean}`}>
+                  <Box
+                    key={key}
+                    style={styles.cell}
+                    accessible
+                    role="img"
+                    aria-label={`${name}: squad mean ${mean}`}
+                  >
                     <Text
                       variant="overline"
                       allowFontScaling={roomy}
@@ -81,11 +87,11 @@ export function SquadGridScreen(): ReactElement {
                     <Text variant="small" align="center" allowFontScaling={roomy}>
                       {mean}
                     </Text>
-                  </View>
+                  </Box>
                 );
               }}
             />
-          </View>
+          </Box>
         </>
       }
     >
@@ -132,10 +138,11 @@ function BandLine({ player, latest, pillars }: GridLine & { pillars: Pillar[] })
           const level = latest?.finalBands[key];
           return (
             <Tile
+              key={key}
               size="xs"
               value={level ?? '–'}
               tone={tones[(level ?? 1) - 1]}
-              style={styles.tile}
+              style={styles.cell}
             />
           );
         }}
@@ -151,12 +158,8 @@ function Columns(props: {
 }) {
   return (
     <>
-      <View style={styles.name}>{props.name}</View>
-      {props.pillars.map((pillar) => (
-        <View key={pillar.key} style={styles.cell}>
-          {props.cell(pillar)}
-        </View>
-      ))}
+      <Box style={styles.name}>{props.name}</Box>
+      {props.pillars.map(props.cell)}
     </>
   );
 }
@@ -167,6 +170,5 @@ const styles = StyleSheet.create({
   headings: { paddingHorizontal: space.md + 1, alignItems: 'flex-end', marginBottom: -space.xs },
   player: { minHeight: target.regular, paddingVertical: space.sm },
   name: { flex: 3.4, maxWidth: 160 },
-  cell: { flex: 1 },
-  tile: { minWidth: 0, marginHorizontal: 1 },
+  cell: { flex: 1, minWidth: 0, marginHorizontal: 1 },
 });

@@ -13,6 +13,8 @@ interface Props<Item> {
   keyOf: (item: Item) => string;
   /** Phones recycle rows, so a row must not keep an item's state in `useState`. */
   renderItem: (item: Item, index: number) => ReactNode;
+  /** How many fill a screen, where rows are tall. */
+  firstRows?: number;
   title?: string;
   /** Starts a new card, with this as its title, wherever it changes from one item to the next. */
   sectionOf?: (item: Item) => string;
@@ -27,6 +29,7 @@ export function CardList<Item>({
   items,
   keyOf,
   renderItem,
+  firstRows,
   title,
   sectionOf,
   header,
@@ -57,6 +60,7 @@ export function CardList<Item>({
   return (
     <VirtualList
       data={items}
+      firstRows={firstRows}
       keyExtractor={keyOf}
       renderItem={renderCell}
       ListHeaderComponent={header ? <Box style={styles.block}>{header}</Box> : null}

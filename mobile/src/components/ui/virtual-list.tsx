@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 /** By default it follows its top row, so a search or a sort would leave it scrolled at random. */
 const staysPut = { disabled: true };
 
-export function VirtualList<Item>(props: FlashListProps<Item>): ReactElement {
+export function VirtualList<Item>({
+  firstRows: _measured,
+  ...props
+}: FlashListProps<Item> & { firstRows?: number }): ReactElement {
   return <FlashList maintainVisibleContentPosition={staysPut} {...props} />;
 }

@@ -11,6 +11,7 @@ const ROWS_AT_ONCE = 8;
 
 interface Props<Item> extends ScrollViewProps {
   data: readonly Item[];
+  firstRows?: number;
   keyExtractor: (item: Item) => string;
   renderItem: (row: { item: Item; index: number }) => ReactNode;
   ListHeaderComponent?: ReactNode;
@@ -24,6 +25,7 @@ interface Props<Item> extends ScrollViewProps {
  */
 export function VirtualList<Item>({
   data,
+  firstRows = ROWS_AT_ONCE,
   keyExtractor,
   renderItem,
   ListHeaderComponent,
@@ -31,7 +33,7 @@ export function VirtualList<Item>({
   ListEmptyComponent,
   ...scrolling
 }: Props<Item>): ReactElement {
-  const [count, setCount] = useState(ROWS_AT_ONCE);
+  const [count, setCount] = useState(firstRows);
 
   const growOnSight = (lookout: HTMLDivElement) => {
     const sight = new IntersectionObserver((entries) => {

@@ -19,6 +19,18 @@ export function workingSheet(score: StaffScore | undefined): ScoreSheet {
   return latest?.sheet ?? blankSheet;
 }
 
+/** In how many of these windows the coach has marked a pillar. */
+export function countScored(
+  rows: RowReader,
+  windows: readonly EvaluationWindow[],
+  coachId: string,
+  pillarKey: string,
+): number {
+  return windows.filter(({ id }) =>
+    Object.hasOwn(workingSheet(scoreOf(rows, id, coachId)).pillars, pillarKey),
+  ).length;
+}
+
 export function sameSheet(one: ScoreSheet, other: ScoreSheet): boolean {
   return (
     one.comment === other.comment &&
