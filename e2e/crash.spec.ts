@@ -2,9 +2,7 @@ import { createRequire } from 'node:module';
 import { proposeGoal } from './support/coach-week';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
 
-const glyphs = createRequire(import.meta.url)(
-  '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json',
-);
+const glyphs = createRequire(import.meta.url)('../mobile/assets/ionicons.json');
 
 /** Runs in the page. Makes Settings fail to draw, by way of an icon that only it has. */
 function breakSettings(glyph) {

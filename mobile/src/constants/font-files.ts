@@ -9,5 +9,5 @@ export const fontFiles = {
   [fonts.regular]: WorkSans_400Regular,
   [fonts.medium]: WorkSans_500Medium,
   [fonts.semibold]: WorkSans_600SemiBold,
-  [fonts.icons]: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
+  [fonts.icons]: require('../../assets/ionicons.ttf'),
 };

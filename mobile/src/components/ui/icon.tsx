@@ -1,10 +1,11 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
 import type { ColorName } from '@/constants/colors';
 import { fonts } from '@/constants/typography';
+import glyphs from '../../../assets/ionicons.json';
 import { Words } from './primitives';
 import { inked, styleFor } from './style-for';
 
+/** `npm run icons -- <name>` adds one. */
 export type IconName = keyof typeof glyphs;
 
 interface Props {
