@@ -1,6 +1,6 @@
 import { coachId, newId, signInWith, teamId } from './signed-in';
 import { join } from 'node:path';
-import { openWindow } from '@gainline/shared/evaluation/window-commands';
+import { openRound, openWindow } from '@gainline/shared/evaluation/window-commands';
 import { writing } from '@gainline/shared/protocol/command';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
 import { saveSession } from '@gainline/shared/schedule/session-commands';
@@ -9,7 +9,14 @@ import { standardId } from '@gainline/shared/standard/standard';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { restoreSession, signOut, useSession } from '@/lib/session';
 
-const ids = { player: newId(), window: newId(), unplanned: newId(), planned: newId() };
+const ids = {
+  player: newId(),
+  window: newId(),
+  teammate: newId(),
+  round: newId(),
+  unplanned: newId(),
+  planned: newId(),
+};
 
 const readingHistory = { historyLoaded: false };
 const downloading = { progress: { received: 500, remaining: 500 } };
@@ -51,6 +58,8 @@ async function signInToClub() {
   for (const command of [
     writing({ table: 'players', op: 'insert', payload: { ...player, id: ids.player } }),
     openWindow({ ...terms, id: ids.window, playerId: ids.player }),
+    writing({ table: 'players', op: 'insert', payload: { ...player, id: ids.teammate } }),
+    openRound({ ...terms, id: ids.round, name: 'Winter round', playerIds: [ids.teammate] }),
     createEvent({ ...training, id: ids.unplanned }),
     createEvent({ ...training, id: ids.planned }),
     saveSession(ids.planned, { title: 'Quick ball', blocks }, 0),
@@ -86,6 +95,7 @@ describe('with the recent rows on the device', () => {
   test.each([
     [/Save session/, `/session/${ids.unplanned}`],
     [/Submit my scores/, `/evaluation/${ids.window}`],
+    [/Next pillar/, `/round/${ids.round}`],
     [/No drills yet/, `/run-sheet/${ids.unplanned}`],
     [/Nothing is planned yet/, `/event/${ids.unplanned}`],
     [/No history yet|not evaluated yet/, `/players/${ids.player}?tab=history`],

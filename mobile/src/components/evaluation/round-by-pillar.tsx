@@ -20,7 +20,7 @@ import { PillarGuide } from './pillar-guide';
 import { NotObservedToggle } from './small-actions';
 import type { RoundProps } from './subject';
 import { SubmitAllButton } from './submit-all-button';
-import { BLIND_PROMISE, CHANGES_UNSUBMITTED } from './wording';
+import { CHANGES_UNSUBMITTED } from './wording';
 
 type Windows = readonly EvaluationWindow[];
 
