@@ -6,11 +6,7 @@ import { FormScroll } from './form-scroll';
 /** The body of a `<Screen body="list">` under pills. Key it by the pill, so each opens at its top. */
 export function PillBody({ children }: { children: ReactNode }): ReactElement {
   return (
-    <FormScroll
-      tabIndex={0}
-
-      contentContainerStyle={styles.body}
-    >
+    <FormScroll tabIndex={0} contentContainerStyle={styles.body}>
       {children}
     </FormScroll>
   );

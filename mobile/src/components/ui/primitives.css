@@ -38,13 +38,6 @@
   -webkit-box-orient: vertical;
 }
 
-/* Not laid out while far from view. The margin leaves room for a shadow or a focus ring. */
-:where(.skippable) {
-  content-visibility: auto;
-  contain-intrinsic-height: auto 100vh;
-  overflow-clip-margin: 8px;
-}
-
 :where(.touchable) {
   touch-action: manipulation;
 }
