@@ -6,7 +6,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,
-
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

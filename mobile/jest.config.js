@@ -5,6 +5,7 @@ function project(platform) {
   return {
     ...preset,
     testMatch: ['<rootDir>/{src,testing}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     cacheDirectory: '<rootDir>/../.cache/jest',
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/native-stand-ins.js'],

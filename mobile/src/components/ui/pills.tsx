@@ -42,6 +42,7 @@ export function Pills<Value extends string | number>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={keepInView}
       style={styles.scroller}
     >
       <Box role="tablist" aria-label={label} style={styles.strip}>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { useSession } from '@/lib/session';
 import { PlayerSignInScreen } from './player-sign-in-screen';
 
@@ -9,11 +9,10 @@ jest.mock('@/api/pathway-sign-in', () => ({
   verifyCode: async () => 'ticket',
 }));
 
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
-testOnAndroid('the back button returns to the e-mail as typed, and only then leaves', async () => {
+test('the back button returns to the e-mail as typed, and only then leaves', async () => {
   useSession.setState({ device: { server: 'https://gainline.example.org' } });
   renderRouter({ index: () => null, 'player-sign-in': PlayerSignInScreen });
   act(() => router.push('/player-sign-in'));

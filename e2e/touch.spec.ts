@@ -1,0 +1,47 @@
+import { openWindowFor } from '@gainline/api/testing/evaluation-steps';
+import { centreOf, fingerOn, swipe } from './support/dragging';
+import { expect, test } from './support/fixtures';
+import { button } from './support/labelled';
+import { band } from './support/scoring';
+
+test('a finger acts once however long it rests, and not at all when it scrolls', async ({
+  club,
+  phoneOf,
+}) => {
+  const windowId = await openWindowFor(club, 'Noor Haddad', [club.admin]);
+  const page = await phoneOf(club.admin, `/evaluation/${windowId}`);
+  const finger = await fingerOn(page);
+
+  // Acting on both the touch and its click would open the details and close them again.
+  const details = button(page, 'Details and comment: Skills');
+  await details.tap();
+  await expect(details).toHaveAttribute('aria-expanded', 'true');
+
+  await finger.down(await centreOf(details));
+  await page.waitForTimeout(400);
+  await finger.up();
+  await expect(details).toHaveAttribute('aria-expanded', 'false');
+
+  await swipe(finger, await centreOf(band(page, 'Athleticism', 2)), -100);
+  await band(page, 'Athleticism', 4).click({ trial: true });
+  await band(page, 'Game sense', 4).tap();
+  await expect(band(page, 'Game sense', 4)).toBeChecked();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(1);
+});
+
+test('a tap on a button takes the focus from a field', async ({ club, phoneOf }) => {
+  const page = await phoneOf(club.admin, '/standard');
+  await page.getByRole('searchbox').tap();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.getByRole('tab', { name: 'Skills' }).tap();
+  await expect(page.getByRole('tab', { name: 'Skills', selected: true })).toBeVisible();
+  await expect(page.getByRole('searchbox')).not.toBeFocused();
+});
+
+test('the chosen pill stays in view when the phone is turned', async ({ club, phoneOf }) => {
+  const page = await phoneOf(club.admin, '/standard');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.getByRole('tab', { name: 'Self-care' }).tap();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(page.getByRole('tab', { name: 'Self-care', selected: true })).toBeInViewport();
+});
