@@ -64,8 +64,7 @@ export class Sender {
         const unjudged = this.judge(batch, reply);
         if (unjudged.length < batch.length) putOff.clear();
         else for (const group of unjudged) putOff.add(group);
-        this.noteProgress(reply);
-        await this.replica.absorb(reply, request.cursor);
+        await this.absorbWithProgress(reply, request);
       }
       batch = this.nextBatch(putOff);
       if (this.stopped || (batch.length === 0 && reply.remaining === 0)) return { state: 'online' };
@@ -132,10 +131,17 @@ export class Sender {
     });
   }
 
-  private noteProgress({ rows, fresh, remaining }: SyncReply): void {
+  /** A long pull is under way until its last page is stored, since a restart would repeat it. */
+  private async absorbWithProgress(reply: SyncReply, { cursor }: SyncRequest): Promise<void> {
+    const { rows, fresh, remaining } = reply;
     const earlier = fresh ? 0 : (this.progress?.received ?? 0);
     const received = Object.values(rows).reduce((sum, list) => sum + list.length, earlier);
-    this.progress = remaining > 0 ? { received, remaining } : null;
+    if (remaining > 0 || this.progress) this.progress = { received, remaining };
+    try {
+      await this.replica.absorb(reply, cursor);
+    } finally {
+      if (remaining === 0) this.progress = null;
+    }
   }
 }
 

@@ -146,6 +146,24 @@ test('a long pull comes in pages, and misses nothing that changes between them',
   expect(phone.engine.status.progress).toBeNull();
 });
 
+test('a long pull shows as under way until its last page is stored', async () => {
+  const day = await MatchDay.open();
+  const phone = new TestPhone(day.club, day.jo.coach);
+  await phone.restart();
+  phone.network = (deliver, request) => {
+    request.pageSize = 2;
+    return deliver();
+  };
+  const remainingAtWrites = [];
+  phone.storage.after = (call) => {
+    if (call === 'set') remainingAtWrites.push(phone.engine.status.progress?.remaining);
+  };
+  await phone.sync();
+
+  expect(remainingAtWrites.at(-1)).toBe(0);
+  expect(phone.engine.status.progress).toBeNull();
+});
+
 test('a batch that times out is halved', async () => {
   const { alex, club } = await MatchDay.open();
   const details = { teamId: club.teamId, dob: '2010-03-04', email: null, position: null };
