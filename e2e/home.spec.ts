@@ -111,3 +111,13 @@ test('a first sync that stalls shows its progress, and never an empty day', asyn
   await expect(agenda(page)).toHaveCount(1);
   await expect(page.getByRole('progressbar', { name: 'Download' })).toBeHidden();
 });
+
+test('the tab bar stays at the bottom while a tab is on its way', async ({ club, phoneOf }) => {
+  const page = await phoneOf(club.admin, '/', { serviceWorkers: 'block' });
+  const tabBar = page.getByRole('tablist', { name: 'Sections' });
+  const place = await tabBar.boundingBox();
+
+  await page.route('**/later-routes-*.js', () => {});
+  await page.goto('/calendar', { waitUntil: 'commit' });
+  expect(await tabBar.boundingBox()).toEqual(place);
+});

@@ -1,5 +1,7 @@
 import { Navigator, TabRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/ui/primitives';
 import { Scenes } from './scenes';
 import { TabBar, tabs, type TabBarProps } from './tab-bar';
 
@@ -18,8 +20,12 @@ function TabScenes(): ReactElement {
   const { state, navigation } = Navigator.useContext() as unknown as TabBarProps;
   return (
     <>
-      <Scenes preloadedKeys={state.preloadedRouteKeys} />
+      <Box style={styles.scenes}>
+        <Scenes preloadedKeys={state.preloadedRouteKeys} />
+      </Box>
       <TabBar state={state} navigation={navigation} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ scenes: { flex: 1 } });
