@@ -29,6 +29,37 @@ test('a finger acts once however long it rests, and not at all when it scrolls',
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(1);
 });
 
+test('a button dims from the moment that a finger lands until it lifts', async ({
+  club,
+  phoneOf,
+}) => {
+  const page = await phoneOf(club.admin, '/standard');
+  const pill = page.getByRole('tab', { name: 'Skills' });
+  await pill.evaluate((element) =>
+    element.addEventListener('touchstart', () => {
+      element.dataset.opacityAtTouch = getComputedStyle(element).opacity;
+    }),
+  );
+  await pill.tap();
+  await expect(pill).toHaveAttribute('data-opacity-at-touch', '0.65');
+  await expect(pill).toHaveCSS('opacity', '1');
+});
+
+test('closing a sheet leaves the page where it was', async ({ club, phoneOf }) => {
+  const windowId = await openWindowFor(club, 'Noor Haddad', [club.admin]);
+  const page = await phoneOf(club.admin, `/evaluation/${windowId}`);
+  await band(page, 'Skills', 3).focus();
+
+  const compare = page.getByRole('button', { name: /^Compare the five bands/ }).last();
+  await compare.scrollIntoViewIfNeeded();
+  // A touch that follows a scroll closely is left to the browser.
+  await page.waitForTimeout(300);
+  await compare.tap();
+  await button(page, 'Close').tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(compare).toBeInViewport();
+});
+
 test('a tap on a button takes the focus from a field', async ({ club, phoneOf }) => {
   const page = await phoneOf(club.admin, '/standard');
   await page.getByRole('searchbox').tap();

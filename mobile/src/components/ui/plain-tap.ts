@@ -22,14 +22,17 @@ addEventListener(
 /** A handler for `touchend`. Where it calls `press`, no click follows. */
 export function onPlainTap(press: () => void): (end: TouchEvent) => void {
   return (end) => {
+    const focused = document.activeElement as HTMLElement | null;
     const isPlain =
       end.cancelable &&
       end.timeStamp - landedAt < LONGEST_TAP_MS &&
       landedAt - movedAt > SCROLL_REST_MS &&
       // Only a click takes the focus from a field, and closes its keyboard.
-      !document.activeElement?.matches('input, textarea');
+      !focused?.matches('input, textarea');
     if (!isPlain) return;
     end.preventDefault();
+    // A sheet that closes would scroll back to a button that had kept the focus.
+    focused?.blur();
     press();
   };
 }

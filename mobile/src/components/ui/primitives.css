@@ -47,6 +47,6 @@
 }
 
 /* As opacity.pressed in constants/metrics.ts. */
-.touchable:enabled:active {
+.touchable:enabled:is(:active, [data-pressed]) {
   opacity: 0.65;
 }

@@ -4,6 +4,7 @@ import type { CSSProperties, HTMLAttributes, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { onPlainTap } from './plain-tap';
 import type { BoxProps, TouchableProps, WordsProps } from './primitive-props';
+import './pressed-look';
 import './primitives.css';
 
 /** On the web StyleSheet is also a function, from styles to class names and inline styles. */
