@@ -114,7 +114,9 @@ test('taps and a half-typed comment survive the app being killed offline', async
   await expect(page.getByText('Changes not submitted yet')).toBeVisible();
   await goOnline(page);
   await expect
-    .poll(() => club.read((rows) => rows.under('staffScores', id)[0]?.submission?.sheet))
+    .poll(() =>
+      club.read((rows) => rows.where('staffScores', 'windowId', id)[0]?.submission?.sheet),
+    )
     .toMatchObject({ pillars: { mindset: 3 }, pillarComments: { skills: 'Low and square' } });
 });
 

@@ -53,7 +53,7 @@ test('acceptance 5: three offline actions show as queued, and a resend leaves ex
   await goOffline(page);
   await press(page, 'Try for us', 'Conversion for us', 'Penalty for Oakmere');
   await expect(badge(page)).toContainText('3 queued');
-  const stored = () => club.read((rows) => rows.under('matchActions', match.id));
+  const stored = () => club.read((rows) => rows.where('matchActions', 'matchId', match.id));
   expect(await stored()).toHaveLength(0);
 
   const pushed = page.waitForResponse(

@@ -96,7 +96,7 @@ test('racing seals on two servers give one seal', async () => {
   for (const windowId of windowIds) {
     for (const [index, phone] of phones.entries()) {
       club.clock.time += 1000;
-      const basedOn = [phone.rows.under('staffScores', windowId)[0].submission.id];
+      const basedOn = [phone.rows.where('staffScores', 'windowId', windowId)[0].submission.id];
       await phone.tap(
         sealEvaluation({ windowId, basedOn, choices: { ...noChoices, summary: `By ${index}` } }),
       );

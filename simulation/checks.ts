@@ -65,7 +65,7 @@ const matchesFollowModel: Check = function* ({ witness, rows, club }) {
     });
     const starters = matchId === club.matchId ? club.playerIds.slice(0, STARTERS) : [];
     const { score, lineup } = matchStateOf(rows, matchId) ?? {};
-    const actions = rows.under('matchActions', matchId).length;
+    const actions = rows.where('matchActions', 'matchId', matchId).length;
     const expected = { ...modelMatch(log, starters), actions: log.length };
     if (!isDeepStrictEqual({ score, lineup, actions }, expected)) {
       yield `${JSON.stringify({ score, lineup, actions })}, not ${JSON.stringify(expected)}`;
@@ -114,7 +114,9 @@ const sealsStand: Check = function* ({ witness, rows, devices }) {
     if (!isSame && !isShown) yield `${first.summary} is gone`;
   }
   for (const { id, basedOn, defaultBands, summary } of rows.all('seals')) {
-    const counted = rows.under('staffScores', id).flatMap(({ submission }) => submission ?? []);
+    const counted = rows
+      .where('staffScores', 'windowId', id)
+      .flatMap(({ submission }) => submission ?? []);
     const countedIds = counted.map((submission) => submission.id);
     const missing = basedOn.filter((entryId) => !countedIds.includes(entryId));
     // Its author can replace a submission while a restored server still lacks the seal.

@@ -25,7 +25,7 @@ const play: Choice = ({ rows, dice, club }) => {
     recordScore(matchId, dice.pick(['try', 'penalty', 'dropGoal', 'penaltyTry'] as const), side),
     recordSub(matchId, off, on),
     recordClock(matchId, dice.pick(['start', 'pause', 'resume', 'halfTime', 'end'] as const)),
-    undoPlay(matchId, dice.pick(rows.under('matchActions', matchId))?.id ?? ''),
+    undoPlay(matchId, dice.pick(rows.where('matchActions', 'matchId', matchId))?.id ?? ''),
   ]);
 };
 
@@ -67,7 +67,9 @@ function score({ id: windowId }: EvaluationWindow, tap: Parameters<Choice>[0]): 
 }
 
 function seal({ id, playerId }: EvaluationWindow, tap: Parameters<Choice>[0]): Command {
-  const basedOn = tap.rows.under('staffScores', id).flatMap((each) => each.submission?.id ?? []);
+  const basedOn = tap.rows
+    .where('staffScores', 'windowId', id)
+    .flatMap((each) => each.submission?.id ?? []);
   const choices = { finalBands: bands(tap.dice), overrideReasons: {}, summary: tap.label };
   return writing({ table: 'seals', op: 'insert', payload: { id, playerId, basedOn, ...choices } });
 }

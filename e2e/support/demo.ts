@@ -15,7 +15,8 @@ function samplesOf(rows: RowReader) {
       .all('matchActions')
       .find(
         ({ matchId }) =>
-          isOver === rows.under('matchActions', matchId).some((each) => each.clockKind === 'end'),
+          isOver ===
+          rows.where('matchActions', 'matchId', matchId).some((each) => each.clockKind === 'end'),
       )!.matchId;
   const [take] = rows.all('takes');
   return {

@@ -125,7 +125,7 @@ export class MatchReplay {
       this.refused.push(`${event.type} at minute ${event.minute}: ${saved.message}`);
     }
     if (event.type === 'try') {
-      const taps = phone.engine.rows.under('matchActions', this.matchId);
+      const taps = phone.engine.rows.where('matchActions', 'matchId', this.matchId);
       const own = taps.filter((tap) => tap.deviceId === phone.deviceId).sort(byStamp);
       this.tryIds[step.phone].set(event, own.at(-1)?.id ?? '');
     }

@@ -1,5 +1,4 @@
 import type { Command, Write } from '@gainline/shared/protocol/command';
-import type { RowReader } from '@gainline/shared/protocol/rows';
 import { Folder } from './folder';
 import { Notes } from './notes';
 import type { Notice } from './notices';
@@ -10,6 +9,7 @@ import { Replica } from './replica';
 import { Scheduler, type RoundResult } from './scheduler';
 import { Sender, type Connection } from './sender';
 import { claimStore } from './store-format';
+import type { LiveRows } from './track-reads';
 
 /** Lets the tap be painted before the outbox is packed. */
 const SEND_AFTER_TAP_MS = 60;
@@ -41,7 +41,7 @@ export interface SyncStatus {
 /** A device's store, outbox and sender. It sends nothing until `sync` or `record` is called. */
 export class Engine {
   readonly userId: string;
-  readonly rows: RowReader;
+  readonly rows: LiveRows;
   readonly notes: Notes;
   /** Rises whenever rows, notes or status may have changed. */
   revision = 0;

@@ -94,7 +94,9 @@ export class Shards {
   datedBy(table: TableName, row: Row): string[] | undefined {
     return followersByParent.get(table)?.flatMap((follower) => {
       const homes = this.homesOf(follower);
-      return this.rows.under(follower, row.id).flatMap(({ id }) => homes.get(id) ?? []);
+      return this.rows
+        .where(follower, tableOf(follower).parent!.key, row.id)
+        .flatMap(({ id }) => homes.get(id) ?? []);
     });
   }
 

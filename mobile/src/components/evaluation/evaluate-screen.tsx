@@ -101,7 +101,7 @@ function statusOf({ duty, isRound, windows, due, closesAt }: Job, now: number): 
 
 function JobLine({ job, now }: { job: Job; now: number }): ReactElement {
   const { id, isRound, duty, title, teamName, windows } = job;
-  const rows = useRows('users');
+  const rows = useRows();
   const { userId } = useEngine();
   const isUnderWay = duty !== 'publish' && duty !== 'done';
   const raters = isUnderWay ? tallyByCoach(windows).filter(({ asked }) => asked > 0) : [];

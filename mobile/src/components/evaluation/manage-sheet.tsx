@@ -31,7 +31,7 @@ const idsOf = (windows: readonly EvaluationWindow[]): string[] => windows.map(({
 export function ManageSheet({ windows, onClose }: Props): ReactElement {
   const { userId } = useEngine();
   const now = useWindowClock();
-  const rows = useRows('users');
+  const rows = useRows();
   const record = useRecord();
   const [step, setStep] = useState<'extend' | 'close' | 'cancel' | 'takeOver'>();
 

@@ -44,7 +44,7 @@ function WindowForm({ player, team, requestId }: Props & { player: Player; team:
   const save = useSave();
   const [id] = useState(() => newId());
   const request = useRow('requests', requestId);
-  const running = openWindowOf(useRows('windows'), player.id, now);
+  const running = openWindowOf(useRows(), player.id, now);
   const form = useForm(windowForm(now), usualTerms(team, userId, now));
   const open = form.submit(async (terms) => {
     await save(openWindow({ ...terms, id, playerId: player.id, requestId: request?.id }));

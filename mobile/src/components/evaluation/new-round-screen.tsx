@@ -37,13 +37,13 @@ export function NewRoundScreen(): ReactElement {
 function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): ReactElement {
   const { userId } = useEngine();
   const now = useWindowClock();
-  const rows = useRows('players', 'windows');
+  const rows = useRows();
   const save = useSave();
   const [opened, setOpened] = useState(false);
 
   const squadOf = (teamId: string) =>
     rows
-      .under('players', teamId)
+      .where('players', 'teamId', teamId)
       .filter(({ archived }) => !archived)
       .sort(byName);
   const freeIn = (teamId: string) =>

@@ -12,7 +12,7 @@ import { useRows } from '@/hooks/store/use-rows';
 
 /** Puts the chosen player in the address, as `playerId`. */
 export function PlayerChooser({ title }: { title: string }): ReactElement {
-  const rows = useRows('players', 'teams');
+  const rows = useRows();
   const [query, setQuery] = useState('');
   const active = rows.all('players').filter(({ archived }) => !archived);
   return (

@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function PublishSheet({ windows, onClose }: Props): ReactElement {
-  const rows = useRows('players');
+  const rows = useRows();
   const record = useRecord();
   const many = windows.length > 1;
   const unshared = windows.filter(({ playerId }) => !rows.get('players', playerId)?.pathwayShared);

@@ -16,7 +16,7 @@ export function ReviewBanners({
   review: Review;
 }): ReactElement {
   const { userId } = useEngine();
-  const rows = useRows('users');
+  const rows = useRows();
   const wasRefused = useSealWasRefused(window.id);
   const { awaitedIds, unsubmittedIds } = review;
   const leads = window.leadCoachId === userId;

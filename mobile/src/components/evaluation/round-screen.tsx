@@ -14,7 +14,7 @@ import { RoundByPlayer } from './round-by-player';
 export function RoundScreen({ roundId }: { roundId: string }): ReactElement {
   const { userId } = useEngine();
   const now = useWindowClock();
-  const windows = windowsOfRound(useRows('windows', 'players'), roundId);
+  const windows = windowsOfRound(useRows(), roundId);
   const pillars = usePillars(windows[0]?.standardVersion);
   const [byPillar, setByPillar] = useState(true);
   const scorable = windows.filter(

@@ -23,7 +23,7 @@ interface Props {
 
 export function SealSheet({ seen, onClose, children }: Props): ReactElement {
   const { userId } = useEngine();
-  const rows = useRows('users');
+  const rows = useRows();
   const seal = useSeal();
   const behind = tallyByCoach(seen.map(({ window }) => window))
     .filter(({ submitted, asked }) => submitted < asked)

@@ -10,7 +10,7 @@ import { useRows } from '@/hooks/store/use-rows';
 
 /** Who has submitted. */
 export function StaffTally({ windows }: { windows: readonly EvaluationWindow[] }): ReactElement {
-  const rows = useRows('users');
+  const rows = useRows();
   const { userId } = useEngine();
   return (
     <Rows>

@@ -37,7 +37,7 @@ export function TermsCard({
   team: Team;
   field: Form<Terms, unknown>['field'];
 }): ReactElement {
-  const rows = useRows('users');
+  const rows = useRows();
   const staff = team.coachIds.map((id) => ({ value: id, label: coachName(rows, id) }));
   return (
     <Card title="Staff and deadline">

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { space } from '@/constants/metrics';
 import { useToday } from '@/hooks/players/use-today';
 import { useRecord } from '@/hooks/store/use-record';
-import { useRowsUnder } from '@/hooks/store/use-rows';
+import { useRowsWhere } from '@/hooks/store/use-rows';
 import { ProposalCard, RequestCard } from './answer-cards';
 import { GoalSheet } from './goal-sheet';
 
@@ -27,8 +27,12 @@ const sections = [
 
 export function GoalsTab({ player }: { player: Player }): ReactElement {
   const today = useToday();
-  const goals = [...useRowsUnder('goals', player.id)].sort((a, b) => b.createdAt - a.createdAt);
-  const requests = useRowsUnder('requests', player.id).filter(({ status }) => status === 'pending');
+  const goals = [...useRowsWhere('goals', 'playerId', player.id)].sort(
+    (a, b) => b.createdAt - a.createdAt,
+  );
+  const requests = useRowsWhere('requests', 'playerId', player.id).filter(
+    ({ status }) => status === 'pending',
+  );
   const [sheet, setSheet] = useState<{ goal?: Goal }>();
   const goalsThatAre = (status: Goal['status']) => goals.filter((goal) => goal.status === status);
   const add = { label: 'Add goal', icon: 'add', onPress: () => setSheet({}) } as const;

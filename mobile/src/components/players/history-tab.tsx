@@ -22,7 +22,7 @@ import { useRow, useRows } from '@/hooks/store/use-rows';
 import { UnderWay } from './under-way';
 
 export function HistoryTab({ player }: { player: Player }): ReactElement {
-  const rows = useRows('seals', 'standards');
+  const rows = useRows();
   const unsent = useUnsentSeals();
   const seals = sealsOf(rows, player.id);
   const progress = seals[0] && progressAt(rows, seals[0]);

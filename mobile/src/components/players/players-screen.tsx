@@ -124,7 +124,7 @@ export function PlayersScreen(): ReactElement {
 
 function ListedPlayer({ player, today }: { player: Player; today: string }): ReactElement {
   const team = useRow('teams', player.teamId);
-  const [latest] = sealsOf(useRows('seals'), player.id);
+  const [latest] = sealsOf(useRows(), player.id);
   return (
     <Row
       title={player.name}

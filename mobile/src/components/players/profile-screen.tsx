@@ -102,7 +102,7 @@ export function ProfileScreen({ playerId, tab }: { playerId: string; tab?: strin
 function Identity({ player }: { player: Player }): ReactElement {
   const team = useRow('teams', player.teamId);
   const today = useToday();
-  const [latest] = sealsOf(useRows('seals'), player.id);
+  const [latest] = sealsOf(useRows(), player.id);
   const unsent = useUnsentSeals();
   const mayArrive = useMayArrive();
   const sealed = !latest

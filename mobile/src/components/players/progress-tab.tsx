@@ -9,11 +9,11 @@ import { BelowTheFold } from '@/components/ui/below-the-fold';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
-import { useRows, useRowsUnder } from '@/hooks/store/use-rows';
+import { useRows, useRowsWhere } from '@/hooks/store/use-rows';
 import { UnderWay } from './under-way';
 
 export function ProgressTab({ player }: { player: Player }): ReactElement {
-  const rows = useRows('seals', 'standards');
+  const rows = useRows();
   const [latest] = sealsOf(rows, player.id);
   const progress = latest && progressAt(rows, latest);
 
@@ -54,8 +54,12 @@ export function ProgressTab({ player }: { player: Player }): ReactElement {
 }
 
 function AwaitingAnswer({ playerId }: { playerId: string }): ReactElement | null {
-  const asked = useRowsUnder('requests', playerId).some(({ status }) => status === 'pending');
-  const proposed = useRowsUnder('goals', playerId).some(({ status }) => status === 'proposed');
+  const asked = useRowsWhere('requests', 'playerId', playerId).some(
+    ({ status }) => status === 'pending',
+  );
+  const proposed = useRowsWhere('goals', 'playerId', playerId).some(
+    ({ status }) => status === 'proposed',
+  );
   if (!asked && !proposed) return null;
   return (
     <Banner

@@ -31,12 +31,14 @@ const tones = ['quiet', 'quiet', 'tint', 'brand', 'brand'] as const;
 export function SquadGridScreen(): ReactElement {
   const params = useLocalSearchParams<{ team?: string }>();
   const teams = useMyTeams();
-  const rows = useRows('players', 'seals', 'standards', 'programs');
+  const rows = useRows();
   const [sortBy, setSortBy] = useState(BY_NAME);
   const roomy = useWindowDimensions().width >= columnWidth.regular;
 
   const hasSeals = ({ id }: Team) =>
-    rows.under('players', id).some((player) => rows.under('seals', player.id).length > 0);
+    rows
+      .where('players', 'teamId', id)
+      .some((player) => rows.where('seals', 'playerId', player.id).length > 0);
   const team = teams.find(({ id }) => id === params.team) ?? teams.find(hasSeals) ?? teams[0];
   const pillars = currentStandard(rows)?.pillars ?? [];
   const lines = team ? squadGrid(rows, team.id, sortBy) : [];

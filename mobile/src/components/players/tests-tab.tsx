@@ -9,11 +9,11 @@ import { Card } from '@/components/ui/card';
 import { Row, Rows } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useRowsUnder } from '@/hooks/store/use-rows';
+import { useRowsWhere } from '@/hooks/store/use-rows';
 import { TestSheet, type TestSheetStart } from './test-sheet';
 
 export function TestsTab({ player }: { player: Player }): ReactElement {
-  const series = testSeriesOf(useRowsUnder('testResults', player.id));
+  const series = testSeriesOf(useRowsWhere('testResults', 'playerId', player.id));
   const [sheet, setSheet] = useState<TestSheetStart>();
   const add = { label: 'Add test result', icon: 'add', onPress: () => setSheet({}) } as const;
 

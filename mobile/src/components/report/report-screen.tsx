@@ -21,7 +21,7 @@ import { usePrint } from '@/lib/print';
 import { reportHtml, type Report } from './report-html';
 
 export function ReportScreen({ sealId }: { sealId: string }): ReactElement {
-  const rows = useRows('seals', 'standards', 'players', 'teams', 'users', 'programs');
+  const rows = useRows();
   const pending = useUnsentSeals().includes(sealId);
   const historyLoaded = useSyncStatus((status) => status.historyLoaded);
   const seal = rows.get('seals', sealId);

@@ -25,7 +25,7 @@ const sectionOf = ({ field, pillarKey }: DraftProblem): string =>
 
 export function StandardEditorScreen(): ReactElement {
   const canEdit = useCanEditStandard();
-  const current = currentStandard(useRows('standards', 'programs'));
+  const current = currentStandard(useRows());
   if (canEdit && current) return <Editor current={current} />;
   return (
     <Screen title={TITLE}>

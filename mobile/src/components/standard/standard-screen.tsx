@@ -22,7 +22,7 @@ import { PillarCard } from './pillar-card';
 const ALL = '_all';
 
 export function StandardScreen(): ReactElement {
-  const standard = currentStandard(useRows('standards', 'programs'));
+  const standard = currentStandard(useRows());
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState(ALL);
   const searching = query.trim() !== '';

@@ -34,7 +34,7 @@ export function RefusedWorkCard(): ReactElement | null {
 
 function RefusedWork({ notice }: { notice: Notice }): ReactElement {
   const engine = useEngine();
-  const rows = useRows('players', 'matches', 'windows', 'standards');
+  const rows = useRows();
   const { title, details } = describeWork(rows, notice.entries);
 
   const resend = async (): Promise<void> => {

@@ -78,7 +78,7 @@ export function SyncCard(): ReactElement {
 }
 
 function WaitingRow({ work }: { work: WaitingWork }): ReactElement {
-  const rows = useRows('players', 'matches', 'windows');
+  const rows = useRows();
   const failed = work.status === 'failed';
   return (
     <Row

@@ -6,7 +6,7 @@ import { useServerNow } from '../store/use-server-now';
 
 /** Everything that reviews and lists read. It changes at every tap, so scoring rows avoid it. */
 export function useEvaluationRows(): RowReader {
-  return useRows('windows', 'staffScores', 'seals', 'players', 'teams', 'users', 'standards');
+  return useRows();
 }
 
 /** Often enough for a screen to notice its window closing. */

@@ -10,15 +10,6 @@ const TICK_MS = 15_000;
 export function useAgenda(): { items: AgendaItem[]; now: number } {
   const { userId } = useEngine();
   const now = useServerNow(TICK_MS);
-  const rows = useRows(
-    'teams',
-    'players',
-    'events',
-    'matches',
-    'matchActions',
-    'windows',
-    'requests',
-    'goals',
-  );
+  const rows = useRows();
   return { items: agendaOf(rows, userId, now), now };
 }

@@ -2,5 +2,5 @@ import { lastTeamSheet } from '@gainline/shared/match/setup-commands';
 import { useRows } from '../store/use-rows';
 
 export function useLastTeamSheet(matchId: string): ReturnType<typeof lastTeamSheet> {
-  return lastTeamSheet(useRows('events', 'matches', 'players'), matchId);
+  return lastTeamSheet(useRows(), matchId);
 }

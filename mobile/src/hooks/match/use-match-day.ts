@@ -4,7 +4,7 @@ import type { Player } from '@gainline/shared/people/player';
 import type { Team } from '@gainline/shared/people/team';
 import type { User } from '@gainline/shared/people/user';
 import { useFromEngine } from '../store/use-engine';
-import { useAllRows, useRow, useRowsUnder } from '../store/use-rows';
+import { useAllRows, useRow, useRowsWhere } from '../store/use-rows';
 
 export interface MatchDay {
   match: Match;
@@ -18,7 +18,7 @@ export function useMatchDay(matchId: string): MatchDay | undefined {
   const match = useRow('matches', matchId);
   const team = useRow('teams', useRow('events', matchId)?.teamId);
   const state = useFromEngine(({ rows }) => matchStateOf(rows, matchId));
-  const players = useRowsUnder('players', team?.id ?? '');
+  const players = useRowsWhere('players', 'teamId', team?.id ?? '');
   const coaches = useAllRows('users');
   return match && team && state && { match, team, state, players, coaches };
 }

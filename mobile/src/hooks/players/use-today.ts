@@ -4,5 +4,5 @@ import { useServerNow } from '../store/use-server-now';
 
 /** The day, YYYY-MM-DD, in the program's time zone. */
 export function useToday(): string {
-  return programDay(useRows('programs'), useServerNow(60_000));
+  return programDay(useRows(), useServerNow(60_000));
 }

@@ -9,7 +9,7 @@ export function scoreOf(
   windowId: string,
   coachId: string,
 ): StaffScore | undefined {
-  return rows.under('staffScores', windowId).find((score) => score.coachId === coachId);
+  return rows.where('staffScores', 'windowId', windowId).find((score) => score.coachId === coachId);
 }
 
 /** What the coach last entered, whether or not they went on to submit it. */

@@ -40,7 +40,7 @@ export interface Review {
 
 export function reviewOf(rows: RowReader, window: EvaluationWindow, userId: string): Review {
   const scores = rows
-    .under('staffScores', window.id)
+    .where('staffScores', 'windowId', window.id)
     .map((score) => ({ ...score, name: coachName(rows, score.coachId) }))
     .sort((a, b) => Number(b.coachId === userId) - Number(a.coachId === userId) || byName(a, b));
   const counted = scores.flatMap(({ coachId, name, submission }) =>

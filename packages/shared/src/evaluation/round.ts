@@ -36,7 +36,7 @@ export function tallyByCoach(windows: readonly EvaluationWindow[]): CoachTally[]
 export function ratingsOf(rows: RowReader, windows: readonly EvaluationWindow[]): Rating[] {
   return windows.flatMap(({ id, playerId }) =>
     rows
-      .under('staffScores', id)
+      .where('staffScores', 'windowId', id)
       .flatMap(({ coachId, submission }) =>
         Object.entries(submission?.sheet.pillars ?? {}).flatMap(([pillarKey, band]) =>
           typeof band === 'number' ? { coachId, playerId, pillarKey, band } : [],

@@ -28,7 +28,7 @@ export function sealEvaluation({ windowId, basedOn, choices = noChoices }: SealO
     if (!window || !standard) throw new Refusal('This evaluation is not on this device.');
 
     const sheets = rows
-      .under('staffScores', windowId)
+      .where('staffScores', 'windowId', windowId)
       .flatMap(({ submission }) => submission?.sheet ?? []);
     const finals = Object.entries({
       ...defaultBands(sheets, standard.pillars),

@@ -66,7 +66,9 @@ function seal(
   if (window.leadCoachId !== userId) return refuse('forbidden', 'Only the lead coach can seal.');
   if (statusAt(window, now) !== 'closed') return refuse('invalid', 'Close the window first.');
 
-  const submissions = rows.under('staffScores', window.id).flatMap((each) => each.submission ?? []);
+  const submissions = rows
+    .where('staffScores', 'windowId', window.id)
+    .flatMap((each) => each.submission ?? []);
   if (submissions.length === 0) return refuse('invalid', 'Nobody has submitted a score.');
   const sawAll = submissions.every((submission) => request.basedOn.includes(submission.id));
   if (!sawAll || submissions.length !== request.basedOn.length) {
@@ -111,7 +113,9 @@ function restore(held: Seal, { rows, userId }: RuleContext, current: Seal | unde
     return refuse('forbidden', 'This is not your seal.');
   }
   if (!current) {
-    const scores = rows.under('staffScores', held.id).map((each) => asSealed(each, held.basedOn));
+    const scores = rows
+      .where('staffScores', 'windowId', held.id)
+      .map((each) => asSealed(each, held.basedOn));
     const submittedBy = scores.flatMap(({ submission, coachId }) => (submission ? coachId : []));
     return save(held, { ...window, submittedBy }, scores);
   }

@@ -13,7 +13,9 @@ export function openWindowOf(
   playerId: string,
   now: number,
 ): EvaluationWindow | undefined {
-  return rows.under('windows', playerId).find((window) => statusAt(window, now) === 'open');
+  return rows
+    .where('windows', 'playerId', playerId)
+    .find((window) => statusAt(window, now) === 'open');
 }
 
 function opening(window: NewWindow, { rows }: TapContext): Write[] {
@@ -46,7 +48,9 @@ export function openRound(
     const free = [...new Set(playerIds)].filter((id) => !openWindowOf(rows, id, stamp));
     if (free.length === 0) throw new Refusal('Choose a player who has no open evaluation.');
     return free.map((playerId) => {
-      const asked = rows.under('requests', playerId).find(({ status }) => status === 'pending');
+      const asked = rows
+        .where('requests', 'playerId', playerId)
+        .find(({ status }) => status === 'pending');
       const requestId = asked?.id ?? null;
       return opening({ ...terms, id: newId(), playerId, roundId, roundName, requestId }, context);
     });

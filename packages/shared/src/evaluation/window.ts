@@ -143,7 +143,7 @@ function restore(
   };
   // A pull brings only rows that changed, and these have just come into somebody's view.
   const widened = row.revealedTo.length > (current?.revealedTo.length ?? 0);
-  const scores = widened ? rows.under('staffScores', row.id) : [];
+  const scores = widened ? rows.where('staffScores', 'windowId', row.id) : [];
   return apply(
     { table: 'windows', row },
     ...scores.map((score) => tableRow('staffScores', score)),

@@ -93,7 +93,7 @@ function append(row: MatchAction, { rows }: RuleContext): Outcome {
     const objection = checkTarget(row, targetId, rows);
     if (objection) return objection;
   }
-  if (rows.under('matchActions', match.id).length >= MAX_ACTIONS_IN_MATCH) {
+  if (rows.where('matchActions', 'matchId', match.id).length >= MAX_ACTIONS_IN_MATCH) {
     return refuse('invalid', `A match holds at most ${MAX_ACTIONS_IN_MATCH} actions.`);
   }
   if (match.format) return apply({ table: 'matchActions', row });

@@ -31,7 +31,7 @@ const plainTap: fc.Arbitrary<Command> = fc.oneof(
 const timelineTap: fc.Arbitrary<Command> = fc
   .tuple(fc.constantFrom(undoPlay, countBoth, addConversion), fc.nat())
   .map(([command, pick]) => (context) => {
-    const actions = context.rows.under('matchActions', matchId);
+    const actions = context.rows.where('matchActions', 'matchId', matchId);
     return command(matchId, actions[pick % actions.length]?.id ?? '')(context);
   });
 

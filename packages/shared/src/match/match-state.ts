@@ -56,7 +56,7 @@ const lastFolds = new WeakMap<Match, { actions: MatchLog['actions']; state: Matc
 export function matchStateOf(rows: RowReader, matchId: string): MatchState | undefined {
   const match = rows.get('matches', matchId);
   if (!match) return undefined;
-  const actions = rows.under('matchActions', matchId);
+  const actions = rows.where('matchActions', 'matchId', matchId);
   const format = formatOf(rows, match);
   const last = lastFolds.get(match);
   if (last?.actions === actions && last.state.format === format) return last.state;

@@ -80,7 +80,7 @@ export function lastTeamSheet(
   const event = rows.get('events', matchId);
   if (!event) return undefined;
   const last = rows
-    .under('events', event.teamId)
+    .where('events', 'teamId', event.teamId)
     .filter((other) => other.start < event.start && !other.cancelled)
     .sort((a, b) => b.start - a.start)
     .map((other) => rows.get('matches', other.id))

@@ -23,7 +23,7 @@ function justTapped(
   matchId: string,
 ): Touchline['justTapped'] {
   return rows
-    .under('matchActions', matchId)
+    .where('matchActions', 'matchId', matchId)
     .filter((action) => action.deviceId === deviceId && stamp - action.createdAt < DOUBLE_TAP_MS)
     .sort(byStamp)
     .pop();

@@ -28,7 +28,9 @@ export function requestNamedBy(rows: RowReader, opened: EvaluationWindow): Table
 
 /** The requests that go back to pending when this window is cancelled. */
 export function requestsLeftBy(rows: RowReader, cancelled: EvaluationWindow): TableRow[] {
-  const others = rows.under('windows', cancelled.playerId).filter(({ id }) => id !== cancelled.id);
+  const others = rows
+    .where('windows', 'playerId', cancelled.playerId)
+    .filter(({ id }) => id !== cancelled.id);
   // A window that was open already answers a request without naming it.
   const isAnswered = (request: EvaluationRequest): boolean =>
     others.some((other) =>
@@ -37,7 +39,7 @@ export function requestsLeftBy(rows: RowReader, cancelled: EvaluationWindow): Ta
         : cancelled.requestId !== request.id && couldAnswer(other, request),
     );
   return rows
-    .under('requests', cancelled.playerId)
+    .where('requests', 'playerId', cancelled.playerId)
     .filter((request) => request.status === 'scheduled' && !isAnswered(request))
     .map((request) => tableRow('requests', { ...request, status: 'pending' }));
 }
@@ -52,7 +54,7 @@ function answer(
   if (status === 'declined' && request.status === 'scheduled') {
     return supersede('A coach had already opened an evaluation for this request.');
   }
-  const windows = rows.under('windows', request.playerId);
+  const windows = rows.where('windows', 'playerId', request.playerId);
   if (status === 'scheduled' && !windows.some((window) => couldAnswer(window, request))) {
     return refuse('outOfDate', 'This player has no open evaluation. Start a new one.');
   }

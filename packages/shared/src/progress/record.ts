@@ -6,7 +6,7 @@ import { standardOf } from '../standard/standard';
 
 /** A player's seals, newest first. */
 export function sealsOf(rows: RowReader, playerId: string): Seal[] {
-  return [...rows.under('seals', playerId)].sort(
+  return [...rows.where('seals', 'playerId', playerId)].sort(
     (a, b) => b.sealedAt - a.sealedAt || a.id.localeCompare(b.id),
   );
 }

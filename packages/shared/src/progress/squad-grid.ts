@@ -21,7 +21,7 @@ export function squadGrid(rows: RowReader, teamId: string, sortBy: string): Grid
     return sortBy === BY_AVERAGE ? pillarAverage(latest) : (latest.finalBands[sortBy] ?? 0);
   };
   return rows
-    .under('players', teamId)
+    .where('players', 'teamId', teamId)
     .filter(({ archived }) => !archived)
     .map((player) => ({ player, latest: sealsOf(rows, player.id)[0] }))
     .sort((a, b) => rank(b) - rank(a) || byName(a.player, b.player));

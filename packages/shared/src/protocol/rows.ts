@@ -39,6 +39,8 @@ interface RowTypes {
 export type TableName = keyof RowTypes;
 export type Row<Name extends TableName = TableName> = RowTypes[Name];
 
+export type Field<Name extends TableName> = keyof Row<Name> & string;
+
 export interface RowRef {
   table: TableName;
   id: string;
@@ -50,8 +52,8 @@ export type TableRow = { [Name in TableName]: { table: Name; row: Row<Name> } }[
 /** What rules and screens read. Lists come in no particular order. */
 export interface RowReader {
   get<Name extends TableName>(table: Name, id: string): Row<Name> | undefined;
-  /** The rows of `table` whose parent is `parentId`. */
-  under<Name extends TableName>(table: Name, parentId: string): readonly Row<Name>[];
+  /** The rows whose `field` is `id`, or is a list that holds it. */
+  where<Name extends TableName>(table: Name, field: Field<Name>, id: string): readonly Row<Name>[];
   all<Name extends TableName>(table: Name): readonly Row<Name>[];
 }
 

@@ -7,7 +7,7 @@ import { draft, scoringDay, seal, storedScore, submit } from '../testing/scoring
 import { goodSignal, losingReplies, TestPhone } from '../testing/test-phone';
 import { saveTeamSheet } from '@gainline/shared/match/setup-commands';
 
-const scoresOn = (phone, id) => phone.rows.under('staffScores', id);
+const scoresOn = (phone, id) => phone.rows.where('staffScores', 'windowId', id);
 
 async function scoreAndClose(lead, ids) {
   for (const id of ids) await lead.tap(submit(id, 3));
@@ -39,7 +39,7 @@ test('an invalid sub is refused for good, and the try and score behind it land',
 
   expect(jo.engine.status).toMatchObject({ pending: 0, notices: [{ code: 'invalid' }] });
   expect(jo.requests.at(-1).groups).toEqual([]);
-  expect(jo.rows.under('matchActions', matchId)).toMatchObject([{ type: 'try' }]);
+  expect(jo.rows.where('matchActions', 'matchId', matchId)).toMatchObject([{ type: 'try' }]);
   expect((await storedScore(jo, id)).submission).not.toBeNull();
 });
 

@@ -48,7 +48,7 @@ test.each([
 
     for (const { rows, engine } of [alex, jo]) {
       expect(matchStateOf(rows, matchId)).toMatchObject({ score: { us: 7 }, sheet: [] });
-      expect(rows.under('matchActions', matchId)).toHaveLength(2);
+      expect(rows.where('matchActions', 'matchId', matchId)).toHaveLength(2);
       expect(rows.get('players', shirts[7])).toBeUndefined();
       expect(engine.status).toMatchObject({ pending: 0, notices: [] });
     }

@@ -73,7 +73,7 @@ export class MatchDay {
   stored(): Promise<{ points: number | undefined; actions: number }> {
     return this.club.read((rows) => ({
       points: matchStateOf(rows, this.matchId)?.score.us,
-      actions: rows.under('matchActions', this.matchId).length,
+      actions: rows.where('matchActions', 'matchId', this.matchId).length,
     }));
   }
 }

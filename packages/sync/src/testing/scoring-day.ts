@@ -23,7 +23,9 @@ export const submit = (id: string, band: number): Command => submitScores(id, ()
 export function seal(...windowIds: string[]): Command {
   return (context) => {
     const basisOf = (id: string): string[] =>
-      context.rows.under('staffScores', id).flatMap(({ submission }) => submission?.id ?? []);
+      context.rows
+        .where('staffScores', 'windowId', id)
+        .flatMap(({ submission }) => submission?.id ?? []);
     const orders = windowIds.map((windowId) => ({ windowId, basedOn: basisOf(windowId) }));
     return sealEvaluations(orders)(context);
   };

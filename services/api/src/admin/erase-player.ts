@@ -13,14 +13,16 @@ import { markAbsent } from '../sync/absent-rows';
 function withDescendants(rows: RowReader, ref: RowRef): RowRef[] {
   const children = tableNames
     .filter((table) => tableOf(table).parent?.table === ref.table)
-    .flatMap((table) => rows.under(table, ref.id).map(({ id }) => ({ table, id })));
+    .flatMap((table) =>
+      rows.where(table, tableOf(table).parent!.key, ref.id).map(({ id }) => ({ table, id })),
+    );
   return [ref, ...children.flatMap((child) => withDescendants(rows, child))];
 }
 
 /** A starter who was replaced leaves a nameless place, or their substitute would never have played. */
 async function takeOffSheet(tx: Transaction, match: Match, playerIds: string[]): Promise<void> {
   if (!match.sheet.some(({ playerId }) => playerIds.includes(playerId))) return;
-  const actions = await tx.read((rows) => rows.under('matchActions', match.id));
+  const actions = await tx.read((rows) => rows.where('matchActions', 'matchId', match.id));
   const replaced = actions.flatMap(({ type, playerOffId }) => (type === 'sub' ? playerOffId : []));
   const sheet = match.sheet.filter(
     ({ playerId, starts }) =>

@@ -11,7 +11,7 @@ import { appearanceIn, matchesNaming } from '../pathway/appearances';
 function staffScoresOf(rows: RowReader, { id, status }: EvaluationWindow): object[] | string {
   if (status === 'open' || status === 'closed') return 'Withheld until the evaluation is sealed.';
   return rows
-    .under('staffScores', id)
+    .where('staffScores', 'windowId', id)
     .filter(({ submission, setAside }) => submission ?? setAside)
     .map(({ coachId, submission, setAside }) => ({
       coach: rows.get('users', coachId)?.name,
@@ -28,7 +28,7 @@ function matchOf(rows: RowReader, matchId: string, playerId: string): object {
     start: rows.get('events', matchId)?.start,
     place: match?.sheet.find((place) => place.playerId === playerId),
     minutes: appearanceIn(rows, matchId, playerId)?.played?.minutes ?? 0,
-    actions: rows.under('matchActions', matchId).flatMap((action) => {
+    actions: rows.where('matchActions', 'matchId', matchId).flatMap((action) => {
       const role = Object.entries(action).find(([, value]) => value === playerId)?.[0];
       return role ? { type: action.type, role, atSec: action.atSec } : [];
     }),
@@ -52,7 +52,7 @@ export async function playerRecord(
     .execute();
 
   return workspace.read((rows) => {
-    const windows = rows.under('windows', playerId);
+    const windows = rows.where('windows', 'playerId', playerId);
     const versions = new Set(windows.map(({ standardVersion }) => standardVersion));
     return {
       exportedAt: now,
@@ -64,10 +64,10 @@ export async function playerRecord(
         seal: rows.get('seals', window.id) ?? null,
         staffScores: staffScoresOf(rows, window),
       })),
-      takes: rows.under('takes', playerId),
-      goals: rows.under('goals', playerId),
-      requests: rows.under('requests', playerId),
-      testResults: rows.under('testResults', playerId),
+      takes: rows.where('takes', 'playerId', playerId),
+      goals: rows.where('goals', 'playerId', playerId),
+      requests: rows.where('requests', 'playerId', playerId),
+      testResults: rows.where('testResults', 'playerId', playerId),
       matches: matchIds.map((matchId) => matchOf(rows, matchId, playerId)),
       notifications: notifications.map((record) => decodeRow('notifications', record)),
       standards: [...versions].map((version) => standardOf(rows, version)),

@@ -55,7 +55,7 @@ function handedOver(window: EvaluationWindow, team: Team, now: number): Evaluati
 /** Returns how many evaluations that are under way went with the player. */
 export async function relocate(tx: Transaction, player: Player, team: Team): Promise<number> {
   if (player.teamId === team.id) return 0;
-  const windows = await tx.read((rows) => rows.under('windows', player.id));
+  const windows = await tx.read((rows) => rows.where('windows', 'playerId', player.id));
   const underWay = windows.filter(isUnderWay);
   tx.put({ table: 'players', row: { ...player, teamId: team.id } });
   for (const window of underWay)

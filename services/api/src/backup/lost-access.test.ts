@@ -129,7 +129,7 @@ test.for(['before', 'after'])(
     await stalePhone.sync();
 
     expect(await club.read((rows) => rows.get('players', noor))).toMatchObject({ teamId });
-    expect(await club.read((rows) => rows.under('windows', noor))).toHaveLength(1);
+    expect(await club.read((rows) => rows.where('windows', 'playerId', noor))).toHaveLength(1);
     for (const { rows } of [stalePhone, await TestPhone.of(club, await club.signIn(sam))]) {
       expect(JSON.stringify([rows.all('players'), rows.all('notifications')])).not.toMatch('Noor');
     }

@@ -2,10 +2,9 @@ import { entryOf } from '@gainline/shared/collections/group-by';
 import { RowSet } from '@gainline/shared/protocol/row-set';
 import type { Row, RowReader, RowRef, TableName, TableRow } from '@gainline/shared/protocol/rows';
 import type { Entry } from '@gainline/shared/protocol/sync';
-import { tableOf } from '@gainline/shared/protocol/tables';
 import { inBatches } from '../db/batches';
 import { prepared } from '../db/prepared';
-import { decodeRow } from '../db/row-codec';
+import { columnsOf, decodeRow } from '../db/row-codec';
 import { untyped, type Db } from '../db/schema';
 
 /** The coach's entry that led to a change. Changes that the server makes itself have none. */
@@ -26,6 +25,15 @@ const selectBy = prepared(
       .where('programId', '=', match.programId)
       .where(column, 'in', match.values),
 );
+
+/** Lists are JSON text, in which one uuid cannot match part of another. */
+const selectHolding: typeof selectBy = (db, { programId, values }, table, column) =>
+  untyped(db)
+    .selectFrom(table)
+    .selectAll()
+    .where('programId', '=', programId)
+    .where((is) => is.or(values.map((id) => is(column, 'like', `%${id}%`))))
+    .execute();
 
 /** Values of one column that have been, or must be, looked up. */
 class Lookups {
@@ -50,9 +58,9 @@ export class Workspace {
       if (!row) this.need(table, 'id', id);
       return row;
     },
-    under: (table, parentId) => {
-      this.need(table, tableOf(table).parent?.key ?? 'id', parentId);
-      return this.rows.under(table, parentId);
+    where: (table, field, id) => {
+      this.need(table, field, id);
+      return this.rows.where(table, field, id);
     },
     all: (table) => (this.need(table, 'programId', this.programId), this.rows.all(table)),
   };
@@ -114,8 +122,10 @@ export class Workspace {
 
   private async load(table: TableName, column: string, values: string[]): Promise<void> {
     const { db, programId } = this;
+    const isList = columnsOf(table).some((it) => it.name === column && it.storedAs === 'json');
+    const select = isList ? selectHolding : selectBy;
     const records = await inBatches(values, (batch) =>
-      selectBy(db, { programId, values: batch }, table, column),
+      select(db, { programId, values: batch }, table, column),
     );
     const knownIds = this.loaded.of(table, 'id');
     for (const record of records) {

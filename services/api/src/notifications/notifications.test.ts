@@ -74,7 +74,7 @@ async function sealWithoutJo() {
   await submit(alex, id);
   await club.run(alex, steering(id, { change: 'close' }));
   const basedOn = await club.read((rows) =>
-    rows.under('staffScores', id).map(({ submission }) => submission.id),
+    rows.where('staffScores', 'windowId', id).map(({ submission }) => submission.id),
   );
   const seal = { id, playerId: noor, basedOn, finalBands: bands, overrideReasons: {}, summary: '' };
   await club.run(alex, writing({ table: 'seals', op: 'insert', payload: seal }));

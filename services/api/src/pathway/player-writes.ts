@@ -22,7 +22,7 @@ async function addOwn<Name extends 'takes' | 'goals' | 'requests'>(
     if (held && held.playerId !== row.playerId) {
       throw new Problem(409, 'idTaken', 'This id is taken. Send it with a new one.');
     }
-    if (!held) check(rows.under(table, row.playerId), rows);
+    if (!held) check(rows.where<typeof table>(table, 'playerId', row.playerId), rows);
     return !held;
   });
   if (isNew) tx.put(tableRow(table, row));

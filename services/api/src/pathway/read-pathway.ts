@@ -23,8 +23,10 @@ function newestFirst<Item>(items: readonly Item[], timeOf: (item: Item) => numbe
 const createdAt = (row: { createdAt: number }): number => row.createdAt;
 
 function publishedEvaluations(rows: RowReader, playerId: string): PathwayEvaluation[] {
-  const takes = newestFirst(rows.under('takes', playerId), createdAt).reverse();
-  const published = rows.under('seals', playerId).filter((seal) => seal.publishedAt !== null);
+  const takes = newestFirst(rows.where('takes', 'playerId', playerId), createdAt).reverse();
+  const published = rows
+    .where('seals', 'playerId', playerId)
+    .filter((seal) => seal.publishedAt !== null);
   return newestFirst(published, (seal) => seal.sealedAt).map((seal) => ({
     id: seal.id,
     standardVersion: seal.standardVersion,
@@ -63,7 +65,7 @@ export async function readPathway(services: Services, signIn: SignIn): Promise<P
   const pathway = await workspace.read((rows): Pathway => {
     const evaluations = publishedEvaluations(rows, player.id);
     const versions = new Set(evaluations.map(({ standardVersion }) => standardVersion));
-    const events = rows.under('events', player.teamId);
+    const events = rows.where('events', 'teamId', player.teamId);
     const fixtures = new Set([
       ...events.filter(({ type }) => type === 'match'),
       ...ownMatchIds.flatMap((id) => rows.get('events', id) ?? []),
@@ -84,9 +86,11 @@ export async function readPathway(services: Services, signIn: SignIn): Promise<P
       matches: newestFirst([...fixtures], ({ start }) => start)
         .flatMap(({ id }) => appearanceIn(rows, id, player.id) ?? [])
         .slice(0, LIST_LIMIT),
-      goals: newestFirst(rows.under('goals', player.id), createdAt),
-      requests: newestFirst(rows.under('requests', player.id), createdAt),
-      tests: newestFirst(rows.under('testResults', player.id), ({ date }) => Date.parse(date)),
+      goals: newestFirst(rows.where('goals', 'playerId', player.id), createdAt),
+      requests: newestFirst(rows.where('requests', 'playerId', player.id), createdAt),
+      tests: newestFirst(rows.where('testResults', 'playerId', player.id), ({ date }) =>
+        Date.parse(date),
+      ),
       notifications,
     };
   });

@@ -57,7 +57,7 @@ export async function reveal(
   await write(services, viewer.programId, async (tx) => {
     const windows = await readable(tx);
     const scores = await tx.read((rows) =>
-      windows.flatMap(({ id }) => rows.under('staffScores', id)),
+      windows.flatMap(({ id }) => rows.where('staffScores', 'windowId', id)),
     );
     for (const window of windows.filter(({ revealedTo }) => !revealedTo.includes(viewer.userId))) {
       const revealedTo = [...window.revealedTo, viewer.userId];

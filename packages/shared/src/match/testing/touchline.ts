@@ -48,7 +48,7 @@ export class Touchline {
   }
 
   get actions(): readonly MatchAction[] {
-    return this.rows.under('matchActions', matchId);
+    return this.rows.where('matchActions', 'matchId', matchId);
   }
 
   schedule(id: string, start: number, opponent: string): void {

@@ -85,7 +85,9 @@ export async function seal(
   );
   await club.run(lead, ({ rows }) => {
     const playerId = rows.get('windows', id)?.playerId ?? '';
-    const basedOn = rows.under('staffScores', id).flatMap((each) => each.submission?.id ?? []);
+    const basedOn = rows
+      .where('staffScores', 'windowId', id)
+      .flatMap((each) => each.submission?.id ?? []);
     const payload = { id, playerId, basedOn, finalBands: allAt(4), overrideReasons, summary };
     return [[{ table: 'seals', op: 'insert', payload }]];
   });
