@@ -4,7 +4,8 @@ import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, PASSWORD, signIn, test } from './support/fixtures';
 import { button } from './support/labelled';
 
-const laptop = { viewport: { width: 1280, height: 800 }, hasTouch: false };
+// Admins work at a desk, so these flows click.
+const laptop = { viewport: { width: 1280, height: 800 } };
 
 async function takeLink(admin: Page): Promise<string> {
   const link = await admin.getByText(/choose-password/).innerText();

@@ -29,7 +29,7 @@ async function openView(
   view: string,
 ) {
   const page = await phoneOf(club.admin, '/calendar');
-  await page.getByRole('tab', { name: view }).click();
+  await page.getByRole('tab', { name: view }).tap();
   return page;
 }
 
@@ -40,14 +40,14 @@ for (const view of ['Month', 'Week']) {
   }) => {
     const page = await openView(phoneOf, club, view);
     await expect(page.getByText('No events yet')).toBeVisible();
-    await button(page, `Next ${view.toLowerCase()}`).click();
+    await button(page, `Next ${view.toLowerCase()}`).tap();
     const day = shownDays(page).last();
     const date = (await day.getAttribute('data-testid'))?.slice(4);
 
     await day.tap();
     await field(page, 'Title').fill('U18 training');
     await expectAccessible(page);
-    await button(page, 'Save event').click();
+    await button(page, 'Save event').tap();
 
     await expect(day.getByRole('button', { name: /^U18 training/ })).toBeVisible();
     await expect.poll(() => starts(club)).toEqual([`${date} 18:00`]);
@@ -63,8 +63,8 @@ for (const view of ['Month', 'Week']) {
       await addEvent(club, { start });
       const page = await openView(phoneOf, club, view);
       // The drag must still work after another screen has covered this one.
-      await training(page).click();
-      await button(page, 'Back').click();
+      await training(page).tap();
+      await button(page, 'Back').tap();
       const target = shownDays(page)
         .filter({ hasNot: training(page) })
         .nth(4);
@@ -122,24 +122,24 @@ test('quick moves work from a long press and from the event, and wait out a lost
   const time = inLondon(start).slice(11);
   await addEvent(club, { start });
   const page = await phoneOf(club.admin, '/calendar');
-  await button(page, 'Next month').click();
+  await button(page, 'Next month').tap();
 
   const finger = await fingerOn(page);
   await finger.down(await centreOf(training(page)));
   await expect(page.getByText('U18 training')).toHaveCount(2);
   await finger.up();
-  await button(page, '+1 day').click();
+  await button(page, '+1 day').tap();
   await expect.poll(() => starts(club)).toEqual([`${nextMonth(11)} ${time}`]);
 
-  await training(page).click();
-  await button(page, '+1 week').click();
+  await training(page).tap();
+  await button(page, '+1 week').tap();
   await expect.poll(() => starts(club)).toEqual([`${nextMonth(18)} ${time}`]);
   await expectAccessible(page);
 
   await goOffline(page);
-  await button(page, 'Pick a date').click();
+  await button(page, 'Pick a date').tap();
   await field(page, 'New date').fill('2040-07-04');
-  await button(page, 'Move to this date').click();
+  await button(page, 'Move to this date').tap();
   await expect(page.getByTestId('toast')).toContainText('Moved to Wed 4 Jul');
   await restart(page);
   await expect(page.getByText(`Wed 4 Jul, ${time}`)).toBeVisible();
@@ -152,12 +152,12 @@ test('bad input is explained beside its field, and what was typed stays', async 
   phoneOf,
 }) => {
   const page = await phoneOf(club.admin, '/event/new?day=2040-03-13');
-  await page.getByRole('radio', { name: 'Match' }).click();
+  await page.getByRole('radio', { name: 'Match' }).tap();
   await field(page, 'Location').fill('Main pitch');
   await field(page, 'End').fill('17:00');
-  await page.getByRole('checkbox', { name: 'Repeat weekly' }).click();
+  await page.getByRole('checkbox', { name: 'Repeat weekly' }).tap();
   await field(page, 'Repeat weekly until').fill('2042-01-01');
-  await button(page, 'Save event').click();
+  await button(page, 'Save event').tap();
 
   await expect(errorBeside(page, 'Title')).toHaveText('Enter a title.');
   await expect(errorBeside(page, 'Opponent')).toHaveText('Enter the opponent.');
@@ -165,23 +165,23 @@ test('bad input is explained beside its field, and what was typed stays', async 
   await expect(errorBeside(page, 'Repeat weekly until')).toHaveText('Repeat for at most 52 weeks.');
   await expectAccessible(page);
 
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
+  await button(page, 'Back').tap();
+  await button(page, 'Keep editing').tap();
   await expect(field(page, 'Location')).toHaveValue('Main pitch');
-  await button(page, 'Back').click();
-  await button(page, 'Discard').click();
+  await button(page, 'Back').tap();
+  await button(page, 'Discard').tap();
   await expect(page).not.toHaveURL(/event/);
   expect(await starts(club)).toEqual([]);
 });
 
 test("the browser's Back does not lose a half-typed event", async ({ club, phoneOf }) => {
   const page = await phoneOf(club.admin, '/calendar');
-  await button(page, 'New event').click();
+  await button(page, 'New event').tap();
   await field(page, 'Title').fill('Kit day');
   await page.goBack();
-  await button(page, 'New event').click();
-  await button(page, 'Continue').click();
-  await button(page, 'Save event').click();
+  await button(page, 'New event').tap();
+  await button(page, 'Continue').tap();
+  await button(page, 'Save event').tap();
   await expect(button(page, /^Kit day/)).toBeVisible();
 });
 
@@ -191,10 +191,10 @@ test('a weekly repeat keeps its local time when the clocks go forward', async ({
 }) => {
   const page = await phoneOf(club.admin, '/event/new?day=2040-03-13');
   await field(page, 'Title').fill('U18 training');
-  await page.getByRole('checkbox', { name: 'Repeat weekly' }).click();
+  await page.getByRole('checkbox', { name: 'Repeat weekly' }).tap();
   await field(page, 'Repeat weekly until').fill('2040-03-27');
   await expect(page.getByText('Adds 3 events.')).toBeVisible();
-  await button(page, 'Save event').click();
+  await button(page, 'Save event').tap();
 
   await expect
     .poll(() => starts(club))
@@ -206,24 +206,24 @@ test('a match is created, edited, cancelled and reinstated, and leads to Match C
   phoneOf,
 }) => {
   const page = await phoneOf(club.admin, '/calendar');
-  await button(page, 'New event').click();
-  await page.getByRole('radio', { name: 'Match' }).click();
+  await button(page, 'New event').tap();
+  await page.getByRole('radio', { name: 'Match' }).tap();
   await field(page, 'Opponent').fill('Oakmere');
-  await button(page, 'Save event').click();
-  await button(page, /^U18 v Oakmere/).click();
+  await button(page, 'Save event').tap();
+  await button(page, /^U18 v Oakmere/).tap();
 
-  await button(page, 'Edit').click();
+  await button(page, 'Edit').tap();
   await field(page, 'Opponent').fill('Saltcote');
-  await button(page, 'Save changes').click();
+  await button(page, 'Save changes').tap();
   await expect(page.getByRole('heading', { name: 'U18 v Saltcote' })).toBeVisible();
 
-  await button(page, 'Cancel event').click();
-  await button(page, 'Yes, cancel it').click();
+  await button(page, 'Cancel event').tap();
+  await button(page, 'Yes, cancel it').tap();
   await expect
     .poll(() => club.read((rows) => [...rows.all('events'), ...rows.all('matches')]))
     .toMatchObject([{ cancelled: true }, { opponent: 'Saltcote' }]);
 
-  await button(page, 'Reinstate').click();
-  await button(page, 'Open match command').click();
+  await button(page, 'Reinstate').tap();
+  await button(page, 'Open match command').tap();
   await expect(page).toHaveURL(/\/match\//);
 });

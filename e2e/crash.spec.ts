@@ -20,15 +20,15 @@ test('after a crash the coach goes back to Home, and unsent work still arrives',
   await proposeGoal(club, await club.addPlayer('Tom Reilly'));
   const page = await phoneOf(club.admin);
   await goOffline(page);
-  await page.getByRole('button', { name: /^Notifications/ }).click();
-  await page.getByRole('button', { name: 'Mark all as read' }).click();
+  await page.getByRole('button', { name: /^Notifications/ }).tap();
+  await page.getByRole('button', { name: 'Mark all as read' }).tap();
   await page.goBack();
 
   await page.evaluate(breakSettings, glyphs['key-outline']);
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Settings' }).tap();
   await expect(page.getByText('This screen hit a problem')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Carry on from Home' }).click();
+  await page.getByRole('button', { name: 'Carry on from Home' }).tap();
   await expect(page.getByText('Goal from Tom Reilly')).toBeVisible();
 
   await goOnline(page);
@@ -39,6 +39,6 @@ test('a link straight to a screen that crashes is no trap', async ({ club, phone
   const page = await phoneOf(club.admin);
   await page.addInitScript(breakSettings, glyphs['key-outline']);
   await page.goto('/settings');
-  await page.getByRole('button', { name: 'Carry on from Home' }).click();
+  await page.getByRole('button', { name: 'Carry on from Home' }).tap();
   await expect(page.getByText('Nothing needs you today')).toBeVisible();
 });

@@ -48,7 +48,7 @@ async function tour(page: Page, visits: Visit[]): Promise<void> {
     for (const name of taps) {
       const scope = page.getByRole('dialog').or(page.locator('body')).last();
       const named = (role: 'button' | 'tab') => scope.getByRole(role, { name, exact: true });
-      await named('button').or(named('tab')).first().click();
+      await named('button').or(named('tab')).first().tap();
       if (name !== 'Close') await inspect(page, `${path}, after ${name}`);
     }
   }
@@ -120,13 +120,13 @@ test('guest and player screens are accessible and fit', async ({ club, newDevice
   ]);
 
   await page.getByRole('textbox', { name: 'E-mail' }).fill(player.email!);
-  await button(page, 'Send code').click();
+  await button(page, 'Send code').tap();
   await field(page, '6-digit code').fill(await takeMailedCode(club));
   await inspect(page, 'the code');
-  await button(page, 'Continue').click();
+  await button(page, 'Continue').tap();
   await field(page, 'Date of birth').fill(player.dob);
   await inspect(page, 'the date of birth');
-  await button(page, 'Open my pathway').click();
+  await button(page, 'Open my pathway').tap();
   await expect(page.getByRole('heading', { name: player.name })).toBeVisible();
 
   await tour(page, [

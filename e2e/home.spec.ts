@@ -18,12 +18,12 @@ test('acceptance 1: a training made from an empty Home ranks 60 within three hou
 }) => {
   const page = await phoneOf(club.admin, '/', middayZone());
   await expect(page.getByText('Nothing needs you today')).toBeVisible();
-  await page.getByRole('button', { name: 'Create an event' }).click();
-  await page.getByRole('radio', { name: 'Training' }).click();
+  await page.getByRole('button', { name: 'Create an event' }).tap();
+  await page.getByRole('radio', { name: 'Training' }).tap();
   await page.getByRole('textbox', { name: 'Title' }).fill('Lineout practice');
   await page.getByLabel('Start', { exact: true }).fill('14:30');
   await page.getByLabel('End', { exact: true }).fill('15:30');
-  await page.getByRole('button', { name: 'Save event' }).click();
+  await page.getByRole('button', { name: 'Save event' }).tap();
 
   await expect(page.getByTestId('agenda-60')).toContainText('Lineout practice');
   await expect(page.getByTestId('agenda-60')).toContainText('14:30');
@@ -37,7 +37,7 @@ test('a new club is told that nothing needs it, and what to do first', async ({
   const page = await phoneOf(club.admin);
   await expect(page.getByText('Nothing needs you today')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: /Add your players/ }).click();
+  await page.getByRole('button', { name: /Add your players/ }).tap();
   await expect(page).toHaveURL('/players');
 });
 
@@ -77,7 +77,7 @@ test('Home ranks a full day, and each item opens its target', async ({ club, pho
 
   await club.run(club.admin, recordClock(match, 'end'));
   await expect(page.getByTestId('live-match-card')).toBeHidden();
-  await page.getByTestId('agenda-70').click();
+  await page.getByTestId('agenda-70').tap();
   await expect(page).toHaveURL(`/players/${tom}?tab=goals`);
 });
 

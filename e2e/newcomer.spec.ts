@@ -19,35 +19,35 @@ test('a newcomer goes from the set-up link to a sealed evaluation and a scored m
   };
   for (const [name, answer] of Object.entries(answers))
     await page.getByRole('textbox', { name }).fill(answer);
-  await button(page, 'Create program').click();
+  await button(page, 'Create program').tap();
 
-  await page.getByRole('tab', { name: 'Players' }).click();
-  await button(page, 'Add player').click();
+  await page.getByRole('tab', { name: 'Players' }).tap();
+  await button(page, 'Add player').tap();
   await field(page, 'Name').fill('Noor Haddad');
   await field(page, 'Date of birth').fill('2010-05-06');
-  await button(page, 'Save player').click();
-  await button(page, /Noor Haddad/).click();
+  await button(page, 'Save player').tap();
+  await button(page, /Noor Haddad/).tap();
 
-  await button(page, 'New evaluation').click();
-  await button(page, 'Open evaluation').click();
-  for (const { name } of defaultPillars) await band(page, name, 4).click();
-  await button(page, 'Submit my scores').click();
+  await button(page, 'New evaluation').tap();
+  await button(page, 'Open evaluation').tap();
+  for (const { name } of defaultPillars) await band(page, name, 4).tap();
+  await button(page, 'Submit my scores').tap();
   await closeEarly(page);
-  await button(page, 'Seal evaluation').click();
-  await button(page, 'Seal').click();
+  await button(page, 'Seal evaluation').tap();
+  await button(page, 'Seal').tap();
   await expect(page.getByText('Sealed · read-only')).toBeVisible();
-  await button(page, 'Back').click();
+  await button(page, 'Back').tap();
   await expect(page).toHaveURL(/\/players\/.+/);
   await expect(page.getByText('Strong under pressure').locator('visible=true')).not.toHaveCount(0);
 
-  await page.getByRole('tab', { name: 'Calendar' }).click();
-  await button(page, 'New event').click();
-  await page.getByRole('radio', { name: 'Match' }).click();
+  await page.getByRole('tab', { name: 'Calendar' }).tap();
+  await button(page, 'New event').tap();
+  await page.getByRole('radio', { name: 'Match' }).tap();
   await field(page, 'Opponent').fill('Oakmere');
-  await button(page, 'Save event').click();
-  await button(page, /^Colts v Oakmere/).click();
-  await button(page, 'Open match command').click();
-  for (const name of ['Start', 'Try for us', 'Conversion for us']) await button(page, name).click();
+  await button(page, 'Save event').tap();
+  await button(page, /^Colts v Oakmere/).tap();
+  await button(page, 'Open match command').tap();
+  for (const name of ['Start', 'Try for us', 'Conversion for us']) await button(page, name).tap();
   await expect(page.getByTestId('score-us')).toHaveText('7');
   await expect(page.getByTestId('queue-badge')).toContainText('All synced');
 });

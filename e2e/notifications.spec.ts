@@ -33,13 +33,13 @@ test('the list fills without permission, opens its targets and keeps what was re
   await proposeGoal(club, players[1]);
   await expect(unread(page)).toHaveCount(2);
   await expectAccessible(page);
-  await page.getByRole('button', { name: /Tom Reilly proposed a goal/ }).click();
+  await page.getByRole('button', { name: /Tom Reilly proposed a goal/ }).tap();
   await expect(page).toHaveURL(`/players/${players[1]}?tab=goals`);
 
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('tab', { name: 'Home' }).tap();
   await expect(bell(page)).toHaveAccessibleName(/1 unread/);
-  await bell(page).click();
-  await page.getByRole('button', { name: 'Mark all as read' }).click();
+  await bell(page).tap();
+  await page.getByRole('button', { name: 'Mark all as read' }).tap();
   await expect(unread(page)).toHaveCount(0);
   await page.goto('/');
   await expect(bell(page)).toHaveAccessibleName('Notifications');
@@ -53,9 +53,9 @@ test('an alert is raised for the topics left on, and a click on it opens its tar
   const page = await phoneOf(await club.addCoach('Jo Marsh'));
   await standInForAlerts(page);
   await page.goto('/settings');
-  await page.getByRole('switch', { name: /Evaluations/ }).click();
+  await page.getByRole('switch', { name: /Evaluations/ }).tap();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Turn on alerts' }).click();
+  await page.getByRole('button', { name: 'Turn on alerts' }).tap();
   await expect(page.getByRole('button', { name: 'Turn on alerts' })).toBeHidden();
 
   await openRound(club, [tom]);

@@ -12,10 +12,10 @@ test('a coach adds a first player offline, and bad input is explained beside its
   await expectAccessible(page);
   await goOffline(page);
 
-  await page.getByRole('button', { name: 'Add player' }).click();
+  await page.getByRole('button', { name: 'Add player' }).tap();
   await page.getByLabel('Date of birth').fill('2999-01-01');
   await page.getByLabel('E-mail (optional)').fill('noor at home');
-  await page.getByRole('button', { name: 'Save player' }).click();
+  await page.getByRole('button', { name: 'Save player' }).tap();
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText([
     "Enter the player's name.",
     'The date of birth is in the future.',
@@ -27,7 +27,7 @@ test('a coach adds a first player offline, and bad input is explained beside its
   await page.getByLabel('Name', { exact: true }).fill('Noor Haddad');
   await page.getByLabel('Date of birth').fill('2010-05-06');
   await page.getByLabel('E-mail (optional)').fill(' ');
-  await page.getByRole('button', { name: 'Save player' }).click();
+  await page.getByRole('button', { name: 'Save player' }).tap();
   await expect(page.getByRole('button', { name: /Noor Haddad/ })).toBeVisible();
   await restart(page);
   await expect(page.getByRole('button', { name: /Noor Haddad/ })).toBeVisible();
@@ -65,13 +65,13 @@ test("an edit leaves alone a colleague's change that arrived while the form was 
   const id = await club.addPlayer('Tom Reily', { position: 'Wing' });
   const stored = () => club.read((rows) => rows.get('players', id));
   const page = await phoneOf(club.admin, `/players/${id}`);
-  await page.getByRole('button', { name: 'Edit player' }).click();
+  await page.getByRole('button', { name: 'Edit player' }).tap();
   await page.getByLabel('Name', { exact: true }).fill('Tom Reilly');
 
   const tom = (await stored())!;
   await club.run(await club.addCoach('Jo Marsh'), editPlayer(tom, { ...tom, position: 'Centre' }));
   await expect(page.getByText(/^Centre · /)).toBeVisible();
-  await page.getByRole('button', { name: 'Save player' }).click();
+  await page.getByRole('button', { name: 'Save player' }).tap();
 
   await expect.poll(stored).toMatchObject({ name: 'Tom Reilly', position: 'Centre' });
 });
@@ -84,21 +84,21 @@ test('an archived player leaves the list, and can be found and brought back', as
   await club.addPlayer('Rory Quinn');
   const page = await phoneOf(club.admin, '/players');
   const rory = page.getByRole('button', { name: /Rory Quinn/ });
-  await rory.click();
-  await page.getByRole('tab', { name: 'Details' }).click();
-  await page.getByRole('button', { name: 'Archive player' }).click();
-  await page.getByRole('button', { name: 'Archive', exact: true }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await rory.tap();
+  await page.getByRole('tab', { name: 'Details' }).tap();
+  await page.getByRole('button', { name: 'Archive player' }).tap();
+  await page.getByRole('button', { name: 'Archive', exact: true }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await expect(page.getByRole('heading', { name: '1 player' })).toBeVisible();
   await expect(rory).toBeHidden();
 
   await page.getByRole('searchbox').fill('quinn');
   await expect(rory).toBeVisible();
-  await page.getByRole('button', { name: 'Clear search' }).click();
-  await page.getByRole('tab', { name: 'Archived' }).click();
-  await rory.click();
-  await page.getByRole('button', { name: 'Bring back' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Clear search' }).tap();
+  await page.getByRole('tab', { name: 'Archived' }).tap();
+  await rory.tap();
+  await page.getByRole('button', { name: 'Bring back' }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await expect(page.getByRole('heading', { name: '2 players' })).toBeVisible();
 });
 
@@ -110,14 +110,14 @@ test('the squad grid sets players against pillars, and sorts by any of them', as
   await addSeal(club, await club.addPlayer('Bea Jones'), [5, 2, 3, 3, 3, 3]);
   await club.addPlayer('Abi New');
   const page = await phoneOf(club.admin, '/players');
-  await page.getByRole('button', { name: 'Squad grid' }).click();
+  await page.getByRole('button', { name: 'Squad grid' }).tap();
   const lines = page.getByRole('button', { name: /: (Skills \d|not evaluated)/ });
   await expect(lines).toHaveText([/^Abi New/, /^Ana Silva.*253333$/, /^Bea Jones.*523333$/]);
   await expect(page.getByRole('img', { name: 'Skills: squad mean 3.5' })).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('tab', { name: 'Skills' }).click();
+  await page.getByRole('tab', { name: 'Skills' }).tap();
   await expect(lines).toHaveText([/^Bea/, /^Ana/, /^Abi/]);
-  await lines.first().click();
+  await lines.first().tap();
   await expect(page.getByRole('heading', { name: 'Bea Jones', level: 1 })).toBeVisible();
 });

@@ -20,16 +20,16 @@ test('a profile shows the latest seal against the one before, the next step and 
   await expect(page.getByRole('img', { name: radar })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Next step · Athleticism 3 to 4' })).toBeVisible();
   await expect(page.getByText(defaultPillars[2]!.bands[3]!.descriptor)).toBeVisible();
-  await page.getByRole('button', { name: /Skills Strong under pressure Up 1/ }).click();
+  await page.getByRole('button', { name: /Skills Strong under pressure Up 1/ }).tap();
   await expect(page.getByText('Tackle · Building')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByRole('tab', { name: 'History' }).tap();
   await expect(page.getByRole('img', { name: 'Teamship: 3, 5, 4' })).toBeVisible();
   const history = page.getByRole('button', { name: /Sealed Pillar average/ });
   await expect(history).toHaveText([/3\.7$/, /3\.2$/, /2\.2$/]);
   await expectAccessible(page);
-  await history.first().click();
+  await history.first().tap();
   await expect(page).toHaveURL(`/evaluation/${latest}`);
 });
 
@@ -41,11 +41,11 @@ test('a player with no seal leads to a new evaluation, and an unknown one to the
   const page = await phoneOf(club.admin, `/players/${id}`);
   await expect(page.getByText('No sealed evaluation yet')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'New evaluation' }).click();
+  await page.getByRole('button', { name: 'New evaluation' }).tap();
   await expect(page).toHaveURL(`/evaluation/new?playerId=${id}`);
 
   await page.goto('/players/nobody');
-  await page.getByRole('button', { name: 'See all players' }).click();
+  await page.getByRole('button', { name: 'See all players' }).tap();
   await expect(page.getByRole('heading', { name: '1 player' })).toBeVisible();
 });
 
@@ -55,7 +55,7 @@ test('a double tap on Decline spares the proposal that moves up', async ({ club,
   const page = await phoneOf(club.admin, `/players/${id}?tab=goals`);
   const decline = page.getByRole('button', { name: /^Decline goal/ });
   await decline.first().dblclick({ delay: 120 });
-  await page.getByRole('button', { name: /^Accept goal/ }).click();
+  await page.getByRole('button', { name: /^Accept goal/ }).tap();
   await expect(page.getByText('Working on')).toBeVisible();
 });
 
@@ -66,7 +66,7 @@ test('goals are accepted, declined, added, edited and achieved with no signal', 
   const id = await club.addPlayer('Noor Haddad', adult);
   await addAsks(club, id, ['Kick off both feet', 'Play prop'], 'Before the trials, please');
   const page = await phoneOf(club.admin, `/players/${id}?tab=goals`);
-  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).tap();
   await expect(page.getByText('Before the trials, please')).toBeVisible();
   await expectAccessible(page);
   await goOffline(page);
@@ -110,11 +110,11 @@ test('a request is turned into a window', async ({ club, phoneOf }) => {
   const id = await club.addPlayer('Noor Haddad', adult);
   await addAsks(club, id, [], 'Before the trials, please');
   const page = await phoneOf(club.admin, `/players/${id}`);
-  await page.getByRole('button', { name: 'Answer' }).click();
+  await page.getByRole('button', { name: 'Answer' }).tap();
   await expect(page.getByText('Before the trials, please')).toBeVisible();
-  await page.getByRole('button', { name: 'New evaluation' }).click();
+  await page.getByRole('button', { name: 'New evaluation' }).tap();
 
-  await page.getByRole('button', { name: 'Open evaluation', exact: true }).click();
+  await page.getByRole('button', { name: 'Open evaluation', exact: true }).tap();
 
   await expect
     .poll(() => club.read((rows) => [...rows.all('requests'), ...rows.all('windows')]))
@@ -129,14 +129,14 @@ test('an evaluation that is already open is linked, and can answer a request', a
   await addAsks(club, id, [], 'Before the trials, please');
   const windowId = await addWindow(club, id);
   const page = await phoneOf(club.admin, `/players/${id}?tab=goals`);
-  await page.getByRole('button', { name: 'Use the open one' }).click();
+  await page.getByRole('button', { name: 'Use the open one' }).tap();
   await expect
     .poll(() => club.read((rows) => rows.all('requests')))
     .toMatchObject([{ status: 'scheduled' }]);
 
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await page.getByRole('tab', { name: 'Progress' }).tap();
   await expect(page.getByRole('button', { name: 'New evaluation' })).toBeHidden();
-  await page.getByRole('button', { name: /^Open evaluation.*0 of 1 submitted/ }).click();
+  await page.getByRole('button', { name: /^Open evaluation.*0 of 1 submitted/ }).tap();
   await expect(page).toHaveURL(`/evaluation/${windowId}`);
 });
 
@@ -144,8 +144,8 @@ test('test results are added, compared and corrected', async ({ club, phoneOf })
   const id = await club.addPlayer('Noor Haddad');
   const page = await phoneOf(club.admin, `/players/${id}?tab=tests`);
   const result = page.getByRole('textbox', { name: 'Result' });
-  const save = () => page.getByRole('button', { name: 'Save result' }).click();
-  await page.getByRole('button', { name: 'Add test result' }).click();
+  const save = () => page.getByRole('button', { name: 'Save result' }).tap();
+  await page.getByRole('button', { name: 'Add test result' }).tap();
   await page.getByRole('textbox', { name: 'Test' }).fill('40 m sprint');
   await result.fill('quick');
   await page.getByLabel('Unit').fill('s');
@@ -155,10 +155,10 @@ test('test results are added, compared and corrected', async ({ club, phoneOf })
   await result.fill('5,3');
   await save();
 
-  await page.getByRole('button', { name: 'Add a result for 40 m sprint' }).click();
+  await page.getByRole('button', { name: 'Add a result for 40 m sprint' }).tap();
   await result.fill('51');
   await save();
-  await page.getByRole('button', { name: /^51 s/ }).click();
+  await page.getByRole('button', { name: /^51 s/ }).tap();
   await result.fill('5.1');
   await save();
   await expect(page.getByRole('button', { name: /^5\.1 s.*−0\.2 s/ })).toBeVisible();
@@ -193,23 +193,23 @@ test('sharing is turned on only for the address that the coach confirmed', async
   const stored = () => club.read((rows) => rows.get('players', id));
   const page = await phoneOf(club.admin, `/players/${id}?tab=details`);
   const toggle = page.getByRole('switch', { name: /Share pathway/ });
-  await toggle.click();
+  await toggle.tap();
   await expect(page.getByRole('dialog')).toContainText('noor@example.org');
 
   const noor = (await stored())!;
   await club.run(club.admin, editPlayer(noor, { ...noor, email: 'new@example.org' }));
   await expect(page.getByText('new@example.org')).toBeVisible();
-  await page.getByRole('button', { name: 'Yes, share' }).click();
+  await page.getByRole('button', { name: 'Yes, share' }).tap();
   await expect(page.getByTestId('toast')).toContainText('The e-mail on file has changed');
   await expect(toggle).not.toBeChecked();
 
-  await toggle.click();
+  await toggle.tap();
   await expect(page.getByRole('dialog')).toContainText('new@example.org');
-  await page.getByRole('button', { name: 'Yes, share' }).click();
+  await page.getByRole('button', { name: 'Yes, share' }).tap();
   await expect.poll(stored).toMatchObject({ pathwayShared: true });
 
   await goOffline(page);
-  await toggle.click();
+  await toggle.tap();
   await expect(page.getByText('This takes effect for the player once')).toBeVisible();
   await goOnline(page);
   await expect.poll(stored).toMatchObject({ pathwayShared: false });

@@ -38,7 +38,7 @@ test("offline, a report prints on one page, with users' text as text and no staf
   const page = await phoneOf(club.admin, `/players/${id}`);
   await goOffline(page);
   await restart(page);
-  await page.getByRole('button', { name: 'One-page report' }).click();
+  await page.getByRole('button', { name: 'One-page report' }).tap();
   await expectAccessible(page);
 
   expect(await pagesPrinted(page)).toBe(1);
@@ -56,14 +56,14 @@ test("offline, a report prints on one page, with users' text as text and no staf
   );
 
   await page.emulateMedia({ media: 'screen' });
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await expect(page.locator('article')).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'One-page report' }).click();
+  await page.getByRole('button', { name: 'One-page report' }).tap();
   const printing = page.evaluate(
     () => new Promise((done) => addEventListener('beforeprint', () => done(true))),
   );
-  await page.getByRole('button', { name: 'Print or save as PDF' }).click();
+  await page.getByRole('button', { name: 'Print or save as PDF' }).tap();
   expect(await printing).toBe(true);
 });
 

@@ -38,7 +38,7 @@ test('acceptance 3: the screen stays awake and the countdown runs through five i
   await page.evaluate(watchWakeLocks);
   const wait = await stopTheClock(page);
 
-  await button(page, 'Start run sheet').click();
+  await button(page, 'Start run sheet').tap();
   await expect(page.getByRole('timer')).toHaveText('20:00');
   for (const left of ['19:00', '18:00', '17:00', '16:00', '15:00']) {
     await wait(60);
@@ -53,7 +53,7 @@ test('acceptance 3: the screen stays awake and the countdown runs through five i
   });
   await expect.poll(() => heldLocks(page)).toBe(1);
 
-  await button(page, 'Back').click();
+  await button(page, 'Back').tap();
   await expect.poll(() => heldLocks(page)).toBe(0);
 });
 
@@ -72,28 +72,28 @@ test('pause, +1 minute and next steer a countdown that outlasts a restart with n
     expect(Math.min(box?.width ?? 0, box?.height ?? 0)).toBeGreaterThanOrEqual(64);
   }
 
-  await button(page, 'Start').click();
+  await button(page, 'Start').tap();
   await wait(30);
-  await button(page, 'Pause').click();
+  await button(page, 'Pause').tap();
   await wait(600);
-  await button(page, '+1 minute').click();
+  await button(page, '+1 minute').tap();
   await expect(timer).toHaveText('20:30');
-  await button(page, 'Resume').click();
+  await button(page, 'Resume').tap();
 
   await goOffline(page);
   await wait(90);
   await restart(page);
   await expect(timer).toHaveText('19:00');
 
-  await button(page, 'Next').click();
+  await button(page, 'Next').tap();
   await wait(135);
   await expect(timer).toHaveText('+0:15');
   await expect(page.getByText('Time is up')).toBeVisible();
-  await button(page, 'Finish').click();
+  await button(page, 'Finish').tap();
   await expect(page.getByText('Session complete')).toBeVisible();
 
-  await button(page, 'Start again').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Start again' }).click();
+  await button(page, 'Start again').tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Start again' }).tap();
   await expect(timer).toHaveText('20:00');
 });
 
@@ -106,12 +106,12 @@ test('a double tap on Start run sheet, Next or Finish counts once', async ({ clu
   await expect(page.getByText('Drill 2 of 2')).toBeVisible();
   await bounce('Finish');
   await expect(page.getByText('Session complete')).toBeVisible();
-  await button(page, 'Done').click();
+  await button(page, 'Done').tap();
   await expect(button(page, 'Add block')).toBeVisible();
 });
 
 test('a run sheet with no drills leads to the builder', async ({ club, phoneOf }) => {
   const page = await phoneOf(club.admin, `/run-sheet/${await addEvent(club)}`);
-  await button(page, 'Plan session').click();
+  await button(page, 'Plan session').tap();
   await expect(page.getByText('No blocks yet')).toBeVisible();
 });

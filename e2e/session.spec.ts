@@ -17,13 +17,13 @@ const savedOrder = (club: TestClub) =>
   );
 
 async function addBlock(page: Page, block: string, drill: string, minutes: string) {
-  await button(page, 'Add block').click();
+  await button(page, 'Add block').tap();
   await field(page, 'Block name').fill(block);
-  await inSheet(page, 'Add block').click();
-  await button(page, `Add drill to ${block}`).click();
+  await inSheet(page, 'Add block').tap();
+  await button(page, `Add drill to ${block}`).tap();
   await field(page, 'Drill name').fill(drill);
   await field(page, 'Minutes').fill(minutes);
-  await inSheet(page, 'Add drill').click();
+  await inSheet(page, 'Add drill').tap();
 }
 
 /** Carries a line by its handle to just past another, and waits for the list to settle. */
@@ -45,7 +45,7 @@ test('acceptance 2: 70 minutes in a 60-minute slot shows a warning and still sav
   phoneOf,
 }) => {
   const page = await phoneOf(club.admin, `/event/${await addEvent(club)}`);
-  await button(page, 'Plan session').click();
+  await button(page, 'Plan session').tap();
   await expect(page.getByText('No blocks yet')).toBeVisible();
   await expectAccessible(page);
 
@@ -55,7 +55,7 @@ test('acceptance 2: 70 minutes in a 60-minute slot shows a warning and still sav
   await expect(page.getByText('70 of 60 min')).toBeVisible();
   await expect(page.getByText('10 min over the slot')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Save session').click();
+  await button(page, 'Save session').tap();
 
   await expect(button(page, 'Saved')).toBeVisible();
   await expect
@@ -71,7 +71,7 @@ for (const [by, pointerOn] of Object.entries({ touch: fingerOn, mouse: mouseOn }
 
     await carry(page, pointer, 'Jog', 'Overlap');
     await carry(page, pointer, 'Attack', 'Warm-up');
-    await button(page, 'Save session').click();
+    await button(page, 'Save session').tap();
 
     await expect.poll(() => savedOrder(club)).toEqual(['Attack: Overlap,Jog', 'Warm-up: Lanes']);
   });
@@ -91,7 +91,7 @@ test('a long plan scrolls under a swipe, and reorders at its far end', async ({
   await button(page, 'Add block').scrollIntoViewIfNeeded();
   await button(page, 'Add block').hover();
   await carry(page, finger, 'L', 'J');
-  await button(page, 'Save session').click();
+  await button(page, 'Save session').tap();
 
   await expect.poll(() => savedOrder(club)).toEqual(['Circuit: A,B,C,D,E,F,G,H,I,L,J,K']);
 });
@@ -105,14 +105,14 @@ test('the order can be changed, and a drill removed, without dragging', async ({
   await inSheet(page, 'Move down').press('Enter');
   await expect(page.getByText('Drill 1 of 2 in Attack')).toBeVisible();
   await expectAccessible(page);
-  await inSheet(page, 'Done').click();
-  await button(page, /^Edit block Attack/).click();
-  await inSheet(page, 'Move up').click();
-  await inSheet(page, 'Done').click();
-  await button(page, /^Edit drill Jog/).click();
-  await inSheet(page, 'Remove').click();
-  await inSheet(page, 'Remove this drill').click();
-  await button(page, 'Save session').click();
+  await inSheet(page, 'Done').tap();
+  await button(page, /^Edit block Attack/).tap();
+  await inSheet(page, 'Move up').tap();
+  await inSheet(page, 'Done').tap();
+  await button(page, /^Edit drill Jog/).tap();
+  await inSheet(page, 'Remove').tap();
+  await inSheet(page, 'Remove this drill').tap();
+  await button(page, 'Save session').tap();
 
   await expect.poll(() => savedOrder(club)).toEqual(['Attack: Lanes,Overlap', 'Warm-up: ']);
 });
@@ -127,9 +127,9 @@ test('bad minutes and an empty title are explained beside their fields', async (
   await expect(errorBeside(page, 'Minutes')).toHaveText('Enter minutes from 1 to 90.');
   await expect(field(page, 'Drill name')).toHaveValue('Passing lanes');
   await field(page, 'Minutes').fill('90');
-  await inSheet(page, 'Add drill').click();
+  await inSheet(page, 'Add drill').tap();
   await field(page, 'Title').fill(' ');
-  await button(page, 'Save session').click();
+  await button(page, 'Save session').tap();
 
   await expect(errorBeside(page, 'Title')).toHaveText('Enter a title.');
   await expect(page.getByText('90 of 60 min')).toBeVisible();
@@ -141,19 +141,19 @@ test("unsaved edits outlast Back and a restart, and warn of a colleague's versio
 }) => {
   const id = await addEvent(club);
   const page = await phoneOf(club.admin, `/event/${id}`);
-  await button(page, 'Plan session').click();
+  await button(page, 'Plan session').tap();
   await addBlock(page, 'Warm-up', 'Jog', '5');
   await field(page, 'Date').fill('2040-07-04');
-  await button(page, 'Back').click();
+  await button(page, 'Back').tap();
   await expect(page.getByText('Unsaved changes')).toBeVisible();
 
   await club.run(await club.addCoach('Jo Marsh'), saveSession(id, { title: 'Jo', blocks: [] }, 0));
   await restart(page);
-  await button(page, 'Plan session').click();
+  await button(page, 'Plan session').tap();
   await expect(page.getByText('changed on another device')).toBeVisible();
-  await button(page, 'Save session').click();
+  await button(page, 'Save session').tap();
 
   await expect.poll(() => savedOrder(club)).toEqual(['Warm-up: Jog']);
-  await button(page, 'Back').click();
+  await button(page, 'Back').tap();
   await expect(page.getByText(/^Wed 4 Jul/)).toBeVisible();
 });

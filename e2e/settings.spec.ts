@@ -19,13 +19,13 @@ import { restart } from './support/restart';
 const actionsIn = (club: TestClub) => () => club.read((rows) => rows.all('matchActions'));
 
 async function scoreTry(page: Page): Promise<void> {
-  await button(page, 'Try for us').click();
+  await button(page, 'Try for us').tap();
   await expect(page.getByTestId('queue-badge')).toContainText('1 queued');
 }
 
 async function signOut(page: Page): Promise<void> {
-  await button(page, /Sign out/).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await button(page, /Sign out/).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
   await expect(button(page, 'Sign in')).toBeVisible();
 }
 
@@ -58,9 +58,9 @@ test("unsent work outlasts sign-out, and is never the next coach's to see or sen
   await goOffline(page);
   await scoreTry(page);
   await restart(page, '/settings');
-  await button(page, /Sign out/).click();
+  await button(page, /Sign out/).tap();
   await expect(page.getByText('1 not sent yet')).toBeVisible();
-  await button(page, 'Sign out anyway').click();
+  await button(page, 'Sign out anyway').tap();
   await expect(button(page, 'Sign in')).toBeVisible();
 
   await goOnline(page);
@@ -84,7 +84,7 @@ test('two tabs that each record an action offline send exactly two', async ({ cl
   await expect(second.getByTestId('score-us')).toHaveText('0');
   await goOffline(first);
   await scoreTry(first);
-  await button(second, 'Penalty for Oakmere').click();
+  await button(second, 'Penalty for Oakmere').tap();
   await expect(second.getByTestId('queue-badge')).toContainText('2 queued');
 
   await goOnline(first);
@@ -107,31 +107,31 @@ test('a refusal shows where the coach is, and can be resent once its cause is me
     });
   await goOffline(page);
   await scoreTry(page);
-  await button(page, 'Penalty for us').click();
+  await button(page, 'Penalty for us').tap();
   await expect(page.getByTestId('queue-badge')).toContainText('2 queued');
   await staffTeam([club.admin.userId]);
   await goOnline(page);
 
   await expect(page.getByText(/^Not accepted: You do not coach/).last()).toBeVisible();
-  await button(page, 'Review').click();
+  await button(page, 'Review').tap();
   await staffTeam([club.admin.userId, jo.userId]);
-  await button(page, /^Dismiss Penalty, .+, v Oakmere/).click();
+  await button(page, /^Dismiss Penalty, .+, v Oakmere/).tap();
   await expectAccessible(page);
-  await button(page, /^Resend Try/).click();
+  await button(page, /^Resend Try/).tap();
   await expect.poll(actionsIn(club)).toMatchObject([{ type: 'try' }]);
   await expect(page.getByText(/^Not accepted/i).locator('visible=true')).toHaveCount(0);
 });
 
 test('a coach changes their password, and signs in with the new one', async ({ club, phoneOf }) => {
   const page = await phoneOf(club.admin);
-  await button(page, 'Settings').click();
-  await button(page, /Change password/).click();
+  await button(page, 'Settings').tap();
+  await button(page, /Change password/).tap();
   await field(page, 'Current password').fill('not the password');
   await field(page, 'New password').fill('another long password');
-  await button(page, 'Save password').click();
+  await button(page, 'Save password').tap();
   await expect(page.getByText('This is not your current password.')).toBeVisible();
   await field(page, 'Current password').fill(PASSWORD);
-  await button(page, 'Save password').click();
+  await button(page, 'Save password').tap();
   await expect(page.getByText(/^Password changed/)).toBeVisible();
 
   await signOut(page);

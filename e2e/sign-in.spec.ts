@@ -22,7 +22,7 @@ test('the set-up link creates a program and signs its admin in, once', async ({
   const setUp = async (email) => {
     const page = await newDevice();
     await page.goto(link);
-    await page.getByRole('button', { name: 'Create program' }).click();
+    await page.getByRole('button', { name: 'Create program' }).tap();
     await expect(page.getByText('Enter the name of your program.')).toBeVisible();
     await expectAccessible(page);
     const answers = {
@@ -50,7 +50,7 @@ test('a new coach chooses a password through their link', async ({ club, newDevi
   await page.goto(await issueLink(club.services, coach.userId));
   await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Save and sign in' }).click();
+  await page.getByRole('button', { name: 'Save and sign in' }).tap();
   await expect(homeTab(page)).toBeVisible();
 });
 

@@ -14,8 +14,8 @@ async function publishElsewhere(club: TestClub, edit: Edit) {
 }
 
 async function publish(page: Page) {
-  await page.getByRole('button', { name: 'Publish' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Publish' }).click();
+  await page.getByRole('button', { name: 'Publish' }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Publish' }).tap();
 }
 
 test("acceptance 8: offline, the Standard shows every pillar's band descriptors", async ({
@@ -34,8 +34,7 @@ test("acceptance 8: offline, the Standard shows every pillar's band descriptors"
   await expectAccessible(page);
 
   const subAttributes = defaultPillars.flatMap((pillar) => pillar.subAttributes);
-  for (const { name } of subAttributes)
-    await page.getByRole('button', { name, exact: true }).click();
+  for (const { name } of subAttributes) await page.getByRole('button', { name, exact: true }).tap();
   const shown = await page.getByRole('main').innerText();
   for (const { descriptor } of subAttributes.flatMap(({ bands }) => bands)) {
     expect(shown).toContain(descriptor);
@@ -73,23 +72,23 @@ test('an admin edits and publishes a version, and an old evaluation keeps its wo
   await addSeal(club, playerId, [3, 3, 3, 3, 3, 3], { subAttributes: { tackle: 3 } });
   const page = await phoneOf(club.admin, '/standard');
   const field = (name: string | RegExp) => page.getByRole('textbox', { name });
-  await page.getByRole('button', { name: 'Edit the Standard' }).click();
+  await page.getByRole('button', { name: 'Edit the Standard' }).tap();
 
   await field('3 · Reliable').fill('Does  well.');
   for (let step = 0; step < ' well.'.length; step++) await page.keyboard.press('ArrowLeft');
   await page.keyboard.type('the basics');
-  await page.getByRole('button', { name: 'Edit Sub-attribute · Tackle' }).click();
-  await page.getByRole('button', { name: 'Remove sub-attribute' }).click();
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
-  await page.getByRole('button', { name: 'Add sub-attribute' }).click();
+  await page.getByRole('button', { name: 'Edit Sub-attribute · Tackle' }).tap();
+  await page.getByRole('button', { name: 'Remove sub-attribute' }).tap();
+  await page.getByRole('button', { name: 'Remove', exact: true }).tap();
+  await page.getByRole('button', { name: 'Add sub-attribute' }).tap();
   await field('Name').fill('Lineout throw');
-  await page.getByRole('tab', { name: 'Band labels' }).click();
+  await page.getByRole('tab', { name: 'Band labels' }).tap();
   await field('Band 3').fill('Solid');
 
   await restart(page);
   await expect(field('3 · Solid')).toHaveValue('Does the basics well.');
-  await page.getByRole('tab', { name: 'Mindset' }).click();
-  await page.getByRole('button', { name: 'Publish' }).click();
+  await page.getByRole('tab', { name: 'Mindset' }).tap();
+  await page.getByRole('button', { name: 'Publish' }).tap();
   await expect(page.getByText('Describe what a coach sees at this band.')).toHaveCount(5);
   await expect(field('Name')).toHaveValue('Lineout throw');
   await expectAccessible(page);
@@ -109,7 +108,7 @@ test('an admin edits and publishes a version, and an old evaluation keeps its wo
   expect(names).not.toContain('Tackle');
 
   await page.goto(`/players/${playerId}`);
-  await page.getByRole('button', { name: /Skills Reliable/ }).click();
+  await page.getByRole('button', { name: /Skills Reliable/ }).tap();
   await expect(page.getByText(defaultPillars[0]!.bands[2]!.descriptor)).toBeVisible();
   await expect(page.getByText('Tackle · Reliable')).toBeVisible();
 });
@@ -119,7 +118,7 @@ test("when another admin publishes first, nobody's edits are lost", async ({ clu
   await page.getByRole('textbox', { name: '1 · Starting' }).fill('Mine.');
   await publishElsewhere(club, describeBand('skills', 2, 'Theirs.'));
   await expect(page.getByRole('button', { name: 'Publish' })).toBeDisabled();
-  await page.getByRole('button', { name: 'Carry over' }).click();
+  await page.getByRole('button', { name: 'Carry over' }).tap();
   await publish(page);
 
   await expect(page.getByText(/^Version 3 is in use/)).toBeVisible();

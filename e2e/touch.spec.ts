@@ -23,7 +23,7 @@ test('a finger acts once however long it rests, and not at all when it scrolls',
   await expect(details).toHaveAttribute('aria-expanded', 'false');
 
   await swipe(finger, await centreOf(band(page, 'Athleticism', 2)), -100);
-  await band(page, 'Athleticism', 4).click({ trial: true });
+  await band(page, 'Athleticism', 4).tap({ trial: true });
   await band(page, 'Game sense', 4).tap();
   await expect(band(page, 'Game sense', 4)).toBeChecked();
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(1);

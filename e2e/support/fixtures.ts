@@ -81,7 +81,7 @@ export async function givePassword(club: TestClub, { userId }: TestCoach): Promi
 export async function signIn(page: Page, email: string, password = PASSWORD): Promise<void> {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.getByRole('button', { name: 'Sign in', exact: true }).tap();
 }
 
 /** Waits until the app can be reloaded without a network, and then takes the network away. */
@@ -105,7 +105,7 @@ export async function failSyncs(page: Page): Promise<(retry: Locator) => Promise
   });
   return async (retry) => {
     await page.evaluate("addEventListener('click', () => (window.wasTapped = true), true)");
-    await retry.click();
+    await retry.tap();
   };
 }
 

@@ -4,9 +4,9 @@ export function button(page: Page | Locator, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Clicks each of these buttons in turn. */
+/** Taps each of these buttons in turn. */
 export async function press(page: Page | Locator, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await button(page, name).click();
+  for (const name of names) await button(page, name).tap();
 }
 
 export function field(page: Page, label: string): Locator {

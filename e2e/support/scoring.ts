@@ -9,7 +9,7 @@ export function band(page: Page, group: string, level: number): Locator {
 }
 
 export async function closeEarly(page: Page): Promise<void> {
-  await button(page, 'Staff and options').click();
-  await button(page, /Close early/).click();
-  await button(page, 'Close now').click();
+  await button(page, 'Staff and options').tap();
+  await button(page, /Close early/).tap();
+  await button(page, 'Close now').tap();
 }
