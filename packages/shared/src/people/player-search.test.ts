@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { newPlayer } from './player';
-import { searchPlayers } from './player-search';
+import { byName, searchPlayers } from './player-search';
 
 const squad = Object.entries({
   'Tāne Parata': 'Fly-half',
@@ -28,4 +28,9 @@ test.each([
 
 test('an empty search lists everyone, with accented letters among their plain ones', () => {
   expect(found(' ').map((name) => name[0])).toEqual(['É', 'F', 'Ł', 'S', 'T']);
+});
+
+test('teams sort by their age, not by its first digit', () => {
+  const teams = ['U10', 'U8', 'Seniors', 'U9'].map((name) => ({ name }));
+  expect(teams.sort(byName).map(({ name }) => name)).toEqual(['Seniors', 'U8', 'U9', 'U10']);
 });

@@ -1,8 +1,9 @@
 import { matcherFor } from '../text/matcher';
 import type { Player } from './player';
 
-const collator = new Intl.Collator();
+const collator = new Intl.Collator(undefined, { numeric: true });
 
+/** The one order of teams and people: U8, U9, U10. */
 export const byName = (a: { name: string }, b: { name: string }): number =>
   collator.compare(a.name, b.name);
 

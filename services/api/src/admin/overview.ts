@@ -1,9 +1,10 @@
 import type { ProgramOverview } from '@gainline/shared/admin/program-overview';
+import { byName } from '@gainline/shared/people/player-search';
 import { programOf } from '@gainline/shared/people/program';
 import type { Workspace } from '../ledger/workspace';
 
-function byName<Named extends { name: string }>(rows: readonly Named[]): Named[] {
-  return [...rows].sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+function sorted<Named extends { name: string }>(rows: readonly Named[]): Named[] {
+  return [...rows].sort(byName);
 }
 
 export async function readOverview(workspace: Workspace): Promise<ProgramOverview> {
@@ -15,12 +16,12 @@ export async function readOverview(workspace: Workspace): Promise<ProgramOvervie
 
   return workspace.read((rows) => ({
     name: programOf(rows)?.name ?? '',
-    accounts: byName(rows.all('users')).flatMap((user) => {
+    accounts: sorted(rows.all('users')).flatMap((user) => {
       const login = logins.find(({ userId }) => userId === user.id);
       if (user.removed || !login) return [];
       return { ...user, email: login.email, hasPassword: login.passwordHash !== null };
     }),
-    teams: byName(rows.all('teams')),
-    players: byName(rows.all('players')),
+    teams: sorted(rows.all('teams')),
+    players: sorted(rows.all('players')),
   }));
 }
