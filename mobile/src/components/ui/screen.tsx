@@ -19,6 +19,8 @@ interface Props extends HeaderProps {
   onRefresh?: () => unknown;
   /** Buttons, in a row along the bottom. */
   bottomBar?: ReactNode;
+  /** Uses a laptop's width, for a grid or table. */
+  wide?: boolean;
   children?: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function Screen({
   body = 'scroll',
   onRefresh,
   bottomBar,
+  wide,
   children,
   ...header
 }: Props): ReactElement {
@@ -35,12 +38,13 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   useDocumentTitle(header.title);
 
+  const column = [styles.column, wide && styles.wide];
   const clearOfHomeBar = aboveTabBar ? undefined : { paddingBottom: insets.bottom };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Box role="banner" style={[styles.band, { paddingTop: insets.top }]}>
-        <Box style={styles.column}>
+        <Box style={column}>
           <ScreenHeader {...header} />
           {notice}
         </Box>
@@ -48,23 +52,23 @@ export function Screen({
       <Box role="main" style={[styles.fill, !bottomBar && clearOfHomeBar]}>
         {pinned ? (
           <Box style={styles.band}>
-            <Box style={[styles.column, styles.pinned]}>{pinned}</Box>
+            <Box style={[column, styles.pinned]}>{pinned}</Box>
           </Box>
         ) : null}
         {body === 'scroll' ? (
           <FormScroll
             tabIndex={0}
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.column, styles.padded, styles.scrolling]}
+            contentContainerStyle={[column, styles.padded, styles.scrolling]}
           >
             {children}
           </FormScroll>
         ) : (
-          <Box style={[styles.column, styles.fill]}>{children}</Box>
+          <Box style={[column, styles.fill]}>{children}</Box>
         )}
         {bottomBar ? (
           <Box style={[styles.bottomBand, clearOfHomeBar]}>
-            <Box style={[styles.column, styles.bottomBar]}>{bottomBar}</Box>
+            <Box style={[column, styles.bottomBar]}>{bottomBar}</Box>
           </Box>
         ) : null}
       </Box>
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   column: { alignSelf: 'center', width: '100%', maxWidth: columnWidth.regular },
+  wide: { maxWidth: columnWidth.wide },
   band: { borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
   pinned: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.ms },
   padded: { gap: space.ms, padding: space.md },

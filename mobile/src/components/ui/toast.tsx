@@ -6,10 +6,11 @@ import { colors, shadows, type Tone } from '@/constants/colors';
 import { columnWidth, radius, space, target } from '@/constants/metrics';
 import { toneIcons } from './banner';
 import { Icon } from './icon';
+import { Touchable } from './primitives';
 import { Text } from './text';
 
 interface Toasts {
-  toast?: { message: string; tone: Tone };
+  toast?: { message: string; tone: Tone; undo?: () => unknown };
   hosts: string[];
 }
 
@@ -22,9 +23,13 @@ const looks = {
   danger: { fill: colors.danger, shownMs: 6000 },
 };
 
-/** Shows a passing message in place of any that is showing. */
-export function showToast(message: string, tone: Tone = 'neutral'): void {
-  useToasts.setState({ toast: { message, tone } });
+const UNDO_MS = 8000;
+
+const hide = (): void => useToasts.setState({ toast: undefined });
+
+/** Shows a passing message in place of any that is showing. `undo` gives it an Undo button. */
+export function showToast(message: string, tone: Tone = 'neutral', undo?: () => unknown): void {
+  useToasts.setState({ toast: { message, tone, undo } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -45,21 +50,32 @@ export function ToastHost(): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(
-      () => useToasts.setState({ toast: undefined }),
-      looks[toast.tone].shownMs,
-    );
+    const timer = setTimeout(hide, toast.undo ? UNDO_MS : looks[toast.tone].shownMs);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  const undo = () => {
+    hide();
+    toast?.undo?.();
+  };
 
   return (
     <View aria-live="polite" style={[styles.host, { top: top + space.xs }]}>
       {toast && (
         <View testID="toast" style={[styles.toast, { backgroundColor: looks[toast.tone].fill }]}>
-          <Icon name={toneIcons[toast.tone]} color="inverse" />
-          <Text variant="label" color="inverse" style={styles.message}>
-            {toast.message}
-          </Text>
+          <View style={styles.news}>
+            <Icon name={toneIcons[toast.tone]} color="inverse" />
+            <Text variant="label" color="inverse" style={styles.message}>
+              {toast.message}
+            </Text>
+          </View>
+          {toast.undo && (
+            <Touchable onPress={undo} style={styles.undo}>
+              <Text variant="strong" color="inverse">
+                Undo
+              </Text>
+            </Touchable>
+          )}
         </View>
       )}
     </View>
@@ -72,19 +88,26 @@ const styles = StyleSheet.create({
     left: space.md,
     right: space.md,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
     width: '100%',
     maxWidth: columnWidth.form,
     minHeight: target.min,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
     borderRadius: radius.md,
     boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  news: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    pointerEvents: 'none',
   },
   message: { flex: 1 },
+  undo: { justifyContent: 'center', paddingHorizontal: space.md },
 });
