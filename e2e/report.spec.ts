@@ -82,7 +82,7 @@ for (const [kind, summary] of Object.entries({
 }
 
 test('a report with every text at its limit is one page', async ({ club, phoneOf }) => {
-  const name = prose(MAX_NAME_LENGTH);
+  const nameOf = (index: number) => `${index} ${prose(MAX_NAME_LENGTH - 2)}`;
   const bands = [1, 2, 3, 4, 5].map((level) => ({
     level,
     label: prose(MAX_LABEL_LENGTH),
@@ -91,12 +91,12 @@ test('a report with every text at its limit is one page', async ({ club, phoneOf
   const pillars = defaultPillars.map(({ key, order }) => ({
     key,
     order,
-    name,
+    name: nameOf(order),
     bands,
     subAttributes: Array.from({ length: MAX_SUB_ATTRIBUTES }, (_, index) => ({
       key: `${key}-${index}`,
       pillarKey: key,
-      name,
+      name: nameOf(index),
       bands,
     })),
   }));

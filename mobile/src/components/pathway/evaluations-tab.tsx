@@ -38,10 +38,10 @@ export function EvaluationsTab({ pathway }: { pathway: Pathway }): ReactElement 
       {earlier.length > 0 && (
         <Card title="Earlier evaluations">
           <Rows>
-            {earlier.map(({ id, sealedAt, summary }) => (
+            {earlier.map(({ id, closedAt, summary }) => (
               <Row
                 key={id}
-                title={dateInFull(sealedAt)}
+                title={dateInFull(closedAt)}
                 caption={summary.length > 90 ? `${summary.slice(0, 90).trimEnd()}…` : summary}
                 onPress={() => router.push(`/pathway/evaluation/${id}`)}
               />

@@ -20,7 +20,7 @@ interface Props {
 export function PublishedEvaluation({ pathway, evaluation }: Props): ReactElement {
   // An id, so that a take stays with its evaluation if a newer one arrives meanwhile.
   const [writingOn, setWritingOn] = useState<string>();
-  const { id, sealedAt, standardVersion, finalBands, summary, takes } = evaluation;
+  const { id, closedAt, standardVersion, finalBands, summary, takes } = evaluation;
   const earlier = pathway.evaluations[pathway.evaluations.indexOf(evaluation) + 1];
   const standard = pathway.standards.find(({ version }) => version === standardVersion);
   const pillars = standard?.pillars ?? [];
@@ -35,8 +35,8 @@ export function PublishedEvaluation({ pathway, evaluation }: Props): ReactElemen
       <Card title="Progress">
         <PillarRadar
           {...bands}
-          label={dateInFull(sealedAt)}
-          earlierLabel={earlier && dateInFull(earlier.sealedAt)}
+          label={dateInFull(closedAt)}
+          earlierLabel={earlier && dateInFull(earlier.closedAt)}
         />
       </Card>
       {summary.trim() ? (

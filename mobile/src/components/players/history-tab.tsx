@@ -1,6 +1,5 @@
-import type { Seal } from '@gainline/shared/evaluation/seal';
 import type { Player } from '@gainline/shared/people/player';
-import { progressAt, sealsOf } from '@gainline/shared/progress/record';
+import { progressAt, sealsOf, type DatedSeal } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -53,10 +52,10 @@ export function HistoryTab({ player }: { player: Player }): ReactElement {
   );
 }
 
-function SealedEntry({ seal, pending }: { seal: Seal; pending: boolean }): ReactElement {
+function SealedEntry({ seal, pending }: { seal: DatedSeal; pending: boolean }): ReactElement {
   const roundName = useRow('windows', seal.id)?.roundName;
   const takes = useTakes(seal);
-  const date = dateInFull(seal.sealedAt);
+  const date = dateInFull(seal.closedAt);
   const stage = pending ? 'Seal pending' : seal.publishedAt === null ? 'Sealed' : 'Published';
   return (
     <View>

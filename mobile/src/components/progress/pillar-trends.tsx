@@ -1,4 +1,4 @@
-import type { Seal } from '@gainline/shared/evaluation/seal';
+import type { DatedSeal } from '@gainline/shared/progress/record';
 import { BAND_COUNT, type Pillar } from '@gainline/shared/standard/pillar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,7 +19,7 @@ const heightOf = (level: number): number =>
 interface Props {
   pillars: readonly Pillar[];
   /** Newest first. */
-  seals: readonly Seal[];
+  seals: readonly DatedSeal[];
 }
 
 /** A line for each pillar through every seal. It takes two seals to draw one. */
@@ -30,7 +30,7 @@ export function PillarTrends({ pillars, seals }: Props): ReactElement | null {
   return (
     <Card title="Each pillar over time">
       <Text variant="caption">
-        {`${seals.length} evaluations, ${dateInFull(first.sealedAt)} to ${dateInFull(last.sealedAt)}`}
+        {`${seals.length} evaluations, ${dateInFull(first.closedAt)} to ${dateInFull(last.closedAt)}`}
       </Text>
       <Rows>
         {pillars.map(({ key, name }) => (

@@ -18,8 +18,8 @@ export function RadarCard({ seal, earlier, pillars }: Progress): ReactElement {
         pillars={pillars}
         bands={seal.finalBands}
         earlierBands={earlier?.finalBands}
-        label={dateInFull(seal.sealedAt)}
-        earlierLabel={earlier && dateInFull(earlier.sealedAt)}
+        label={dateInFull(seal.closedAt)}
+        earlierLabel={earlier && dateInFull(earlier.closedAt)}
       />
     </Card>
   );

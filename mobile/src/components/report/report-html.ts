@@ -40,8 +40,8 @@ function radar({ seal, earlier, pillars }: Progress, standings: Standing[]): Mar
     const box = Object.entries(radarLabelBox(pillar)).map((side) => `${side.join(':')};`);
     return markup`<div style="${box}">${pillar.name}<span>${band.level} <i class="${direction(change)}">${signedChange(change)}</i></span></div>`;
   });
-  const key = (line: Markup, sealedAt: number) =>
-    markup`<svg width="18" height="4"><path d="M0 2H18" ${line}/></svg>${dateInFull(sealedAt)}`;
+  const key = (line: Markup, closedAt: number) =>
+    markup`<svg width="18" height="4"><path d="M0 2H18" ${line}/></svg>${dateInFull(closedAt)}`;
   return markup`<figure>
     <div class="radar" role="img" aria-label="${spokenStandings(standings)}">
       <svg viewBox="${radarFrame.viewBox}" fill="none">
@@ -51,7 +51,7 @@ function radar({ seal, earlier, pillars }: Progress, standings: Standing[]): Mar
         ${earlier && markup`<path d="${radarShape(pillars, earlier.finalBands)}" ${earlierLine}/>`}
       </svg>${labels}
     </div>
-    <figcaption>${key(latestLine, seal.sealedAt)}${earlier && key(earlierLine, earlier.sealedAt)}</figcaption>
+    <figcaption>${key(latestLine, seal.closedAt)}${earlier && key(earlierLine, earlier.closedAt)}</figcaption>
   </figure>`;
 }
 
@@ -111,7 +111,7 @@ export function reportHtml(report: Report): string {
   const footnotes = [
     `Sealed ${dateInFull(seal.sealedAt)}${sealedByName ? ` by ${sealedByName}` : ''}`,
     report.pending && 'Seal pending',
-    earlier && `Change is since ${dateInFull(earlier.sealedAt)}`,
+    earlier && `Change is since ${dateInFull(earlier.closedAt)}`,
     `Bands run from 1 to 5, on version ${seal.standardVersion} of the program's Standard`,
   ];
 
@@ -121,7 +121,7 @@ export function reportHtml(report: Report): string {
       <div>
         <h2>${report.programName} · Player report</h2>
         <h1 class="${playerName.length > 36 && 'long'}">${playerName}</h1>
-        <p><small>${report.identity} · ${dateInFull(seal.sealedAt)}</small></p>
+        <p><small>${report.identity} · ${dateInFull(seal.closedAt)}</small></p>
       </div>
       <div class="average"><span class="tile">${pillarAverage(seal).toFixed(1)}</span><p><small>Pillar average</small></p></div>
     </header>

@@ -40,13 +40,13 @@ export function ReportScreen({ sealId }: { sealId: string }): ReactElement {
     );
   }
 
-  const sealedOn = dayIn(program.timeZone, seal.sealedAt);
+  const closedOn = dayIn(program.timeZone, progress.seal.closedAt);
   const report: Report = {
     ...progress,
     pending,
     programName: program.name,
     playerName: player.name,
-    identity: identityLine(player, rows.get('teams', player.teamId), sealedOn),
+    identity: identityLine(player, rows.get('teams', player.teamId), closedOn),
     sealedByName: rows.get('users', seal.sealedBy)?.name,
   };
   return <Printable report={report} />;
@@ -66,7 +66,7 @@ function Printable({ report }: { report: Report }): ReactElement {
         <VStack gap="xxs">
           <PlayerName name={playerName} />
           <Text variant="caption" align="center">
-            {`${identity} · report of ${dateInFull(seal.sealedAt)}`}
+            {`${identity} · report of ${dateInFull(seal.closedAt)}`}
           </Text>
         </VStack>
       }

@@ -9,7 +9,7 @@ interface Props {
   value: string | number;
   /** From one coach's band in a table (`xs`) to the match score (`xl`). `md` suits a thumb. */
   size?: 'xs' | 'sm' | 'md' | 'lg' | 'xl';
-  tone?: 'quiet' | 'brand' | 'dark' | 'tint' | 'warning';
+  tone?: 'quiet' | 'brand' | 'dark' | 'tint' | 'warning' | 'danger';
   /** In a facing pair, the side this tile is on. Its outer corners are squared. */
   side?: 'left' | 'right';
   /** Shares the width of a row equally with its neighbours. */
@@ -102,6 +102,7 @@ const fills = StyleSheet.create({
   dark: { backgroundColor: colors.dark },
   tint: { backgroundColor: colors.brandTint },
   warning: { backgroundColor: colors.warningTint },
+  danger: { backgroundColor: colors.danger },
 });
 
 const inks = StyleSheet.create({
@@ -110,4 +111,5 @@ const inks = StyleSheet.create({
   dark: { color: colors.inverse },
   tint: { color: colors.brandDeep },
   warning: { color: colors.warning },
+  danger: { color: colors.inverse },
 });

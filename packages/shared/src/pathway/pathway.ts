@@ -11,6 +11,7 @@ import { testResultSchema } from './test-result';
 const evaluationSchema = z.object({
   id,
   standardVersion: z.int(),
+  closedAt: instant,
   sealedAt: instant,
   finalBands: byKey(bandLevel),
   /** Whole bands, since a mean would hint at what each coach gave. */

@@ -33,6 +33,14 @@ test('each problem names its field', () => {
   ]);
 });
 
+test('two pillars cannot share a name, nor two sub-attributes of one pillar', () => {
+  const pillars = edited(rename('mindset', ' skills'), ...addLineout, rename(key, 'Tackle'));
+  expect(problemsOf(pillars)).toMatchObject([
+    { rubricKey: 'mindset', field: 'name', message: 'Another pillar has this name.' },
+    { rubricKey: key, field: 'name' },
+  ]);
+});
+
 test('a band is relabelled in every pillar and sub-attribute', () => {
   const rubrics = edited(relabel(3, 'Solid')).flatMap((pillar) => [
     pillar,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { pillarsSchema, type Band, type Pillar, type SubAttribute } from './pillar';
+import type { Band, Pillar, SubAttribute } from './pillar';
+import { publishablePillarsSchema } from './publication';
 
 const draftRubric = z.object({
   key: z.string(),
@@ -79,7 +80,7 @@ export interface DraftProblem {
 
 /** What stops these pillars being published, each with the field that it belongs beside. */
 export function problemsOf(pillars: readonly Pillar[]): DraftProblem[] {
-  const issues = pillarsSchema.safeParse(pillars).error?.issues ?? [];
+  const issues = publishablePillarsSchema.safeParse(pillars).error?.issues ?? [];
   return issues.flatMap(({ path, message }) => {
     const indexAfter = (name: string): number =>
       path.includes(name) ? Number(path[path.indexOf(name) + 1]) : NaN;

@@ -1,4 +1,5 @@
 import { programDay } from '@gainline/shared/people/player';
+import { dated } from '@gainline/shared/progress/record';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import { standardOf } from '@gainline/shared/standard/standard';
 import { stringify } from 'csv-stringify/sync';
@@ -23,7 +24,10 @@ const headings = [
 
 /** One line for each pillar of each sealed evaluation, so every version of the Standard fits. */
 export function evaluationsCsv(rows: RowReader): string {
-  const seals = [...rows.all('seals')].sort((a, b) => a.sealedAt - b.sealedAt);
+  const seals = rows
+    .all('seals')
+    .map((seal) => dated(rows, seal))
+    .sort((a, b) => a.closedAt - b.closedAt);
   const lines = seals.flatMap((seal) => {
     const player = rows.get('players', seal.playerId);
     const evaluation = [

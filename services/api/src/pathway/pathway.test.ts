@@ -52,6 +52,7 @@ test('a player sees their own published evaluations, and nothing behind them', a
     {
       id,
       standardVersion: 1,
+      closedAt: expect.any(Number),
       sealedAt: expect.any(Number),
       finalBands: allAt(4),
       subAttributeBands: { [sub]: 3 },

@@ -4,6 +4,7 @@ import {
   type PathwayEvaluation,
 } from '@gainline/shared/pathway/pathway';
 import { programOf } from '@gainline/shared/people/program';
+import { sealsOf } from '@gainline/shared/progress/record';
 import type { Row, RowReader } from '@gainline/shared/protocol/rows';
 import { standardOf } from '@gainline/shared/standard/standard';
 import type { SignIn } from '../accounts/sign-ins';
@@ -24,12 +25,11 @@ const createdAt = (row: { createdAt: number }): number => row.createdAt;
 
 function publishedEvaluations(rows: RowReader, playerId: string): PathwayEvaluation[] {
   const takes = newestFirst(rows.where('takes', 'playerId', playerId), createdAt).reverse();
-  const published = rows
-    .where('seals', 'playerId', playerId)
-    .filter((seal) => seal.publishedAt !== null);
-  return newestFirst(published, (seal) => seal.sealedAt).map((seal) => ({
+  const published = sealsOf(rows, playerId).filter((seal) => seal.publishedAt !== null);
+  return published.map((seal) => ({
     id: seal.id,
     standardVersion: seal.standardVersion,
+    closedAt: seal.closedAt,
     sealedAt: seal.sealedAt,
     finalBands: seal.finalBands,
     subAttributeBands: Object.fromEntries(
