@@ -3,16 +3,17 @@ import { measureAgreement } from '@gainline/shared/evaluation/agreement';
 import { reviewOf } from '@gainline/shared/evaluation/review';
 import { ratingsOf } from '@gainline/shared/evaluation/round';
 import { coachName } from '@gainline/shared/evaluation/staff-names';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Row, Rows } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
-import { useEvaluationRows } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
+import { useRows } from '@/hooks/store/use-rows';
 import type { RoundProps } from './subject';
 
 const verdictTones = { strong: 'brand', fair: 'tint', weak: 'warning', narrow: 'quiet' } as const;
@@ -30,7 +31,8 @@ export function AgreementCards({
   pillars,
 }: Pick<RoundProps, 'windows' | 'pillars'>): ReactElement {
   const { userId } = useEngine();
-  const rows = useEvaluationRows();
+  const rows = useRows();
+  const [explaining, setExplaining] = useState(false);
   const held = windows.filter((window) => reviewOf(rows, window, userId).awaitedIds.length === 0);
   const agreement = measureAgreement(ratingsOf(rows, held));
   const leftOut = held.length < windows.length && (
@@ -64,11 +66,17 @@ export function AgreementCards({
               {headline}
             </Text>
           </VStack>
+          <IconButton
+            icon="information-circle-outline"
+            label="About this figure"
+            onPress={() => setExplaining(!explaining)}
+          />
         </HStack>
         <Text>{words}</Text>
-        <Text variant="caption">
-          {`Krippendorff's ordinal alpha over ${counted(players, 'player')}: 1 is full agreement, and 0 is what chance would give. No score is ever adjusted.`}
-        </Text>
+        <Text variant="caption">{`Over ${counted(players, 'player')}. No score is ever adjusted.`}</Text>
+        {explaining && (
+          <Banner message="The figure is Krippendorff's ordinal alpha: 1 is full agreement, and 0 is what chance would give. From 0.8 it is strong, and from 0.667 fair." />
+        )}
       </Card>
       <Card title="Pillars, most differently read first">
         <Rows>

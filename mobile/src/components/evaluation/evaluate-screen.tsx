@@ -1,7 +1,7 @@
 import { counted } from '@gainline/shared/agenda/when';
 import { tallyByCoach } from '@gainline/shared/evaluation/round';
 import { coachName } from '@gainline/shared/evaluation/staff-names';
-import { isSealed, statusAt } from '@gainline/shared/evaluation/window';
+import { isSealed } from '@gainline/shared/evaluation/window';
 import { workloadOf, type Duty, type Job } from '@gainline/shared/evaluation/workload';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { space } from '@/constants/metrics';
-import { useEvaluationRows, useWindowClock } from '@/hooks/evaluation/use-window-rows';
+import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRows } from '@/hooks/store/use-rows';
 import { closingTime } from './wording';
@@ -34,7 +34,7 @@ const headings: Record<Duty, { title: string; icon: IconName }> = {
 export function EvaluateScreen(): ReactElement {
   const engine = useEngine();
   const now = useWindowClock();
-  const jobs = workloadOf(useEvaluationRows(), engine.userId, now);
+  const jobs = workloadOf(useRows(), engine.userId, now);
   return (
     <Screen
       title="Evaluate"
@@ -82,18 +82,20 @@ export function EvaluateScreen(): ReactElement {
   );
 }
 
-function statusOf({ duty, isRound, windows, due, closesAt }: Job, now: number): string {
-  const closes = `closes ${closingTime(closesAt, now)}`;
-  const of = (count: number) => `${count} of ${windows.length}`;
+function statusOf({ duty, isRound, windows, due, closesAt, mine }: Job, now: number): string {
+  const closes = closesAt > now && `closes ${closingTime(closesAt, now)}`;
   switch (duty) {
     case 'score':
-      return dotted(isRound && `${of(windows.length - due.length)} done`, closes);
+      return dotted(
+        isRound && `${mine.submitted} of ${mine.asked} done`,
+        closes || 'closed, not sealed',
+      );
     case 'seal':
-      return isRound ? `${of(windows.filter(isSealed).length)} sealed` : 'closed';
+      return isRound ? `${windows.filter(isSealed).length} of ${windows.length} sealed` : 'closed';
     case 'publish':
       return isRound ? `${due.length} sealed, not published` : 'sealed, not published';
     case 'wait':
-      return due.some((each) => statusAt(each, now) === 'open') ? closes : 'waiting for the seal';
+      return closes || 'waiting for the seal';
     case 'done':
       return dotted(isRound && counted(windows.length, 'player'), dateInFull(closesAt));
   }

@@ -1,11 +1,8 @@
 import { counted } from '@gainline/shared/agenda/when';
-import { namesInWords } from '@gainline/shared/evaluation/staff-names';
+import { idsOf, nextDeadline } from '@gainline/shared/evaluation/round';
+import { coachName, namesInWords } from '@gainline/shared/evaluation/staff-names';
 import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
-import {
-  cancelWindows,
-  closeWindows,
-  takeOverWindows,
-} from '@gainline/shared/evaluation/window-commands';
+import { cancelWindows, takeOverWindows } from '@gainline/shared/evaluation/window-commands';
 import type { Command } from '@gainline/shared/protocol/command';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -17,7 +14,9 @@ import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRecord } from '@/hooks/store/use-record';
 import { useRows } from '@/hooks/store/use-rows';
+import { CloseSheet } from './close-sheet';
 import { ExtendSheet } from './extend-sheet';
+import { except, LeftOut } from './left-out';
 import { StaffTally } from './staff-tally';
 import { closingTime } from './wording';
 
@@ -25,8 +24,6 @@ interface Props {
   windows: readonly EvaluationWindow[];
   onClose: () => void;
 }
-
-const idsOf = (windows: readonly EvaluationWindow[]): string[] => windows.map(({ id }) => id);
 
 export function ManageSheet({ windows, onClose }: Props): ReactElement {
   const { userId } = useEngine();
@@ -39,7 +36,8 @@ export function ManageSheet({ windows, onClose }: Props): ReactElement {
   const mine = unfinished.filter(({ leadCoachId }) => leadCoachId === userId);
   const theirs = unfinished.filter(({ leadCoachId }) => leadCoachId !== userId);
   const open = mine.filter((window) => statusAt(window, now) === 'open');
-  const unscored = mine.filter(({ submittedBy }) => submittedBy.length === 0);
+  const deadline = nextDeadline(open, now);
+  const cancellable = mine.filter(({ submittedBy }) => submittedBy.length === 0);
 
   const confirming = (command: Command, news: string) => ({
     onClose,
@@ -49,30 +47,37 @@ export function ManageSheet({ windows, onClose }: Props): ReactElement {
     },
   });
 
-  if (step === 'extend' && open.length > 0) return <ExtendSheet windows={open} onClose={onClose} />;
+  const whyNot = (window: EvaluationWindow): string => {
+    if (window.leadCoachId !== userId) return `Led by ${coachName(rows, window.leadCoachId)}`;
+    if (step === 'cancel') return 'Has a submitted score';
+    return statusAt(window, now) === 'open' ? 'Open until then already' : 'Closed already';
+  };
+  const leftOut = (acted: readonly EvaluationWindow[]) => (
+    <LeftOut windows={except(windows, acted)} why={whyNot} />
+  );
+
+  if (step === 'extend' && open.length > 0) {
+    return <ExtendSheet windows={open} leftOut={leftOut} onClose={onClose} />;
+  }
   if (step === 'close') {
     return (
-      <ConfirmSheet
-        title="Close scoring now?"
-        message="It cannot be reopened, and drafts will not count. Scores already submitted on a phone with no signal still count if they arrive before the seal."
-        confirmLabel="Close now"
-        cancelLabel="Keep it open"
-        {...confirming(closeWindows(idsOf(open)), 'Scoring is closed')}
-      >
-        <StaffTally windows={open} />
-      </ConfirmSheet>
+      <CloseSheet windows={open} onClose={onClose}>
+        {leftOut(open)}
+      </CloseSheet>
     );
   }
   if (step === 'cancel') {
     return (
       <ConfirmSheet
         danger
-        title={`Cancel ${counted(unscored.length, 'evaluation')}?`}
-        message="Drafts will not count, and nothing goes on a player's record. An evaluation with a submitted score is never cancelled."
+        title={`Cancel ${counted(cancellable.length, 'evaluation')}?`}
+        message="Nothing goes on a player's record. The staff are told, and each can still read their own scores."
         confirmLabel="Yes, cancel"
         cancelLabel="Keep"
-        {...confirming(cancelWindows(idsOf(unscored)), 'Cancelled')}
-      />
+        {...confirming(cancelWindows(idsOf(cancellable)), 'Cancelled')}
+      >
+        {leftOut(cancellable)}
+      </ConfirmSheet>
     );
   }
   if (step === 'takeOver') {
@@ -91,13 +96,13 @@ export function ManageSheet({ windows, onClose }: Props): ReactElement {
     <Sheet title="Staff and options" onClose={onClose}>
       <VStack>
         <StaffTally windows={windows} />
-        {open.length + unscored.length + theirs.length > 0 && <Divider />}
+        {open.length + cancellable.length + theirs.length > 0 && <Divider />}
         <Rows>
-          {open[0] && (
+          {deadline && (
             <Row
               icon="time-outline"
               title="Extend"
-              caption={`Closes ${closingTime(open[0].closesAt, now)}`}
+              caption={`Closes ${closingTime(deadline, now)}`}
               onPress={() => setStep('extend')}
             />
           )}
@@ -109,12 +114,12 @@ export function ManageSheet({ windows, onClose }: Props): ReactElement {
               onPress={() => setStep('close')}
             />
           )}
-          {unscored.length > 0 && (
+          {cancellable.length > 0 && (
             <Row
               icon="close-circle-outline"
               iconColor="danger"
               title={windows.length > 1 ? 'Cancel unscored evaluations' : 'Cancel evaluation'}
-              caption={`${counted(unscored.length, 'player')} with no submitted score`}
+              caption={`${counted(cancellable.length, 'player')} with no submitted score`}
               onPress={() => setStep('cancel')}
             />
           )}

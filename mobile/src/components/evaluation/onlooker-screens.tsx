@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
-import { useEvaluationRows, useWindowClock } from '@/hooks/evaluation/use-window-rows';
+import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
+import { useRows } from '@/hooks/store/use-rows';
 import { ManagedScreen } from './managed-screen';
 import { UncountedScores } from './staff-notes';
 import { StaffTally } from './staff-tally';
@@ -30,7 +31,7 @@ export function WatchingScreen({ window, player }: SubjectProps): ReactElement {
 }
 
 export function CancelledScreen({ window, player }: SubjectProps): ReactElement {
-  const review = reviewOf(useEvaluationRows(), window, useEngine().userId);
+  const review = reviewOf(useRows(), window, useEngine().userId);
   return (
     <ManagedScreen title={player.name} windows={[window]}>
       <EmptyState

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { space } from '@/constants/metrics';
 import { useEditDraft, useFromMySheet } from '@/hooks/evaluation/use-my-sheet';
 import { BandPicker, BandWords } from './band-picker';
-import { CommentField } from './comment-field';
+import { CommentField, useIsCommentAskedFor } from './comment-field';
 import { CompareSheet } from './compare-sheet';
 import { NotObservedToggle, SmallLink } from './small-actions';
 
@@ -30,7 +30,7 @@ export function PillarScoringCard({
   const mark = useFromMySheet(windowId, (sheet) => sheet.pillars[key]);
   const hasComment = useFromMySheet(windowId, (sheet) => Boolean(sheet.pillarComments[key]));
   const edit = useEditDraft(windowId);
-  const [expanded, setExpanded] = useState(false);
+  const [expanded, setExpanded] = useState(useIsCommentAskedFor(key));
   const [comparing, setComparing] = useState(false);
   const pick = (picked: Mark | undefined) => void edit(markPillar(key, picked));
 

@@ -1,14 +1,12 @@
 import { reviewOf } from '@gainline/shared/evaluation/review';
-import { COMMENT_LIMIT } from '@gainline/shared/evaluation/score-sheet';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { dotted } from '@/components/ui/dotted';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { useSealChoices } from '@/hooks/evaluation/use-seal-choices';
-import { useEvaluationRows } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
+import { useRows } from '@/hooks/store/use-rows';
 import { FinalBandSheet } from './final-band-sheet';
 import { Identity } from './identity';
 import { ManagedScreen } from './managed-screen';
@@ -17,13 +15,14 @@ import { SealSheet, type Seen } from './seal-sheet';
 import { StaffComments, UncountedScores } from './staff-notes';
 import { StaffTable } from './staff-table';
 import type { SubjectProps } from './subject';
-import { overLimit, submittedCount } from './wording';
+import { SummaryField } from './summary-field';
+import { submittedCount } from './wording';
 
 /** A closed window: the lead settles and seals it, and the others look on. */
 export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
   const { userId } = useEngine();
-  const review = reviewOf(useEvaluationRows(), window, userId);
-  const [{ overrides, summary }, change] = useSealChoices(window.id);
+  const review = reviewOf(useRows(), window, userId);
+  const [{ overrides, summary }] = useSealChoices(window.id);
   const [openKey, setOpenKey] = useState<string>();
   const [sealing, setSealing] = useState<Seen>();
 
@@ -75,14 +74,10 @@ export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
       <StaffComments review={review} />
       {leads && hasScores && (
         <Card>
-          <TextField
-            multiline
+          <SummaryField
+            windowId={window.id}
             label="Summary for the player"
             hint="What is going well, and what to work on next."
-            limit={COMMENT_LIMIT}
-            error={overLimit(summary, COMMENT_LIMIT)}
-            value={summary}
-            onChange={(text) => change(() => ({ summary: text }))}
           />
         </Card>
       )}

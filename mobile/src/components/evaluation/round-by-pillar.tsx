@@ -17,6 +17,7 @@ import { useRow } from '@/hooks/store/use-rows';
 import { BandPicker } from './band-picker';
 import { ManagedScreen } from './managed-screen';
 import { PillarGuide } from './pillar-guide';
+import { RoundDeadlines } from './round-deadlines';
 import { NotObservedToggle } from './small-actions';
 import type { RoundProps } from './subject';
 import { SubmitAllButton } from './submit-all-button';
@@ -66,7 +67,13 @@ export function RoundByPillar(round: RoundProps): ReactElement | null {
         </>
       }
     >
-      <SquadList key={pillar.key} windows={scorable} pillar={pillar} onPick={setLastPicked} />
+      <SquadList
+        key={pillar.key}
+        windows={scorable}
+        round={windows}
+        pillar={pillar}
+        onPick={setLastPicked}
+      />
     </ManagedScreen>
   );
 }
@@ -76,11 +83,15 @@ interface LineProps {
   onPick: (mark: Mark | undefined) => void;
 }
 
-function SquadList({ windows, ...line }: LineProps & { windows: Windows }): ReactElement {
+function SquadList({
+  windows,
+  round,
+  ...line
+}: LineProps & { windows: Windows; round: Windows }): ReactElement {
   return (
     <CardList
       items={windows}
-      firstRows={5}
+      header={<RoundDeadlines windows={round} />}
       keyOf={({ id }) => id}
       renderItem={(window) => <SquadLine window={window} {...line} />}
     />
@@ -105,7 +116,7 @@ function SquadLine({ window, pillar, onPick }: LineProps & { window: EvaluationW
         <Touchable onPress={() => router.push(`/evaluation/${window.id}`)} style={styles.name}>
           <Text variant="strong">
             {`${name} `}
-            <Text variant="caption">{player?.position}</Text>
+            <Text variant="caption">{player?.archived ? 'Archived' : player?.position}</Text>
           </Text>
           {isEdited && (
             <Text variant="small" color="warning">

@@ -1,4 +1,5 @@
-import { progressOf } from '@gainline/shared/evaluation/my-score';
+import { owesScore } from '@gainline/shared/evaluation/may-score';
+import { progressOf, scoreOf } from '@gainline/shared/evaluation/my-score';
 import { concernOf, reviewOf } from '@gainline/shared/evaluation/review';
 import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { RowReader } from '@gainline/shared/protocol/rows';
@@ -6,12 +7,14 @@ import { dotted } from '@/components/ui/dotted';
 import { progressInWords, submittedCount } from './wording';
 
 const sections = [
+  'Late, and still counts',
   'Open',
   'Needs a look',
   'Staff agree',
   'Waiting for the seal',
   'Sealed',
   'Published',
+  'Cancelled',
 ] as const;
 
 export interface RoundEntry {
@@ -38,6 +41,10 @@ function entryFor(
       return { window, section: 'Open', caption: progressInWords(progress), warns, submitted };
     }
     case 'closed': {
+      if (owesScore(rows, window, userId, now)) {
+        const caption = progressInWords(progressOf(rows, window, userId));
+        return { window, section: 'Late, and still counts', caption, warns: true };
+      }
       if (window.leadCoachId !== userId) {
         return { window, section: 'Waiting for the seal', caption: count };
       }
@@ -50,8 +57,12 @@ function entryFor(
     }
     case 'published':
       return { window, section: 'Published', caption: count };
-    default:
+    case 'sealed':
       return { window, section: 'Sealed', caption: count };
+    case 'cancelled': {
+      const caption = scoreOf(rows, window.id, userId) ? 'Your scores are kept' : '';
+      return { window, section: 'Cancelled', caption };
+    }
   }
 }
 

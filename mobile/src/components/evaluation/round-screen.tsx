@@ -1,7 +1,9 @@
+import { mayScore, owesScore } from '@gainline/shared/evaluation/may-score';
 import { scoreOf } from '@gainline/shared/evaluation/my-score';
-import { windowsOfRound } from '@gainline/shared/evaluation/round';
+import { allWindowsOfRound, idsOf } from '@gainline/shared/evaluation/round';
 import { statusAt } from '@gainline/shared/evaluation/window';
 import { useState, type ReactElement } from 'react';
+import { useShallow } from 'zustand/shallow';
 import { usePillars, useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine, useFromEngine } from '@/hooks/store/use-engine';
 import { useMayArrive } from '@/hooks/store/use-may-arrive';
@@ -10,15 +12,21 @@ import { NotHere } from './not-here';
 import { RoundByPillar } from './round-by-pillar';
 import { RoundByPlayer } from './round-by-player';
 
-/** Scores a squad while the round is open, and lists it for review once it has closed. */
+/** Scores a squad while it waits for this coach's scores, and otherwise lists it for review. */
 export function RoundScreen({ roundId }: { roundId: string }): ReactElement {
   const { userId } = useEngine();
   const now = useWindowClock();
-  const windows = windowsOfRound(useRows(), roundId);
-  const pillars = usePillars(windows[0]?.standardVersion);
-  const [byPillar, setByPillar] = useState(true);
+  const all = allWindowsOfRound(useRows(), roundId);
+  const windows = all.filter(({ status }) => status !== 'cancelled');
+  const pillars = usePillars(all[0]?.standardVersion);
+  const [byPillar, setByPillar] = useState<boolean>();
+  // Ids, so that a tap on a band does not redraw the whole round.
+  const owedIds = useFromEngine(
+    useShallow(({ rows }) => idsOf(windows.filter((each) => owesScore(rows, each, userId, now)))),
+  );
   const scorable = windows.filter(
-    (window) => statusAt(window, now) === 'open' && window.raterIds.includes(userId),
+    (each) =>
+      owedIds.includes(each.id) || (statusAt(each, now) === 'open' && mayScore(each, userId, now)),
   );
   // A band tapped on a blank sheet would replace a draft that is still on its way.
   const mayArrive = useMayArrive();
@@ -26,12 +34,18 @@ export function RoundScreen({ roundId }: { roundId: string }): ReactElement {
     ({ rows }) => mayArrive && scorable.some(({ id }) => !scoreOf(rows, id, userId)),
   );
   if (!pillars || awaitsDraft) {
-    const message = 'This round was cancelled, has not synced yet, or belongs to another team.';
-    return <NotHere title="Round" message={message} />;
+    return (
+      <NotHere title="Round" message="This round has not synced yet, or belongs to another team." />
+    );
   }
 
-  const round = { title: windows[0]?.roundName ?? 'Round', windows, scorable, pillars };
-  return byPillar && scorable.length > 0 ? (
+  const cancelled = all.filter(({ status }) => status === 'cancelled');
+  const round = { title: all[0]?.roundName ?? 'Round', windows, cancelled, scorable, pillars };
+  const hasReviews = windows.some(
+    (each) =>
+      each.leadCoachId === userId && !scorable.includes(each) && statusAt(each, now) !== 'open',
+  );
+  return (byPillar ?? !hasReviews) && scorable.length > 0 ? (
     <RoundByPillar {...round} onSwitch={() => setByPillar(false)} />
   ) : (
     <RoundByPlayer {...round} onSwitch={() => setByPillar(true)} />

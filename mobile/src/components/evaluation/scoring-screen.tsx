@@ -17,9 +17,10 @@ import {
   useFoldOnPause,
   useTypedComments,
 } from '@/hooks/evaluation/use-typed-comments';
-import { useEvaluationRows, useWindowClock } from '@/hooks/evaluation/use-window-rows';
+import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRecord } from '@/hooks/store/use-record';
+import { useRows } from '@/hooks/store/use-rows';
 import { haptic } from '@/lib/haptics';
 import { CommentField } from './comment-field';
 import { Identity } from './identity';
@@ -60,7 +61,7 @@ export function ScoringScreen(subject: SubjectProps): ReactElement {
 }
 
 function ScoringStatus({ window, player, pillars }: SubjectProps): ReactElement {
-  const rows = useEvaluationRows();
+  const rows = useRows();
   const { stage, scored } = progressOf(rows, window, useEngine().userId);
   const caption = dotted(
     player.position,
@@ -84,7 +85,7 @@ function ScoringStatus({ window, player, pillars }: SubjectProps): ReactElement 
 function ScoringButtons({ window, onRefused }: SubjectProps & { onRefused: () => void }) {
   const { userId } = useEngine();
   const now = useWindowClock();
-  const rows = useEvaluationRows();
+  const rows = useRows();
   const record = useRecord();
   const fold = useFoldComments();
   const goBack = useGoBack('/evaluate');

@@ -19,9 +19,9 @@ import { TextField } from '@/components/ui/text-field';
 import { Tile } from '@/components/ui/tile';
 import { useForgetChoicesOnce } from '@/hooks/evaluation/use-seal-choices';
 import { useTakes } from '@/hooks/evaluation/use-takes';
-import { useEvaluationRows } from '@/hooks/evaluation/use-window-rows';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
 import { useEngine } from '@/hooks/store/use-engine';
+import { useRows } from '@/hooks/store/use-rows';
 import { BandPicker, BandWords } from './band-picker';
 import { Identity } from './identity';
 import { ManagedScreen } from './managed-screen';
@@ -37,7 +37,7 @@ export function SealedScreen({
   seal,
 }: SubjectProps & { seal: Seal }): ReactElement {
   const { userId } = useEngine();
-  const rows = useEvaluationRows();
+  const rows = useRows();
   const review = reviewOf(rows, window, userId);
   const isPending = useUnsentSeals().includes(seal.id);
   const takes = useTakes(seal);

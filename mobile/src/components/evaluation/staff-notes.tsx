@@ -14,8 +14,8 @@ import { Rows } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/metrics';
 import { useTypedComments } from '@/hooks/evaluation/use-typed-comments';
-import { useEvaluationRows } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
+import { useRows } from '@/hooks/store/use-rows';
 import { markInWords } from './wording';
 
 const pillarsOf = (review: Review): Pillar[] => review.pillars.map(({ pillar }) => pillar);
@@ -30,7 +30,10 @@ function commentsIn(sheet: ScoreSheet, review: Review): { about: string; text: s
   ].filter(({ text }) => text.trim());
 }
 
-function Comments({ sheet, review }: { sheet: ScoreSheet; review: Review }): ReactElement[] {
+export const hasComments = (sheet: ScoreSheet, review: Review): boolean =>
+  commentsIn(sheet, review).length > 0;
+
+export function Comments({ sheet, review }: { sheet: ScoreSheet; review: Review }): ReactElement[] {
   return commentsIn(sheet, review).map(({ about, text }) => (
     <Text key={about} color="secondary">
       <Text variant="label">{`${about}: `}</Text>
@@ -41,9 +44,7 @@ function Comments({ sheet, review }: { sheet: ScoreSheet; review: Review }): Rea
 
 /** What each coach wrote, and whose score arrived late. */
 export function StaffComments({ review }: { review: Review }): ReactElement | null {
-  const noted = review.counted.filter(
-    ({ sheet, late }) => late || commentsIn(sheet, review).length > 0,
-  );
+  const noted = review.counted.filter(({ sheet, late }) => late || hasComments(sheet, review));
   if (noted.length === 0) return null;
   return (
     <Card title="From the staff">
@@ -68,17 +69,19 @@ interface UncountedProps {
 /** Scores that were set aside, and the reader's own work that was never submitted. */
 export function UncountedScores({ window, review }: UncountedProps): ReactElement | null {
   const { userId } = useEngine();
-  const rows = useEvaluationRows();
+  const rows = useRows();
   const typed = useTypedComments(window.id);
   const entries = review.setAside.map((each) => ({ ...each, why: setAsideReasons[each.reason] }));
   const score = scoreOf(rows, window.id, userId);
   const { stage } = progressOf(rows, window, userId);
-  const hasDraft = !score?.setAside && stage !== 'untouched' && stage !== 'submitted';
+  const isCancelled = window.status === 'cancelled';
+  const hasDraft =
+    !score?.setAside && stage !== 'untouched' && (isCancelled || stage !== 'submitted');
   const draft = {
     coachId: 'draft',
-    name: 'Your draft',
+    name: stage === 'submitted' ? 'Your scores' : 'Your draft',
     sheet: writeComments(typed ?? {})(workingSheet(score)),
-    why: 'Not submitted in time',
+    why: isCancelled ? 'The evaluation was cancelled' : 'Not submitted',
   };
   const uncounted = hasDraft || typed ? [...entries, draft] : entries;
   if (uncounted.length === 0) return null;

@@ -37,15 +37,23 @@ export function StaffTable({ review, chosen, outcome, onOpen }: Props): ReactEle
     coachId === userId ? [] : `${letters[index]} ${name}`,
   );
 
+  // A large staff takes the whole width, under the pillar's name, so that it never wraps.
+  const isStacked = counted.length > CELLS_BESIDE_NAME;
+  const [staff, cell] = isStacked
+    ? [styles.wideStaff, styles.wideCell]
+    : [styles.staff, styles.cell];
+
   return (
     <Card>
       <HStack aria-hidden align="flex-end">
-        <VStack grow>
-          <Text variant="overline">Pillar</Text>
-        </VStack>
-        <View style={styles.staff}>
+        {!isStacked && (
+          <VStack grow>
+            <Text variant="overline">Pillar</Text>
+          </VStack>
+        )}
+        <View style={staff}>
           {counted.map(({ coachId }, index) => (
-            <Text key={coachId} variant="overline" align="center" style={styles.cell}>
+            <Text key={coachId} variant="overline" align="center" style={cell}>
               {coachId === userId ? 'You' : letters[index]}
             </Text>
           ))}
@@ -59,43 +67,53 @@ export function StaffTable({ review, chosen, outcome, onOpen }: Props): ReactEle
           const { key: pillarKey, name } = line.pillar;
           const final = chosen[pillarKey] ?? line.defaultBand;
           const isWide = line.gap >= WIDE_GAP;
+          const words = (
+            <>
+              <Text variant="strong">{name}</Text>
+              {remarksOn(line, final).map((remark, index) => (
+                <Text
+                  key={remark}
+                  variant="small"
+                  color={(isWide && index === 0) || final === null ? 'warning' : 'secondary'}
+                >
+                  {remark}
+                </Text>
+              ))}
+            </>
+          );
           return (
-            <HStack key={pillarKey} style={styles.line}>
-              <VStack grow gap="xxs">
-                <Text variant="strong">{name}</Text>
-                {remarksOn(line, final).map((remark, index) => (
-                  <Text
-                    key={remark}
-                    variant="small"
-                    color={(isWide && index === 0) || final === null ? 'warning' : 'secondary'}
-                  >
-                    {remark}
-                  </Text>
-                ))}
-              </VStack>
-              <View style={styles.staff}>
-                {counted.map(({ coachId, name: coach, sheet }) => {
-                  const mark = sheet.pillars[pillarKey];
-                  return (
-                    <Tile
-                      key={coachId}
-                      size="xs"
-                      tone={isWide ? 'warning' : 'quiet'}
-                      value={typeof mark === 'number' ? mark : '–'}
-                      spokenLabel={`${name}, ${coach}: ${markInWords(mark)}`}
-                      style={styles.cell}
-                    />
-                  );
-                })}
-              </View>
-              <Tile
-                tone={final === null ? 'warning' : onOpen ? 'brand' : 'dark'}
-                value={final ?? '?'}
-                spokenLabel={`${name}, ${outcome.toLowerCase()} band: ${final ?? 'not chosen'}`}
-                onPress={onOpen && (() => onOpen(pillarKey))}
-                style={styles.final}
-              />
-            </HStack>
+            <VStack key={pillarKey} gap="xxs" style={styles.line}>
+              {isStacked && <HStack wrap>{words}</HStack>}
+              <HStack>
+                {!isStacked && (
+                  <VStack grow gap="xxs">
+                    {words}
+                  </VStack>
+                )}
+                <View style={staff}>
+                  {counted.map(({ coachId, name: coach, sheet }) => {
+                    const mark = sheet.pillars[pillarKey];
+                    return (
+                      <Tile
+                        key={coachId}
+                        size="xs"
+                        tone={isWide ? 'warning' : 'quiet'}
+                        value={typeof mark === 'number' ? mark : '–'}
+                        spokenLabel={`${name}, ${coach}: ${markInWords(mark)}`}
+                        style={cell}
+                      />
+                    );
+                  })}
+                </View>
+                <Tile
+                  tone={final === null ? 'warning' : onOpen ? 'brand' : 'dark'}
+                  value={final ?? '?'}
+                  spokenLabel={`${name}, ${outcome.toLowerCase()} band: ${final ?? 'not chosen'}`}
+                  onPress={onOpen && (() => onOpen(pillarKey))}
+                  style={styles.final}
+                />
+              </HStack>
+            </VStack>
           );
         })}
       </Rows>
@@ -105,18 +123,13 @@ export function StaffTable({ review, chosen, outcome, onOpen }: Props): ReactEle
   );
 }
 
-const CELL_WIDTH = 32;
-const CELLS_ACROSS = 4;
+const CELLS_BESIDE_NAME = 3;
 
 const styles = StyleSheet.create({
   line: { paddingVertical: space.xs },
-  // A larger staff wraps, heads and bands alike, so the columns still line up.
-  staff: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.xs,
-    maxWidth: CELLS_ACROSS * (CELL_WIDTH + space.xs),
-  },
-  cell: { minWidth: CELL_WIDTH },
+  staff: { flexDirection: 'row', gap: space.xs },
+  cell: { minWidth: 32 },
+  wideStaff: { flex: 1, flexDirection: 'row', gap: space.xxs },
+  wideCell: { flex: 1, minWidth: 0 },
   final: { minWidth: 54 },
 });

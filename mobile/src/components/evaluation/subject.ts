@@ -14,7 +14,8 @@ export interface SubjectProps {
 export interface RoundProps {
   title: string;
   windows: readonly EvaluationWindow[];
-  /** The windows that this coach may score now. */
+  cancelled: readonly EvaluationWindow[];
+  /** The windows that are open to this coach, or still wait for their scores. */
   scorable: readonly EvaluationWindow[];
   pillars: readonly Pillar[];
   /** Goes from scoring by pillar to the list of players, or back. */

@@ -2,6 +2,8 @@ import { daysUntil } from '@gainline/shared/agenda/when';
 import type { ScoreProgress } from '@gainline/shared/evaluation/my-score';
 import type { Mark } from '@gainline/shared/evaluation/sheet-edits';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
+import { playerName } from '@gainline/shared/notifications/subject';
+import type { RowReader } from '@gainline/shared/protocol/rows';
 import { PILLAR_COUNT } from '@gainline/shared/standard/pillar';
 import { format } from 'date-fns/format';
 
@@ -12,6 +14,10 @@ export function closingTime(closesAt: number, now: number): string {
   const days = daysUntil(closesAt, now);
   const day = days === 0 ? '' : days === 1 ? "'tomorrow' " : days < 7 ? 'EEE ' : 'd MMM, ';
   return format(closesAt, `${day}HH:mm`);
+}
+
+export function playerNames(rows: RowReader, windows: readonly EvaluationWindow[]): string {
+  return windows.map(({ playerId }) => playerName(rows, playerId)).join(', ');
 }
 
 export function submittedCount({ submittedBy, raterIds }: EvaluationWindow): string {

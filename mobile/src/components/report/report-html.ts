@@ -13,16 +13,8 @@ import {
 import { dateInFull } from '@/components/progress/dates';
 import { colors } from '@/constants/colors';
 import { Markup, markup } from './markup';
+import type { Report } from './report';
 import { reportStyles } from './report-styles';
-
-export interface Report extends Progress {
-  programName: string;
-  playerName: string;
-  identity: string;
-  sealedByName: string | undefined;
-  /** The seal was made on this device and the server has yet to accept it. */
-  pending: boolean;
-}
 
 const MAX_SUMMARY_LINES = 8;
 
@@ -101,8 +93,7 @@ function typeSize(report: Report, standings: Standing[], summary: string, focus:
   return size;
 }
 
-/** One A4 page, as a fragment of HTML with its styles and no script. */
-export function reportHtml(report: Report): string {
+function page(report: Report): Markup {
   const { seal, earlier, pillars, playerName, sealedByName } = report;
   const standings = standingsOf(pillars, seal.finalBands, earlier?.finalBands);
   const focus = focusOf(standings);
@@ -115,8 +106,7 @@ export function reportHtml(report: Report): string {
     `Bands run from 1 to 5, on version ${seal.standardVersion} of the program's Standard`,
   ];
 
-  return markup`<style>${new Markup(reportStyles)}</style>
-  <article class="report" style="font-size:${size}px">
+  return markup`<article class="report" style="font-size:${size}px">
     <header>
       <div>
         <h2>${report.programName} · Player report</h2>
@@ -138,5 +128,10 @@ export function reportHtml(report: Report): string {
       <tbody>${standings.map((standing) => pillarLine(standing, report))}</tbody>
     </table>
     <footer>${footnotes.filter(Boolean).join(' · ')}</footer>
-  </article>`.html;
+  </article>`;
+}
+
+/** An A4 page for each report, as a fragment of HTML with its styles and no script. */
+export function reportsHtml(reports: readonly Report[]): string {
+  return markup`<style>${new Markup(reportStyles)}</style>${reports.map(page)}`.html;
 }

@@ -1,36 +1,26 @@
-import { dayIn } from '@gainline/shared/people/age';
-import { programOf } from '@gainline/shared/people/program';
-import { progressAt } from '@gainline/shared/progress/record';
 import type { ReactElement } from 'react';
-import { identityLine } from '@/components/players/identity-line';
 import { PlayerName } from '@/components/players/player-name';
 import { dateInFull } from '@/components/progress/dates';
 import { BandsCard, NextStepCard, RadarCard } from '@/components/progress/progress-cards';
 import { NotOnDevice } from '@/components/sync/not-on-device';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { VStack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
 import { useRows } from '@/hooks/store/use-rows';
 import { useSyncStatus } from '@/hooks/store/use-sync-status';
-import { usePrint } from '@/lib/print';
-import { reportHtml, type Report } from './report-html';
+import { PrintButton } from './print-button';
+import { reportOf, type Report } from './report';
 
 export function ReportScreen({ sealId }: { sealId: string }): ReactElement {
-  const rows = useRows();
   const pending = useUnsentSeals().includes(sealId);
   const historyLoaded = useSyncStatus((status) => status.historyLoaded);
-  const seal = rows.get('seals', sealId);
-  const progress = seal && progressAt(rows, seal);
-  const player = seal && rows.get('players', seal.playerId);
-  const program = programOf(rows);
+  const report = reportOf(useRows(), sealId, pending);
 
   // Until earlier seasons are read, the report could lack its comparison.
-  if (!historyLoaded || !progress || !player || !program) {
+  if (!historyLoaded || !report) {
     return (
       <NotOnDevice
         title="Report"
@@ -40,23 +30,11 @@ export function ReportScreen({ sealId }: { sealId: string }): ReactElement {
     );
   }
 
-  const closedOn = dayIn(program.timeZone, progress.seal.closedAt);
-  const report: Report = {
-    ...progress,
-    pending,
-    programName: program.name,
-    playerName: player.name,
-    identity: identityLine(player, rows.get('teams', player.teamId), closedOn),
-    sealedByName: rows.get('users', seal.sealedBy)?.name,
-  };
   return <Printable report={report} />;
 }
 
 function Printable({ report }: { report: Report }): ReactElement {
   const { seal, playerName, identity, pending } = report;
-  const print = usePrint(reportHtml(report));
-  const onPrint = () =>
-    print().catch(() => showToast('Printing did not start. Try again.', 'danger'));
   return (
     <Screen
       // A browser names the PDF after the title.
@@ -70,9 +48,7 @@ function Printable({ report }: { report: Report }): ReactElement {
           </Text>
         </VStack>
       }
-      bottomBar={
-        <Button grow icon="print-outline" label="Print or save as PDF" onPress={onPrint} />
-      }
+      bottomBar={<PrintButton reports={[report]} />}
     >
       {pending && (
         <Banner

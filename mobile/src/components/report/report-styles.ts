@@ -10,6 +10,7 @@ const display = `font-family: '${fonts.display}', 'Avenir Next Condensed', sans-
 export const reportStyles = `
 @page { size: A4; margin: 12mm; }
 .report { font-family: ${text}; line-height: 1.32; color: ${colors.text}; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+.report + .report { break-before: page; page-break-before: always; }
 .report * { margin: 0; box-sizing: border-box; }
 .report b { ${strong} }
 .report small { font-size: 0.9em; color: ${colors.secondary}; }

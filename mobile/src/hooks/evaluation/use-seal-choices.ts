@@ -8,8 +8,9 @@ import {
 import type { Engine } from '@gainline/sync/engine';
 import type { Notice } from '@gainline/sync/notices';
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/shallow';
 import { haptic } from '@/lib/haptics';
-import { useEngine } from '../store/use-engine';
+import { useEngine, useFromEngine } from '../store/use-engine';
 import { useNote } from '../store/use-note';
 import { useRecord } from '../store/use-record';
 import { useSyncStatus } from '../store/use-sync-status';
@@ -36,6 +37,13 @@ export function useSealChoices(windowId: string): [SealChoices, ChangeChoices] {
       void setChoices({ ...current, ...change(current) });
     },
   ];
+}
+
+/** The summary typed so far for each of these windows. */
+export function useSummaries(windowIds: readonly string[]): string[] {
+  return useFromEngine(
+    useShallow((engine) => windowIds.map((id) => choicesFor(engine, id).summary)),
+  );
 }
 
 export function useSealWasRefused(windowId: string): boolean {

@@ -21,6 +21,12 @@ function typedIn({ notes }: Engine, windowId: string): Record<string, string> {
   return typedSchema.safeParse(notes.get(noteName(windowId))).data ?? {};
 }
 
+/** The key of a typed comment that is too long to go into the draft. */
+export function overlongComment(engine: Engine, windowId: string): string | undefined {
+  const typed = Object.entries(typedIn(engine, windowId));
+  return typed.find(([, text]) => text.length > COMMENT_LIMIT)?.[0];
+}
+
 /** Moves typed comments into their drafts. Resolves to false, and says why, if one would not go. */
 export function useFoldComments(): (windowIds: readonly string[]) => Promise<boolean> {
   const engine = useEngine();

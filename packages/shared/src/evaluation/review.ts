@@ -69,7 +69,8 @@ export function reviewOf(rows: RowReader, window: EvaluationWindow, userId: stri
 }
 
 /** Why the lead should open this one rather than seal it with the rest, if they should. */
-export function concernOf({ counted, awaitedIds, pillars }: Review): string | undefined {
+export function concernOf(review: Review): string | undefined {
+  const { counted, awaitedIds, unsubmittedIds, pillars } = review;
   if (awaitedIds.length > 0) return 'Scores not on this device yet';
   if (counted.length === 0) return 'Nobody submitted a score';
   if (pillars.length === 0) return 'Its Standard is not on this device yet';
@@ -78,7 +79,9 @@ export function concernOf({ counted, awaitedIds, pillars }: Review): string | un
   const apart = pillars.filter(({ gap }) => gap >= WIDE_GAP);
   if (apart.length > 0) return `Staff differ on ${namesOf(apart)}`;
   const unseen = pillars.filter(({ defaultBand }) => defaultBand === null);
-  return unseen.length > 0 ? `Nobody observed ${namesOf(unseen)}` : undefined;
+  if (unseen.length > 0) return `Nobody observed ${namesOf(unseen)}`;
+  const isAlone = counted.length === 1 && unsubmittedIds.length > 0;
+  return isAlone ? `Only ${counted[0]?.name} submitted` : undefined;
 }
 
 export const setAsideReasons: Record<SetAsideReason, string> = {

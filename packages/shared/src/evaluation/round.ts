@@ -2,16 +2,37 @@ import { playerName } from '../notifications/subject';
 import { byName } from '../people/player-search';
 import type { RowReader } from '../protocol/rows';
 import type { Rating } from './agreement';
-import type { EvaluationWindow } from './window';
+import { statusAt, type EvaluationWindow } from './window';
 
-/** A round's windows in order of the players' names, without those that were cancelled. */
-export function windowsOfRound(rows: RowReader, roundId: string): EvaluationWindow[] {
+/** A round's windows in order of the players' names, the cancelled ones included. */
+export function allWindowsOfRound(rows: RowReader, roundId: string): EvaluationWindow[] {
   return rows
-    .all('windows')
-    .filter((window) => window.roundId === roundId && window.status !== 'cancelled')
+    .where('windows', 'roundId', roundId)
     .map((window) => ({ window, name: playerName(rows, window.playerId) }))
     .sort(byName)
     .map(({ window }) => window);
+}
+
+export function windowsOfRound(rows: RowReader, roundId: string): EvaluationWindow[] {
+  return allWindowsOfRound(rows, roundId).filter(({ status }) => status !== 'cancelled');
+}
+
+export const idsOf = (windows: readonly EvaluationWindow[]): string[] =>
+  windows.map(({ id }) => id);
+
+/** The earliest time at which any of these closes, of those still open. */
+export function nextDeadline(
+  windows: readonly EvaluationWindow[],
+  now: number,
+): number | undefined {
+  const open = windows.filter((window) => statusAt(window, now) === 'open');
+  return open.length > 0 ? Math.min(...open.map(({ closesAt }) => closesAt)) : undefined;
+}
+
+/** A round's name within a sentence, such as "the Mid-season round". */
+export function roundInWords(name: string): string {
+  const noun = /\b(round|review|evaluations?)\b/i.test(name) ? '' : ' round';
+  return `the ${name.replace(/^the\s+/i, '')}${noun}`;
 }
 
 export interface CoachTally {
@@ -21,15 +42,19 @@ export interface CoachTally {
   leads: boolean;
 }
 
-/** How far each coach has got, which is all that colleagues learn before the close. */
-export function tallyByCoach(windows: readonly EvaluationWindow[]): CoachTally[] {
-  const staff = new Set(windows.flatMap(({ leadCoachId, raterIds }) => [leadCoachId, ...raterIds]));
-  return [...staff].map((coachId) => ({
+export function tallyOf(windows: readonly EvaluationWindow[], coachId: string): CoachTally {
+  return {
     coachId,
     submitted: windows.filter(({ submittedBy }) => submittedBy.includes(coachId)).length,
     asked: windows.filter(({ raterIds }) => raterIds.includes(coachId)).length,
     leads: windows.some(({ leadCoachId }) => leadCoachId === coachId),
-  }));
+  };
+}
+
+/** How far each coach has got, which is all that colleagues learn before the close. */
+export function tallyByCoach(windows: readonly EvaluationWindow[]): CoachTally[] {
+  const staff = new Set(windows.flatMap(({ leadCoachId, raterIds }) => [leadCoachId, ...raterIds]));
+  return [...staff].map((coachId) => tallyOf(windows, coachId));
 }
 
 /** Every band that counts, of those on this device. */

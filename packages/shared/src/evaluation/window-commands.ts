@@ -71,8 +71,13 @@ function steer(
       .map(({ id }) => [{ table: 'windows', op: 'update', payload: { id, ...change } }]);
 }
 
+/** Passes over those that have closed, or that stay open as long already. */
 export function extendWindows(ids: readonly string[], closesAt: number): Command {
-  return steer(ids, { change: 'extend', closesAt }, (window) => window.closesAt !== closesAt);
+  return steer(
+    ids,
+    { change: 'extend', closesAt },
+    (window, { stamp }) => statusAt(window, stamp) === 'open' && window.closesAt < closesAt,
+  );
 }
 
 export function closeWindows(ids: readonly string[]): Command {

@@ -2,7 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { groupBy } from '../collections/group-by';
 import { playerName } from '../notifications/subject';
 import type { RowReader } from '../protocol/rows';
-import { progressOf } from './my-score';
+import { owesScore } from './may-score';
+import { nextDeadline, tallyOf } from './round';
 import { statusAt, type EvaluationWindow } from './window';
 
 /** In the order that a coach should take them. */
@@ -23,6 +24,8 @@ export interface Job {
   /** The windows that ask for `duty`. */
   due: EvaluationWindow[];
   closesAt: number;
+  /** How many of the windows this coach was asked to score, and has submitted. */
+  mine: { asked: number; submitted: number };
 }
 
 export function dutyOf(
@@ -32,12 +35,10 @@ export function dutyOf(
   now: number,
 ): Duty {
   const leads = window.leadCoachId === userId;
+  if (owesScore(rows, window, userId, now)) return 'score';
   switch (statusAt(window, now)) {
     case 'open':
-      return window.raterIds.includes(userId) &&
-        progressOf(rows, window, userId).stage !== 'submitted'
-        ? 'score'
-        : 'wait';
+      return 'wait';
     case 'closed':
       return leads ? 'seal' : 'wait';
     case 'sealed': {
@@ -66,7 +67,8 @@ export function workloadOf(rows: RowReader, userId: string, now: number): Job[] 
         duty,
         windows,
         due,
-        closesAt: Math.min(...due.map(({ closesAt }) => closesAt)),
+        closesAt: nextDeadline(due, now) ?? Math.min(...due.map(({ closesAt }) => closesAt)),
+        mine: tallyOf(windows, userId),
       }));
     },
   );
