@@ -7,14 +7,8 @@ import {
   type NewAccountDetails,
   type ProgramOverview,
 } from '@gainline/shared/admin/program-overview';
-import {
-  squadImportedSchema,
-  squadPreviewSchema,
-  type SquadFile,
-  type SquadImport,
-  type SquadPreview,
-} from '@gainline/shared/admin/squad-import';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { squadImportedSchema, type SquadImport } from '@gainline/shared/imports/squad';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { saveFile } from '@/lib/files';
 import { currentDevice } from '@/lib/session';
 import { fetchFile } from './call-server';
@@ -63,13 +57,6 @@ export const useMovePlayers = (): Change<Move> =>
 
 export const useErasePlayer = (): Change<string> =>
   useChange(queryKey, (id) => ({ path: `/api/admin/players/${id}`, method: 'DELETE' }));
-
-export function useSquadPreview(body: SquadFile | undefined): UseQueryResult<SquadPreview> {
-  const queryFn = body
-    ? () => callApi('/api/admin/import/preview', squadPreviewSchema, { body })
-    : skipToken;
-  return useQuery({ queryKey: ['squadPreview', body], queryFn, gcTime: 0 }, queryClient);
-}
 
 export const useImportSquad = (): Change<SquadImport, { added: number }> =>
   useChangeWithReply(queryKey, squadImportedSchema, (body) => ({

@@ -1,35 +1,45 @@
 import type { AdminTeam } from '@gainline/shared/admin/program-overview';
-import { FILE_TOO_LARGE } from '@gainline/shared/admin/squad-import';
 import { counted } from '@gainline/shared/agenda/when';
-import { MAX_ROSTER_BYTES, type DateOrder } from '@gainline/shared/people/roster';
+import {
+  playersToAdd,
+  squadFields,
+  squadPreviewSchema,
+  type SquadRow,
+} from '@gainline/shared/imports/squad';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useImportSquad, useSquadPreview } from '@/api/admin';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { useImportSquad } from '@/api/admin';
+import { useListDraft } from '@/api/list-preview';
+import { ListImport } from '@/components/imports/list-import';
+import type { RowSummary } from '@/components/imports/preview-row';
+import { dateInFull } from '@/components/progress/dates';
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { Badge } from '@/components/ui/badge';
 import { choicesOf } from '@/components/ui/choice';
+import { dotted } from '@/components/ui/dotted';
 import { RadioChips } from '@/components/ui/pills';
-import { Screen } from '@/components/ui/screen';
-import { ErrorState, LoadingState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
-import { useAttempt } from '@/components/ui/use-form';
-import { base64Of, pickFile } from '@/lib/files';
 import { AdminPage } from './admin-page';
-import { SquadReading } from './squad-reading';
 
 const TITLE = 'Import squad';
 
-const dateOrders = [
-  { value: 'day-first', label: 'Day first: 04/03 is 4 March' },
-  { value: 'month-first', label: 'Month first: 04/03 is 3 April' },
-] as const;
+const source = {
+  title: 'Squad list',
+  advice:
+    'A CSV or Excel (.xlsx) file with names and dates of birth. With a Team column, one list sets up the whole club. You see a preview before anything is saved.',
+  extensions: '.csv,.tsv,.txt,.xlsx',
+};
 
-interface Chosen {
-  name: string;
-  base64: string;
-  dateOrder?: DateOrder;
+function summarise({ player, known }: SquadRow): RowSummary | null {
+  if (!player) return null;
+  const { name, dob, team, position, email } = player;
+  return {
+    title: name,
+    caption: dotted(dateInFull(dob), team, position, email),
+    outcome: known && (
+      <Badge label={`${known.archived ? 'Archived' : 'Already'} in ${known.teamName}`} />
+    ),
+  };
 }
 
 export function ImportScreen(): ReactElement {
@@ -38,83 +48,57 @@ export function ImportScreen(): ReactElement {
 
 function SquadImport({ teams }: { teams: AdminTeam[] }): ReactElement {
   const [teamId, setTeamId] = useState(teams.length === 1 ? teams[0]?.id : undefined);
-  const [chosen, setChosen] = useState<Chosen>();
-  const file = chosen && { base64: chosen.base64, dateOrder: chosen.dateOrder };
-  const { data: preview, error, isLoading, refetch } = useSquadPreview(file);
+  const [confirming, setConfirming] = useState(false);
+  const draft = useListDraft('/api/admin/import/preview', squadPreviewSchema);
   const importSquad = useImportSquad();
-  const attempt = useAttempt();
 
-  const choose = async () => {
-    const picked = await pickFile('.csv,.tsv,.txt,.xlsx');
-    if (!picked) return;
-    setChosen(undefined);
-    await attempt.submit(async () => {
-      if (picked.size > MAX_ROSTER_BYTES) throw new Error(FILE_TOO_LARGE);
-      setChosen({ name: picked.name, base64: await base64Of(picked) });
-    })();
-  };
+  const players = draft.preview ? playersToAdd(draft.preview) : [];
+  const teamless = players.filter(({ team }) => !team).length;
+  const newTeams = draft.preview?.newTeams ?? [];
 
-  const submit = attempt.submit(async () => {
-    if (!file || !teamId) return;
-    const { added } = await importSquad({ ...file, teamId });
+  const save = async () => {
+    if (!draft.file) return;
+    const { added } = await importSquad({ ...draft.file, teamId, newTeams });
     showToast(`Imported ${counted(added, 'player')}`, 'success');
     router.dismissTo('/admin?tab=players');
-  });
-
-  const newCount = preview ? preview.players.length - preview.known.length : 0;
-  const obstacle =
-    (preview?.needsDateOrder && 'Say how the dates are written') ||
-    (preview?.problems.length && 'Fix the file first') ||
-    (newCount === 0 && 'Nobody new to import') ||
-    (!teamId && 'Choose a team');
+  };
+  const needed =
+    (players.length === 0 && 'Nobody new to import') ||
+    (teamless > 0 && !teamId && 'Choose a team');
+  const ready = {
+    label: `Import ${counted(players.length, 'player')}`,
+    run: newTeams.length > 0 ? () => setConfirming(true) : save,
+  };
 
   return (
-    <Screen
-      title={TITLE}
-      bottomBar={
-        preview && (
-          <Button
-            grow
-            label={obstacle || `Import ${counted(newCount, 'player')}`}
-            disabled={Boolean(obstacle)}
-            busy={attempt.busy}
-            onPress={submit}
-          />
-        )
-      }
-      pinned={attempt.error && <Banner tone="danger" message={attempt.error} />}
-    >
-      <Card title="Squad list">
-        <Text color="secondary">
-          {chosen?.name ??
-            'Choose a CSV or Excel (.xlsx) file with a heading row, names and dates of birth. E-mails and positions are read too. You see a preview before anything is saved.'}
-        </Text>
-        <Button
-          variant={chosen ? 'outline' : 'primary'}
-          icon="document-outline"
-          label={chosen ? 'Choose another file' : 'Choose a file'}
-          onPress={choose}
-        />
-        {chosen && (
+    <>
+      <ListImport
+        title={TITLE}
+        source={source}
+        draft={draft}
+        fields={squadFields}
+        alwaysEditable={['email', 'position', 'team']}
+        summarise={summarise}
+        action={needed ? { label: needed } : ready}
+      >
+        {teamless > 0 && (
           <RadioChips
-            label="Into team"
+            label={teamless < players.length ? 'Team for those with none' : 'Into team'}
             options={choicesOf(teams)}
             value={teamId}
             onChange={setTeamId}
           />
         )}
-        {chosen && (preview?.needsDateOrder || chosen.dateOrder) && (
-          <RadioChips
-            label="How are the dates written?"
-            options={dateOrders}
-            value={chosen.dateOrder}
-            onChange={(dateOrder) => setChosen({ ...chosen, dateOrder })}
-          />
-        )}
-      </Card>
-      {isLoading && <LoadingState label="Reading the file" />}
-      {error && !preview && <ErrorState message={error.message} onRetry={refetch} />}
-      {preview && <SquadReading preview={preview} />}
-    </Screen>
+      </ListImport>
+      {confirming && (
+        <ActionSheet
+          title={`Create ${counted(newTeams.length, 'team')}?`}
+          message={`The program does not have ${newTeams.join(', ')} yet. Give each its coaches afterwards, under Teams.`}
+          confirmLabel="Create and import"
+          onConfirm={save}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,7 +1,9 @@
 import { playerDetailsSchema, withDetails, type Player } from '@gainline/shared/people/player';
 import { addPlayer, editPlayer } from '@gainline/shared/people/player-commands';
+import { nameKey } from '@gainline/shared/text/name-key';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
+import { dateInFull } from '@/components/progress/dates';
 import { Banner } from '@/components/ui/banner';
 import { choicesOf } from '@/components/ui/choice';
 import { DateField } from '@/components/ui/date-field';
@@ -13,6 +15,7 @@ import { blankAsNull, useForm } from '@/components/ui/use-form';
 import { useMyTeams } from '@/hooks/players/use-my-teams';
 import { useToday } from '@/hooks/players/use-today';
 import { useSave } from '@/hooks/store/use-record';
+import { useAllRows, useRow } from '@/hooks/store/use-rows';
 import { newId } from '@/lib/ids';
 
 const { dob, email, position } = playerDetailsSchema.shape;
@@ -59,10 +62,22 @@ export function PlayerSheet({ player, teamId, onClose }: Props): ReactElement {
   const endsSharing =
     opened?.pathwayShared && typed && !withDetails(opened, typed, 0).pathwayShared;
 
+  const namesakes = useAllRows('players').filter(
+    ({ name }) => nameKey(name) === nameKey(form.values.name),
+  );
+  const namesake = namesakes.find(({ dob }) => dob === form.values.dob) ?? namesakes[0];
+  const namesakeTeam = useRow('teams', namesake?.teamId)?.name ?? 'The program';
+  const duplicate =
+    !opened &&
+    !form.busy &&
+    namesake &&
+    `${namesakeTeam} already has ${namesake.archived ? 'an archived' : 'a'} ${namesake.name}, born ${dateInFull(namesake.dob)}.`;
+
   return (
     <FormSheet
       title={opened ? 'Edit player' : 'New player'}
-      saveLabel="Save player"
+      saveLabel={duplicate ? 'Add another with this name' : 'Save player'}
+      warning={duplicate || undefined}
       form={form}
       onSave={submit}
       onClose={onClose}

@@ -1,10 +1,3 @@
-import {
-  squadFileSchema,
-  squadImportedSchema,
-  squadImportSchema,
-  squadPreviewSchema,
-} from '@gainline/shared/admin/squad-import';
-import { MAX_ROSTER_BYTES } from '@gainline/shared/people/roster';
 import { coachOf } from '../accounts/guards';
 import { notFound } from '../http/problem';
 import type { Routes } from '../http/routes';
@@ -14,10 +7,6 @@ import { config, done, params, writeAsAdmin } from './admin-write';
 import { erasePlayer } from './erase-player';
 import { evaluationsCsv } from './evaluations-csv';
 import { playerRecord } from './player-record';
-import { importSquad, previewSquad } from './squad-import';
-
-/** Room for the largest file in base64. */
-const upload = { config, bodyLimit: 1.5 * MAX_ROSTER_BYTES };
 
 /** Times are for people to read here, not for a program. */
 function withIsoTimes(key: string, value: unknown): unknown {
@@ -28,34 +17,6 @@ function withIsoTimes(key: string, value: unknown): unknown {
 }
 
 export const dataRoutes: Routes = (app, services, io) => {
-  app.post(
-    '/api/admin/import/preview',
-    {
-      ...upload,
-      schema: {
-        summary: 'Show how a squad list would be read, and change nothing',
-        body: squadFileSchema,
-        response: { 200: squadPreviewSchema },
-      },
-    },
-    (request) => previewSquad(services, coachOf(request).programId, request.body),
-  );
-
-  app.post(
-    '/api/admin/import',
-    {
-      ...upload,
-      schema: {
-        summary: "Add a squad list's new players to a team: all of them or none",
-        body: squadImportSchema,
-        response: { 200: squadImportedSchema },
-      },
-    },
-    async (request) => ({
-      added: await importSquad(services, request, request.body),
-    }),
-  );
-
   app.get(
     '/api/admin/evaluations.csv',
     { config, schema: { summary: 'Download every sealed evaluation' } },

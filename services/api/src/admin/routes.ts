@@ -6,6 +6,7 @@ import {
 import { coachOf } from '../accounts/guards';
 import type { Routes } from '../http/routes';
 import { Workspace } from '../ledger/workspace';
+import { rosterRoutes } from '../roster/routes';
 import { staffRoutes } from './account-routes';
 import { config, done, nothing, params, writeAsAdmin } from './admin-write';
 import { dataRoutes } from './data-routes';
@@ -14,7 +15,7 @@ import { standardRoutes } from './standard-routes';
 import { movePlayers, saveTeam } from './teams';
 
 export const adminRoutes: Routes = async (app, services, io) => {
-  for (const addRoutes of [staffRoutes, dataRoutes, standardRoutes]) {
+  for (const addRoutes of [staffRoutes, dataRoutes, rosterRoutes, standardRoutes]) {
     await addRoutes(app, services, io);
   }
 

@@ -26,8 +26,13 @@ describe('gainline import-players', () => {
     ]);
   });
 
+  it('takes what a column holds', async () => {
+    const words = ['--dry-run', '--date-order', 'day-first', '--column', 'Email=ignored'];
+    expect(await importPlayers(file, ...words)).toMatchObject([{ email: null }]);
+  });
+
   it.each([
-    ['the dates are ambiguous', [file, '--dry-run'], /Row 2: .*\n.*--date-order/],
+    ['the dates are ambiguous', [file, '--dry-run'], /row 2 .*\n.*--date-order/],
     ['the file is missing', [join(folder, 'none.csv'), '--dry-run'], /Cannot read/],
     ['it is not a dry run', [file], /admin page/],
   ])('fails with the cause when %s', async (_, words, cause) => {

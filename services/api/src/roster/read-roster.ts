@@ -1,138 +1,133 @@
-import type { DateOrder, Roster, RosterPlayer, RosterRemark } from '@gainline/shared/people/roster';
-import { orderShownBy, orderStatedBy } from './birth-dates';
-import { type Entry, isBlank, isLabel, quote, readEntry, toEntry } from './entries';
-import { explainMissingHeadings, isHeadingRow, readHeadings } from './headings';
-import { readSheets, type Sheet, UnreadableRoster } from './sheets';
+import { groupBy } from '@gainline/shared/collections/group-by';
+import {
+  listLimits,
+  type ListChoices,
+  type ListColumn,
+  type ListPreview,
+} from '@gainline/shared/imports/list';
+import { squadFields, type SquadRow } from '@gainline/shared/imports/squad';
+import { nameKey } from '@gainline/shared/text/name-key';
+import { settleDateOrder, swapWarnings } from '../lists/dates';
+import { readSheets } from '../lists/sheets';
+import { findTable, previewOf, rowStarter, strayValues, toEntries } from '../lists/table';
+import { UnreadableList } from '../lists/unreadable';
+import {
+  addressIn,
+  isBlank,
+  nameOf,
+  readPlayer,
+  whyNotAPlayer,
+  withoutPlaceholders,
+  type SquadEntry,
+} from './entries';
+import { isSquadHeading, readColumns } from './headings';
 
-const MAX_PLAYERS = 1000;
+/**
+ * Reads a squad list from CSV, TSV or xlsx. Whatever is wrong with it comes back as problems and
+ * questions. `today` settles two-digit years and catches impossible ages.
+ */
+export function readRoster(
+  bytes: Uint8Array,
+  choices: ListChoices,
+  today: string,
+): Promise<ListPreview<SquadRow>> {
+  return previewOf<SquadRow>(async (preview) => {
+    const table = findTable(await readSheets(bytes), isSquadHeading, choices, preview);
+    const columns = (preview.columns = readColumns(table, choices, preview));
+    if (preview.questions.some(({ answer }) => answer === null)) return;
+    requireColumns(columns);
 
-interface RosterOptions {
-  dateOrder?: DateOrder;
-  /** An ISO date, which settles two-digit years and catches impossible ages. */
-  today: string;
-}
-
-/** Reads a squad list from CSV, TSV or xlsx. Whatever is wrong with it comes back as problems. */
-export async function readRoster(bytes: Uint8Array, options: RosterOptions): Promise<Roster> {
-  const roster: Roster = {
-    columns: [],
-    players: [],
-    problems: [],
-    notes: [],
-    needsDateOrder: false,
-  };
-  try {
-    const entries = findEntries(await readSheets(bytes), roster);
-    const order = options.dateOrder ?? settleDateOrder(entries, roster);
-    if (order) readPlayers(entries, order, options.today, roster);
-  } catch (error) {
-    if (!(error instanceof UnreadableRoster)) throw error;
-    roster.problems.push({ row: null, message: error.message });
-  }
-  return roster;
-}
-
-function findEntries(sheets: Sheet[], roster: Roster): Entry[] {
-  const [sheet, ...others] = sheets.filter(({ rows }) => rows.some(isHeadingRow));
-  if (!sheet)
-    throw new UnreadableRoster(explainMissingHeadings(sheets.flatMap(({ rows }) => rows)));
-  for (const { name } of others) {
-    const message = `The sheet ${quote(name)} is left out: only ${quote(sheet.name)} is read. Save it on its own to import it.`;
-    roster.notes.push({ row: null, message });
-  }
-
-  const top = sheet.rows.findIndex(isHeadingRow);
-  roster.columns = readHeadings(sheet.rows[top]!, sheet.rows[top - 1]);
-  const entries: Entry[] = [];
-  sheet.rows.slice(top + 1).forEach((cells, index) => {
-    const entry = toEntry(cells, top + index + 2, roster.columns);
-    if (isBlank(entry)) return;
-    if (isLabel(entry)) {
-      const message = `${quote(cells.find(Boolean)!)} is not a player, so the row is left out.`;
-      roster.notes.push({ row: entry.row, message });
-    } else {
-      entries.push(entry);
+    const dobHeading = table.headings[columns.findIndex(({ readAs }) => readAs === 'dob')]!;
+    const entries = toEntries(table, columns, squadFields, choices)
+      .filter(({ values }) => !dobHeading || values.dob.toLowerCase() !== dobHeading.toLowerCase())
+      .map(withoutPlaceholders)
+      .filter((entry) => !isBlank(entry));
+    if (entries.length === 0) throw new UnreadableList('There are no players below the headings.');
+    if (entries.length > listLimits.items) {
+      throw new UnreadableList('The list has more than the limit of 1,000 players.');
     }
-  });
-  if (entries.length === 0) throw new UnreadableRoster('There are no players below the headings.');
-  if (entries.length > MAX_PLAYERS) {
-    throw new UnreadableRoster('The list has more than the limit of 1,000 players.');
-  }
-  return entries;
-}
 
-/** The order that the file itself proves, or null when the admin has to be asked. */
-function settleDateOrder(entries: Entry[], roster: Roster): DateOrder | null {
-  const showing = (order: ReturnType<typeof orderShownBy>): Entry | undefined =>
-    entries.find(({ dob }) => orderShownBy(dob) === order);
-  const [dayFirst, monthFirst, either] = [
-    showing('day-first'),
-    showing('month-first'),
-    showing('either'),
-  ];
-  const stated = orderStatedBy(roster.columns.find(({ readAs }) => readAs === 'dob')!.heading);
-  const ask = ({ row, dob }: Entry, doubt: string): null => {
-    const message = `${quote(dob)} ${doubt}. Say whether the day or the month comes first.`;
-    roster.problems.push({ row, message });
-    roster.needsDateOrder = true;
-    return null;
-  };
+    const dates = entries.map(({ row, values }) => ({ row, text: values.dob }));
+    const { order, question } = settleDateOrder(dates, dobHeading, choices.answers.dateOrder);
+    if (question) preview.questions.push(question);
+    if (!order) return;
+    preview.notes.push(...swapWarnings(dates.map(({ text }) => text)));
 
-  if (dayFirst && monthFirst) {
-    return ask(monthFirst, `has the month first, but row ${dayFirst.row} has the day first`);
-  }
-  const shown = dayFirst ? 'day-first' : monthFirst ? 'month-first' : null;
-  if (!either) return shown ?? 'day-first';
-  if (shown && stated && shown !== stated) {
-    return ask(either, 'is ambiguous, as other dates contradict the heading');
-  }
-  return shown ?? stated ?? ask(either, 'is ambiguous');
-}
-
-function readPlayers(entries: Entry[], order: DateOrder, today: string, roster: Roster): void {
-  for (const entry of entries) {
-    const { player, problems, notes } = readEntry(entry, roster.columns, order, today);
-    const onRow = (message: string): RosterRemark => ({ row: entry.row, message });
-    roster.problems.push(...problems.map(onRow));
-    roster.notes.push(...notes.map(onRow));
-    if (player) addPlayer(player, roster);
-  }
-  if (mayBeSwapped(entries)) {
-    const message =
-      'Some dates are text and others are date cells, so the spreadsheet may have swapped days and months. Check the dates of birth.';
-    roster.notes.push({ row: null, message });
-  }
-}
-
-function addPlayer(player: RosterPlayer, { players, problems, notes }: Roster): void {
-  const { row, name, dob, email, position } = player;
-  const twin = players.find(
-    (other) => other.dob === dob && other.name.toLowerCase() === name.toLowerCase(),
-  );
-  if (!twin) {
-    const sharer = email && players.find((other) => other.email === email);
-    if (sharer)
-      notes.push({
-        row,
-        message: `${email} is also in row ${sharer.row}. Check that it is the player's own.`,
-      });
-    players.push(player);
-  } else if (twin.email === email && twin.position === position) {
-    notes.push({ row, message: `${name} is already in row ${twin.row}, so the row is left out.` });
-  } else {
-    problems.push({
-      row,
-      message: `${name} is also in row ${twin.row}, with other details. Keep one of the two.`,
+    const startRow = rowStarter(choices);
+    const usualRole = commonest(entries.map(({ values }) => values.role));
+    const whoseAddress = addressChecker(entries, columns);
+    const listed = new Map<string, SquadRow>();
+    preview.rows = entries.map((entry) => {
+      const row: SquadRow = { ...startRow(entry, whyNotAPlayer(entry, usualRole)), player: null };
+      row.problems.push(...strayValues(entry, columns));
+      row.player = readPlayer(entry, row, order, today);
+      const doubt = row.player?.email && whoseAddress(entry, row.player.email);
+      if (row.player && doubt) {
+        row.notes.push(`${row.player.email} ${doubt}, so it is left out.`);
+        row.player.email = null;
+      }
+      return withoutRepeat(row, listed);
     });
+  });
+}
+
+function requireColumns(columns: ListColumn[]): void {
+  const has = (field: string): boolean => columns.some(({ readAs }) => readAs === field);
+  const missing = [
+    !has('name') && !(has('firstName') && has('lastName')) && 'the name (or first and last names)',
+    !has('dob') && 'the date of birth',
+  ].filter(Boolean);
+  if (missing.length > 0) {
+    throw new UnreadableList(`Say which column holds ${missing.join(', and which ')}.`);
   }
 }
 
-/** A spreadsheet set to the other order turns 04/03 into a wrong date and leaves 23/11 as text. */
-function mayBeSwapped(entries: Entry[]): boolean {
-  const cellDays = entries.flatMap(({ dob }) => /-(\d\d)T.*Z$/.exec(dob)?.[1] ?? []).map(Number);
-  return (
-    cellDays.length > 0 &&
-    cellDays.every((day) => day <= 12) &&
-    entries.some(({ dob }) => orderShownBy(dob))
+function commonest(values: string[]): string {
+  const groups = [...groupBy(values.filter(Boolean), (value) => value).values()];
+  return groups.sort((a, b) => b.length - a.length)[0]?.[0] ?? '';
+}
+
+/** An address that the list also gives for anyone else is not the player's own. */
+function addressChecker(
+  entries: SquadEntry[],
+  columns: ListColumn[],
+): (entry: SquadEntry, address: string) => string | undefined {
+  const isOthers = columns.map(
+    ({ heading, readAs }) => readAs !== 'email' && !isSquadHeading(heading),
   );
+  const contacts = new Set(
+    entries.flatMap(({ cells }) =>
+      cells
+        .filter((cell, index) => isOthers[index] && cell.includes('@'))
+        .flatMap((cell) => cell.toLowerCase().split(/[\s,;:/<>()]+/)),
+    ),
+  );
+  const users = groupBy(entries, ({ values }) => addressIn(values.email));
+  const keys = new Map(entries.map((entry) => [entry, nameKey(nameOf(entry.values))]));
+  return (entry, address) => {
+    if (entry.corrected.has('email')) return undefined;
+    if (contacts.has(address)) return "is also given as a parent's or another contact's";
+    const sharer = users.get(address)?.find((other) => keys.get(other) !== keys.get(entry));
+    return sharer && `is also in row ${sharer.row} and may be a parent's`;
+  };
+}
+
+/** Two rows are one player on the same terms as a row and a player of the club. */
+function withoutRepeat(row: SquadRow, listed: Map<string, SquadRow>): SquadRow {
+  const { player } = row;
+  if (!player || !row.ticked) return row;
+  const key = `${nameKey(player.name)}/${player.dob}`;
+  const first = listed.get(key);
+  if (!first?.player) {
+    listed.set(key, row);
+    return row;
+  }
+  const details = ({ email, position, team }: typeof player): string =>
+    nameKey(`${email}|${position}|${team}`);
+  if (details(first.player) === details(player)) {
+    const note = `${player.name} is already in row ${first.row}, so the row is left out.`;
+    return { ...row, ticked: false, notes: [note] };
+  }
+  const problem = `${player.name} is also in row ${first.row}, with other details. Keep one of the two.`;
+  return { ...row, player: null, problems: [problem] };
 }
