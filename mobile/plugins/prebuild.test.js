@@ -37,6 +37,15 @@ test('both platforms open gainline:// links', () => {
   expect(infoPlist()).toMatch(/CFBundleURLSchemes<\/key>\s*<array>\s*<string>gainline</);
 });
 
+test('iOS starts the app from a scene, without which iOS 27 ends it at launch', () => {
+  expect(infoPlist()).toMatch(/UIApplicationSceneManifest[^]*<string>EXExpoAppSceneDelegate</);
+  const appDelegate = read('ios/Gainline/AppDelegate.swift');
+  expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toContain('startReactNative');
+  // Expo's modules register the background task from this call, which needs no scene.
+  expect(appDelegate).toContain('super.application(application, didFinishLaunchingWithOptions');
+});
+
 test('Android keeps the data out of backups, and has room for it', () => {
   expect(manifest()).toContain('android:allowBackup="false"');
   expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
