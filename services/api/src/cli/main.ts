@@ -5,6 +5,7 @@ import { addAccountCommands } from './accounts';
 import { addBackupCommands } from './backups';
 import { addDemo } from './demo';
 import { addImportPlayers } from './import-players';
+import { addMoveToPostgres } from './move-to-postgres';
 import { addServe } from './serve';
 
 // What these commands write is about children, so it is for this user's eyes only.
@@ -20,12 +21,23 @@ for (const addCommands of [
   addDemo,
   addAccountCommands,
   addBackupCommands,
+  addMoveToPostgres,
   addImportPlayers,
 ])
   addCommands(program);
 
+function explain(error: Error): string {
+  if (error instanceof z.ZodError) return z.prettifyError(error);
+  if (!/locate the bindings file|NODE_MODULE_VERSION/.test(error.message)) return error.message;
+  return [
+    'better-sqlite3 is not built for this Node.js. In the folder where you installed Gainline, run:',
+    '  npm pkg set allowScripts.better-sqlite3=true --json',
+    '  npm rebuild better-sqlite3',
+  ].join('\n');
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  program.error(error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message);
+  program.error(explain(error as Error));
 }

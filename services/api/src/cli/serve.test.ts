@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync, statSync } from 'node:fs';
-import { connect } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { sqliteFileIn } from '../db/open-database';
-import { newPlayerEntry, setUp, syncOver, syncRequest } from '../testing/api-client';
+import { noor } from '../pathway/testing/pathway-club';
+import { newPlayerEntry, post, setUp, syncOver, syncRequest } from '../testing/api-client';
 import { buildCommandFirst, Gainline } from '../testing/gainline-process';
 import { openSocket } from '../testing/sockets';
 import { openTestDatabase } from '../testing/test-database';
@@ -131,3 +133,28 @@ test('killing the server 30 times under load loses no acknowledged write', async
   const { rows } = await syncOver(server.url, admin);
   expect(rows.players.map(({ id }) => id).sort()).toEqual([...acknowledged].sort());
 }, 600_000);
+
+test('a mail server that never answers does not hold up a stop', async () => {
+  const silent = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => void silent.close());
+  await once(silent, 'listening');
+  const gainline = await Gainline.install({
+    SMTP_URL: `smtp://127.0.0.1:${silent.address().port}`,
+  });
+  const server = await gainline.serve();
+  const admin = await setUp(server);
+  const added = newPlayerEntry(admin.teamId, 'Noor Haddad');
+  Object.assign(added.payload, noor);
+  const sharing = { id: added.payload.id, shareWith: noor.email };
+  const shared = { ...added, id: randomUUID(), op: 'update', stamp: 2, payload: sharing };
+  await syncOver(server.url, admin, [added, shared]);
+  const mailing = once(silent, 'connection');
+  await post(`${server.url}/api/player/request-code`, { email: noor.email });
+  await mailing;
+
+  const { status, output } = await server.stop();
+
+  expect(status).toBe(0);
+  expect(output).toContain('Stopped without waiting');
+  expect(output).not.toContain('Greeting never received');
+});

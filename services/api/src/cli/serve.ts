@@ -6,6 +6,7 @@ import { issueLink } from '../accounts/one-time-links';
 import { whileLocked } from '../db/folder-lock';
 import type { App } from '../http/routes';
 import { createServer } from '../http/server';
+import { GRACE_MS } from '../http/shutdown';
 import { allProgramIds } from '../ledger/ledger-state';
 import { mailFolder } from '../mail/mailer';
 import type { Services } from '../services';
@@ -41,6 +42,15 @@ function toldToStop(): Promise<void> {
   });
 }
 
+/** Ending at any moment is safe, so a silent database or mail server gets no longer than a request. */
+function exitSoon(): void {
+  const exit = (): void => {
+    console.error('Stopped without waiting any longer for the database or the mail server.');
+    process.exit(0);
+  };
+  setTimeout(exit, GRACE_MS + 1000).unref();
+}
+
 function describe(settings: Settings): string[] {
   const { publicUrl, databaseUrl, dataFolder, smtpUrl } = settings;
   const mail = `SMTP_URL is not set, so mail is written to ${mailFolder(settings)}`;
@@ -52,7 +62,7 @@ function describe(settings: Settings): string[] {
 }
 
 async function serveUntilStopped(services: Services, prepare: Prepare): Promise<void> {
-  const stopped = toldToStop();
+  const stopped = toldToStop().then(exitSoon);
   const app = await createServer(services, existsSync(WEB_FOLDER) ? WEB_FOLDER : undefined);
   const stopTimers = startTimers(services);
   try {

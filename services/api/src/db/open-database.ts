@@ -2,9 +2,10 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
+import { createPool } from './postgres-pool';
 import type { Db } from './schema';
 import { keepingStatements } from './sqlite-statements';
 
@@ -34,20 +35,14 @@ export function connectSqlite(source: string | Buffer): Database & { sqlite: Sql
   return { db: new Kysely({ dialect }), sqlite };
 }
 
-export function connectPostgres(connectionString: string): Database {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 15_000 });
-  // A connection that breaks, idle or in use, is replaced. Unheard, it would end the process.
-  pool.on('connect', (client) => client.on('error', () => {}));
-  pool.on('error', (error) => {
-    if (!pool.ending) console.error(`PostgreSQL connection lost: ${error.message}`);
-  });
+/** Without `timeouts` a statement may take any time, as an upgrade or a move of a large club can. */
+export function connectPostgres(url: string, { timeouts = true } = {}): Database {
+  const pool = createPool(url, { timeouts });
   return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), pool };
 }
 
 /** Brings the database to this version's format, or else closes it. */
-export async function migrated(database: Database): Promise<Database> {
+export async function migrated<Open extends Database>(database: Open): Promise<Open> {
   try {
     await migrate(database);
     return database;
@@ -61,7 +56,10 @@ export async function openDatabase({ dataFolder, databaseUrl }: Settings): Promi
   const file = sqliteFileIn(dataFolder);
   try {
     mkdirSync(dataFolder, { recursive: true, mode: 0o700 });
-    return await migrated(databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(file));
+    if (!databaseUrl) return await migrated(connectSqlite(file));
+    const upgraded = await migrated(connectPostgres(databaseUrl, { timeouts: false }));
+    await upgraded.db.destroy();
+    return connectPostgres(databaseUrl);
   } catch (cause) {
     const { message, code } = cause as NodeJS.ErrnoException;
     const place = databaseUrl ? 'the database at DATABASE_URL' : file;

@@ -31,6 +31,8 @@ export function keepingStatements(sqlite: Sqlite.Database): SqliteDatabase {
   return {
     close: () => sqlite.close(),
     prepare(sql) {
+      // On a full disk SQLite rolls back by itself, and failing to do so again would hide why.
+      if (sql === 'rollback' && !sqlite.inTransaction) return sqlite.prepare('select 1');
       // A change of schema can change what `*` stands for.
       if (statements.size > STATEMENTS_KEPT || sql.startsWith('alter ')) statements.clear();
       return entryOf(statements, sql, () => withNamedValues(sqlite.prepare(sql)));

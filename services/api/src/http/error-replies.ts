@@ -1,11 +1,13 @@
 import { Refusal } from '@gainline/shared/protocol/command';
 import type { FastifyError, FastifyInstance } from 'fastify';
+import { isDiskFull } from '../db/disk-full';
 import type { Services } from '../services';
-import { Problem } from './problem';
+import { diskFull, Problem } from './problem';
 
 function problemFrom(error: FastifyError): Problem | undefined {
   if (error instanceof Problem) return error;
   if (error instanceof Refusal) return new Problem(400, 'invalid', error.message);
+  if (isDiskFull(error)) return diskFull();
   const [issue] = error.validation ?? [];
   if (issue) return new Problem(400, 'invalid', `${issue.instancePath.slice(1)}: ${issue.message}`);
 
@@ -22,6 +24,8 @@ export function replyToErrors(app: FastifyInstance, services: Services): void {
   app.setErrorHandler<FastifyError>((error, _request, reply) => {
     const problem = problemFrom(error) ?? fault;
     if (problem === fault) services.reportFault(error);
+    if (isDiskFull(error))
+      services.reportFault(`The disk is full, so nothing can be saved: ${error.message}`);
     return reply.code(problem.statusCode).send({ code: problem.code, message: problem.message });
   });
 }

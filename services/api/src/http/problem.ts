@@ -13,3 +13,6 @@ export const signedOut = (): Problem => new Problem(401, 'signedOut', 'Sign in a
 
 export const notFound = (what = 'This'): Problem =>
   new Problem(404, 'notFound', `${what} was not found.`);
+
+export const diskFull = (): Problem =>
+  new Problem(503, 'diskFull', "The server's disk is full. Tell whoever runs your club's server.");

@@ -11,7 +11,6 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import { guardRoutes } from '../accounts/guards';
 import { accountRoutes } from '../accounts/routes';
 import { adminRoutes } from '../admin/routes';
@@ -20,6 +19,7 @@ import { pathwayRoutes } from '../pathway/routes';
 import type { Services } from '../services';
 import { syncRoutes } from '../sync/routes';
 import { replyToErrors } from './error-replies';
+import { serveHealth } from './health';
 import { acceptOnlyJson } from './json-limits';
 import type { App } from './routes';
 import { closeGracefully } from './shutdown';
@@ -68,10 +68,7 @@ export async function createServer(services: Services, webFolder?: string): Prom
   app.addHook('onRequest', async ({ url }, reply) => {
     if (url.startsWith('/api/')) reply.header('cache-control', 'no-store');
   });
-  app.get('/health', async () => {
-    await sql`select 1`.execute(services.db);
-    return { status: 'ok' };
-  });
+  serveHealth(app, services);
   app.get('/api/openapi.json', { config: { access: 'anyone' } }, () => app.swagger());
 
   const io = attachSockets(app, services);

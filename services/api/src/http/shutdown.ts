@@ -2,7 +2,7 @@ import type { Socket } from 'node:net';
 import type { App } from './routes';
 
 /** Cutting a request short loses nothing: the phone sends it again, and receipts stop a repeat. */
-const GRACE_MS = 5000;
+export const GRACE_MS = 5000;
 const SWEEP_MS = 50;
 
 /** Lets requests in hand finish on `close`, and stops a stalled or silent client from holding it up. */

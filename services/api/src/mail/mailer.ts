@@ -11,7 +11,7 @@ export interface Mail {
   text: string;
 }
 
-/** A silent mail server must not hold a shutdown for nodemailer's ten minutes. */
+/** Nodemailer would wait ten minutes for a silent mail server, which is as long as a code lasts. */
 const timeouts = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
 
 export function mailFolder({ dataFolder }: Settings): string {
