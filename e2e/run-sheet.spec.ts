@@ -86,6 +86,12 @@ test('pause, +1 minute and next steer a countdown that outlasts a restart with n
   await expect(timer).toHaveText('19:00');
 
   await button(page, 'Next').tap();
+  await expect(timer).toHaveText('2:00');
+  await wait(5);
+  await button(page, 'Previous').tap();
+  await expect(timer).toHaveText('19:00');
+  await wait(5);
+  await button(page, 'Next').tap();
   await wait(135);
   await expect(timer).toHaveText('+0:15');
   await expect(page.getByText('Time is up')).toBeVisible();
@@ -108,6 +114,26 @@ test('a double tap on Start run sheet, Next or Finish counts once', async ({ clu
   await expect(page.getByText('Session complete')).toBeVisible();
   await button(page, 'Done').tap();
   await expect(button(page, 'Add block')).toBeVisible();
+});
+
+test('a minute added before Start is kept, and an old try-out is forgotten', async ({
+  club,
+  phoneOf,
+}) => {
+  const id = await addPlannedTraining(club, plan);
+  const page = await phoneOf(club.admin, `/run-sheet/${id}`);
+  const wait = await stopTheClock(page);
+  await button(page, '+1 minute').tap();
+  await expect(page.getByRole('timer')).toHaveText('21:00');
+  await page.goto(`/event/${id}`);
+  await button(page, 'Start run sheet').tap();
+  await expect(button(page, 'Pause')).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveText('21:00');
+
+  await wait(2 * 24 * 3600);
+  await restart(page);
+  await expect(page.getByRole('timer')).toHaveText('20:00');
+  await expect(page.getByText('Ready')).toBeVisible();
 });
 
 test('a run sheet with no drills leads to the builder', async ({ club, phoneOf }) => {

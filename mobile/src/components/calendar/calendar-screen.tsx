@@ -2,8 +2,8 @@ import { isOnPage, turnPage, weekAround } from '@gainline/shared/schedule/calend
 import type { CalendarView } from '@gainline/shared/schedule/calendar-page';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { dayOf } from '@gainline/shared/schedule/local-time';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -13,6 +13,7 @@ import { Pills } from '@/components/ui/pills';
 import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useCalendarTeam } from '@/hooks/calendar/use-calendar-team';
 import { useMoveEvent } from '@/hooks/calendar/use-move-event';
 import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useNote } from '@/hooks/store/use-note';
@@ -21,7 +22,9 @@ import { useServerNow } from '@/hooks/store/use-server-now';
 import { DayBoard } from './day-board';
 import { dayText, slotText } from './event-wording';
 import { MonthGrid } from './month-grid';
+import { openNewEvent } from './open-event';
 import { QuickMoves } from './quick-moves';
+import { TeamFilter } from './team-filter';
 import { WeekList } from './week-list';
 
 const viewSchema = z.enum(['month', 'week']);
@@ -29,6 +32,8 @@ const views = [
   { value: 'month', label: 'Month' },
   { value: 'week', label: 'Week' },
 ] as const;
+
+const LAPTOP_WIDTH = 960;
 
 function pageTitle(view: CalendarView, day: string): string {
   if (view === 'month') return dayText(day, 'MMMM yyyy');
@@ -38,59 +43,77 @@ function pageTitle(view: CalendarView, day: string): string {
 
 export function CalendarScreen(): ReactElement {
   const today = dayOf(useServerNow(60_000));
-  const isEmpty = useAllRows('events').length === 0;
+  const wide = useWindowDimensions().width >= LAPTOP_WIDTH;
+  const [team] = useCalendarTeam();
+  const allEvents = useAllRows('events');
+  const events = team ? allEvents.filter(({ teamId }) => teamId === team.id) : allEvents;
   const mayArrive = useMayArrive();
-  const move = useMoveEvent();
+  const { move, question } = useMoveEvent();
   const [storedView, setView] = useNote('calendar-view', viewSchema);
   const [turnedTo, turnTo] = useState<string>();
   const [movingId, setMovingId] = useState<string>();
   const moving = useRow('events', movingId);
 
   const view = storedView ?? 'month';
-  const pageDay = turnedTo ?? today;
+  const chosenDay = turnedTo ?? today;
+  const title = pageTitle(view, chosenDay);
   const Page = view === 'month' ? MonthGrid : WeekList;
-  const turn = (pages: number) => turnTo(turnPage(view, pageDay, pages));
+  const turn = (pages: number) => {
+    const day = turnPage(view, chosenDay, pages);
+    turnTo(isOnPage(view, day, today) ? undefined : day);
+  };
   const closeMoves = () => setMovingId(undefined);
   const drop = (event: CalendarEvent, day: string) =>
     day === dayOf(event.start) ? setMovingId(event.id) : move(event, day);
-  const add = () =>
-    router.push({
-      pathname: '/event/new',
-      params: { day: isOnPage(view, pageDay, today) ? today : pageDay },
-    });
+  const add = { icon: 'add', label: 'New event', onPress: () => openNewEvent(chosenDay) } as const;
 
   return (
     <Screen
       title="Calendar"
       wordmark
+      wide
       left="bell"
       body="list"
       pinned={
         <>
-          <HStack>
-            <VStack grow>
-              <Pills label="View" options={views} value={view} onChange={setView} />
-            </VStack>
-            <Button size="small" icon="add" label="New event" onPress={add} />
-          </HStack>
-          <HStack gap="xs">
-            <VStack grow aria-live="polite">
-              <Text variant="title" heading={2}>
-                {pageTitle(view, pageDay)}
-              </Text>
-            </VStack>
-            {!isOnPage(view, pageDay, today) && (
-              <Button size="small" variant="link" label="Today" onPress={() => turnTo(undefined)} />
-            )}
-            <IconButton icon="chevron-back" label={`Previous ${view}`} onPress={() => turn(-1)} />
-            <IconButton icon="chevron-forward" label={`Next ${view}`} onPress={() => turn(1)} />
-          </HStack>
-          {isEmpty && !mayArrive && <Banner message="No events yet. Tap a day to add one." />}
+          <VStack gap={wide ? 'xl' : 'xs'} style={wide && styles.oneLine}>
+            <HStack grow={wide}>
+              <VStack style={styles.views}>
+                <Pills label="View" options={views} value={view} onChange={setView} />
+              </VStack>
+              <TeamFilter />
+              {wide ? (
+                <Button size="small" {...add} />
+              ) : (
+                <IconButton filled color="brand" {...add} />
+              )}
+            </HStack>
+            <HStack gap="xs" grow={wide}>
+              <VStack grow aria-live="polite">
+                <Text variant="title" heading={2}>
+                  {title}
+                </Text>
+              </VStack>
+              {!isOnPage(view, chosenDay, today) && (
+                <Button
+                  size="small"
+                  variant="link"
+                  label="Today"
+                  onPress={() => turnTo(undefined)}
+                />
+              )}
+              <IconButton icon="chevron-back" label={`Previous ${view}`} onPress={() => turn(-1)} />
+              <IconButton icon="chevron-forward" label={`Next ${view}`} onPress={() => turn(1)} />
+            </HStack>
+          </VStack>
+          {events.length === 0 && !mayArrive && (
+            <Banner message="No events yet. Tap a day to add one." />
+          )}
         </>
       }
     >
-      <DayBoard key={pageTitle(view, pageDay)} onDrop={drop}>
-        <Page pageDay={pageDay} today={today} />
+      <DayBoard key={title} onDrop={drop}>
+        <Page events={events} chosenDay={chosenDay} today={today} wide={wide} onChoose={turnTo} />
       </DayBoard>
       {moving && (
         <Sheet title="Move" onClose={closeMoves}>
@@ -98,9 +121,15 @@ export function CalendarScreen(): ReactElement {
             <Text variant="strong">{moving.title}</Text>
             <Text variant="caption">{slotText(moving)}</Text>
           </VStack>
-          <QuickMoves event={moving} onMoved={closeMoves} />
+          <QuickMoves event={moving} onMove={(day) => move(moving, day).then(closeMoves)} />
         </Sheet>
       )}
+      {question}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  oneLine: { flexDirection: 'row-reverse' },
+  views: { flexGrow: 1, flexShrink: 0 },
+});

@@ -59,7 +59,7 @@ export function DayBoard({ onDrop, children }: Props): ReactElement {
   const reveal: Board['reveal'] = ({ nativeEvent: { layout } }) => {
     if (hasRevealed.current) return;
     hasRevealed.current = true;
-    if (layout.y > fold) scroller.current?.scrollTo({ y: layout.y - space.xxl, animated: false });
+    if (layout.y > fold) scroller.current?.scrollTo({ y: layout.y, animated: false });
   };
 
   const lift: Board['lift'] = (event, source, at) => {
@@ -116,12 +116,14 @@ export function useReveal(): ViewProps['onLayout'] {
 export function DropDay({ day, style, ...rest }: ViewProps & { day: string }): ReactElement {
   const drag = use(BoardContext)?.drag;
   const isHovered = use(HoveredDay) === day;
+  const view = useRef<View>(null);
+  useEffect(() => (view.current ? drag?.placeDay(day, view.current) : undefined), [drag, day]);
   return (
     <View
-      {...rest}
-      ref={(view) => drag?.placeDay(day, view)}
-      collapsable={false}
       testID={`day-${day}`}
+      {...rest}
+      ref={view}
+      collapsable={false}
       style={[style, isHovered && styles.hovered]}
     />
   );

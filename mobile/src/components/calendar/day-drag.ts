@@ -33,7 +33,7 @@ interface Layout {
 
 /** Finds the day under a finger that drags an event, and scrolls when it nears an edge. */
 export class DayDrag {
-  private readonly dayViews = new Map<string, View>();
+  private readonly dayViews = new Map<View, string>();
   private scrollY = 0;
   private layout: Layout | undefined;
   /** Measured from where the dragged view was when it was lifted. */
@@ -44,9 +44,10 @@ export class DayDrag {
   /** `onHover` is given the finger's place on the board, and the day under it. */
   constructor(private readonly onHover: (at: Point, day: string | undefined) => void) {}
 
-  placeDay(day: string, view: View | null): void {
-    if (view) this.dayViews.set(day, view);
-    else this.dayViews.delete(day);
+  /** Returns a function that takes the view away again. A day may have several. */
+  placeDay(day: string, view: View): () => void {
+    this.dayViews.set(view, day);
+    return () => this.dayViews.delete(view);
   }
 
   scrolledTo(y: number): void {
@@ -59,7 +60,7 @@ export class DayDrag {
     const [board, source, days] = await Promise.all([
       boxOf(views.board),
       boxOf(views.source),
-      Promise.all([...this.dayViews].map(async ([day, view]) => ({ day, box: await boxOf(view) }))),
+      Promise.all([...this.dayViews].map(async ([view, day]) => ({ day, box: await boxOf(view) }))),
     ]);
     if (!this.finger) return;
     this.layout = { board, source, days, scrollY: this.scrollY };

@@ -11,6 +11,7 @@ import { dotted } from '@/components/ui/dotted';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useMoveEvent } from '@/hooks/calendar/use-move-event';
 import { useRun } from '@/hooks/session/use-run';
 import { useRecord } from '@/hooks/store/use-record';
 import { useRow } from '@/hooks/store/use-rows';
@@ -27,6 +28,7 @@ export function EventScreen({ eventId }: { eventId: string }): ReactElement {
 
 function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
   const record = useRecord();
+  const { move, question } = useMoveEvent();
   const team = useRow('teams', event.teamId);
   const [sheet, setSheet] = useState<'edit' | 'cancel'>();
   const close = () => setSheet(undefined);
@@ -61,8 +63,9 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
       {event.type === 'match' && <FixtureCard event={event} />}
       {event.type === 'training' && <PlanCard event={event} />}
       <Card title="Move">
-        <QuickMoves event={event} />
+        <QuickMoves event={event} onMove={(day) => move(event, day)} />
       </Card>
+      {question}
       <HStack>
         <Button
           grow

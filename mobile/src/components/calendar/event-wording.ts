@@ -1,6 +1,13 @@
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
-import { instantAt, timeOf, type Slot } from '@gainline/shared/schedule/local-time';
+import {
+  dayOf,
+  instantAt,
+  minutesIn,
+  timeOf,
+  type Slot,
+} from '@gainline/shared/schedule/local-time';
 import { format } from 'date-fns/format';
+import { dotted } from '@/components/ui/dotted';
 import type { IconName } from '@/components/ui/icon';
 import type { ColorName } from '@/constants/colors';
 
@@ -13,24 +20,41 @@ interface EventKind {
 
 export const eventKinds: Record<CalendarEvent['type'], EventKind> = {
   training: { label: 'Training', icon: 'stopwatch-outline', ink: 'brandDeep', fill: 'brandTint' },
-  match: { label: 'Match', icon: 'american-football-outline', ink: 'inverse', fill: 'dark' },
+  match: { label: 'Match', icon: 'american-football-outline', ink: 'text', fill: 'quiet' },
   event: { label: 'Event', icon: 'people-outline', ink: 'warning', fill: 'warningTint' },
 };
 
-export function dayText(day: string, pattern = 'EEE d MMM'): string {
+export function dayText(day: string, pattern = 'EEE d MMM yyyy'): string {
   return format(instantAt(day), pattern);
 }
 
-export function fullDayText(day: string): string {
-  return dayText(day, 'EEEE d MMMM');
+/** Leaves the year out where it is this one. */
+export function nearDayText(day: string, today: string): string {
+  return dayText(day, day.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : undefined);
 }
 
-export function hoursText({ start, end }: Slot): string {
-  return `${timeOf(start)}–${timeOf(end)}`;
+export function spokenDay(day: string, today: string): string {
+  return `${dayText(day, 'EEEE d MMMM yyyy')}${day === today ? ', today' : ''}`;
+}
+
+/** From this length on, two times alone would hide that an event ends on a later day. */
+const LONG_MINUTES = 12 * 60;
+
+export function endText(slot: Slot): string {
+  const namesDay = minutesIn(slot) >= LONG_MINUTES && dayOf(slot.end) !== dayOf(slot.start);
+  return format(slot.end, namesDay ? 'EEE d MMM, HH:mm' : 'HH:mm');
+}
+
+export function hoursText(slot: Slot): string {
+  return `${timeOf(slot.start)}–${endText(slot)}`;
 }
 
 export function slotText(slot: Slot): string {
-  return `${format(slot.start, 'EEE d MMM')}, ${hoursText(slot)}`;
+  return `${dayText(dayOf(slot.start))}, ${hoursText(slot)}`;
+}
+
+export function placeText({ location }: CalendarEvent): string {
+  return dotted(location);
 }
 
 export function spokenEvent(event: CalendarEvent): string {
@@ -39,5 +63,5 @@ export function spokenEvent(event: CalendarEvent): string {
 }
 
 export function lookOf({ type, cancelled }: CalendarEvent): Omit<EventKind, 'label'> {
-  return cancelled ? { icon: 'close', ink: 'secondary', fill: 'quiet' } : eventKinds[type];
+  return cancelled ? { icon: 'close', ink: 'muted', fill: 'page' } : eventKinds[type];
 }

@@ -7,25 +7,22 @@ import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { HStack, VStack } from '@/components/ui/layout';
 import { useForm } from '@/components/ui/use-form';
-import { useMoveEvent } from '@/hooks/calendar/use-move-event';
 
 const pickedSchema = z.object({ day: eventDaySchema });
 
 interface Props {
   event: CalendarEvent;
-  onMoved?: () => void;
+  onMove: (day: string) => unknown;
 }
 
-export function QuickMoves({ event, onMoved }: Props): ReactElement {
-  const move = useMoveEvent();
+export function QuickMoves({ event, onMove }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const from = dayOf(event.start);
   const form = useForm(pickedSchema, { day: from });
 
   const moveTo = async (day: string) => {
-    await move(event, day);
+    await onMove(day);
     setPicking(false);
-    onMoved?.();
   };
   const togglePicker = () => {
     form.reset();

@@ -15,6 +15,7 @@ import { useNote } from '@/hooks/store/use-note';
 import { holdsEverything } from '@/lib/first-sync';
 import { AgendaCard } from './agenda-card';
 import { FirstSyncCard } from './first-sync-card';
+import { FixtureCards } from './fixture-cards';
 
 const flag = z.boolean();
 
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactElement {
       />
       {!isComplete && <FirstSyncCard />}
       {isComplete && items.length === 0 && <NothingToday />}
+      <FixtureCards now={now} shownIds={items.map(({ refId }) => refId)} />
       {isComplete && !hasPlayers && <AddSquadCard />}
       {items.length > 0 && !declinedAlerts && (
         <AlertsInvitation onDismiss={() => setDeclinedAlerts(true)} />

@@ -1,9 +1,9 @@
 import { drillsOf, plannedMinutes } from '@gainline/shared/schedule/plan';
 import {
   hasBegun,
+  movedOn,
   paused,
   resumed,
-  runFrom,
   withExtraMinute,
   type Run,
   type RunPlace,
@@ -11,7 +11,6 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MissingEvent } from '@/components/calendar/missing-event';
-import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -30,6 +29,8 @@ import { haptic } from '@/lib/haptics';
 import { useScreenAwake } from '@/lib/keep-awake';
 import { Countdown } from './countdown';
 
+const control = { grow: true, stacked: true, size: 'large' } as const;
+
 export function RunSheetScreen({ eventId }: { eventId: string }): ReactElement {
   useScreenAwake();
   const goBack = useGoBack(`/event/${eventId}`);
@@ -37,7 +38,7 @@ export function RunSheetScreen({ eventId }: { eventId: string }): ReactElement {
   const session = useRow('sessions', eventId);
   const awaitsSession = useMayArrive() && !session;
   const blocks = session?.blocks ?? [];
-  const { place, setRun } = useRun(eventId, blocks);
+  const { place, setRun, goToPrevious } = useRun(eventId, blocks);
   const [restarting, setRestarting] = useState(false);
 
   if (!event || awaitsSession) return <MissingEvent title="Run sheet" />;
@@ -67,12 +68,19 @@ export function RunSheetScreen({ eventId }: { eventId: string }): ReactElement {
       pinned={place && <CurrentDrill place={place} />}
       bottomBar={
         <>
+          <Button
+            {...control}
+            variant="outline"
+            icon="play-skip-back"
+            label="Previous"
+            disabled={!goToPrevious}
+            onPress={() => goToPrevious?.()}
+          />
           {place ? (
             <Controls place={place} setRun={setRun} />
           ) : (
-            <Button grow size="large" label="Done" onPress={goBack} />
+            <Button {...control} icon="checkmark" label="Done" onPress={goBack} />
           )}
-          <DoubleTapShield key={place?.drill.id} />
         </>
       }
     >
@@ -168,7 +176,6 @@ function Controls({ place, setRun }: ControlsProps): ReactElement {
     haptic('select');
     setRun(after(Date.now()));
   };
-  const control = { grow: true, stacked: true, size: 'large' } as const;
 
   return (
     <>
@@ -191,7 +198,7 @@ function Controls({ place, setRun }: ControlsProps): ReactElement {
         variant={isRunning ? 'primary' : 'outline'}
         icon={next ? 'play-skip-forward' : 'flag'}
         label={next ? 'Next' : 'Finish'}
-        onPress={change((now) => runFrom(next, now))}
+        onPress={change((now) => movedOn(place, now))}
       />
     </>
   );

@@ -1,4 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { dayOf, daysBetween, timeOf } from '../schedule/local-time';
 
 /** Calendar days from `now` to `instant` in the device's time zone. Negative in the past. */
@@ -24,8 +26,6 @@ export function timeLeft(instant: number, now: number): string {
 export function shortWhen(instant: number, now: number): string {
   const days = -daysUntil(instant, now);
   if (days <= 0) return timeOf(instant);
-  const parts = days < 7 ? ({ weekday: 'short' } as const) : dayAndMonth;
-  return new Date(instant).toLocaleDateString('en-GB', parts);
+  if (days < 7) return format(instant, 'EEE');
+  return format(instant, isSameYear(instant, now) ? 'd MMM' : 'd MMM yyyy');
 }
-
-const dayAndMonth = { day: 'numeric', month: 'short' } as const;

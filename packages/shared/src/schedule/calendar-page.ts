@@ -2,6 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { chunks } from '../collections/chunks';
 import { groupBy } from '../collections/group-by';
+import { byName } from '../people/player-search';
 import type { CalendarEvent } from './event';
 import { dayAfter, dayOf, instantAt } from './local-time';
 
@@ -48,6 +49,6 @@ export function eventsByDay(
   const until = instantAt(dayAfter(first, days.length), '00:00');
   const shown = events
     .filter(({ start }) => start >= from && start < until)
-    .sort((a, b) => a.start - b.start || a.title.localeCompare(b.title));
+    .sort((a, b) => a.start - b.start || byName({ name: a.title }, { name: b.title }));
   return groupBy(shown, ({ start }) => dayOf(start));
 }

@@ -2,20 +2,29 @@ import { z } from 'zod';
 import { MINUTE_MS } from './local-time';
 import type { Block, Drill } from './session';
 
-/** Where a run sheet stands. It holds times rather than a count, so it is right after a restart. */
-export const runSchema = z.object({
+const progressSchema = z.object({
   /** Null once the last drill is done. */
   drillId: z.string().nullable(),
   addedMinutes: z.number(),
   /** Time spent on this drill up to its latest pause. */
   spentMs: z.number(),
+});
+
+/** Where a run sheet stands. It holds times rather than a count, so it is right after a restart. */
+export const runSchema = progressSchema.extend({
   /** Null while paused. */
   runningSince: z.number().nullable(),
+  pausedAt: z.number().optional(),
+  /** The drills that are behind, each as it was left. */
+  passed: z.array(progressSchema).default([]),
 });
 export type Run = z.infer<typeof runSchema>;
 
-export function runFrom(drill: Drill | undefined, now: number): Run {
-  return { drillId: drill?.id ?? null, addedMinutes: 0, spentMs: 0, runningSince: now };
+/** A run that has overrun or been paused for this long was a try-out, or was left behind. */
+const ABANDONED_MS = 60 * MINUTE_MS;
+
+function waitingAt(drill: Drill | undefined, passed: Run['passed']): Run {
+  return { drillId: drill?.id ?? null, addedMinutes: 0, spentMs: 0, runningSince: null, passed };
 }
 
 function spentAt({ spentMs, runningSince }: Run, now: number): number {
@@ -23,7 +32,7 @@ function spentAt({ spentMs, runningSince }: Run, now: number): number {
 }
 
 export function paused(run: Run, now: number): Run {
-  return { ...run, spentMs: spentAt(run, now), runningSince: null };
+  return { ...run, spentMs: spentAt(run, now), runningSince: null, pausedAt: now };
 }
 
 export function resumed(run: Run, now: number): Run {
@@ -46,21 +55,54 @@ export interface RunPlace {
   run: Run;
   block: Block;
   drill: Drill;
+  previous: Drill | undefined;
   next: Drill | undefined;
   number: number;
   count: number;
 }
 
-/** A run that has not begun, or whose drill has left the plan, waits at the first drill. */
-export function placeOf(blocks: readonly Block[], stored: Run | undefined): RunPlace | undefined {
-  if (stored?.drillId === null) return undefined;
+export function movedOn({ run, next }: RunPlace, now: number): Run {
+  const { drillId, addedMinutes, spentMs } = paused(run, now);
+  const others = run.passed.filter((each) => each.drillId !== drillId);
+  return resumed(waitingAt(next, [...others, { drillId, addedMinutes, spentMs }]), now);
+}
+
+/** Takes an earlier drill up where it was left, so that a Next by mistake costs nothing. */
+export function movedBack({ passed }: Run, drill: Drill, now: number): Run {
+  const left = passed.find(({ drillId }) => drillId === drill.id);
+  const others = passed.filter((each) => each !== left);
+  return resumed({ ...waitingAt(drill, others), ...left }, now);
+}
+
+function isAbandoned(run: Run, drill: Drill | undefined, now: number): boolean {
+  if (run.runningSince === null) return now - (run.pausedAt ?? now) > ABANDONED_MS;
+  const overMs = drill ? -timeLeft(run, drill, now).leftMs : now - run.runningSince;
+  return overMs > ABANDONED_MS;
+}
+
+/** A run whose drill has left the plan waits at the drill that took its place. */
+function runIn(drills: Drill[], stored: Run | undefined, now: number): Run {
+  const drill = drills.find(({ id }) => id === stored?.drillId);
+  if (!stored || isAbandoned(stored, drill, now)) return waitingAt(drills[0], []);
+  if (drill || stored.drillId === null) return stored;
+  const passedIds = new Set(stored.passed.map(({ drillId }) => drillId));
+  const index = drills.map(({ id }) => passedIds.has(id)).lastIndexOf(true) + 1;
+  return waitingAt(drills[index], stored.passed);
+}
+
+/** Undefined once the last drill is done, or where there is none. */
+export function placeOf(
+  blocks: readonly Block[],
+  stored: Run | undefined,
+  now: number,
+): RunPlace | undefined {
   const steps = blocks.flatMap((block) => block.drills.map((drill) => ({ block, drill })));
-  const found = steps.findIndex(({ drill }) => drill.id === stored?.drillId);
-  const index = Math.max(0, found);
+  const drills = steps.map(({ drill }) => drill);
+  const run = runIn(drills, stored, now);
+  const index = drills.findIndex(({ id }) => id === run.drillId);
   const step = steps[index];
-  if (!step) return undefined;
-  const run = stored && found >= 0 ? stored : paused(runFrom(step.drill, 0), 0);
-  return { ...step, run, next: steps[index + 1]?.drill, number: index + 1, count: steps.length };
+  const [previous, next] = [drills[index - 1], drills[index + 1]];
+  return step && { ...step, run, previous, next, number: index + 1, count: steps.length };
 }
 
 export function hasBegun({ run, number }: RunPlace): boolean {
