@@ -3,6 +3,7 @@ import { recordClock } from '@gainline/shared/match/live-commands';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
 import { button, press } from './support/labelled';
 import { restart } from './support/restart';
+import { doubleTap } from './support/tapping';
 
 const NAMES =
   'Ellis Morgan,Kofi Boateng,Rory Quinn,Sione Taufa,Tom Reilly,Idris Pryce,Finn Walsh,Noor Haddad'.split(
@@ -33,13 +34,13 @@ test('acceptance 4: a try and a conversion make 7–0, and undoing the conversio
   await expectScore(page, 0, 0);
   await expect(button(page, 'Conversion for us')).toBeDisabled();
 
-  await button(page, 'Try for us').dblclick();
+  await doubleTap(button(page, 'Try for us'));
   await expect(page.getByText('Conversion open for')).toBeVisible();
   await expect(button(page, 'Conversion for Oakmere')).toBeDisabled();
   await expectAccessible(page);
   await press(page, 'Conversion for us');
   await expectScore(page, 7, 0);
-  await button(page, /^Undo Conversion/).dblclick();
+  await doubleTap(button(page, /^Undo Conversion/));
   await expectScore(page, 5, 0);
 });
 
@@ -168,7 +169,7 @@ test('a copied team sheet, a card, a refused sub and a missed try reach the summ
   await expect(page.getByText(/No\. 2 · (10:00|9:\d\d)/)).toBeVisible();
 
   await press(page, 'More');
-  await button(page, 'Red card').dblclick();
+  await doubleTap(button(page, 'Red card'));
   await expect(page.getByTestId('latest-play')).toContainText('Yellow card');
   await press(page, /^7 Finn/);
   await press(page, 'Sub', /^1 Ellis/, /^7 Finn/);

@@ -2,6 +2,7 @@ import { addAsks, addSeal, addWindow } from '@gainline/api/testing/player-record
 import { editPlayer } from '@gainline/shared/people/player-commands';
 import { defaultPillars } from '@gainline/shared/standard/default-standard';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
+import { doubleTap } from './support/tapping';
 
 const adult = { dob: '2000-02-03', email: 'noor@example.org' };
 
@@ -54,7 +55,7 @@ test('a double tap on Decline spares the proposal that moves up', async ({ club,
   await addAsks(club, id, ['Kick off both feet', 'Play prop'], 'Before the trials, please');
   const page = await phoneOf(club.admin, `/players/${id}?tab=goals`);
   const decline = page.getByRole('button', { name: /^Decline goal/ });
-  await decline.first().dblclick({ delay: 120 });
+  await doubleTap(decline.first());
   await page.getByRole('button', { name: /^Accept goal/ }).tap();
   await expect(page.getByText('Working on')).toBeVisible();
 });

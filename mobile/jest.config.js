@@ -9,6 +9,7 @@ function project(platform) {
     cacheDirectory: '<rootDir>/../.cache/jest',
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/native-stand-ins.js'],
+    setupFilesAfterEnv: ['<rootDir>/testing/presses.js'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${shippedAsModules.join('|')}|`),
     ),

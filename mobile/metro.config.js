@@ -1,6 +1,5 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const { writeCutDownLibraries } = require('./web/cut-down');
 const { writeRouteNames } = require('./web/route-names');
 
 const config = getDefaultConfig(__dirname);
@@ -16,12 +15,9 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 // See web/README.md.
-const webAliases = { ...writeCutDownLibraries(), 'gainline:route-names': writeRouteNames() };
+const routeNames = writeRouteNames();
 
-config.resolver.resolveRequest = (context, name, platform) => {
-  const isOurs = !context.originModulePath.includes('node_modules');
-  const alias = platform === 'web' && isOurs && webAliases[name];
-  return context.resolveRequest(context, alias || name, platform);
-};
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name === 'gainline:route-names' ? routeNames : name, platform);
 
 module.exports = config;

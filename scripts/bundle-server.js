@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
 import { build } from 'esbuild';
 import { root } from './stale.js';
@@ -18,15 +18,6 @@ function keepSourceUrls(outfile) {
       });
     },
   };
-}
-
-/**
- * Node keeps the text in memory, at two bytes a character if even one is beyond Latin-1.
- * esbuild escapes those in strings, but not in regular expressions.
- */
-function escapeWideCharacters(file) {
-  const escape = (wide) => `\\u${wide.charCodeAt(0).toString(16).padStart(4, '0')}`;
-  writeFileSync(file, readFileSync(file, 'utf8').replace(/[\u0100-\uffff]/g, escape));
 }
 
 /**
@@ -58,7 +49,6 @@ export async function bundleServer(outfile) {
       ].join('\n'),
     },
   });
-  escapeWideCharacters(outfile);
   return Object.keys(metafile.inputs);
 }
 

@@ -10,6 +10,7 @@ import {
   type Locator,
   type Page,
 } from '@playwright/test';
+import { spaceTapsOut } from './tapping';
 
 export { expect };
 
@@ -48,6 +49,7 @@ export const test = base.extend<Fixtures>({
     await use(async (options) => {
       const context = await browser.newContext({ baseURL, ...options });
       context.on('weberror', (crash) => crashes.push(String(crash.error().stack)));
+      await context.addInitScript(spaceTapsOut);
       contexts.push(context);
       return context.newPage();
     });

@@ -6,7 +6,7 @@ export function useNow(intervalMs: number, clock: { now(): number } = Date): num
   const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
-    // A screen that was covered has missed ticks. One just drawn need not be drawn again.
+    // A screen that was just drawn need not be drawn again.
     const tick = () => {
       const time = clock.now();
       setNow((shown) => (Math.abs(time - shown) < intervalMs / 2 ? shown : time));

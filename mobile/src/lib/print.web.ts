@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 const printOnly = `<style>
 @media screen { #printout { display: none; } }
@@ -13,13 +14,15 @@ const printOnly = `<style>
  * command works too. It needs no new window, script or request, and has the app's fonts.
  */
 export function usePrint(body: string): () => Promise<void> {
-  useEffect(() => {
-    const printout = document.createElement('div');
-    printout.id = 'printout';
-    printout.innerHTML = printOnly + body;
-    document.body.append(printout);
-    return () => printout.remove();
-  }, [body]);
+  useFocusEffect(
+    useCallback(() => {
+      const printout = document.createElement('div');
+      printout.id = 'printout';
+      printout.innerHTML = printOnly + body;
+      document.body.append(printout);
+      return () => printout.remove();
+    }, [body]),
+  );
 
   return async () => window.print();
 }

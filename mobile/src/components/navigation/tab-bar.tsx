@@ -17,7 +17,7 @@ export const tabs = [
   { name: 'standard', label: 'Standard', icon: 'book' },
 ] as const;
 
-export type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 
 /** Long enough for the first screen to be drawn, and shorter than it takes to read it. */
 const PRELOAD_AFTER_MS = 400;

@@ -3,7 +3,6 @@ import type { Player } from '@gainline/shared/people/player';
 import { setGoalStatus } from '@gainline/shared/progress/development-commands';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import { dateInBrief } from '@/components/progress/dates';
 import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Button } from '@/components/ui/button';
@@ -74,8 +73,6 @@ export function GoalsTab({ player }: { player: Player }): ReactElement {
           />
         </OnceLoaded>
       )}
-      {/* An answered goal leaves its place to the next. */}
-      <DoubleTapShield key={[...requests, ...goals].map(({ status }) => status).join()} />
       {sheet && (
         <GoalSheet playerId={player.id} goal={sheet.goal} onClose={() => setSheet(undefined)} />
       )}

@@ -1,19 +1,20 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/metrics';
+import { FrozenWhileCovered } from './frozen-while-covered';
 import { Divider } from './layout';
 import { Box } from './primitives';
 import { useRefreshControl } from './refresh-control';
 import { Text } from './text';
-import { VirtualList } from './virtual-list';
 
 interface Props<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
-  /** Phones recycle rows, so a row must not keep an item's state in `useState`. */
+  /** Rows are recycled, so a row must not keep an item's state in `useState`. */
   renderItem: (item: Item, index: number) => ReactNode;
-  /** How many fill a screen, where rows are tall. */
+  /** Has no effect. */
   firstRows?: number;
   title?: string;
   /** Starts a new card, with this as its title, wherever it changes from one item to the next. */
@@ -24,12 +25,14 @@ interface Props<Item> {
   onRefresh?: () => unknown;
 }
 
+/** By default it follows its top row, so a search or a sort would leave it scrolled at random. */
+const staysPut = { disabled: true };
+
 /** A long card of rows that draws only those in view. It is the body of a `<Screen body="list">`. */
 export function CardList<Item>({
   items,
   keyOf,
   renderItem,
-  firstRows,
   title,
   sectionOf,
   header,
@@ -58,18 +61,21 @@ export function CardList<Item>({
   };
 
   return (
-    <VirtualList
-      data={items}
-      firstRows={firstRows}
-      keyExtractor={keyOf}
-      renderItem={renderCell}
-      ListHeaderComponent={header ? <Box style={styles.block}>{header}</Box> : null}
-      ListFooterComponent={footer ? <Box style={styles.block}>{footer}</Box> : null}
-      ListEmptyComponent={empty ? <Box style={styles.block}>{empty}</Box> : null}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <FrozenWhileCovered>
+      <FlashList
+        data={items}
+        tabIndex={0}
+        maintainVisibleContentPosition={staysPut}
+        keyExtractor={keyOf}
+        renderItem={renderCell}
+        ListHeaderComponent={header ? <Box style={styles.block}>{header}</Box> : null}
+        ListFooterComponent={footer ? <Box style={styles.block}>{footer}</Box> : null}
+        ListEmptyComponent={empty ? <Box style={styles.block}>{empty}</Box> : null}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </FrozenWhileCovered>
   );
 }
 

@@ -22,4 +22,5 @@ export interface TouchableProps
   extends BoxProps, Pick<AccessibilityProps, 'accessibilityHint' | 'accessibilityState'> {
   onPress: () => void;
   disabled?: boolean;
+  tabIndex?: -1;
 }

@@ -47,6 +47,6 @@
 }
 
 /* As opacity.pressed in constants/metrics.ts. */
-.touchable:enabled:is(:active, [data-pressed]) {
+.touchable:enabled:active {
   opacity: 0.65;
 }

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { opacity } from '@/constants/metrics';
+import { pressOnce } from './double-tap';
 import type { BoxProps, TouchableProps, WordsProps } from './primitive-props';
 
 /** A View that is never measured or dragged, which lets the web draw it far more cheaply. */
@@ -10,9 +11,21 @@ export const Box: ComponentType<BoxProps> = View;
 export const Words: ComponentType<WordsProps> = Text;
 
 /** The base of everything tappable: a button unless given another role, which dims when pressed. */
-export function Touchable({ role = 'button', style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  onPress,
+  style,
+  ...rest
+}: TouchableProps): ReactElement {
   return (
-    <Pressable role={role} {...rest} style={({ pressed }) => [style, pressed && styles.pressed]} />
+    <Pressable
+      role={role}
+      {...rest}
+      onPress={({ nativeEvent: { pageX, pageY, timestamp } }) =>
+        pressOnce({ x: pageX, y: pageY, at: timestamp }, onPress)
+      }
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
   );
 }
 

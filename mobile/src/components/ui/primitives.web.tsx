@@ -2,9 +2,8 @@
 // gestures, and renders a Pressable again at each touch. That was most of the cost of a screen.
 import type { CSSProperties, HTMLAttributes, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { onPlainTap } from './plain-tap';
+import { pressOnce } from './double-tap';
 import type { BoxProps, TouchableProps, WordsProps } from './primitive-props';
-import './pressed-look';
 import './primitives.css';
 
 /** On the web StyleSheet is also a function, from styles to class names and inline styles. */
@@ -47,8 +46,9 @@ export function Touchable({
       type="button"
       role={role}
       disabled={disabled}
-      onClick={() => onPress()}
-      onTouchEnd={disabled ? undefined : onPlainTap(onPress)}
+      onClick={({ pageX, pageY, timeStamp }) =>
+        pressOnce({ x: pageX, y: pageY, at: timeStamp }, onPress)
+      }
       {...attributesOf('box touchable', rest)}
     />
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { columnWidth, radius, space } from '@/constants/metrics';
@@ -7,6 +7,7 @@ import { Button } from './button';
 import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
 import { HStack } from './layout';
+import { Touchable } from './primitives';
 import { useScreenChrome } from './screen-chrome';
 import { Text } from './text';
 import { ToastHost } from './toast';
@@ -92,7 +93,7 @@ function OpenSheet({ title, onClose, children, footer, dirty, large }: Props): R
           )}
         </View>
         {/* Last, so that a browser gives the first focus to the sheet. */}
-        <Pressable
+        <Touchable
           aria-hidden
           accessible={false}
           tabIndex={-1}

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { createStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import type { AlertPermission } from '@/lib/alert-permission';
 import { askAlertPermission, readAlertPermission } from '@/lib/local-notifications';
 import { refreshAlerts } from '@/lib/push';
-import { useOutsideValue } from '../use-outside-value';
 
 const permission = createStore<AlertPermission | undefined>(() => undefined);
 
@@ -24,5 +23,5 @@ export function useAlertPermission(): [AlertPermission | undefined, ask: () => P
     const returns = AppState.addEventListener('change', () => void read());
     return () => returns.remove();
   }, []);
-  return [useOutsideValue(permission, permission.getState), ask];
+  return [useStore(permission), ask];
 }

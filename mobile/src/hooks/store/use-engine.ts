@@ -1,6 +1,5 @@
 import type { Engine } from '@gainline/sync/engine';
-import { createContext, use } from 'react';
-import { useOutsideValue } from '../use-outside-value';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 
 export const EngineContext = createContext<Engine | undefined>(undefined);
 
@@ -13,5 +12,6 @@ export function useEngine(): Engine {
 /** Renders again when what `select` gives changes, so it must give the same thing until then. */
 export function useFromEngine<Value>(select: (engine: Engine) => Value): Value {
   const engine = useEngine();
-  return useOutsideValue(engine, () => select(engine));
+  const subscribe = useCallback((listener: () => void) => engine.subscribe(listener), [engine]);
+  return useSyncExternalStore(subscribe, () => select(engine));
 }

@@ -8,7 +8,6 @@ import { HStack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { useMatchNow } from '@/hooks/match/use-match-now';
 import { useTap } from '@/hooks/match/use-tap';
-import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import type { PanelProps } from './panel';
 import { ShirtGrid } from './shirt-grid';
 
@@ -53,7 +52,6 @@ export function CardSheet({ day, type, onClose }: PanelProps & { type: CardType 
       </HStack>
       {grid('In the lineup', true)}
       {grid('On the bench', false)}
-      <DoubleTapShield />
     </Sheet>
   );
 }

@@ -8,7 +8,6 @@ import type { MatchProps } from '../match-route';
 import { CardSheet } from './card-sheet';
 import { ClockSheet, EndMatchSheet } from './clock-sheet';
 import { CorrectClockSheet } from './correct-clock-sheet';
-import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import { FullTimePanel } from './full-time-panel';
 import { LatestPlayBar } from './latest-play-bar';
 import { LiveLinkSheet } from './live-link-sheet';
@@ -27,13 +26,7 @@ export function MatchCommand({ day }: MatchProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const compact = useWindowDimensions().height - top - bottom < ROOMY_HEIGHT;
   const [panel, setPanel] = useState<PanelName>();
-  const [changes, setChanges] = useState(0);
-
-  const onOpen = (next?: PanelName) => {
-    setPanel(next);
-    setChanges(changes + 1);
-  };
-  const sheet = { day, onOpen, onClose: () => onOpen() };
+  const sheet = { day, onOpen: setPanel, onClose: () => setPanel(undefined) };
 
   return (
     <Screen
@@ -52,7 +45,6 @@ export function MatchCommand({ day }: MatchProps): ReactElement {
         <LatestPlayBar day={day} />
         <Toolbar day={day} onOpen={setPanel} />
       </ScrollView>
-      {changes > 0 && <DoubleTapShield key={changes} />}
 
       {panel === 'sub' && <SubSheet {...sheet} />}
       {panel === 'clock' && <ClockSheet {...sheet} />}
