@@ -112,6 +112,8 @@ export async function failSyncs(page: Page): Promise<(retry: Locator) => Promise
 }
 
 export async function accessFaults(page: Page): Promise<string[]> {
+  // A button stays dimmed for a moment after its tap.
+  await expect(page.locator('button:active')).toHaveCount(0);
   // Unless told otherwise, each run sends the whole of axe again, and opens a page to join frames.
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   const axe = new AxeBuilder({ page, axeSource })
