@@ -3,6 +3,7 @@ import { expect, expectAccessible, goOffline, test } from './support/fixtures';
 import { button } from './support/labelled';
 import { restart } from './support/restart';
 import { addEvent, addPlannedTraining } from './support/schedule';
+import { doubleTap } from './support/tapping';
 
 const plan = { 'Warm-up': { 'Passing lanes': 20 }, Attack: { 'Overlap game': 2 } };
 
@@ -105,7 +106,7 @@ test('pause, +1 minute and next steer a countdown that outlasts a restart with n
 
 test('a double tap on Start run sheet, Next or Finish counts once', async ({ club, phoneOf }) => {
   const page = await phoneOf(club.admin, `/session/${await addPlannedTraining(club, plan)}`);
-  const bounce = (name: string) => button(page, name).dblclick({ delay: 30 });
+  const bounce = (name: string) => doubleTap(button(page, name));
   await bounce('Start run sheet');
   await expect(page.getByText('Drill 1 of 2')).toBeVisible();
   await bounce('Next');

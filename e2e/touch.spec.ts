@@ -64,7 +64,7 @@ test('a double tap acts once, and not on the screen or sheet that it opens', asy
   await expect.poll(daysMoved).toBe(7);
 
   await page.goto('/calendar');
-  await doubleTap(button(page, /^Add an event on .*today/));
+  await doubleTap(button(page, /^Add an event on .*today/).first());
   await page.getByRole('textbox', { name: 'Title' }).fill('Lineouts');
   await doubleTap(button(page, 'Save event'));
   await expect(page.getByRole('tab', { name: 'Calendar', selected: true })).toBeVisible();

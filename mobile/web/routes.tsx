@@ -15,7 +15,7 @@ const firstNames = new Set(firstRoutes.keys());
 
 const useLater = create<{ routes?: Routes; failure?: string }>(() => ({}));
 
-function fetchLaterRoutes(): void {
+export function fetchLaterRoutes(): void {
   useLater.setState({ failure: undefined });
   import('./later-routes').then(
     ({ laterRoutes }) => useLater.setState({ routes: laterRoutes }),

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
@@ -17,33 +17,8 @@ export const tabs = [
   { name: 'standard', label: 'Standard', icon: 'book' },
 ] as const;
 
-type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
-
-/** Long enough for the first screen to be drawn, and shorter than it takes to read it. */
-const PRELOAD_AFTER_MS = 400;
-const PRELOAD_GAP_MS = 100;
-
-/** Draws the other tabs ahead of time, one by one, so that a first visit only has to show them. */
-function usePreloadedTabs(navigation: TabBarProps['navigation']): void {
-  useEffect(() => {
-    const timers = tabs.map(({ name }, turn) =>
-      setTimeout(
-        () => {
-          const { routes, history } = navigation.getState();
-          const { key } = routes.find((route) => route.name === name) ?? {};
-          if (!history?.some((visit) => (visit as { key: string }).key === key))
-            navigation.preload(name);
-        },
-        PRELOAD_AFTER_MS + turn * PRELOAD_GAP_MS,
-      ),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [navigation]);
-}
-
-export function TabBar({ state, navigation }: TabBarProps): ReactElement {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
-  usePreloadedTabs(navigation);
   const current = state.routes[state.index]?.name;
   // A tab leads to its first screen, which a link into its stack may have skipped. Naming that
   // screen costs a second navigation, so it is named only where another is in front.

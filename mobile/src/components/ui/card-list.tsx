@@ -14,8 +14,6 @@ interface Props<Item> {
   keyOf: (item: Item) => string;
   /** Rows are recycled, so a row must not keep an item's state in `useState`. */
   renderItem: (item: Item, index: number) => ReactNode;
-  /** Has no effect. */
-  firstRows?: number;
   title?: string;
   /** Starts a new card, with this as its title, wherever it changes from one item to the next. */
   sectionOf?: (item: Item) => string;

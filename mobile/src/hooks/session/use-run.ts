@@ -35,7 +35,6 @@ export function useRun(eventId: string, blocks: readonly Block[]): RunControls {
   const open = () => {
     const first = place ?? placeOf(blocks, undefined, now);
     if (first && !underWay) void setRun(resumed(first.run, Date.now()));
-    // A push would open a second one for a double tap.
     router.navigate(`/run-sheet/${eventId}`);
   };
   return {
