@@ -1,4 +1,5 @@
-import { signedInSchema, type Setup } from '@gainline/shared/people/account';
+import { recoverySchema, signedInSchema, type Setup } from '@gainline/shared/people/account';
+import { z } from 'zod';
 import { beginSession, currentDevice, forgetLapsedCoach } from '@/lib/session';
 import { client } from '@/lib/token';
 import { ApiError } from './call-server';
@@ -34,6 +35,26 @@ export function setUpProgram(token: string, setup: Setup): Promise<void> {
 
 export function choosePassword(token: string, password: string): Promise<void> {
   return signInThrough('/api/choose-password', { token, password });
+}
+
+/** Resolves to whether the server sends mail at all. */
+export async function askForLink({
+  server,
+  email,
+}: {
+  server: string;
+  email: string;
+}): Promise<boolean> {
+  const call = { server, anonymous: true, body: { email } };
+  return (await callApi('/api/forgot-password', recoverySchema, call)).sendsMail;
+}
+
+/** With no answer it says no, and the form finds out. */
+export function isLinkUsed(token: string): Promise<boolean> {
+  return callApi('/api/check-link', z.object({}), { anonymous: true, body: { token } }).then(
+    () => false,
+    (error: unknown) => error instanceof ApiError && error.code === 'linkUsed',
+  );
 }
 
 export function changePassword(passwords: { current: string; password: string }): Promise<void> {

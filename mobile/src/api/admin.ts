@@ -1,5 +1,5 @@
+import type { AccountChange, ProgramChange } from '@gainline/shared/admin/corrections';
 import {
-  oneTimeLinkSchema,
   programOverviewSchema,
   type AdminAccount,
   type AdminTeam,
@@ -8,6 +8,7 @@ import {
   type ProgramOverview,
 } from '@gainline/shared/admin/program-overview';
 import { squadImportedSchema, type SquadImport } from '@gainline/shared/imports/squad';
+import { issuedLinkSchema, type IssuedLink } from '@gainline/shared/people/account';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { saveFile } from '@/lib/files';
 import { currentDevice } from '@/lib/session';
@@ -23,14 +24,14 @@ export function useProgramOverview(): UseQueryResult<ProgramOverview> {
   return useQuery({ queryKey, queryFn }, queryClient);
 }
 
-export const useIssueAccount = (): Change<NewAccountDetails, { link: string }> =>
-  useChangeWithReply(queryKey, oneTimeLinkSchema, (body) => ({
+export const useIssueAccount = (): Change<NewAccountDetails, IssuedLink> =>
+  useChangeWithReply(queryKey, issuedLinkSchema, (body) => ({
     path: '/api/admin/accounts',
     body,
   }));
 
-export const useResetPassword = (): Change<string, { link: string }> =>
-  useChangeWithReply(queryKey, oneTimeLinkSchema, (id) => ({
+export const useResetPassword = (): Change<string, IssuedLink> =>
+  useChangeWithReply(queryKey, issuedLinkSchema, (id) => ({
     path: `/api/admin/accounts/${id}/reset-password`,
     method: 'POST',
   }));
@@ -41,6 +42,16 @@ export const useSetRole = (): Change<Pick<AdminAccount, 'id' | 'role'>> =>
     method: 'PUT',
     body,
   }));
+
+export const useCorrectAccount = (): Change<AccountChange & { id: string }> =>
+  useChange(queryKey, ({ id, ...body }) => ({
+    path: `/api/admin/accounts/${id}`,
+    method: 'PATCH',
+    body,
+  }));
+
+export const useCorrectProgram = (): Change<ProgramChange> =>
+  useChange(queryKey, (body) => ({ path: '/api/admin/program', method: 'PATCH', body }));
 
 export const useRemoveAccount = (): Change<string> =>
   useChange(queryKey, (id) => ({ path: `/api/admin/accounts/${id}`, method: 'DELETE' }));

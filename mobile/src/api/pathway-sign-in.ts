@@ -1,5 +1,6 @@
 import { playerSignedInSchema, ticketSchema } from '@gainline/shared/pathway/player-sign-in';
 import { z } from 'zod';
+import { forgetAwaitedCode, rememberAwaitedCode } from '@/lib/awaited-code';
 import { beginSession } from '@/lib/session';
 import { client } from '@/lib/token';
 import { callApi } from './client';
@@ -22,10 +23,13 @@ function post<Reply>(
 
 export async function requestCode(applicant: Applicant): Promise<void> {
   await post('request-code', z.object({}), applicant);
+  await rememberAwaitedCode(applicant);
 }
 
 export async function verifyCode(applicant: Applicant, code: string): Promise<string> {
-  return (await post('verify-code', ticketSchema, applicant, { code })).ticket;
+  const { ticket } = await post('verify-code', ticketSchema, applicant, { code });
+  await forgetAwaitedCode();
+  return ticket;
 }
 
 export async function verifyDob(applicant: Applicant, ticket: string, dob: string): Promise<void> {

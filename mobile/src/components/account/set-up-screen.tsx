@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
 import { NewPasswordField } from './new-password-field';
+import { UsedLink, useLinkUsed } from './used-link';
 
 export function SetUpScreen(): ReactElement {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
@@ -23,7 +24,12 @@ export function SetUpScreen(): ReactElement {
     await setUpProgram(token, setup);
     router.replace('/');
   });
+  const isUsed = useLinkUsed(token);
 
+  if (isUsed)
+    return (
+      <UsedLink advice="If the program was set up, sign in. Otherwise start the server again, and it prints a new link." />
+    );
   return (
     <BrandGround
       title="Set up your program"

@@ -6,6 +6,7 @@ import { Row, Rows } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { useMe } from '@/hooks/store/use-me';
+import { EditAccountSheet } from './edit-account-sheet';
 import type { IssuedLink } from './link-sheet';
 
 interface Props {
@@ -41,7 +42,9 @@ export function AccountSheet({ account, onLink, onClose }: Props): ReactElement 
   } as const;
   const actions = [...(isMe ? [] : [passwordAction]), roleAction, removeAction];
   const [chosen, choose] = useState<(typeof actions)[number]>();
+  const [editing, setEditing] = useState(false);
 
+  if (editing) return <EditAccountSheet account={account} onLink={onLink} onClose={onClose} />;
   if (chosen) {
     return (
       <ActionSheet
@@ -57,6 +60,7 @@ export function AccountSheet({ account, onLink, onClose }: Props): ReactElement 
   return (
     <Sheet title={name} onClose={onClose}>
       <Rows>
+        <Row icon="create-outline" title="Edit name or e-mail" onPress={() => setEditing(true)} />
         {actions.map((action) => (
           <Row
             key={action.label}

@@ -1,7 +1,8 @@
 import type { ProgramOverview } from '@gainline/shared/admin/program-overview';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useProgramOverview } from '@/api/admin';
+import { ApiError } from '@/api/call-server';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
 import { useMe } from '@/hooks/store/use-me';
@@ -28,15 +29,25 @@ export function AdminPage(props: Props): ReactElement {
 }
 
 function LoadedPage({ title, children }: Props): ReactElement {
-  const { isAdmin } = useMe();
+  const me = useMe();
   const { data: program, error, refetch } = useProgramOverview();
+  useEffect(() => {
+    // An earlier refusal no longer holds for someone who has just been made an admin.
+    if (me.isAdmin) void refetch({ cancelRefetch: false });
+  }, [me.isAdmin, refetch]);
+
+  // Either can be the first to learn of a demotion. Before the first sync, only the server knows.
+  const isRefused = error instanceof ApiError && error.code === 'forbidden';
+  const isAdmin = !isRefused && (me.isAdmin || !me.name);
   if (program && isAdmin) return children(program);
   return (
     <Screen title={title}>
-      {!error ? (
-        <LoadingState />
-      ) : isAdmin ? (
-        <ErrorState message={error.message} onRetry={refetch} />
+      {isAdmin ? (
+        error ? (
+          <ErrorState message={error.message} onRetry={refetch} />
+        ) : (
+          <LoadingState />
+        )
       ) : (
         <EmptyState
           icon="lock-closed-outline"

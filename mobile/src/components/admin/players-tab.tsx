@@ -34,9 +34,10 @@ export function PlayersTab({ program }: { program: ProgramOverview }): ReactElem
   const matches = matcherFor(search);
   const listed = program.teams.flatMap((team) =>
     program.players
-      .filter(({ teamId, name }) => teamId === team.id && matches(name))
+      .filter(({ teamId, name }) => teamId === team.id && matches(`${name} ${team.name}`))
       .map((player) => ({ ...player, teamName: team.name })),
   );
+  const allTicked = listed.every(({ id }) => tickedIds.includes(id));
 
   return (
     <>
@@ -61,6 +62,19 @@ export function PlayersTab({ program }: { program: ProgramOverview }): ReactElem
         </HStack>
       </VStack>
       <CardList
+        header={
+          listed.length > 1 && (
+            <HStack wrap>
+              <Button
+                size="small"
+                variant="quiet"
+                label={allTicked ? 'Select none' : `Select all ${listed.length}`}
+                onPress={() => setTickedIds(allTicked ? [] : listed.map(({ id }) => id))}
+              />
+              <Text variant="caption">Search for a team to select its players.</Text>
+            </HStack>
+          )
+        }
         items={listed}
         keyOf={({ id }) => id}
         sectionOf={({ teamName }) => teamName}
@@ -84,7 +98,7 @@ export function PlayersTab({ program }: { program: ProgramOverview }): ReactElem
         empty={
           program.players.length > 0 ? (
             <Text color="secondary" align="center">
-              No player has that name.
+              No player or team has that name.
             </Text>
           ) : (
             <EmptyState

@@ -5,11 +5,13 @@ import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Row, Rows } from '@/components/ui/row';
 import { useAttempt } from '@/components/ui/use-form';
+import { ProgramCard } from './program-card';
 
 export function ProgramTab(): ReactElement {
   const download = useAttempt();
   return (
     <>
+      <ProgramCard />
       <Card title="The Standard">
         <Rows>
           <Row

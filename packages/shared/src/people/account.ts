@@ -33,6 +33,17 @@ export const setupSchema = z.object({
 });
 export type Setup = z.infer<typeof setupSchema>;
 
+export const linkToken = z.string().max(100);
+
+export const issuedLinkSchema = z.object({
+  link: z.string().max(500),
+  mailed: z.boolean().default(false),
+});
+export type IssuedLink = z.infer<typeof issuedLinkSchema>;
+
+/** It speaks of the server, never of the address that was asked about. */
+export const recoverySchema = z.object({ sendsMail: z.boolean() });
+
 export const signedInSchema = z.object({
   userId: id,
   name: z.string(),

@@ -4,6 +4,7 @@ import { Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
 import type { Services } from '../services';
 import { countAttempt, forgetAttempts } from './attempts';
+import { endLinksOf } from './one-time-links';
 import { matchesPassword } from './passwords';
 import { endSignInsOf, type Coach } from './sign-ins';
 import { hashOf } from './tokens';
@@ -36,6 +37,14 @@ export function findAccount(
     .executeTakeFirst();
 }
 
+/** A removed account gives up its address. Its user stays, as the author of old scores. */
+export async function freeAddress({ db }: Transaction, email: string): Promise<void> {
+  const earlier = await findAccount(db, 'email', email);
+  if (!earlier?.removed) return;
+  await endLinksOf(db, earlier.userId);
+  await db.deleteFrom('accounts').where('userId', '=', earlier.userId).execute();
+}
+
 const wrongCredentials = (): Problem =>
   new Problem(401, 'wrongCredentials', 'Wrong e-mail or password.');
 
@@ -44,7 +53,10 @@ export async function checkCredentials(
   { email, password }: { email: string; password: string },
   address: string,
 ): Promise<Account> {
-  const [fromHere, fromAnywhere] = [`password/${email}/${address}`, `password/${email}`];
+  const account = await findAccount(services.db, 'email', email);
+  // Tries are counted against one password, so a new one lifts the lock.
+  const fromAnywhere = `password/${email}/${account?.passwordHash ?? ''}`;
+  const fromHere = `${fromAnywhere}/${address}`;
   if (
     (await countAttempt(services, fromHere, LOCK_MS)) > TRIES_FROM_ONE_PLACE ||
     (await countAttempt(services, fromAnywhere, LOCK_MS)) > TRIES_FROM_ANYWHERE
@@ -52,7 +64,6 @@ export async function checkCredentials(
     throw new Problem(429, 'tooManyTries', 'Too many tries. Wait 15 minutes and try again.');
   }
 
-  const account = await findAccount(services.db, 'email', email);
   if (!(await matchesPassword(account?.passwordHash, password)) || !account) {
     throw wrongCredentials();
   }
@@ -81,13 +92,14 @@ export function inProgram(account: Account | undefined): Account {
   throw new Problem(403, 'noProgram', 'No program: this account was removed. Ask your admin.');
 }
 
-/** Also signs the account out everywhere, since the old password may have leaked. */
+/** Also ends the account's sign-ins and links, since the old password may have leaked. */
 export async function setPasswordHash(
   tx: Db,
   { userId, programId }: Coach,
   passwordHash: string | null,
 ): Promise<void> {
   await tx.updateTable('accounts').set({ passwordHash }).where('userId', '=', userId).execute();
+  await endLinksOf(tx, userId);
   await endSignInsOf(tx, { programId, subjectId: userId, kind: 'coach' });
 }
 

@@ -1,6 +1,7 @@
 import {
   clientKind,
   credentialsSchema,
+  linkToken,
   newPassword,
   setupSchema,
   signedInSchema,
@@ -17,13 +18,13 @@ import {
   holdPassword,
   inProgram,
   replacePassword,
-  setPasswordHash,
   type Account,
 } from './credentials';
 import { foundProgram } from './found-program';
 import { coachOf } from './guards';
-import { redeemLink } from './one-time-links';
+import { checkLink, redeemLink } from './one-time-links';
 import { hashPassword } from './passwords';
+import { recoveryRoutes } from './recovery-routes';
 import { endSignIn, startSignIn } from './sign-ins';
 import { handOverToken, takeBackToken, tokenOf } from './token-carriers';
 
@@ -31,11 +32,12 @@ import { handOverToken, takeBackToken, tokenOf } from './token-carriers';
 const rateLimit = { max: 60 };
 
 const client = clientKind;
-const token = z.string().max(100);
+const token = linkToken;
 const response = { 200: signedInSchema };
 
-export const accountRoutes: Routes = (app, services) => {
+export const accountRoutes: Routes = async (app, services, io) => {
   const { db } = services;
+  await recoveryRoutes(app, services, io);
 
   async function signIn(
     reply: FastifyReply,
@@ -60,9 +62,9 @@ export const accountRoutes: Routes = (app, services) => {
         response,
       },
     },
-    async ({ body: { token: linkToken, client, password, ...setup } }, reply) => {
+    async ({ body: { token, client, password, ...setup } }, reply) => {
       const passwordHash = await hashPassword(password);
-      const admin = await foundProgram(services, { ...setup, passwordHash, linkToken });
+      const admin = await foundProgram(services, { ...setup, passwordHash, linkToken: token });
       return signIn(reply, client, { ...setup, ...admin, passwordHash });
     },
   );
@@ -88,12 +90,12 @@ export const accountRoutes: Routes = (app, services) => {
       },
     },
     async ({ body }, reply) => {
+      const userId = (await checkLink(services, body.token, 'password')) ?? '';
+      const account = inProgram(await findAccount(db, 'userId', userId));
       const passwordHash = await hashPassword(body.password);
-      const account = await db.transaction().execute(async (tx) => {
-        const userId = await redeemLink(tx, body.token, 'password', services.now());
-        const account = inProgram(await findAccount(tx, 'userId', userId ?? ''));
-        await setPasswordHash(tx, account, passwordHash);
-        return account;
+      await write(services, account.programId, async (tx) => {
+        await redeemLink(tx.db, body.token, 'password', tx.now);
+        await replacePassword(tx, userId, passwordHash);
       });
       return signIn(reply, body.client, { ...account, passwordHash });
     },

@@ -1,5 +1,7 @@
+import type { AccountChange } from '@gainline/shared/admin/corrections';
 import type { User } from '@gainline/shared/people/user';
-import { replacePassword } from '../accounts/credentials';
+import { findAccount, freeAddress, replacePassword } from '../accounts/credentials';
+import { endLinksOf } from '../accounts/one-time-links';
 import { noteInJournal } from '../backup/journal';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
@@ -33,6 +35,24 @@ export async function setRole(tx: Transaction, userId: string, role: User['role'
   if (role !== 'admin') await requireAnotherAdmin(tx, userId);
   tx.put({ table: 'users', row: { ...user, role } });
   noteInJournal(tx, { kind: 'roleChanged', userId, role });
+}
+
+export async function correctAccount(
+  tx: Transaction,
+  userId: string,
+  { name, email }: AccountChange,
+): Promise<void> {
+  const user = await activeUser(tx, userId);
+  if (name) tx.put({ table: 'users', row: { ...user, name } });
+  if (!email) return;
+
+  await freeAddress(tx, email);
+  const holder = await findAccount(tx.db, 'email', email);
+  if (holder?.userId === userId) return;
+  if (holder) throw new Problem(409, 'emailTaken', 'An account already uses this e-mail address.');
+  await tx.db.updateTable('accounts').set({ email }).where('userId', '=', userId).execute();
+  // They may have been mailed to a stranger.
+  await endLinksOf(tx.db, userId);
 }
 
 export async function dismiss(tx: Transaction, userId: string): Promise<void> {

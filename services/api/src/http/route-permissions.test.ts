@@ -42,6 +42,8 @@ const routes: Record<string, [Statuses, Aim?]> = {
     sending({ token: 'guess', password: PASSWORD, client }),
   ],
   'POST /api/sign-in': [alike(401), sending({ ...setUpDetails, email: 'alex.reid@example.org' })],
+  'POST /api/forgot-password': [[200, 200, 200, 429], sending({ email: 'who@example.org' })],
+  'POST /api/check-link': [alike(410), sending({ token: 'guess' })],
   'POST /api/sign-out': [alike(200)],
   'POST /api/change-password': [
     forCoaches(401),
@@ -85,6 +87,11 @@ const routes: Record<string, [Statuses, Aim?]> = {
     }),
   ],
   'POST /api/admin/accounts/{id}/reset-password': [forAdmins(404), atAdmin],
+  'PATCH /api/admin/accounts/{id}': [
+    forAdmins(404),
+    ({ club }) => ({ id: club.admin.userId, body: { email: 'spy@example.org' } }),
+  ],
+  'PATCH /api/admin/program': [forAdmins(200), sending({ name: 'Mine' })],
   'PUT /api/admin/accounts/{id}/role': [forAdmins(404), atAdmin],
   'DELETE /api/admin/accounts/{id}': [forAdmins(404), atAdmin],
   'POST /api/admin/import/preview': [

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { FILE_TOO_LARGE, listLimits } from '@gainline/shared/imports/list';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
@@ -86,8 +87,7 @@ export function tidy(cell: unknown): string {
   }
   const text = String(cell ?? '');
   if (text.length <= listLimits.cellLength && ALREADY_TIDY.test(text)) return text;
-  return text
-    .slice(0, 2 * listLimits.cellLength)
+  return stripVTControlCharacters(text.slice(0, 2 * listLimits.cellLength))
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/[‘’]/g, "'")

@@ -1,9 +1,11 @@
+import type { RowReader } from '@gainline/shared/protocol/rows';
 import type { Server } from 'socket.io';
 import { findSignIn } from '../accounts/sign-ins';
 import { socketTokenOf } from '../accounts/token-carriers';
+import { inBackground } from '../http/background';
 import { signedOut } from '../http/problem';
 import type { Routes } from '../http/routes';
-import type { Change } from '../ledger/workspace';
+import { Workspace, type Change } from '../ledger/workspace';
 
 const NAMESPACE = '/pathway';
 
@@ -15,11 +17,30 @@ export function nudge(io: Server, programId: string, playerIds: string[]): void 
   if (rooms.length > 0) io.of(NAMESPACE).to(rooms).emit('changed');
 }
 
+/** A player learns nothing of an evaluation before it is published, not even when it was touched. */
 function playerToTell(change: Change): string[] {
-  if (change.table === 'players') return change.before ? [change.after.id] : [];
-  if (change.table !== 'notifications') return [];
-  const { recipientId, aboutPlayerId } = change.after;
-  return recipientId === aboutPlayerId ? [recipientId] : [];
+  const { table, before, after } = change;
+  if (table === 'players') return before ? [after.id] : [];
+  if (table === 'notifications') {
+    return after.recipientId === after.aboutPlayerId ? [after.recipientId] : [];
+  }
+  if (table === 'windows' || (table === 'seals' && after.publishedAt === null)) return [];
+  return 'playerId' in after && after.playerId && !('matchId' in after) ? [after.playerId] : [];
+}
+
+function teamToTell(rows: RowReader, { table, after }: Change): string[] {
+  if (table === 'teams') return [after.id];
+  if (table === 'events') return [after.teamId];
+  if (table !== 'matches' && table !== 'matchActions') return [];
+  const event = rows.get('events', table === 'matches' ? after.id : after.matchId);
+  return event ? [event.teamId] : [];
+}
+
+function sharedPlayersToTell(rows: RowReader, changes: readonly Change[]): string[] {
+  const teamIds = new Set(changes.flatMap((change) => teamToTell(rows, change)));
+  return [...teamIds]
+    .flatMap((teamId) => rows.where('players', 'teamId', teamId))
+    .flatMap(({ id, pathwayShared }) => (pathwayShared ? id : []));
 }
 
 export const nudgePlayers: Routes = (app, services, io) => {
@@ -34,7 +55,12 @@ export const nudgePlayers: Routes = (app, services, io) => {
   });
   players.on('connection', (socket) => void socket.join(socket.data.room));
 
-  services.commitListeners.add(({ programId, changes }) =>
-    nudge(io, programId, changes.flatMap(playerToTell)),
-  );
+  const defer = inBackground(app, services);
+  services.commitListeners.add(({ programId, changes }) => {
+    nudge(io, programId, changes.flatMap(playerToTell));
+    const squads = new Workspace(services.db, programId).read((rows) =>
+      sharedPlayersToTell(rows, changes),
+    );
+    defer(squads.then((playerIds) => nudge(io, programId, playerIds)));
+  });
 };

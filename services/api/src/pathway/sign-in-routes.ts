@@ -1,4 +1,3 @@
-import { finished } from 'node:stream/promises';
 import {
   codeAnswerSchema,
   codeRequestSchema,
@@ -10,6 +9,7 @@ import { clientKind } from '@gainline/shared/people/account';
 import { z } from 'zod';
 import { startSignIn } from '../accounts/sign-ins';
 import { handOverToken } from '../accounts/token-carriers';
+import { afterReply, inBackground } from '../http/background';
 import type { Routes } from '../http/routes';
 import { checkCode, checkDob, issueCode, mailCode } from './sign-in';
 
@@ -17,8 +17,7 @@ import { checkCode, checkDob, issueCode, mailCode } from './sign-in';
 const config = { access: 'anyone', rateLimit: { max: 60 } } as const;
 
 export const playerSignInRoutes: Routes = (app, services) => {
-  const mailings = new Set<Promise<unknown>>();
-  app.addHook('onClose', () => Promise.all(mailings));
+  const defer = inBackground(app, services);
 
   app.post(
     '/api/player/request-code',
@@ -32,12 +31,7 @@ export const playerSignInRoutes: Routes = (app, services) => {
     },
     async ({ body: { email } }, reply) => {
       const code = await issueCode(services, email);
-      // The address is looked up only once the reply has gone, or the caller has.
-      const mailing: Promise<unknown> = Promise.allSettled([finished(reply.raw)])
-        .then(() => mailCode(services, email, code))
-        .catch(services.reportFault)
-        .finally(() => mailings.delete(mailing));
-      mailings.add(mailing);
+      defer(afterReply(reply).then(() => mailCode(services, email, code)));
       return {};
     },
   );

@@ -1,14 +1,11 @@
-import { once } from 'node:events';
 import { readdir, stat } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import { pathwaySchema } from '@gainline/shared/pathway/pathway';
 import { playerSignedInSchema, ticketSchema } from '@gainline/shared/pathway/player-sign-in';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startSignIn } from '../accounts/sign-ins';
 import { mailFolder } from '../mail/mailer';
+import { startMailServer, type MailServer } from '../testing/mail-server';
 import { openClub } from '../testing/open-club';
 import type { TestClub } from '../testing/test-club';
 import { issueCode } from './sign-in';
@@ -53,26 +50,10 @@ async function clubWithNoor(environment?: NodeJS.ProcessEnv): Promise<TestClub> 
   return club;
 }
 
-/** A real SMTP server on loopback. It accepts no mail until `gate` resolves. */
-async function openMailServer(
-  gate = Promise.resolve(),
-): Promise<{ SMTP_URL: string; inbox: { to: string[]; raw: string }[] }> {
-  const inbox: { to: string[]; raw: string }[] = [];
-  const server = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    async onData(stream, { envelope }, accept) {
-      const raw = await text(stream);
-      await gate;
-      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), raw });
-      accept();
-    },
-  });
-  const listener = server.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => new Promise<void>((resolve) => server.close(resolve)));
-  return { SMTP_URL: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`, inbox };
+async function openMailServer(gate?: Promise<void>): Promise<MailServer> {
+  const server = await startMailServer(gate);
+  onTestFinished(server.close);
+  return server;
 }
 
 test('a code sent over SMTP, and the date of birth, open the pathway', async () => {

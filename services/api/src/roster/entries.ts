@@ -20,7 +20,7 @@ const STAFF =
 const PLAYS =
   /(?<!non.?)play|athlete|captain|forward|back|prop|hooker|lock|row|flank|eight|half|centre|center|wing/i;
 /** A captain's mark or a footnote, as a page puts them after a name. */
-const NAME_MARKS = /\s*(\((v?c|cc|(co-|vice.)?capt(ain|\.)?)\)|\[\w{1,4}\]|[*†‡]+$)/gi;
+const NAME_MARKS = /\s*(\((v?c|cc|(co-|vice.)?capt(ain|\.)?)\)|\[\w{1,4}\]|[†‡]+$)|\*+/gi;
 
 /** Empties the values that stand for nothing. "Na" and "Nil" are people's names. */
 export function withoutPlaceholders(entry: SquadEntry): SquadEntry {

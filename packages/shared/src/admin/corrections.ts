@@ -1,0 +1,15 @@
+import type { z } from 'zod';
+import { setupSchema } from '../people/account';
+
+export const accountDetailsSchema = setupSchema.pick({ name: true, email: true });
+
+export const programDetailsSchema = setupSchema
+  .pick({ timeZone: true })
+  .extend({ name: setupSchema.shape.programName });
+
+// A change holds only what its author changed, so that two admins do not undo each other.
+export const accountChangeSchema = accountDetailsSchema.partial();
+export type AccountChange = z.infer<typeof accountChangeSchema>;
+
+export const programChangeSchema = programDetailsSchema.partial();
+export type ProgramChange = z.infer<typeof programChangeSchema>;
