@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { addAccountCommands } from './accounts';
 import { addBackupCommands } from './backups';
 import { addDemo } from './demo';
+import { addImportFixtures } from './import-fixtures';
 import { addImportPlayers } from './import-players';
 import { addMoveToPostgres } from './move-to-postgres';
 import { addServe } from './serve';
@@ -23,6 +24,7 @@ for (const addCommands of [
   addBackupCommands,
   addMoveToPostgres,
   addImportPlayers,
+  addImportFixtures,
 ])
   addCommands(program);
 
