@@ -85,7 +85,7 @@ async function checkServe(server, [, token]) {
 /** Pages this short come as plain lists, which need no unpacking. */
 async function pullUntilMatch(server, userId, token, cursor = null) {
   const pull = { protocol: 2, userId, stamp: 0, epoch: null, cursor, pageSize: 50 };
-  const nothingSent = { unsentWindowIds: [], groups: [] };
+  const nothingSent = { unsent: [], groups: [] };
   const reply = await post(`${server}/api/sync`, { ...pull, ...nothingSent }, token);
   if (reply.rows.matches) return reply.rows.matches[0];
   assert.ok(reply.remaining > 0, 'The demo has no match.');

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { matchStateOf } from '@gainline/shared/match/match-state';
 import type { Row, RowReader, TableName } from '@gainline/shared/protocol/rows';
+import { sameValue } from '@gainline/shared/protocol/same-value';
 import type { Verdict } from '@gainline/shared/protocol/sync';
 import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
 import { pillarKeys, STARTERS, type Club } from './club';
@@ -138,6 +139,7 @@ const sealsStand: Check = function* ({ witness, rows, devices }) {
 
 function visibleTo(userId: string, table: TableName, rows: RowReader): readonly Row[] {
   if (table === 'notifications') return rows.all(table).filter((row) => row.recipientId === userId);
+  if (table === 'conflicts') return rows.all(table).filter((row) => row.coachId === userId);
   if (table !== 'staffScores') return rows.all(table);
   return rows.all(table).flatMap((score) => {
     if (score.coachId === userId) return score;
@@ -146,7 +148,7 @@ function visibleTo(userId: string, table: TableName, rows: RowReader): readonly 
     const { status, leadCoachId, submittedBy, revealedTo } = window;
     const hasClosed = status !== 'open' && status !== 'cancelled';
     const readers = [...revealedTo, ...(hasClosed ? [leadCoachId, ...submittedBy] : [])];
-    return readers.includes(userId) ? { ...score, draft: null } : [];
+    return readers.includes(userId) ? { ...score, draft: null, revisions: undefined } : [];
   });
 }
 
@@ -155,7 +157,7 @@ const devicesAgree: Check = function* ({ devices, rows }) {
     for (const table of tableNames) {
       const expected = visibleTo(userId, table, rows);
       const differing = expected.find(
-        (row) => !isDeepStrictEqual(engine?.rows.get(table, row.id), row),
+        (row) => !sameValue({ ...engine?.rows.get(table, row.id), signature: undefined }, row),
       );
       if (differing) yield `${name} lacks ${table} ${JSON.stringify(differing)}`;
       else if (engine?.rows.all(table).length !== expected.length)

@@ -2,6 +2,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addAccount } from '@gainline/api/accounts/add-account';
 import { foundProgram } from '@gainline/api/accounts/found-program';
+import type { Journal } from '@gainline/api/backup/journal';
 import { connectSqlite, migrated, type Database } from '@gainline/api/db/open-database';
 import { write } from '@gainline/api/ledger/ledger';
 import { servicesOn } from '@gainline/api/services';
@@ -17,12 +18,25 @@ export const KICK_OFF = Date.UTC(2027, 0, 9, 14);
 export const STARTERS = 3;
 export const pillarKeys = defaultPillars.map(({ key }) => key);
 
-/** No run erases anything, so nothing is ever written to this folder. */
+/** The journal is kept in memory, so nothing is ever written to this folder. */
 export const settings = readSettings({ GAINLINE_DATA: join(tmpdir(), 'gainline-simulated') });
+
+export class MemoryJournal implements Journal {
+  constructor(public text = '') {}
+
+  async append(text: string): Promise<void> {
+    this.text += text;
+  }
+
+  async read(): Promise<string> {
+    return this.text;
+  }
+}
 
 /** The database from which every run starts: three coaches, five players, a match, a training. */
 export interface Club {
   bytes: Buffer;
+  journal: string;
   programId: string;
   teamId: string;
   coachIds: [string, string, string];
@@ -38,7 +52,13 @@ export function bytesOf({ sqlite }: Database): Buffer {
 export async function foundClub(): Promise<Club> {
   const newId = new Dice(-1).uuid;
   const database = await migrated(connectSqlite(':memory:'));
-  const services = { ...servicesOn(database, settings), newId, now: () => KICK_OFF - 3_600_000 };
+  const journal = new MemoryJournal();
+  const services = {
+    ...servicesOn(database, settings),
+    journal,
+    newId,
+    now: () => KICK_OFF - 3_600_000,
+  };
   const account = (name: string) => ({ name, email: `${name}@example.org`, passwordHash: null });
   const founding = { programName: 'Harbour RFC', timeZone: 'UTC', teamName: 'U18' };
   const { programId, teamId, userId } = await foundProgram(services, {
@@ -73,5 +93,5 @@ export async function foundClub(): Promise<Club> {
   });
   const bytes = bytesOf(database);
   await database.db.destroy();
-  return { bytes, programId, teamId, coachIds, playerIds, matchId };
+  return { bytes, journal: journal.text, programId, teamId, coachIds, playerIds, matchId };
 }

@@ -5,12 +5,12 @@ import { keepingStatements } from '@gainline/api/db/sqlite-statements';
 import { signedOut } from '@gainline/api/http/problem';
 import type { Commit } from '@gainline/api/ledger/ledger';
 import { Workspace } from '@gainline/api/ledger/workspace';
-import type { Services } from '@gainline/api/services';
+import { servicesOn, type Services } from '@gainline/api/services';
 import { sync } from '@gainline/api/sync/sync';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import { syncRequestSchema, type Verdict } from '@gainline/shared/protocol/sync';
 import { Kysely, SqliteDialect } from 'kysely';
-import { bytesOf, settings, type Club } from './club';
+import { bytesOf, MemoryJournal, settings, type Club } from './club';
 import type { Witness } from './witness';
 import type { World } from './world';
 
@@ -24,6 +24,7 @@ class InjectedFault extends Error {}
 /** The real server's sync and sign-in, on SQLite in memory, with a database that can fail. */
 export class Server {
   private services: Services;
+  private readonly journal: MemoryJournal;
   private backup: Buffer;
   private downUntil = 0;
   /** The query that fails, counted from now. A dying server fails all after it too. */
@@ -34,6 +35,7 @@ export class Server {
     private readonly club: Club,
     private readonly witness: Witness,
   ) {
+    this.journal = new MemoryJournal(club.journal);
     this.backup = club.bytes;
     this.services = this.start(club.bytes);
   }
@@ -117,9 +119,8 @@ export class Server {
     };
     const dialect = new SqliteDialect({ database: { close, prepare: prepareOrFail } });
     return {
-      db: new Kysely({ dialect }),
-      sqlite,
-      settings,
+      ...servicesOn({ db: new Kysely({ dialect }), sqlite }, settings),
+      journal: this.journal,
       now: world.clock.now,
       newId: world.dice.uuid,
       commitListeners: new Set([(commit: Commit) => witness.seeCommit(commit)]),

@@ -1,6 +1,7 @@
 import type { Commit } from '@gainline/api/ledger/ledger';
 import type { Seal } from '@gainline/shared/evaluation/seal';
 import type { Write } from '@gainline/shared/protocol/command';
+import type { Row } from '@gainline/shared/protocol/rows';
 import type { SyncReply, SyncRequest, Verdict } from '@gainline/shared/protocol/sync';
 import type { Device } from './device';
 import type { World } from './world';
@@ -17,8 +18,12 @@ export type Deed = Write & {
   groupId?: string;
 };
 
-export const sealContent = ({ publishedAt, ...content }: Seal): string =>
-  JSON.stringify(Object.entries(content).sort());
+export const sealContent = ({
+  publishedAt,
+  revisions,
+  signature,
+  ...content
+}: Row<'seals'>): string => JSON.stringify(Object.entries(content).sort());
 
 /** Watches a run from outside, and checks what must hold at every moment. */
 export class Witness {
@@ -55,7 +60,7 @@ export class Witness {
     }
   }
 
-  seeReply({ userId, unsentWindowIds }: SyncRequest, { verdicts, rows }: SyncReply): void {
+  seeReply({ userId, unsent }: SyncRequest, { verdicts, rows }: SyncReply): void {
     for (const { id, status } of verdicts) {
       const verdict = status === 'duplicate' ? 'applied' : status;
       const first = this.verdicts.get(id) ?? verdict;
@@ -67,7 +72,7 @@ export class Witness {
       if (coachId === userId) continue;
       const mayRead =
         this.closedWindowIds.has(windowId) &&
-        !unsentWindowIds.includes(windowId) &&
+        !unsent.includes(windowId) &&
         this.hasLedOrSubmitted(userId, windowId);
       if (draft || !mayRead) this.world.violate('blind', `${userId} saw a score in ${windowId}`);
     }

@@ -2,10 +2,11 @@ import type { AccountChange, ProgramChange } from '@gainline/shared/admin/correc
 import {
   programOverviewSchema,
   type AdminAccount,
-  type AdminTeam,
+  type AlsoPlaysFor,
   type Move,
   type NewAccountDetails,
   type ProgramOverview,
+  type TeamChange,
 } from '@gainline/shared/admin/program-overview';
 import { squadImportedSchema, type SquadImport } from '@gainline/shared/imports/squad';
 import { issuedLinkSchema, type IssuedLink } from '@gainline/shared/people/account';
@@ -56,12 +57,15 @@ export const useCorrectProgram = (): Change<ProgramChange> =>
 export const useRemoveAccount = (): Change<string> =>
   useChange(queryKey, (id) => ({ path: `/api/admin/accounts/${id}`, method: 'DELETE' }));
 
-export const useSaveTeam = (): Change<AdminTeam> =>
+export const useChangeTeam = (): Change<TeamChange & { id: string }> =>
   useChange(queryKey, ({ id, ...body }) => ({
     path: `/api/admin/teams/${id}`,
-    method: 'PUT',
+    method: 'PATCH',
     body,
   }));
+
+export const useSetAlsoPlaysFor = (): Change<AlsoPlaysFor> =>
+  useChange(queryKey, (body) => ({ path: '/api/admin/players/also-plays-for', body }));
 
 export const useMovePlayers = (): Change<Move> =>
   useChange(queryKey, (body) => ({ path: '/api/admin/players/move', body }));

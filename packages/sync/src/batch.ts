@@ -14,15 +14,15 @@ export class Batcher {
   pageSize = syncLimits.rowsInPage;
   private characters = MOST_CHARACTERS;
 
-  /** The next groups in order. Those put off are passed over, and so are later ones in their lanes. */
-  take(unsent: readonly Group[], putOff: ReadonlySet<Group>): Group[] {
+  /** The next groups in order. Deferred ones are passed over, and so are later ones in their lanes. */
+  take(unsent: readonly Group[], deferred: ReadonlySet<Group>): Group[] {
     const batch: Group[] = [];
     const heldLanes = new Set<string>();
     let [characters, entries] = [0, 0];
     for (const group of unsent) {
       const isHeld =
         heldLanes.size > 0 && group.entries.some((entry) => heldLanes.has(laneOf(entry)));
-      if (isHeld || putOff.has(group)) {
+      if (isHeld || deferred.has(group)) {
         for (const entry of group.entries) heldLanes.add(laneOf(entry));
         continue;
       }

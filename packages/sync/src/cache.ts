@@ -1,5 +1,7 @@
 import type { Row, RowReader, TableName } from '@gainline/shared/protocol/rows';
+import { sameValue } from '@gainline/shared/protocol/same-value';
 import { cursorSchema, type Cursor } from '@gainline/shared/protocol/sync';
+import { tableVersions } from '@gainline/shared/protocol/tables';
 import { z } from 'zod';
 import type { Folder } from './folder';
 import { answersRoll, rollOf, rollSchema } from './roll';
@@ -20,6 +22,8 @@ const listingSchema = z.object({
 /** Stored after the shards it lists, so its cursor never runs ahead of their rows. */
 const manifestSchema = z.object({
   cursor: cursorSchema.nullable(),
+  /** The tables' versions in the app that last fetched everything. */
+  versions: z.record(z.string(), z.number()).optional(),
   shards: z.record(z.string(), listingSchema),
 });
 type Manifest = z.infer<typeof manifestSchema>;
@@ -31,6 +35,8 @@ const shardSchema = z.object({ version: z.number(), rows: z.custom<Row[]>(Array.
 export class Cache {
   /** Null where everything must be fetched. */
   cursor: Cursor | null = null;
+  /** Some rows may be in an earlier version's shape, and others missing because of it. */
+  outdated = false;
   private listed: Manifest['shards'] = {};
   private readonly shards: Shards;
   private readonly unsaved = new Set<string>();
@@ -53,7 +59,8 @@ export class Cache {
       this.root.read('manifest', manifestSchema),
       this.files.names(),
     ]);
-    this.cursor = manifest?.cursor ?? null;
+    this.outdated = !sameValue(manifest?.versions, tableVersions);
+    this.cursor = this.outdated ? null : (manifest?.cursor ?? null);
     this.listed = manifest?.shards ?? {};
     const names = [...new Set([...stored, ...Object.keys(this.listed)])];
     return {
@@ -79,10 +86,6 @@ export class Cache {
       }
       return { table: tableOfShard(name), rows };
     });
-  }
-
-  has(table: TableName, row: Row): boolean {
-    return this.shards.has(table, row);
   }
 
   put(table: TableName, row: Row): void {
@@ -121,13 +124,19 @@ export class Cache {
 
   private async store(cursor: Cursor | null): Promise<void> {
     // Half-fetched shards must never sit under an earlier cursor, which would pass them as whole.
-    if (!cursor) await this.root.write('manifest', { cursor, shards: this.listed });
+    if (!cursor) await this.saveManifest(cursor);
     const version = this.cursor?.page?.upTo ?? this.cursor?.since ?? 0;
     const names = [...this.unsaved];
     this.unsaved.clear();
     await this.saveShards(names, version);
     this.redate();
-    await this.root.write('manifest', { cursor, shards: this.listed });
+    if (cursor) this.outdated = false;
+    await this.saveManifest(cursor);
+  }
+
+  private saveManifest(cursor: Cursor | null): Promise<void> {
+    const versions = this.outdated ? undefined : tableVersions;
+    return this.root.write('manifest', { cursor, versions, shards: this.listed });
   }
 
   private redate(): void {

@@ -31,6 +31,8 @@ export interface SyncStatus {
   pending: number;
   /** Stored taps that cannot be read. They are left in place. */
   unreadable: number;
+  /** Rows from the server that this version cannot read, and has left out. */
+  skippedRows: number;
   notices: readonly Notice[];
   syncedAt: number | null;
   progress: Sender['progress'];
@@ -87,6 +89,7 @@ export class Engine {
       connection: this.connection,
       pending: outbox.groups.length,
       unreadable: outbox.unreadable,
+      skippedRows: this.replica.skippedRows,
       notices: notices.list,
       syncedAt,
       progress: this.sender.progress,
@@ -110,8 +113,8 @@ export class Engine {
   };
 
   /** Resolves once the tap is stored and shown, or with the reason why it is neither. */
-  async record(command: Command): Promise<Recorded> {
-    const recorded = await this.recorder.record(command);
+  async record(command: Command, stamp?: number): Promise<Recorded> {
+    const recorded = await this.recorder.record(command, stamp);
     if (recorded.saved && recorded.changed) {
       this.announce();
       this.scheduler.runAfter(SEND_AFTER_TAP_MS);
@@ -150,9 +153,13 @@ export class Engine {
     this.announce();
   }
 
-  /** Records what a notice holds as a new tap, for when the cause of a refusal has been mended. */
-  async resend({ id, entries }: Notice): Promise<Recorded> {
-    const recorded = await this.record(() => [entries as Write[]]);
+  /**
+   * Records what a notice holds again. Refused work keeps the time of its tap. Superseded work
+   * takes the present one, or it would only lose again.
+   */
+  async resend({ id, status, entries, others }: Notice): Promise<Recorded> {
+    const stamp = status === 'refused' ? entries[0]?.stamp : undefined;
+    const recorded = await this.record(() => [entries, ...others] as Write[][], stamp);
     if (recorded.saved) await this.dismiss(id);
     return recorded;
   }

@@ -1,4 +1,4 @@
-import { entrySchema, type Entry, type Verdict } from '@gainline/shared/protocol/sync';
+import { entrySchema, type Verdict } from '@gainline/shared/protocol/sync';
 import { z } from 'zod';
 import type { Folder } from './folder';
 import type { Group } from './outbox';
@@ -12,27 +12,21 @@ const noticeSchema = z.object({
   at: z.number(),
   /** Empty where the work was about a player who has been erased. */
   entries: z.array(entrySchema),
+  /** The same tap's further groups that met the same answer, as in a whole round. */
+  others: z.array(z.array(entrySchema)).default([]),
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-/** Equal for edits that replace each other: a draft and a submission do not. */
-function likenessOf({ table, payload }: Entry): string {
-  const part = payload.submitted ? 'submission' : Object.keys(payload).sort().join('.');
-  return `${table}-${payload.id}-${part}`;
-}
-
 function noticesFor(judged: ReadonlyMap<Group, Verdict>, at: number): Notice[] {
   const notices = new Map<string, Notice>();
-  for (const [{ id: groupId, entries }, { status, code, message = '' }] of judged) {
-    const wasTaken = status !== 'refused' && status !== 'superseded';
-    if (wasTaken && notices.size === 0) continue;
-    const [{ op }] = entries;
-    // Of several like edits that lost, only the last matters, and none if a later one won.
-    const id = status === 'refused' ? groupId : likenessOf(entries[0]);
-    if (wasTaken) notices.delete(id);
-    else if (code !== 'erased') notices.set(id, { id, status, code, message, at, entries });
-    else if (op !== 'restore')
-      notices.set(code, { id: code, status, code, message, at, entries: [] });
+  for (const [{ id, entries, tapName }, { status, code, message = '' }] of judged) {
+    if (status !== 'refused' && status !== 'superseded') continue;
+    const notice = { status, code, message, at, others: [] };
+    const sibling = notices.get(tapName + message);
+    if (code === 'erased') {
+      if (entries[0].op !== 'restore') notices.set(code, { ...notice, id: code, entries: [] });
+    } else if (sibling) sibling.others.push(entries);
+    else notices.set(tapName + message, { ...notice, id, entries });
   }
   return [...notices.values()];
 }

@@ -3,7 +3,6 @@ import { openClub } from '@gainline/api/testing/open-club';
 import { TestPhone } from './testing/test-phone';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import {
-  cancelEvent,
   createEvent,
   editEvent,
   moveEventBy,
@@ -89,12 +88,12 @@ test('of two unseen changes the later stands, and the coach who lost is told', a
   await phone.tap(moveEventBy(seen(), 1));
   await phone.sync();
   colleague.skewMs = 1000;
-  await colleague.tap(cancelEvent(colleague.rows.get('events', id)));
+  await colleague.tap(moveEventBy(colleague.rows.get('events', id), 2));
   await colleague.sync();
   await phone.sync();
 
-  expect(seen()).toMatchObject({ cancelled: true, start: instantAt('2027-01-12', '18:30') });
-  expect(phone.rows.all('notifications')).toMatchObject([{ refId: id }]);
+  expect(seen()).toMatchObject({ start: instantAt('2027-01-14', '18:30') });
+  expect(phone.rows.all('notifications')).toMatchObject([{ kind: 'editReplaced' }]);
 });
 
 test('two coaches who plan one training end with one session', async () => {

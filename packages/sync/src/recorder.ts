@@ -1,5 +1,6 @@
-import { entryFor, Refusal, type Command } from '@gainline/shared/protocol/command';
+import { entryFor, Refusal, type Command, type Write } from '@gainline/shared/protocol/command';
 import { syncLimits } from '@gainline/shared/protocol/limits';
+import type { Entry } from '@gainline/shared/protocol/sync';
 import type { Entries, Group } from './outbox';
 import type { Replica } from './replica';
 
@@ -26,9 +27,8 @@ export class Recorder {
     return this.inHand > 0;
   }
 
-  record(command: Command): Promise<Recorded> {
-    // Taken now, because the command may wait for earlier taps or for history to be read.
-    const stamp = this.replica.stamps.next();
+  /** The stamp is taken now, because the command may wait for earlier taps or for history. */
+  record(command: Command, stamp = this.replica.stamps.next()): Promise<Recorded> {
     const run = (): Promise<Recorded> => this.run(command, stamp).finally(() => this.inHand--);
     this.inHand++;
     const recorded = this.last.then(run, run);
@@ -56,16 +56,20 @@ export class Recorder {
   private prepare(command: Command, stamp: number): Entries[] {
     const { view, newEntryId } = this.replica;
     const { userId, deviceId, newId } = this.author;
-    const groups = command({ userId, deviceId, newId, stamp, rows: view.rows })
-      .map((writes) => writes.map((write) => entryFor(write, newEntryId(), stamp)))
-      .filter((entries): entries is Entries => entries.length > 0);
-
-    if (groups.some((entries) => entries.length > syncLimits.entriesInGroup)) {
+    const context = { userId, deviceId, newId, stamp, rows: view.rows };
+    const groups = command(context).filter((writes) => writes.length > 0);
+    if (groups.some((writes) => writes.length > syncLimits.entriesInGroup)) {
       throw new Refusal('This is too much to save at once.');
     }
-    const objection = view.check(groups);
-    if (objection) throw new Refusal(objection.status === 'later' ? NOT_HERE : objection.message);
-    return groups;
+
+    const tryOut = (write: Write & Pick<Entry, 'seen'>): Entry => {
+      const entry = entryFor(write, newEntryId(), context);
+      if (write.seen) entry.seen = write.seen;
+      const objection = view.play([entry]);
+      if (objection) throw new Refusal(objection.status === 'later' ? NOT_HERE : objection.message);
+      return entry;
+    };
+    return view.tentatively(() => groups.map((writes) => writes.map(tryOut) as Entries));
   }
 
   /** Where storage is full, the cache makes room: old seasons first, then the rest. */

@@ -1,8 +1,9 @@
 import { chunks } from '@gainline/shared/collections/chunks';
+import { descendantsOf } from '@gainline/shared/protocol/references';
 import type { RowSet } from '@gainline/shared/protocol/row-set';
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
-import type { Cursor, SyncReply, Verdict } from '@gainline/shared/protocol/sync';
-import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
+import type { SyncReply, Verdict } from '@gainline/shared/protocol/sync';
+import { readRow, schemaOf, tableNames, tableOf } from '@gainline/shared/protocol/tables';
 import { z } from 'zod';
 import { Cache } from './cache';
 import { entryIds } from './entry-ids';
@@ -10,7 +11,7 @@ import type { Folder } from './folder';
 import { Notices } from './notices';
 import { Outbox, type Entries, type Group } from './outbox';
 import type { Clock } from './ports';
-import { workToRecover } from './recovery';
+import { rowsToHandBack } from './recovery';
 import { clockReadingSchema, StampClock } from './stamp-clock';
 import { View } from './view';
 
@@ -18,7 +19,11 @@ import { View } from './view';
 const SHARDS_AT_ONCE = 24;
 const RECOVERED_ROWS_IN_KEY = 50;
 
-const contactSchema = z.object({ clock: clockReadingSchema, syncedAt: z.number().nullable() });
+const contactSchema = z.object({
+  clock: clockReadingSchema,
+  syncedAt: z.number().nullable(),
+  head: z.string().nullish(),
+});
 
 interface ReplicaOptions {
   root: Folder;
@@ -39,7 +44,11 @@ export class Replica {
   /** Groups with a final verdict. They stay in the outbox until their rows are stored. */
   readonly judged = new Map<Group, Verdict>();
   epoch: string | null = null;
+  /** The server's last commit that this device has heard of. */
+  head: string | null = null;
   syncedAt: number | null = null;
+  /** Rows that the server sent and this version of the app cannot read. */
+  skippedRows = 0;
   /** The rows that have come since a fresh pull began. The others go when it ends. */
   private refetched: Set<Row> | undefined;
   private coldShards: string[] = [];
@@ -66,6 +75,7 @@ export class Replica {
     if (contact) this.stamps.reading = contact.clock;
     this.stamps.resumeAfter(this.outbox.latestStamp());
     this.syncedAt = contact?.syncedAt ?? null;
+    this.head = contact?.head ?? null;
     this.epoch = epoch ?? null;
     this.coldShards = cold;
     this.show(await this.cache.read(recent));
@@ -90,25 +100,30 @@ export class Replica {
   }
 
   /** Takes in one reply. Rows are stored first, then the cursor, and only then does work leave. */
-  async absorb(reply: SyncReply, asked: Cursor | null): Promise<void> {
+  async absorb(reply: SyncReply): Promise<void> {
     const caughtUp = reply.remaining === 0;
     if (reply.fresh) this.refetched = new Set();
-    const ownRows = !reply.fresh && asked && asked.since > 0 ? this.ownRows() : [];
+    const ownRows = this.ownRows(reply.verdicts);
     this.rebase((rows) => {
       for (const { table, row } of ownRows) this.keep(rows, table, row);
-      for (const table of tableNames)
-        for (const row of reply.rows[table] ?? []) this.keep(rows, table, row);
+      this.dropRemoved(rows, reply.removed);
+      for (const table of tableNames) {
+        const schema = schemaOf(table);
+        for (const row of reply.rows[table] ?? []) {
+          if (z.validate(schema, row)) this.keep(rows, table, row as Row);
+          else this.skippedRows++;
+        }
+      }
       if (caughtUp) this.dropRowsNotRefetched(rows);
     }, caughtUp);
     this.cache.cursor = reply.cursor;
+    this.head = reply.head;
     if (caughtUp) this.syncedAt = reply.time;
 
     if (this.epoch === null) await this.saveEpoch(reply.epoch);
+    // First, so that no stored row is later than the head.
+    await this.saveContact();
     await this.saveCache();
-    await this.options.root.write('contact', {
-      clock: this.stamps.reading,
-      syncedAt: this.syncedAt,
-    });
     if (caughtUp && this.judged.size > 0) await this.settle();
   }
 
@@ -117,14 +132,14 @@ export class Replica {
     return this.cache.save(() => (this.refetched ? null : this.cache.cursor));
   }
 
-  /** The server went back to a backup. Queues what it may have lost, before forgetting anything. */
+  /** The server has lost rows. Queues all that is held here, before forgetting anything. */
   async recover(epoch: string): Promise<void> {
     this.judged.clear();
     const stamp = this.stamps.next();
     const waiting = this.outbox.groups.flatMap(({ entries }) => entries);
     let groups: Entries[] = [];
     this.rebase((rows) => {
-      groups = workToRecover(rows, this.options.userId, waiting).map(({ table, row }) => [
+      groups = rowsToHandBack(this.cache, rows, waiting).map(({ table, row }) => [
         { id: this.newEntryId(), table, op: 'restore', stamp, payload: row },
       ]);
     });
@@ -133,8 +148,15 @@ export class Replica {
     }
     this.cache.cursor = null;
     await this.saveCache();
+    this.head = null;
+    await this.saveContact();
     await this.saveEpoch(epoch);
     this.rebase();
+  }
+
+  private saveContact(): Promise<void> {
+    const { stamps, syncedAt, head } = this;
+    return this.options.root.write('contact', { clock: stamps.reading, syncedAt, head });
   }
 
   private async saveEpoch(epoch: string): Promise<void> {
@@ -157,7 +179,13 @@ export class Replica {
 
   private show(shards: { table: TableName; rows: Row[] }[]): void {
     this.rebase((shown) => {
-      for (const { table, rows } of shards) for (const row of rows) shown.set(table, row.id, row);
+      for (const { table, rows } of shards) {
+        for (const stored of rows) {
+          // The cache keeps a row as it was signed.
+          const row = this.cache.outdated ? readRow(table, stored) : stored;
+          if (row) shown.set(table, row.id, row);
+        }
+      }
     });
   }
 
@@ -168,29 +196,42 @@ export class Replica {
   }
 
   /** The server does not send back a row that follows from the entry alone. */
-  private ownRows(): { table: TableName; row: Row }[] {
+  private ownRows(verdicts: Verdict[]): { table: TableName; row: Row }[] {
     const { userId } = this.options;
+    const signatures = new Map(verdicts.map(({ id, signature }) => [id, signature]));
     const rows = [];
-    for (const group of this.judged.keys()) {
-      if (!this.isTaken(group)) continue;
-      for (const { id: entryId, table, op, stamp, payload } of group.entries) {
-        const { rowFromInsert } = tableOf(table);
-        if (op !== 'insert' || !rowFromInsert) continue;
-        const shown = this.view.rows.get(table, payload.id);
-        const row = shown ?? rowFromInsert(payload, { entryId, userId, stamp });
-        if (!this.cache.has(table, row)) rows.push({ table, row });
+    for (const { entries } of this.judged.keys()) {
+      for (const { id: entryId, table, stamp, payload } of entries) {
+        const signature = signatures.get(entryId);
+        const row =
+          signature && tableOf(table).rowFromInsert?.(payload, { entryId, userId, stamp });
+        if (row) rows.push({ table, row: Object.assign(row, { signature }) });
       }
     }
     return rows;
+  }
+
+  private drop(rows: RowSet, table: TableName, row: Row): void {
+    this.cache.remove(table, row);
+    rows.set(table, row.id, undefined);
+  }
+
+  private dropRemoved(rows: RowSet, removed: SyncReply['removed']): void {
+    for (const { table: name, id } of removed) {
+      const table = tableNames.find((known) => known === name);
+      if (!table) continue;
+      const row = rows.get(table, id);
+      const going = descendantsOf(rows, { table, id }, ({ inScope }) => inScope);
+      for (const each of going) this.drop(rows, each.table, each.row);
+      if (row) this.drop(rows, table, row);
+    }
   }
 
   private dropRowsNotRefetched(rows: RowSet): void {
     const { refetched } = this;
     if (!refetched) return;
     this.cache.forEach((table, row) => {
-      if (refetched.has(row)) return;
-      this.cache.remove(table, row);
-      rows.set(table, row.id, undefined);
+      if (!refetched.has(row)) this.drop(rows, table, row);
     });
     this.refetched = undefined;
   }

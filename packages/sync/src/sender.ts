@@ -1,8 +1,8 @@
+import { withheldLanes } from '@gainline/shared/protocol/lane';
 import { problemSchema } from '@gainline/shared/protocol/problem';
 import {
   PROTOCOL_VERSION,
   syncReplySchema,
-  type Entry,
   type SyncReply,
   type SyncRequest,
   type Verdict,
@@ -37,8 +37,8 @@ export class Sender {
   ) {}
 
   async round(): Promise<Connection> {
-    const putOff = new Set<Group>();
-    let batch = this.nextBatch(putOff);
+    const deferred = new Set<Group>();
+    let batch = this.nextBatch(deferred);
     for (;;) {
       const request = this.requestFor(batch);
       const sentAt = this.options.clock.now();
@@ -48,25 +48,27 @@ export class Sender {
         const smaller = this.batcher.shrink(batch);
         if (answer === 'timeout' || !smaller)
           return { state: answer === 'timeout' ? 'offline' : 'failing' };
-        batch = this.nextBatch(putOff);
+        batch = this.nextBatch(deferred);
         continue;
       }
 
-      const reply = answer.status === 200 && syncReplySchema.safeParse(answer.body).data;
+      const reply =
+        answer.status === 200 &&
+        (syncReplySchema.safeParse(answer.body).data as SyncReply | undefined);
       if (!reply) return connectionAfter(answer);
       this.batcher.grow();
       this.replica.stamps.hear(reply, sentAt);
 
-      if (request.epoch !== null && reply.epoch !== request.epoch) {
+      if (reply.rolledBack) {
         await this.replica.recover(reply.epoch);
       } else {
-        // What was put off may have been waiting for something that has now arrived.
+        // What was deferred may have been waiting for something that has now arrived.
         const unjudged = this.judge(batch, reply);
-        if (unjudged.length < batch.length) putOff.clear();
-        else for (const group of unjudged) putOff.add(group);
-        await this.absorbWithProgress(reply, request);
+        if (unjudged.length < batch.length) deferred.clear();
+        else for (const group of unjudged) deferred.add(group);
+        await this.absorbWithProgress(reply);
       }
-      batch = this.nextBatch(putOff);
+      batch = this.nextBatch(deferred);
       if (this.stopped || (batch.length === 0 && reply.remaining === 0)) return { state: 'online' };
     }
   }
@@ -80,22 +82,23 @@ export class Sender {
     return this.replica.outbox.groups.filter((group) => !this.replica.judged.has(group));
   }
 
-  private nextBatch(putOff: ReadonlySet<Group>): Group[] {
-    return this.batcher.take(this.unsent(), putOff);
+  private nextBatch(deferred: ReadonlySet<Group>): Group[] {
+    return this.batcher.take(this.unsent(), deferred);
   }
 
   private requestFor(batch: Group[]): SyncRequest {
-    const carried = new Set(scoresIn(batch));
-    const unsentScores = scoresIn(this.unsent()).filter((entry) => !carried.has(entry));
+    const carried = new Set(batch);
+    const left = this.unsent().filter((group) => !carried.has(group));
     return {
       protocol: PROTOCOL_VERSION,
       userId: this.options.userId,
       stamp: this.replica.stamps.peek(),
       epoch: this.replica.epoch,
+      head: this.replica.head,
       // A cursor means nothing apart from its epoch.
       cursor: this.replica.epoch === null ? null : this.replica.cache.cursor,
       pageSize: this.batcher.pageSize,
-      unsentWindowIds: [...new Set(unsentScores.map(({ payload }) => String(payload.windowId)))],
+      unsent: withheldLanes(left.flatMap(({ entries }) => entries)),
       groups: batch.map(({ entries }) => entries),
     };
   }
@@ -132,24 +135,17 @@ export class Sender {
   }
 
   /** A long pull is under way until its last page is stored, since a restart would repeat it. */
-  private async absorbWithProgress(reply: SyncReply, { cursor }: SyncRequest): Promise<void> {
+  private async absorbWithProgress(reply: SyncReply): Promise<void> {
     const { rows, fresh, remaining } = reply;
     const earlier = fresh ? 0 : (this.progress?.received ?? 0);
     const received = Object.values(rows).reduce((sum, list) => sum + list.length, earlier);
     if (remaining > 0 || this.progress) this.progress = { received, remaining };
     try {
-      await this.replica.absorb(reply, cursor);
+      await this.replica.absorb(reply);
     } finally {
       if (remaining === 0) this.progress = null;
     }
   }
-}
-
-function scoresIn(groups: Group[]): Entry[] {
-  const scores = [];
-  for (const { entries } of groups)
-    for (const entry of entries) if (entry.table === 'staffScores') scores.push(entry);
-  return scores;
 }
 
 /** Only our own server's words count, so a captive portal cannot sign anybody out. */

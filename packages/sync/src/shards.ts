@@ -1,16 +1,17 @@
 import { chunks } from '@gainline/shared/collections/chunks';
 import { entryOf, groupBy } from '@gainline/shared/collections/group-by';
+import { links, rowsNaming } from '@gainline/shared/protocol/references';
 import type { Row, RowReader, TableName } from '@gainline/shared/protocol/rows';
-import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
+import { tableOf } from '@gainline/shared/protocol/tables';
 
 const PERIOD_MS = 14 * 24 * 3_600_000;
 
 /** So that one changed row does not rewrite the whole of a busy fortnight. */
 const SHARDS_IN_PERIOD = 4;
 
-const followersByParent = groupBy(
-  tableNames.filter((table) => tableOf(table).history?.followsParent),
-  (table) => tableOf(table).parent?.table,
+const followersOf = groupBy(
+  links.filter(({ from, field }) => tableOf(from).history?.follows === field),
+  ({ table }) => table,
 );
 
 export function tableOfShard(name: string): TableName {
@@ -45,10 +46,6 @@ export class Shards {
       contents.set(row.id, row);
     }
     return rows;
-  }
-
-  has(table: TableName, row: Row): boolean {
-    return this.homesOf(table).has(row.id);
   }
 
   /** Returns the name of the shard that changed. */
@@ -92,11 +89,9 @@ export class Shards {
 
   /** The shards of other tables whose dates depend on this row. */
   datedBy(table: TableName, row: Row): string[] | undefined {
-    return followersByParent.get(table)?.flatMap((follower) => {
-      const homes = this.homesOf(follower);
-      return this.rows
-        .where(follower, tableOf(follower).parent!.key, row.id)
-        .flatMap(({ id }) => homes.get(id) ?? []);
+    return followersOf.get(table)?.flatMap((link) => {
+      const homes = this.homesOf(link.from);
+      return rowsNaming(this.rows, link, row.id).flatMap(({ id }) => homes.get(id) ?? []);
     });
   }
 

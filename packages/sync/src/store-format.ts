@@ -3,9 +3,10 @@ import type { Folder } from './folder';
 
 /**
  * Raise this, with a tested migration here, whenever a stored value changes shape or place.
- * Format 1 needs none: it names its shards differently, and a shard is read whatever its name.
+ * Formats 1 and 2 need none: a shard is read whatever its name, and old rows are upgraded as
+ * they are shown.
  */
-const STORE_FORMAT = 2;
+const STORE_FORMAT = 3;
 
 export class NewerStoreError extends Error {
   constructor() {

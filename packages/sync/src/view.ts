@@ -1,4 +1,4 @@
-import { decide } from '@gainline/shared/protocol/decide';
+import { decide, isMerged, seenBy } from '@gainline/shared/protocol/decide';
 import type { Outcome } from '@gainline/shared/protocol/outcome';
 import { RowSet } from '@gainline/shared/protocol/row-set';
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
@@ -18,6 +18,8 @@ export class View {
   play(entries: readonly Entry[]): Objection | undefined {
     const depth = this.covered.length;
     for (const entry of entries) {
+      // An entry that version 0.2.0 stored does not say what it changed.
+      if (!entry.seen && isMerged(entry)) entry.seen = seenBy(entry, this.rows, this.userId);
       const outcome = decide(entry, this.rows, this.userId, entry.stamp);
       if (outcome.status !== 'applied') {
         this.uncover(depth);
@@ -30,15 +32,11 @@ export class View {
     return undefined;
   }
 
-  /** The first objection that the rules have to these groups. Nothing is shown. */
-  check(groups: readonly (readonly Entry[])[]): Objection | undefined {
+  /** Runs `work`, and takes back whatever it played. */
+  tentatively<Result>(work: () => Result): Result {
     const depth = this.covered.length;
     try {
-      for (const entries of groups) {
-        const objection = this.play(entries);
-        if (objection) return objection;
-      }
-      return undefined;
+      return work();
     } finally {
       this.uncover(depth);
     }

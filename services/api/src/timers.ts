@@ -1,9 +1,9 @@
 import { backUpDaily } from './backup/backups';
+import { closeDueWindows } from './evaluation/close-due-windows';
 import { allProgramIds } from './ledger/ledger-state';
 import { discardOldMail } from './mail/mailer';
 import { sendReminders } from './notifications/reminders';
 import type { Services } from './services';
-import { closeDueWindows } from './sync/close-due-windows';
 
 const EVERY_MS = 30_000;
 

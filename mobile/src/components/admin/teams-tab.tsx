@@ -6,7 +6,7 @@ import {
 } from '@gainline/shared/admin/program-overview';
 import { counted } from '@gainline/shared/agenda/when';
 import { useState, type ReactElement } from 'react';
-import { useSaveTeam } from '@/api/admin';
+import { useChangeTeam } from '@/api/admin';
 import { Card } from '@/components/ui/card';
 import { choicesOf } from '@/components/ui/choice';
 import { FormSheet } from '@/components/ui/form-sheet';
@@ -52,10 +52,17 @@ interface FormProps {
 }
 
 function TeamForm({ team, accounts, onClose }: FormProps): ReactElement {
-  const saveTeam = useSaveTeam();
+  const changeTeam = useChangeTeam();
   const coachIds = team.coachIds.filter((id) => accounts.some((account) => account.id === id));
   const form = useForm(teamDetailsSchema, { name: team.name, coachIds });
-  const submit = form.submit((details) => saveTeam({ ...details, id: team.id }).then(onClose));
+  const submit = form.submit((edited) =>
+    changeTeam({
+      id: team.id,
+      name: edited.name === team.name ? undefined : edited.name,
+      add: edited.coachIds.filter((id) => !coachIds.includes(id)),
+      remove: coachIds.filter((id) => !edited.coachIds.includes(id)),
+    }).then(onClose),
+  );
   return (
     <FormSheet
       title={team.name || 'Add team'}

@@ -16,8 +16,8 @@ interface Props {
 export function EditEventSheet({ event, onClose }: Props): ReactElement {
   const save = useSave();
   // The form shows the event as it was on opening, whatever arrives meanwhile.
-  const [seen] = useState(event);
-  const form = useForm(eventFormSchema, fieldsOf(seen, useRow('matches', event.id)?.opponent));
+  const [seen] = useState({ ...event, opponent: useRow('matches', event.id)?.opponent });
+  const form = useForm(eventFormSchema, fieldsOf(seen, seen.opponent));
 
   const submit = form.submit(async ({ title, start, end, location, opponent }) => {
     await save(editEvent(seen, { title, start, end, location, opponent }));

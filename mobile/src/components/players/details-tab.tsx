@@ -14,6 +14,7 @@ import { space } from '@/constants/metrics';
 import { useToday } from '@/hooks/players/use-today';
 import { useRecord } from '@/hooks/store/use-record';
 import { useRow } from '@/hooks/store/use-rows';
+import { OtherTeamsCard } from './other-teams-card';
 import { PlayerSheet } from './player-sheet';
 import { SharingCard } from './sharing-card';
 
@@ -49,6 +50,7 @@ export function DetailsTab({ player }: { player: Player }): ReactElement {
           ))}
         </Rows>
       </Card>
+      <OtherTeamsCard player={player} />
       {!player.archived && (
         <Button
           variant="outline"

@@ -1,6 +1,7 @@
 import { counted } from '@gainline/shared/agenda/when';
 import type { Player } from '@gainline/shared/people/player';
 import { searchPlayers } from '@gainline/shared/people/player-search';
+import { teamIdsOf } from '@gainline/shared/people/squad';
 import { sealsOf } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -44,7 +45,9 @@ export function PlayersScreen(): ReactElement {
   const team = teams.find(({ id }) => id === group);
   const searching = query.trim() !== '';
 
-  const found = searchPlayers(players, query).filter(({ teamId }) => !team || teamId === team.id);
+  const found = searchPlayers(players, query).filter(
+    (player) => !team || teamIdsOf(player).includes(team.id),
+  );
   const active = group === ARCHIVED ? [] : found.filter(({ archived }) => !archived);
   const archived = group === ARCHIVED || searching ? found.filter((each) => each.archived) : [];
   const activeTitle = counted(active.length, 'player');

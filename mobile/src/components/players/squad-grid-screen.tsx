@@ -1,3 +1,4 @@
+import { squadOf } from '@gainline/shared/people/squad';
 import type { Team } from '@gainline/shared/people/team';
 import {
   BY_AVERAGE,
@@ -30,9 +31,7 @@ export function SquadGridScreen(): ReactElement {
   const [sortBy, setSortBy] = useState(BY_NAME);
 
   const hasSeals = ({ id }: Team) =>
-    rows
-      .where('players', 'teamId', id)
-      .some((player) => rows.where('seals', 'playerId', player.id).length > 0);
+    squadOf(rows, id).some((player) => rows.where('seals', 'playerId', player.id).length > 0);
   const team = teams.find(({ id }) => id === params.team) ?? teams.find(hasSeals) ?? teams[0];
   const pillars = currentStandard(rows)?.pillars ?? [];
   const lines = team ? squadGrid(rows, team.id, sortBy) : [];

@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { useScreenChrome } from '@/components/ui/screen-chrome';
+import { useConflicts } from '@/hooks/store/use-conflicts';
 import { useAllRows } from '@/hooks/store/use-rows';
 import { useSyncStatus } from '@/hooks/store/use-sync-status';
 
@@ -9,18 +10,25 @@ import { useSyncStatus } from '@/hooks/store/use-sync-status';
 export function SyncBanners(): ReactElement {
   const { aboveTabBar } = useScreenChrome();
   const latest = useSyncStatus(({ notices }) => notices.at(-1));
+  const isReplaced = useConflicts().length > 0;
   return (
     <>
       {aboveTabBar && <StandingBanners />}
-      {latest && <RefusalBanner message={latest.message} />}
+      {aboveTabBar && isReplaced && (
+        <ReviewBanner tone="warning" message="A later edit replaced one of yours" />
+      )}
+      {latest && <ReviewBanner tone="danger" message={`Not accepted: ${latest.message}`} />}
     </>
   );
 }
 
-function RefusalBanner({ message }: { message: string }): ReactElement | null {
+function ReviewBanner(banner: {
+  tone: 'warning' | 'danger';
+  message: string;
+}): ReactElement | null {
   if (usePathname() === '/settings') return null;
   const action = { label: 'Review', onPress: () => router.push('/settings') };
-  return <Banner flush large tone="danger" message={`Not accepted: ${message}`} action={action} />;
+  return <Banner flush large {...banner} action={action} />;
 }
 
 function StandingBanners(): ReactElement {

@@ -1,4 +1,4 @@
-import { describeWork } from '@gainline/shared/outbox/describe-work';
+import { describeWork } from '@gainline/shared/protocol/describe-work';
 import type { WaitingWork } from '@gainline/sync/outbox';
 import type { Connection } from '@gainline/sync/sender';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
@@ -33,6 +33,7 @@ export function SyncCard(): ReactElement {
   const syncedAt = useSyncStatus((status) => status.syncedAt);
   const connection = useSyncStatus((status) => status.connection);
   const unreadable = useSyncStatus((status) => status.unreadable);
+  const skippedRows = useSyncStatus((status) => status.skippedRows);
   const now = useServerNow(30_000);
   const [busy, setBusy] = useState(false);
   const trouble = connection.state === 'outdated' ? connection.message : troubles[connection.state];
@@ -64,6 +65,12 @@ export function SyncCard(): ReactElement {
         <Banner
           tone="danger"
           message={`${unreadable} saved on this device cannot be read. Gainline has left them in place, and reads them again each time it opens.`}
+        />
+      )}
+      {skippedRows > 0 && (
+        <Banner
+          tone="warning"
+          message="This version of the app cannot read some of the program's records. Update it, and they will appear."
         />
       )}
       <Button

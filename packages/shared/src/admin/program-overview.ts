@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { playerDetailsSchema } from '../people/player';
+import { otherTeamIds, playerDetailsSchema } from '../people/player';
 import { teamSchema } from '../people/team';
 import { userSchema } from '../people/user';
 import { email, id } from '../protocol/fields';
@@ -12,9 +12,20 @@ const accountSchema = userSchema.omit({ removed: true }).extend({
 
 export const teamDetailsSchema = teamSchema.pick({ name: true, coachIds: true });
 
+/** Only what the admin changed, so that it undoes nothing of another's. */
+export const teamChangeSchema = z
+  .object({
+    name: teamSchema.shape.name,
+    add: teamSchema.shape.coachIds,
+    remove: teamSchema.shape.coachIds,
+  })
+  .partial()
+  .strict();
+export type TeamChange = z.infer<typeof teamChangeSchema>;
+
 const playerSchema = playerDetailsSchema
   .pick({ name: true, dob: true, position: true })
-  .extend({ id, teamId: id, archived: z.boolean() });
+  .extend({ id, teamId: id, alsoPlaysFor: otherTeamIds, archived: z.boolean() });
 
 /** The whole program, where a sync brings an admin only the teams that they coach. */
 export const programOverviewSchema = z.object({
@@ -39,3 +50,6 @@ export const oneTimeLinkSchema = z.object({ link: z.string() });
 
 export const moveSchema = z.object({ playerIds: z.array(id).min(1).max(1000), teamId: id });
 export type Move = z.infer<typeof moveSchema>;
+
+export const alsoPlaysForSchema = moveSchema.extend({ plays: z.boolean() });
+export type AlsoPlaysFor = z.infer<typeof alsoPlaysForSchema>;

@@ -34,7 +34,7 @@ function playerItems(rows: RowReader, now: number): AgendaItem[] {
 /** What needs the coach, most important first. "Today" is the day in the device's time zone. */
 export function agendaOf(rows: RowReader, userId: string, now: number): AgendaItem[] {
   return [
-    ...eventItems(rows, now),
+    ...eventItems(rows, userId, now),
     ...itemsToScore(rows, userId, now),
     ...itemsToSeal(rows, userId, now),
     ...playerItems(rows, now),

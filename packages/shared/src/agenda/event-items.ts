@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { endOfDay } from 'date-fns/endOfDay';
+import { teamsCoachedBy } from '../people/squad';
 import type { RowReader } from '../protocol/rows';
 import type { CalendarEvent } from '../schedule/event';
 import { priorities, type AgendaItem } from './agenda-item';
@@ -24,9 +25,9 @@ function rowOf({
   return { refId: id, title, dueAt: start, path: `/${screens[type]}/${id}` };
 }
 
-function reasonFor(rows: RowReader, event: CalendarEvent, now: number): string {
+function reasonFor(rows: RowReader, event: CalendarEvent, userId: string, now: number): string {
   const { id, teamId, title, location } = event;
-  const team = rows.all('teams').length > 1 && rows.get('teams', teamId)?.name;
+  const team = teamsCoachedBy(rows, userId).length > 1 && rows.get('teams', teamId)?.name;
   const theme = rows.get('sessions', id)?.title;
   return [
     timing(event, now),
@@ -39,7 +40,7 @@ function reasonFor(rows: RowReader, event: CalendarEvent, now: number): string {
 }
 
 /** Matches in play, whatever their dates, and what is still to come today or within three hours. */
-export function eventItems(rows: RowReader, now: number): AgendaItem[] {
+export function eventItems(rows: RowReader, userId: string, now: number): AgendaItem[] {
   const midnight = endOfDay(now).getTime();
   return rows.all('events').flatMap((event): AgendaItem[] => {
     const { type, start, end, cancelled } = event;
@@ -52,6 +53,6 @@ export function eventItems(rows: RowReader, now: number): AgendaItem[] {
     const isDue = end > now && (isSoon || start <= midnight);
     if (!isDue || statusOf(rows, event) === 'finished') return [];
     const priority = isSoon ? priorities.startingSoon : priorities.today;
-    return [{ ...rowOf(event), type, priority, reason: reasonFor(rows, event, now) }];
+    return [{ ...rowOf(event), type, priority, reason: reasonFor(rows, event, userId, now) }];
   });
 }

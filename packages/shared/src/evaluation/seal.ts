@@ -3,11 +3,13 @@ import { id, instant, text } from '../protocol/fields';
 import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
 import { tableRow } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
+import { words } from '../protocol/wording';
 import { standardId, standardOf } from '../standard/standard';
 import { defaultBands, subAttributeMeans } from './band-means';
 import { bandLevel, byKey, COMMENT_LIMIT } from './score-sheet';
 import { asSealed, type StaffScore } from './staff-score';
 import { ALREADY_SEALED, statusAt, type EvaluationWindow } from './window';
+import { evaluatedName, underTheirNames } from './write-wording';
 
 export const OVERRIDE_REASON_LIMIT = 500;
 
@@ -106,12 +108,13 @@ function publish(_: unknown, { rows, userId, stamp }: RuleContext, current: Seal
   return save({ ...current, publishedAt: stamp }, window);
 }
 
-function restore(held: Seal, { rows, userId }: RuleContext, current: Seal | undefined): Outcome {
+function restore(
+  _: Seal,
+  { held, current }: { held: Seal; current: Seal | undefined },
+  { rows }: RuleContext,
+): Outcome {
   const window = rows.get('windows', held.id);
   if (!window) return waitFor('windows', held.id);
-  if (held.sealedBy !== userId || held.playerId !== window.playerId) {
-    return refuse('forbidden', 'This is not your seal.');
-  }
   if (!current) {
     const scores = rows
       .where('staffScores', 'windowId', held.id)
@@ -127,11 +130,33 @@ function restore(held: Seal, { rows, userId }: RuleContext, current: Seal | unde
 
 export const seals = {
   row: sealSchema,
-  parent: { table: 'players', key: 'playerId' },
+  version: 1,
+  references: {
+    id: { table: 'windows', onErase: 'cascade' },
+    playerId: { table: 'players', onErase: 'cascade' },
+    sealedBy: { table: 'users', onErase: 'keep' },
+  },
+  scope: { through: ['playerId'] },
+  merge: [],
+  wording: {
+    noun: 'Sealed evaluation',
+    describe: ({ id, finalBands, overrideReasons, summary }: Seal, rows, op) =>
+      op === 'update'
+        ? words(['Publish', evaluatedName(rows, id)])
+        : words(
+            ['Seal', evaluatedName(rows, id)],
+            [...underTheirNames(rows, id, finalBands, overrideReasons), summary],
+          ),
+  },
   sharedIds: true,
-  needs: (row) => [{ table: 'windows', id: row.id }],
   history: { dateOf: (row) => row.sealedAt },
   insert: rule(sealRequestSchema, seal),
   update: rule(z.object({ id, published: z.literal(true) }), publish),
-  restore: rule(sealSchema, restore),
+  restore,
 } satisfies Table<Seal>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    seals: Seal;
+  }
+}

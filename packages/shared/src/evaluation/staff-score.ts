@@ -2,10 +2,15 @@ import { z } from 'zod';
 import { derivedId } from '../protocol/derived-id';
 import { id, instant } from '../protocol/fields';
 import { apply, refuse, supersede, waitFor, type Outcome } from '../protocol/outcome';
-import { rule, type RuleContext, type Table } from '../protocol/table';
+import type { Row, RowReader } from '../protocol/rows';
+import { rule, type RuleContext, type Table, type Viewer } from '../protocol/table';
+import { words, type WorkInWords } from '../protocol/wording';
 import { standardId, standardOf } from '../standard/standard';
+import { byBandAndComment, withDraft } from './draft-merge';
+import { sameSheet, workingSheet } from './my-score';
 import { fitsStandard, scoreSheetSchema, unscoredPillars, type ScoreSheet } from './score-sheet';
 import { isSealed, isUnderWay, statusAt, type EvaluationWindow } from './window';
+import { evaluatedName, underTheirNames } from './write-wording';
 
 const stampedSheet = z.object({ sheet: scoreSheetSchema, at: instant });
 
@@ -103,12 +108,12 @@ function score(
     return refuse('invalid', 'These scores do not fit the standard of this evaluation.');
   }
 
-  const mine = current ?? { id, windowId, coachId: userId, ...nothingScored };
-  if (!submitted) {
-    return stamp < (mine.draft?.at ?? 0)
-      ? supersede('You saved a later draft on another device.')
-      : save({ ...mine, draft: { sheet, at: stamp } }, window);
-  }
+  const mine = withDraft(
+    current ?? { id, windowId, coachId: userId, ...nothingScored },
+    sheet,
+    stamp,
+  );
+  if (!submitted) return save(mine, window);
   const [unscored] = unscoredPillars(sheet, standard.pillars);
   return unscored
     ? refuse('invalid', `Pick a band for ${unscored.name}, or mark it not observed.`)
@@ -133,27 +138,68 @@ export function asSealed(
   return { ...score, submission, setAside: isOutdated ? null : setAside };
 }
 
-function restore(held: StaffScore, { rows, userId }: RuleContext, current?: StaffScore): Outcome {
-  if (held.coachId !== userId || held.id !== staffScoreId(held.windowId, userId)) {
-    return refuse('forbidden', 'This is not your score.');
-  }
+function restore(
+  joined: Row<'staffScores'>,
+  { held, current }: { held: StaffScore; current: StaffScore | undefined },
+  { rows }: RuleContext,
+): Outcome {
   const window = rows.get('windows', held.windowId);
   if (!window) return waitFor('windows', held.windowId);
 
   const merged: StaffScore = {
-    ...held,
-    draft: later(held.draft, current?.draft),
+    ...joined,
     submission: later(held.submission, current?.submission),
     setAside: later(held.setAside, current?.setAside),
   };
   const basis = rows.get('seals', window.id)?.basedOn;
   const submissions = [held.submission, current?.submission ?? null];
-  return save(basis ? asSealed(merged, basis, submissions) : merged, window);
+  const restored = basis ? asSealed(merged, basis, submissions) : merged;
+  // A colleague's copy has no draft, and its submission must not hide the author's.
+  const sheet = workingSheet(joined);
+  const keepsDraft = !joined.revisions || sameSheet(workingSheet(restored), sheet);
+  return save(keepsDraft ? restored : withDraft(restored, sheet), window);
+}
+
+/** Blind scoring. Drafts go to nobody, and scores only to those who have been shown them. */
+function redact(score: StaffScore, rows: RowReader, viewer: Viewer): StaffScore | undefined {
+  const { id, windowId, coachId, submission, setAside } = score;
+  if (coachId === viewer.userId) return score;
+  const isShown =
+    (submission ?? setAside) &&
+    rows.get('windows', windowId)?.revealedTo.includes(viewer.userId) &&
+    !viewer.unsent.includes(windowId);
+  return isShown ? { id, windowId, coachId, draft: null, submission, setAside } : undefined;
+}
+
+function describe(
+  { windowId, sheet, submitted }: z.input<typeof scoreWriteSchema>,
+  rows: RowReader,
+): WorkInWords {
+  const { pillars, subAttributes, pillarComments, comment } = sheet;
+  return words(
+    [submitted ? 'Submitted scores' : 'Draft scores', evaluatedName(rows, windowId)],
+    [...underTheirNames(rows, windowId, pillars, subAttributes, pillarComments), comment],
+  );
 }
 
 export const staffScores = {
   row: staffScoreSchema,
-  parent: { table: 'windows', key: 'windowId' },
+  version: 2,
+  references: {
+    windowId: { table: 'windows', onErase: 'cascade' },
+    coachId: { table: 'users', onErase: 'keep' },
+  },
+  scope: { through: ['windowId'], redact },
+  merge: [byBandAndComment],
+  wording: { noun: 'Scores', describe },
+  // A seal rests on the scores and the close before it.
+  lane: 'windowId',
+  payloadFor: (row) => ({
+    id: row.id,
+    windowId: row.windowId,
+    sheet: workingSheet(row),
+    submitted: false,
+  }),
   sharedIds: true,
   history: {
     dateOf: ({ draft, submission }) => Math.max(draft?.at ?? 0, submission?.at ?? 0),
@@ -161,8 +207,14 @@ export const staffScores = {
       const window = rows.get('windows', windowId);
       return window !== undefined && isUnderWay(window);
     },
-    followsParent: true,
+    follows: 'windowId',
   },
   insert: rule(scoreWriteSchema, score),
-  restore: rule(staffScoreSchema, restore),
+  restore,
 } satisfies Table<StaffScore>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    staffScores: StaffScore;
+  }
+}

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { requestNamedBy, requestsLeftBy } from '../pathway/evaluation-request';
+import { coachesOf, playerName } from '../people/squad';
 import { id, instant, requiredText } from '../protocol/fields';
 import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
-import { tableRow, type RowReader, type TableRow } from '../protocol/rows';
+import type { RowReader, TableRow } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
+import { words, type WorkInWords } from '../protocol/wording';
 import { standardId, standardOf } from '../standard/standard';
+import { evaluatedName } from './write-wording';
 
 const coachIds = z.array(id).max(250);
 
@@ -60,7 +63,7 @@ function open(window: z.infer<typeof newWindowSchema>, context: RuleContext): Ou
   if (window.closesAt <= stamp) return refuse('invalid', 'Choose a closing time in the future.');
 
   // A colleague may have left the team since the tap. That must not cost the others their scores.
-  const staff = rows.get('teams', player.teamId)?.coachIds ?? [];
+  const staff = coachesOf(rows, player);
   const row: EvaluationWindow = {
     ...window,
     raterIds: staff.filter((coachId) => window.raterIds.includes(coachId)),
@@ -123,10 +126,13 @@ function requestsAfterRestore(
 
 /** Submissions and the seal come back with their own rows, which set what follows from them. */
 function restore(
-  held: EvaluationWindow,
+  _: EvaluationWindow,
+  { held, current }: { held: EvaluationWindow; current: EvaluationWindow | undefined },
   { rows }: RuleContext,
-  current?: EvaluationWindow,
 ): Outcome {
+  if (!standardOf(rows, held.standardVersion)) {
+    return waitFor('standards', standardId(held.standardVersion));
+  }
   if (current && isSealed(current)) return apply();
   const latest = current && current.updatedAt >= held.updatedAt ? current : held;
   const hasClosed = [held, current].some((copy) => copy && copy.status !== 'open');
@@ -141,22 +147,43 @@ function restore(
     submittedBy,
     revealedTo: hasClosed ? [...new Set([...held.revealedTo, ...(current?.revealedTo ?? [])])] : [],
   };
-  // A pull brings only rows that changed, and these have just come into somebody's view.
-  const widened = row.revealedTo.length > (current?.revealedTo.length ?? 0);
-  const scores = widened ? rows.where('staffScores', 'windowId', row.id) : [];
-  return apply(
-    { table: 'windows', row },
-    ...scores.map((score) => tableRow('staffScores', score)),
-    ...requestsAfterRestore(rows, row, current),
-  );
+  return apply({ table: 'windows', row }, ...requestsAfterRestore(rows, row, current));
+}
+
+const changeNames = {
+  close: 'Close the evaluation',
+  cancel: 'Cancel the evaluation',
+  extend: 'Extend the evaluation',
+  takeOver: 'Take over as lead',
+};
+
+function describe(
+  write: z.input<typeof newWindowSchema> | z.input<typeof windowChangeSchema>,
+  rows: RowReader,
+): WorkInWords {
+  return 'change' in write
+    ? words([changeNames[write.change], evaluatedName(rows, write.id)])
+    : words(['New evaluation', playerName(rows, write.playerId), write.roundName]);
 }
 
 export const windows = {
   row: windowSchema,
-  parent: { table: 'players', key: 'playerId' },
+  version: 1,
+  references: {
+    playerId: { table: 'players', onErase: 'cascade' },
+    requestId: { table: 'requests', onErase: 'keep' },
+  },
+  scope: { through: ['playerId'] },
+  merge: [],
+  wording: { noun: 'Evaluation', describe },
   history: { dateOf: (window) => window.updatedAt, isUnfinished: isUnderWay },
-  needs: (window) => [{ table: 'standards', id: standardId(window.standardVersion) }],
   insert: rule(newWindowSchema, open),
   update: rule(windowChangeSchema, steer),
-  restore: rule(windowSchema, restore),
+  restore,
 } satisfies Table<EvaluationWindow>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    windows: EvaluationWindow;
+  }
+}

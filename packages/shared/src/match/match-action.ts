@@ -1,13 +1,16 @@
 import { z } from 'zod';
+import { playerName } from '../people/squad';
 import { id, instant } from '../protocol/fields';
 import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
 import type { RowReader } from '../protocol/rows';
 import { rule, type Authorship, type RuleContext, type Table } from '../protocol/table';
-import { clockKinds, MAX_CLOCK_SECONDS } from './clock';
-import { formatOf } from './match';
+import { words, type WorkInWords } from '../protocol/wording';
+import { clockKinds, clockText, MAX_CLOCK_SECONDS } from './clock';
+import { formatOf, versus } from './match';
 import { cardTypes, isCard, isScore, scoreTypes, sides } from './scoring';
 import { subFault, subFaults } from './substitution';
 import { MAX_SHEET_PLAYERS } from './team-sheet';
+import { actionNames, clockNames } from './wording';
 
 /** Some twenty times a real match, and small enough for one value in a phone's storage. */
 export const MAX_ACTIONS_IN_MATCH = 2_000;
@@ -109,17 +112,42 @@ function actionOf(tap: NewTap, { stamp, userId }: Authorship): MatchAction {
   return Object.assign(tap, { createdAt: stamp, coachId: userId });
 }
 
+function describe(tap: Tap, rows: RowReader): WorkInWords {
+  const name = tap.clockKind ? clockNames[tap.clockKind] : actionNames[tap.type];
+  const [off, on] = [playerName(rows, tap.playerOffId), playerName(rows, tap.playerOnId)];
+  return words(
+    [
+      tap.side === 'them' ? `${name} against` : name,
+      clockText(tap.atSec),
+      versus(rows, tap.matchId),
+    ],
+    [off && `Off: ${off}`, on && `On: ${on}`],
+  );
+}
+
 export const matchActions = {
   row: matchActionSchema,
-  parent: { table: 'matches', key: 'matchId' },
+  version: 1,
+  // An erased player's actions stay, so that no score changes.
+  references: {
+    matchId: { table: 'matches', onErase: 'cascade' },
+    playerOffId: { table: 'players', onErase: 'keep' },
+    playerOnId: { table: 'players', onErase: 'keep' },
+    coachId: { table: 'users', onErase: 'keep' },
+  },
+  scope: { through: ['matchId'] },
+  merge: [],
+  wording: { noun: 'Match action', describe },
   history: { shardOf: (action) => action.matchId, dateOf: (action) => action.createdAt },
   rowFromInsert: (payload, author) => actionOf(newTapSchema.parse(payload), author),
   insert: rule(
     newTapSchema,
     (tap, context) => checkSub(tap) ?? append(actionOf(tap, context), context),
   ),
-  restore: rule(matchActionSchema, (row, context, current: MatchAction | undefined) => {
-    if (row.coachId !== context.userId) return refuse('forbidden', 'This is not your action.');
-    return current ? apply() : append(row, context);
-  }),
 } satisfies Table<MatchAction>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    matchActions: MatchAction;
+  }
+}

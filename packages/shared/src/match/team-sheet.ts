@@ -46,3 +46,15 @@ export function withPlayer(
   while (taken.has(shirt)) shirt += 1;
   return [...others, { playerId, shirt, starts }];
 }
+
+/** Two offline coaches can give out one shirt. Whoever got it second takes the next that is free. */
+export function withDistinctShirts(sheet: SheetPlace[]): SheetPlace[] {
+  const taken = new Set(sheet.map(({ shirt }) => shirt));
+  return sheet.map((place, index) => {
+    if (sheet.findIndex(({ shirt }) => shirt === place.shirt) === index) return place;
+    let { shirt } = place;
+    while (taken.has(shirt)) shirt = (shirt % 99) + 1;
+    taken.add(shirt);
+    return { ...place, shirt };
+  });
+}

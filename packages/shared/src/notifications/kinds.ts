@@ -30,6 +30,8 @@ const kinds = {
   take: { ...aWindow, topic: 'players' },
   matchStarting: { topic: 'schedule', reminds: true, pathTo: (id) => `/match/${id}` },
   sessionStarting: { ...aSession, reminds: true },
+  editReplaced: { topic: 'schedule', pathTo: () => '/settings' },
+  // These two are no longer sent, and old ones still open.
   eventReplaced: { topic: 'schedule', pathTo: (id) => `/event/${id}` },
   sessionReplaced: aSession,
   /** The one kind that goes to players. */

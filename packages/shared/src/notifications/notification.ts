@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { id, instant } from '../protocol/fields';
-import { apply, refuse } from '../protocol/outcome';
+import { apply } from '../protocol/outcome';
 import { rule, type Table } from '../protocol/table';
+import { words } from '../protocol/wording';
 
 export const notificationSchema = z.object({
   id,
@@ -20,12 +21,19 @@ export type Notification = z.infer<typeof notificationSchema>;
 
 export const notifications = {
   row: notificationSchema,
+  version: 1,
+  references: { aboutPlayerId: { table: 'players', onErase: 'cascade' } },
+  scope: { coach: 'recipientId', through: ['aboutPlayerId'] },
+  merge: [],
+  wording: { noun: 'Notification', describe: () => words(['Notification read']) },
   history: { dateOf: (notification) => notification.createdAt },
-  update: rule(
-    z.object({ id, read: z.literal(true) }),
-    ({ read }, { userId }, notification: Notification) =>
-      notification.recipientId === userId
-        ? apply({ table: 'notifications', row: { ...notification, read } })
-        : refuse('forbidden', 'This is not your notification.'),
+  update: rule(z.object({ id, read: z.literal(true) }), ({ read }, _, notification: Notification) =>
+    apply({ table: 'notifications', row: { ...notification, read } }),
   ),
 } satisfies Table<Notification>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    notifications: Notification;
+  }
+}

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import type { EvaluationWindow } from '../evaluation/window';
+import { playerName } from '../people/squad';
 import { id, instant, text } from '../protocol/fields';
 import { apply, refuse, supersede, type Outcome } from '../protocol/outcome';
 import { tableRow, type RowReader, type TableRow } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
+import { words } from '../protocol/wording';
 
 /** Made by a player. Opening a window that names it makes it scheduled, until that is cancelled. */
 export const evaluationRequestSchema = z.object({
@@ -63,6 +65,23 @@ function answer(
 
 export const requests = {
   row: evaluationRequestSchema,
-  parent: { table: 'players', key: 'playerId' },
+  version: 1,
+  references: { playerId: { table: 'players', onErase: 'cascade' } },
+  scope: { through: ['playerId'] },
+  merge: [],
+  wording: {
+    noun: 'Request for an evaluation',
+    describe: ({ id, status }: z.input<typeof answerSchema>, rows) =>
+      words([
+        status === 'declined' ? 'Decline a request' : 'Accept a request',
+        playerName(rows, rows.get('requests', id)?.playerId),
+      ]),
+  },
   update: rule(answerSchema, answer),
 } satisfies Table<EvaluationRequest>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    requests: EvaluationRequest;
+  }
+}

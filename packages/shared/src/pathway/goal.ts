@@ -1,7 +1,10 @@
 import { z } from 'zod';
+import { playerName } from '../people/squad';
 import { day, id, instant, requiredText } from '../protocol/fields';
+import { byField } from '../protocol/merge';
 import { apply } from '../protocol/outcome';
 import { rule, type Table } from '../protocol/table';
+import { words } from '../protocol/wording';
 
 export const goalDetailsSchema = z.object({
   text: requiredText(300, 'Say what the goal is.'),
@@ -24,7 +27,18 @@ const goalChangeSchema = goalDetailsSchema
 
 export const goals = {
   row: goalSchema,
-  parent: { table: 'players', key: 'playerId' },
+  version: 1,
+  references: { playerId: { table: 'players', onErase: 'cascade' } },
+  scope: { through: ['playerId'] },
+  merge: [byField('text', 'dueDate', 'status')],
+  wording: {
+    noun: 'Goal',
+    describe: (goal: Partial<Goal> & { id: string }, rows) =>
+      words(
+        ['Goal', playerName(rows, goal.playerId ?? rows.get('goals', goal.id)?.playerId)],
+        [goal.text, goal.dueDate && `Due ${goal.dueDate}`, goal.status && `Marked ${goal.status}`],
+      ),
+  },
   insert: rule(goalDetailsSchema.extend({ id, playerId: id }), (goal, { stamp }) =>
     apply({
       table: 'goals',
@@ -35,3 +49,9 @@ export const goals = {
     apply({ table: 'goals', row: { ...goal, ...change } }),
   ),
 } satisfies Table<Goal>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    goals: Goal;
+  }
+}

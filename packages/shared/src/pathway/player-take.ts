@@ -16,5 +16,18 @@ export type PlayerTake = z.infer<typeof playerTakeSchema>;
 
 export const takes = {
   row: playerTakeSchema,
-  parent: { table: 'players', key: 'playerId' },
+  version: 1,
+  references: {
+    playerId: { table: 'players', onErase: 'cascade' },
+    evaluationId: { table: 'seals', onErase: 'cascade' },
+  },
+  scope: { through: ['playerId'] },
+  merge: [],
+  wording: { noun: 'Player’s take' },
 } satisfies Table<PlayerTake>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    takes: PlayerTake;
+  }
+}

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { day, email, id, instant, requiredText, text } from '../protocol/fields';
+import { byField, byItem } from '../protocol/merge';
 import { apply, refuse, supersede, type Outcome } from '../protocol/outcome';
 import type { RowReader } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
+import { words } from '../protocol/wording';
 import { ADULT_AGE, ageOn, dayIn } from './age';
 import { programOf } from './program';
+import { playerName } from './squad';
 
 export const playerDetailsSchema = z.object({
   name: requiredText(80, "Enter the player's name."),
@@ -14,9 +17,12 @@ export const playerDetailsSchema = z.object({
 });
 export type PlayerDetails = z.infer<typeof playerDetailsSchema>;
 
+export const otherTeamIds = z.array(id).max(20, 'Choose at most 20 teams.');
+
 const playerSchema = playerDetailsSchema.extend({
   id,
   teamId: id,
+  alsoPlaysFor: otherTeamIds.default([]),
   archived: z.boolean(),
   pathwayShared: z.boolean(),
   /** A request to share that was made before this is stale. */
@@ -29,12 +35,13 @@ const newPlayerSchema = playerDetailsSchema.extend({ id, teamId: id });
 const playerChangeSchema = playerDetailsSchema.partial().extend({
   id,
   archived: z.boolean().optional(),
+  alsoPlaysFor: otherTeamIds.optional(),
   /** The address that the coach confirmed as the player's own, or null to stop sharing. */
   shareWith: email.nullable().optional(),
 });
 
 export function newPlayer(details: z.infer<typeof newPlayerSchema>): Player {
-  return { ...details, archived: false, pathwayShared: false, unsharedAt: 0 };
+  return { ...details, alsoPlaysFor: [], archived: false, pathwayShared: false, unsharedAt: 0 };
 }
 
 /** Whoever could sign in before a change of e-mail or date of birth must not after it. */
@@ -81,17 +88,71 @@ function share(player: Player, address: string, context: RuleContext): Outcome {
   return save({ ...player, pathwayShared: true }, context);
 }
 
+function change(
+  { shareWith, ...details }: z.infer<typeof playerChangeSchema>,
+  context: RuleContext,
+  current: Player,
+): Outcome {
+  const homeStaff = context.rows.get('teams', current.teamId)?.coachIds;
+  if (details.alsoPlaysFor && !homeStaff?.includes(context.userId)) {
+    return refuse('forbidden', "Only a coach of the player's home team can change their teams.");
+  }
+  const player = withDetails(current, details, context.stamp);
+  if (shareWith) return share(player, shareWith, context);
+  const endsSharing = shareWith === null || details.archived;
+  return save(endsSharing ? unshared(player, context.stamp) : player, context);
+}
+
 export const players = {
   row: playerSchema,
-  parent: { table: 'teams', key: 'teamId' },
+  version: 2,
+  references: {
+    teamId: { table: 'teams', onErase: 'cascade' },
+    alsoPlaysFor: { table: 'teams', onErase: 'keep' },
+  },
+  scope: {
+    through: ['teamId', 'alsoPlaysFor'],
+    // What an offline coach recorded of a player must stand although the player has left.
+    nameableBy: ({ id }, rows) =>
+      rows
+        .where('formerPlayers', 'playerId', id)
+        .flatMap(({ teamId }) => rows.get('teams', teamId)?.coachIds ?? []),
+  },
+  merge: [
+    byField('name', 'dob', 'email', 'position', 'archived', 'teamId'),
+    byItem('alsoPlaysFor'),
+  ],
+  lasting: ['teamId', 'alsoPlaysFor'],
+  wording: {
+    noun: 'Player',
+    describe: (player: z.input<typeof playerChangeSchema>, rows, op) =>
+      words(
+        [
+          op === 'insert' ? 'New player' : 'Player details',
+          player.name ?? playerName(rows, player.id),
+        ],
+        [
+          player.dob,
+          player.email,
+          player.position,
+          player.archived !== undefined && (player.archived ? 'Archived' : 'In the squad'),
+          player.alsoPlaysFor &&
+            `Also plays for: ${player.alsoPlaysFor.map((id) => rows.get('teams', id)?.name).join(', ') || 'no other team'}`,
+        ],
+      ),
+  },
   insert: rule(newPlayerSchema, (details, context) => save(newPlayer(details), context)),
-  update: rule(playerChangeSchema, ({ shareWith, ...details }, context, current: Player) => {
-    const player = withDetails(current, details, context.stamp);
-    if (shareWith) return share(player, shareWith, context);
-    const endsSharing = shareWith === null || details.archived;
-    return save(endsSharing ? unshared(player, context.stamp) : player, context);
-  }),
-  restore: rule(playerSchema, (player, context, current: Player | undefined) =>
-    current ? apply() : save(unshared(player, context.stamp), context),
-  ),
+  update: rule(playerChangeSchema, change),
+  restore(merged, { current }, { stamp }) {
+    if (!current) return apply({ table: 'players', row: unshared(merged, stamp) });
+    const { pathwayShared, unsharedAt } = current;
+    const player = withDetails(current, { ...merged, pathwayShared, unsharedAt }, stamp);
+    return apply({ table: 'players', row: player });
+  },
 } satisfies Table<Player>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    players: Player;
+  }
+}

@@ -12,8 +12,21 @@ export const programSchema = z.object({
 });
 export type Program = z.infer<typeof programSchema>;
 
-export const programs = { row: programSchema } satisfies Table<Program>;
+export const programs = {
+  row: programSchema,
+  version: 1,
+  references: {},
+  scope: { program: true },
+  merge: [],
+  wording: { noun: 'Program' },
+} satisfies Table<Program>;
 
 export function programOf(rows: RowReader): Program | undefined {
   return rows.all('programs')[0];
+}
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    programs: Program;
+  }
 }

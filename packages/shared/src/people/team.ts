@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { id, requiredText } from '../protocol/fields';
+import { byField } from '../protocol/merge';
 import { apply } from '../protocol/outcome';
+import { revisionOf } from '../protocol/revision';
+import type { Row } from '../protocol/rows';
 import { rule, type Table } from '../protocol/table';
+import { words } from '../protocol/wording';
 
 function between(min: number, max: number): z.ZodInt {
   const message = `Enter a whole number from ${min} to ${max}.`;
@@ -31,7 +35,31 @@ export type Team = z.infer<typeof teamSchema>;
 
 export const teams = {
   row: teamSchema,
+  version: 2,
+  references: { coachIds: { table: 'users', onErase: 'keep' } },
+  scope: { coach: 'coachIds', program: true },
+  merge: [byField('name', 'format')],
+  wording: {
+    noun: 'Team',
+    describe: ({ id, format }: Pick<Team, 'id' | 'format'>, rows) =>
+      words(
+        ['Match format', rows.get('teams', id)?.name],
+        [format && `${format.playersASide} a side`],
+      ),
+  },
+  // An admin must give access again.
+  restore: (team: Row<'teams'>, { held, current }) => {
+    // Unless it has been renamed, the server's team may be a stand-in.
+    const name = revisionOf(team, 'name') ? team.name : held.name;
+    return apply({ table: 'teams', row: { ...team, name, coachIds: current?.coachIds ?? [] } });
+  },
   update: rule(z.object({ id, format: matchFormatSchema }), ({ format }, _, team: Team) =>
     apply({ table: 'teams', row: { ...team, format } }),
   ),
 } satisfies Table<Team>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    teams: Team;
+  }
+}

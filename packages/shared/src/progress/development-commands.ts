@@ -12,7 +12,7 @@ export function addGoal(playerId: string, details: GoalDetails): Command {
 export function editGoal(opened: Goal, edited: GoalDetails): Command {
   const changes = changedFields(opened, edited);
   if (!changes) return () => [];
-  return writing({ table: 'goals', op: 'update', payload: { ...changes, id: opened.id } });
+  return writing({ table: 'goals', op: 'update', payload: { ...changes, id: opened.id }, opened });
 }
 
 export function setGoalStatus(id: string, status: Exclude<Goal['status'], 'proposed'>): Command {
@@ -28,7 +28,12 @@ export function addTestResult(playerId: string, details: TestDetails): Command {
 export function editTestResult(opened: TestResult, edited: TestDetails): Command {
   const changes = changedFields(opened, edited);
   if (!changes) return () => [];
-  return writing({ table: 'testResults', op: 'update', payload: { ...changes, id: opened.id } });
+  return writing({
+    table: 'testResults',
+    op: 'update',
+    payload: { ...changes, id: opened.id },
+    opened,
+  });
 }
 
 export function declineRequest(id: string): Command {

@@ -2,6 +2,7 @@ import { meanBand } from '../evaluation/band-means';
 import type { Seal } from '../evaluation/seal';
 import type { Player } from '../people/player';
 import { byName } from '../people/player-search';
+import { squadOf } from '../people/squad';
 import type { RowReader } from '../protocol/rows';
 import type { Pillar } from '../standard/pillar';
 import { currentStandard } from '../standard/standard';
@@ -23,8 +24,7 @@ export function squadGrid(rows: RowReader, teamId: string, sortBy: string): Grid
     if (!latest || sortBy === BY_NAME) return 0;
     return sortBy === BY_AVERAGE ? pillarAverage(latest) : (latest.finalBands[sortBy] ?? 0);
   };
-  return rows
-    .where('players', 'teamId', teamId)
+  return squadOf(rows, teamId)
     .filter(({ archived }) => !archived)
     .map((player) => {
       const [latest, earlier] = sealsOf(rows, player.id);

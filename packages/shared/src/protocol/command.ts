@@ -1,11 +1,18 @@
 import type { z } from 'zod';
-import type { RowReader, TableName } from './rows';
+import { seenBy } from './decide';
+import type { Row, RowReader, TableName } from './rows';
 import type { Entry } from './sync';
 import type { tables } from './tables';
 
 type WriteTo<Name extends TableName, Op extends 'insert' | 'update'> =
   (typeof tables)[Name] extends Record<Op, { payload: infer Schema }>
-    ? { table: Name; op: Op; payload: z.input<Schema> }
+    ? {
+        table: Name;
+        op: Op;
+        payload: z.input<Schema>;
+        /** The row as a form showed it, or null for none. Left out, it is the row as it stands. */
+        opened?: Row<Name> | null;
+      }
     : never;
 
 export type Write = {
@@ -41,6 +48,12 @@ export function inOneTap(commands: readonly Command[]): Command {
 }
 
 /** The payload passes through JSON, so a rule sees at the tap just what it will see on the server. */
-export function entryFor({ table, op, payload }: Write, id: string, stamp: number): Entry {
-  return { id, table, op, stamp, payload: JSON.parse(JSON.stringify(payload)) };
+export function entryFor(
+  { table, op, payload, opened }: Write,
+  id: string,
+  { rows, userId, stamp }: Pick<TapContext, 'rows' | 'userId' | 'stamp'>,
+): Entry {
+  const entry = { id, table, op, stamp, payload: JSON.parse(JSON.stringify(payload)) };
+  const seen = seenBy(entry, rows, userId, opened);
+  return seen ? { ...entry, seen } : entry;
 }

@@ -4,6 +4,9 @@ export const syncLimits = {
   bodyBytes: 16 * 1024 * 1024,
   entries: 12_000,
   entriesInGroup: 200,
+  partsInEntry: 400,
   rowsInPage: 12_000,
   requestsPerMinute: 1_200,
+  /** A device learns the server's time over the network, so its stamps may be a little ahead. */
+  clockToleranceMs: 2_000,
 };

@@ -1,3 +1,4 @@
+import type { Loss } from './revise';
 import type { RowRef, TableName, TableRow } from './rows';
 
 export type RefusalCode =
@@ -13,7 +14,7 @@ export type RefusalCode =
 
 /** What a rule makes of one write. */
 export type Outcome =
-  | { status: 'applied'; changes: TableRow[] }
+  | { status: 'applied'; changes: TableRow[]; losses?: Loss[] }
   | { status: 'superseded'; message: string }
   | { status: 'refused'; code: RefusalCode; message: string }
   | { status: 'later'; missing: RowRef };

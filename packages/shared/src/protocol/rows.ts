@@ -1,43 +1,19 @@
-import type { Seal } from '../evaluation/seal';
-import type { StaffScore } from '../evaluation/staff-score';
-import type { EvaluationWindow } from '../evaluation/window';
-import type { Match } from '../match/match';
-import type { MatchAction } from '../match/match-action';
-import type { Notification } from '../notifications/notification';
-import type { EvaluationRequest } from '../pathway/evaluation-request';
-import type { Goal } from '../pathway/goal';
-import type { PlayerTake } from '../pathway/player-take';
-import type { TestResult } from '../pathway/test-result';
-import type { Player } from '../people/player';
-import type { Program } from '../people/program';
-import type { Team } from '../people/team';
-import type { User } from '../people/user';
-import type { CalendarEvent } from '../schedule/event';
-import type { Session } from '../schedule/session';
-import type { Standard } from '../standard/standard';
+import type { Revision } from './revision';
 
-interface RowTypes {
-  programs: Program;
-  users: User;
-  teams: Team;
-  standards: Standard;
-  players: Player;
-  events: CalendarEvent;
-  matches: Match;
-  requests: EvaluationRequest;
-  windows: EvaluationWindow;
-  goals: Goal;
-  testResults: TestResult;
-  notifications: Notification;
-  sessions: Session;
-  seals: Seal;
-  takes: PlayerTake;
-  staffScores: StaffScore;
-  matchActions: MatchAction;
-}
+/** Each table's file adds its own row type here. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface RowTypes {}
 
 export type TableName = keyof RowTypes;
-export type Row<Name extends TableName = TableName> = RowTypes[Name];
+
+/** What the sync keeps with a row, beside its table's own fields. */
+type Bookkeeping = {
+  revisions?: Revision[];
+  /** On a device's copy, the server's proof that it held this very row. */
+  signature?: string;
+};
+
+export type Row<Name extends TableName = TableName> = RowTypes[Name] & Bookkeeping;
 
 export type Field<Name extends TableName> = keyof Row<Name> & string;
 

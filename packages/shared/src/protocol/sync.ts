@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { id, instant } from './fields';
 import { syncLimits } from './limits';
 import { unpackList } from './packed-list';
+import { ancestry, partName } from './revision';
 import type { Row, TableName } from './rows';
-import { tableNames, tableOf } from './tables';
+import { tableNames } from './tables';
 
 /** An app and a server sync only if they speak the same version. */
-export const PROTOCOL_VERSION = 2;
+export const PROTOCOL_VERSION = 3;
 
 /** The part of an outbox entry that never changes. Its rule checks the rest of the payload. */
 export const entrySchema = z.object({
@@ -15,6 +16,11 @@ export const entrySchema = z.object({
   op: z.enum(['insert', 'update', 'restore']),
   stamp: z.int().min(0),
   payload: z.looseObject({ id }),
+  /** The parts of the row that the author changed, each with the edits to it that they had seen. */
+  seen: z
+    .array(z.object({ part: partName, ids: ancestry }))
+    .max(syncLimits.partsInEntry)
+    .optional(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 
@@ -41,10 +47,12 @@ export const syncRequestSchema = z.object({
   /** The device's clock as it sends, read the way it stamps its taps. */
   stamp: z.int().min(0),
   epoch: id.nullable(),
+  /** From the last reply. A server that does not know it has lost rows. */
+  head: z.string().max(80).nullish(),
   cursor: cursorSchema.nullable(),
   pageSize: z.int().min(1).max(syncLimits.rowsInPage),
-  /** Windows for which the device holds scores that this request does not carry. */
-  unsentWindowIds: z.array(id).max(syncLimits.entries),
+  /** The lanes in which the device holds writes to a redacted table that it is not sending now. */
+  unsent: z.array(id).max(syncLimits.entries),
   /** Checked one by one, so that a malformed entry refuses its own group and no other. */
   groups: z.array(z.array(z.looseObject({ id })).min(1).max(syncLimits.entriesInGroup)),
 });
@@ -55,6 +63,8 @@ export const verdictSchema = z.object({
   status: z.enum(['applied', 'duplicate', 'superseded', 'refused', 'later']),
   code: z.string().optional(),
   message: z.string().optional(),
+  /** Set where the entry's row is not sent back, since the device can work it out. */
+  signature: z.string().optional(),
 });
 export type Verdict = z.infer<typeof verdictSchema>;
 
@@ -62,22 +72,25 @@ export type RowsByTable = { [Name in TableName]?: Row<Name>[] };
 
 const listOf = <Item extends z.ZodType>(item: Item) => z.preprocess(unpackList, z.array(item));
 
-const rowsByTableSchema = z.object(
-  Object.fromEntries(tableNames.map((name) => [name, listOf(tableOf(name).row).optional()])),
-) as z.ZodType<RowsByTable>;
-
 export const syncReplySchema = z.object({
-  /** Changes when the server is restored from a backup. Nothing else in that reply then counts. */
+  /** Changes when the server is restored from a backup. */
   epoch: id,
+  /** The server's latest commit. No row in this reply is later. */
+  head: z.string().nullable(),
+  /** The server has lost rows that this device may hold. Nothing else in the reply then counts. */
+  rolledBack: z.boolean(),
   time: instant,
   /** No row carries a later stamp. */
   latestStamp: instant,
   verdicts: listOf(verdictSchema),
-  rows: rowsByTableSchema,
+  /** Rows that were erased or are no longer the user's. All that hangs from them goes too. */
+  removed: z.array(z.object({ table: z.string(), id })),
+  /** By table. The device checks them one by one, so that an unreadable row harms only itself. */
+  rows: z.record(z.string(), listOf(z.custom<object>((row) => row instanceof Object))),
   cursor: cursorSchema,
   /** This page starts everything the user may see. Rows that do not come again are dropped. */
   fresh: z.boolean(),
   /** About this many rows are still to be pulled. Zero once the device has caught up. */
   remaining: counter,
 });
-export type SyncReply = z.infer<typeof syncReplySchema>;
+export type SyncReply = Omit<z.infer<typeof syncReplySchema>, 'rows'> & { rows: RowsByTable };

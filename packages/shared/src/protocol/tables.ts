@@ -1,3 +1,6 @@
+import { z } from 'zod';
+import { entryOf } from '../collections/group-by';
+import { conflicts } from '../conflicts/conflict';
 import { seals } from '../evaluation/seal';
 import { staffScores } from '../evaluation/staff-score';
 import { windows } from '../evaluation/window';
@@ -8,6 +11,7 @@ import { requests } from '../pathway/evaluation-request';
 import { goals } from '../pathway/goal';
 import { takes } from '../pathway/player-take';
 import { testResults } from '../pathway/test-result';
+import { formerPlayers } from '../people/former-player';
 import { players } from '../people/player';
 import { programs } from '../people/program';
 import { teams } from '../people/team';
@@ -15,7 +19,8 @@ import { users } from '../people/user';
 import { events } from '../schedule/event';
 import { sessions } from '../schedule/session';
 import { standards } from '../standard/standard';
-import type { Row, RowRef, TableName } from './rows';
+import { MOST_PARTS, revisionSchema } from './revision';
+import type { Row, RowTypes, TableName } from './rows';
 import type { Table } from './table';
 
 /** Every synced table. A row comes after the rows it refers to, and Home's tables come first. */
@@ -25,6 +30,7 @@ export const tables = {
   teams,
   standards,
   players,
+  formerPlayers,
   events,
   matches,
   requests,
@@ -37,7 +43,8 @@ export const tables = {
   takes,
   staffScores,
   matchActions,
-} satisfies { [Name in TableName]: Table<Row<Name>> };
+  conflicts,
+} satisfies { [Name in TableName]: Table<RowTypes[Name]> };
 
 export const tableNames = Object.keys(tables) as TableName[];
 
@@ -45,12 +52,23 @@ export const tablesOfHome = tableNames.slice(0, tableNames.indexOf('sessions'));
 
 /** A table's definition, for code that handles every table alike. */
 export function tableOf(name: TableName): Table<Row> {
-  return tables[name] as Table<Row>;
+  return tables[name] as unknown as Table<Row>;
 }
 
-/** The parent that a row, or the payload of a write, names. */
-export function parentOf(name: TableName, fields: object): RowRef | undefined {
-  const { parent } = tableOf(name);
-  const id: unknown = parent && Reflect.get(fields, parent.key);
-  return parent && typeof id === 'string' ? { table: parent.table, id } : undefined;
+export const tableVersions = Object.fromEntries(
+  tableNames.map((name) => [name, tableOf(name).version]),
+);
+
+const revisions = z.array(revisionSchema).max(MOST_PARTS).optional();
+const schemas = new Map<TableName, z.ZodObject>();
+
+/** A row as the server stores it. */
+export function schemaOf(name: TableName): z.ZodObject {
+  return entryOf(schemas, name, () => tableOf(name).row.safeExtend({ revisions }));
+}
+
+/** A row of this or an earlier version in its present shape, or undefined if it is unreadable. */
+export function readRow(name: TableName, stored: object): Row | undefined {
+  const { upgrade = (row) => row } = tableOf(name);
+  return schemaOf(name).safeParse(upgrade(stored as Row)).data as Row | undefined;
 }

@@ -1,6 +1,8 @@
 import { newMatchWrite } from '../match/setup-commands';
+import { changedFields } from '../protocol/changed-fields';
 import { Refusal, type Command, type Write } from '../protocol/command';
-import type { CalendarEvent, EventDetails } from './event';
+import { pick } from '../protocol/merge';
+import { wholeEventFields, type CalendarEvent, type EventDetails } from './event';
 import { dayOf, daysBetween, slotAfter } from './local-time';
 
 export interface NewEvent extends Pick<
@@ -42,23 +44,38 @@ export function createEvent({ opponent = '', repeatUntil, ...first }: NewEvent):
   };
 }
 
-/** `seen` is the event as the coach had it in view. An edit that changes nothing writes nothing. */
+type EventChanges = Partial<Omit<EventDetails, 'cancelled'>> & { opponent?: string };
+
+/**
+ * `seen` is the event as the coach had it in view. What they changed is laid over the event as it
+ * stands on this device, and the result travels whole, with the opponent.
+ */
 export function editEvent(
-  seen: CalendarEvent,
-  { opponent, ...changes }: Partial<EventDetails> & { opponent?: string },
+  seen: CalendarEvent & { opponent?: string },
+  edited: EventChanges,
 ): Command {
   return ({ rows }) => {
-    const { id, title, start, end, location, cancelled, updatedAt: basedOn } = seen;
-    const writes: Write[] = [];
-    if (Object.entries(changes).some(([key, value]) => seen[key as keyof EventDetails] !== value)) {
-      const payload = { id, title, start, end, location, cancelled, ...changes, basedOn };
-      writes.push({ table: 'events', op: 'update', payload });
+    const { id } = seen;
+    const [current = seen, match] = [rows.get('events', id), rows.get('matches', id)];
+    const changes = changedFields({ opponent: match?.opponent, ...seen } as EventChanges, edited);
+    if (!changes) return [];
+    // A start of one coach's with an end of another's would be a slot that nobody chose.
+    const slot = (changes.start ?? changes.end) && pick({ ...seen, ...changes }, ['start', 'end']);
+    const details = { ...pick({ ...current, ...changes }, wholeEventFields), ...(slot || {}) };
+    const replacesUnseen = wholeEventFields.some(
+      (field) => current[field] !== seen[field] && current[field] !== details[field],
+    );
+    const opened = replacesUnseen ? seen : current;
+    const writes: Write[] = [
+      { table: 'events', op: 'update', payload: { ...details, id }, opened },
+    ];
+    if (match) {
+      const opponent = changes.opponent ?? match.opponent;
+      const hadSeenIt = !changes.opponent || (seen.opponent ?? match.opponent) === match.opponent;
+      const payload = { id, opponent };
+      writes.push({ table: 'matches', op: 'update', payload, opened: hadSeenIt ? match : null });
     }
-    if (opponent !== undefined && opponent !== rows.get('matches', id)?.opponent) {
-      writes.push({ table: 'matches', op: 'update', payload: { id, opponent } });
-    }
-    // Separate groups, so that the opponent stands even where a colleague's later move wins.
-    return writes.map((write) => [write]);
+    return [writes];
   };
 }
 
@@ -74,10 +91,17 @@ export function moveEventToStart(seen: CalendarEvent, start: number): Command {
   return editEvent(seen, { start, end: start + seen.end - seen.start });
 }
 
+function setCancelled({ id }: CalendarEvent, cancelled: boolean): Command {
+  return ({ rows }) =>
+    rows.get('events', id)?.cancelled === cancelled
+      ? []
+      : [[{ table: 'events', op: 'update', payload: { id, cancelled } }]];
+}
+
 export function cancelEvent(seen: CalendarEvent): Command {
-  return editEvent(seen, { cancelled: true });
+  return setCancelled(seen, true);
 }
 
 export function reinstateEvent(seen: CalendarEvent): Command {
-  return editEvent(seen, { cancelled: false });
+  return setCancelled(seen, false);
 }

@@ -1,8 +1,11 @@
+import { format } from 'date-fns/format';
 import { z } from 'zod';
 import { id, instant, requiredText, text } from '../protocol/fields';
-import { apply, refuse, supersede, type Outcome } from '../protocol/outcome';
+import { byField, whole } from '../protocol/merge';
+import { apply, refuse, type Outcome } from '../protocol/outcome';
 import { rule, type Table } from '../protocol/table';
-import { basedOnField, editedBy, editedFields, isLater } from './latest-wins';
+import { words } from '../protocol/wording';
+import { editedFields, lastEdit, withFirstRevision } from './last-edit';
 
 export const eventDetailsSchema = z.object({
   title: requiredText(80, 'Enter a title.'),
@@ -32,21 +35,38 @@ function save(row: CalendarEvent): Outcome {
     : refuse('invalid', END_BEFORE_START);
 }
 
+/** Cancelling and reinstating are changes of their own, so a stale edit undoes neither. */
+export const wholeEventFields = ['title', 'start', 'end', 'location'] as const;
+
+const eventChangeSchema = eventDetailsSchema.partial().extend({ id });
+
 export const events = {
   row: eventSchema,
+  version: 2,
+  upgrade: withFirstRevision,
+  references: { teamId: { table: 'teams', onErase: 'cascade' } },
+  scope: { through: ['teamId'] },
+  merge: [whole(...wholeEventFields), byField('cancelled')],
+  wording: {
+    noun: 'Event',
+    describe(event: z.input<typeof eventChangeSchema>, rows, op) {
+      const { id, title = rows.get('events', id)?.title, start, location, cancelled } = event;
+      const change = cancelled ? 'Cancel event' : start ? 'Event' : 'Reinstate event';
+      return words(
+        [op === 'insert' ? 'New event' : change, title],
+        [!!start && format(start, 'EEE d MMM yyyy, HH:mm'), location],
+      );
+    },
+  },
   history: { dateOf: (event) => event.end },
-  parent: { table: 'teams', key: 'teamId' },
-  insert: rule(newEventSchema, (event, context) => save({ ...event, ...editedBy(context) })),
-  update: rule(
-    eventDetailsSchema.extend({ id, ...basedOnField }),
-    ({ basedOn, ...details }, context, current: CalendarEvent) =>
-      isLater(editedBy(context), current)
-        ? save({ ...current, ...details, ...editedBy(context) })
-        : supersede('A later change to this event replaced yours.'),
+  insert: rule(newEventSchema, (event, context) => save({ ...event, ...lastEdit(context) })),
+  update: rule(eventChangeSchema, (change, context, current: CalendarEvent) =>
+    save({ ...current, ...change, ...lastEdit(context, current) }),
   ),
-  restore: rule(eventSchema, (event, { now }, current: CalendarEvent | undefined) => {
-    if (!current) return save(event);
-    const isNewer = event.updatedAt > current.updatedAt && event.updatedAt <= now;
-    return isNewer ? save({ ...event, teamId: current.teamId, type: current.type }) : apply();
-  }),
 } satisfies Table<CalendarEvent>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    events: CalendarEvent;
+  }
+}

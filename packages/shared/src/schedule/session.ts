@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { id, requiredText, text } from '../protocol/fields';
-import { apply, supersede } from '../protocol/outcome';
+import { whole } from '../protocol/merge';
+import { apply } from '../protocol/outcome';
 import { rule, type Table } from '../protocol/table';
-import { basedOnField, editedBy, editedFields, isLater } from './latest-wins';
+import { words } from '../protocol/wording';
+import { editedFields, lastEdit, withFirstRevision } from './last-edit';
 
 export const MOST_BLOCKS = 12;
 export const MOST_DRILLS = 12;
@@ -41,17 +43,39 @@ export type Plan = Pick<Session, 'title' | 'blocks'>;
 
 export const sessions = {
   row: sessionSchema,
-  parent: { table: 'events', key: 'eventId' },
+  version: 2,
+  upgrade: withFirstRevision,
+  references: { eventId: { table: 'events', onErase: 'cascade' } },
+  scope: { through: ['eventId'] },
+  merge: [whole('title', 'blocks')],
+  wording: {
+    noun: 'Session plan',
+    describe: ({ title, blocks }: Plan) =>
+      words(
+        ['Session plan', title],
+        blocks
+          .flatMap((block) => block.drills)
+          .flatMap(({ name, minutes, points, equipment }) => [
+            `${name}, ${minutes} min`,
+            points,
+            equipment,
+          ]),
+      ),
+  },
   sharedIds: true,
   history: {
     dateOf: (session, rows) => rows.get('events', session.eventId)?.end ?? session.updatedAt,
-    followsParent: true,
+    follows: 'eventId',
   },
   insert: rule(
-    planSchema.extend(basedOnField).refine((plan) => plan.id === plan.eventId),
-    ({ basedOn, ...plan }, context, current: Session | undefined) =>
-      !current || isLater(editedBy(context), current)
-        ? apply({ table: 'sessions', row: { ...plan, ...editedBy(context) } })
-        : supersede('A later change to this session replaced yours.'),
+    planSchema.refine((plan) => plan.id === plan.eventId),
+    (plan, context, current: Session | undefined) =>
+      apply({ table: 'sessions', row: { ...plan, ...lastEdit(context, current) } }),
   ),
 } satisfies Table<Session>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    sessions: Session;
+  }
+}

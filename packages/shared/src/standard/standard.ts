@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { programOf } from '../people/program';
 import { id, instant } from '../protocol/fields';
-import { apply } from '../protocol/outcome';
 import type { RowReader } from '../protocol/rows';
-import { rule, type Table } from '../protocol/table';
+import type { Table } from '../protocol/table';
 import { pillarsSchema } from './pillar';
 
 /** One version of the program's standard. It never changes: an edit makes the next version. */
@@ -34,10 +33,15 @@ export function currentStandard(rows: RowReader): Standard | undefined {
 
 export const standards = {
   row: standardSchema,
-  // It comes back for the evaluations that used it. Only an admin makes a version current.
-  restore: rule(
-    standardSchema.refine((standard) => standard.id === standardId(standard.version)),
-    (row, _, current: Standard | undefined) =>
-      current ? apply() : apply({ table: 'standards', row }),
-  ),
+  version: 1,
+  references: {},
+  scope: { program: true },
+  merge: [],
+  wording: { noun: 'Version of the Standard' },
 } satisfies Table<Standard>;
+
+declare module '../protocol/rows' {
+  interface RowTypes {
+    standards: Standard;
+  }
+}

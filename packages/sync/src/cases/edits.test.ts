@@ -76,20 +76,17 @@ test("a stale edit of a player's position does not turn sharing back on", async 
 
 test("a team's rows leave and return with the coach, and their refused work is shown", async () => {
   const day = await MatchDay.open();
-  const { club, alex, jo } = day;
-  const staff = (...phones) => {
-    const coachIds = phones.map(({ coach }) => coach.userId);
-    const team = { id: club.teamId, name: 'U18', coachIds };
-    return write(club.services, club.programId, (tx) => saveTeam(tx, team));
-  };
+  const { club, jo } = day;
+  const staff = (change) =>
+    write(club.services, club.programId, (tx) => saveTeam(tx, club.teamId, change));
   await day.score(jo, 'try');
-  await staff(alex);
+  await staff({ remove: [jo.coach.userId] });
   await jo.sync();
   await jo.restart();
   expect(jo.rows.all('players')).toEqual([]);
   expect(jo.engine.status.notices).toMatchObject([{ code: 'forbidden' }]);
 
-  await staff(alex, jo);
+  await staff({ add: [jo.coach.userId] });
   await jo.sync();
   await jo.engine.resend(jo.engine.status.notices[0]);
   await jo.sync();

@@ -152,7 +152,7 @@ test('a store in a newer format is refused untouched', async () => {
   const day = await MatchDay.open();
   const { alex } = day;
   await day.score(alex, 'try');
-  alex.storage.values.set(keyWith(alex, '/format'), '3');
+  alex.storage.values.set(keyWith(alex, '/format'), '4');
   const before = new Map(alex.storage.values);
 
   await expect(alex.restart()).rejects.toThrow(NewerStoreError);
@@ -166,5 +166,5 @@ test('a store in an older format is raised, so that an older app leaves it alone
 
   await alex.restart();
 
-  expect(alex.storage.values.get(format)).toBe('2');
+  expect(alex.storage.values.get(format)).toBe('3');
 });

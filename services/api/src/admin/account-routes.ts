@@ -21,9 +21,8 @@ export const staffRoutes: Routes = (app, services) => {
       },
     },
     async (request) => {
-      const id = services.newId();
-      const account = { ...request.body, id, passwordHash: null };
-      await writeAsAdmin(services, request, (tx) => addAccount(tx, account));
+      const account = { ...request.body, passwordHash: null };
+      const id = await writeAsAdmin(services, request, (tx) => addAccount(tx, account));
       return { link: await issueLink(services, id) };
     },
   );

@@ -92,10 +92,10 @@ test('teams are created and staffed, and no two share a name', async () => {
   const club = await openClub();
   const { userId } = await club.addCoach('Jo Marsh');
   const id = randomUUID();
-  await asAdmin(club, 'PUT', `teams/${id}`, { name: 'U9', coachIds: [] });
-  await asAdmin(club, 'PUT', `teams/${id}`, { name: 'U10', coachIds: [userId] });
+  await asAdmin(club, 'PATCH', `teams/${id}`, { name: 'U9', add: [] });
+  await asAdmin(club, 'PATCH', `teams/${id}`, { name: 'U10', add: [userId] });
   expect((await overviewOf(club)).teams[0]).toEqual({ id, name: 'U10', coachIds: [userId] });
-  const clash = await asAdmin(club, 'PUT', `teams/${id}`, { name: 'u18', coachIds: [] });
+  const clash = await asAdmin(club, 'PATCH', `teams/${id}`, { name: 'u18', add: [] });
   expect(clash).toMatchObject({ body: { code: 'nameTaken' } });
 });
 
@@ -108,7 +108,7 @@ test('an admin reaches nothing of another program', async () => {
     asAdmin(club, 'POST', `accounts/${admin.userId}/reset-password`),
     asAdmin(club, 'PUT', `accounts/${admin.userId}/role`, { role: 'admin' }),
     asAdmin(club, 'DELETE', `accounts/${admin.userId}`),
-    asAdmin(club, 'PUT', `teams/${club.teamId}`, { name: 'U18', coachIds: [admin.userId] }),
+    asAdmin(club, 'PATCH', `teams/${club.teamId}`, { name: 'U18', add: [admin.userId] }),
     asAdmin(club, 'POST', 'players/move', { playerIds: [theirs], teamId: club.teamId }),
     asAdmin(club, 'POST', 'players/move', { playerIds: [ours], teamId }),
     asAdmin(club, 'POST', 'import', { teamId, base64: '' }),

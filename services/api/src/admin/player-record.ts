@@ -1,11 +1,13 @@
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
 import { programOf } from '@gainline/shared/people/program';
-import type { RowReader } from '@gainline/shared/protocol/rows';
+import { idsIn, linksFrom, linksTo, rowsNaming } from '@gainline/shared/protocol/references';
+import type { RowReader, TableName } from '@gainline/shared/protocol/rows';
+import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
 import { standardOf } from '@gainline/shared/standard/standard';
-import { decodeRow } from '../db/row-codec';
 import { notFound } from '../http/problem';
 import type { Workspace } from '../ledger/workspace';
 import { appearanceIn, matchesNaming } from '../pathway/appearances';
+import { rowsOfPlayer } from './erase-player';
 
 /** An admin may be a rater, and a late score counts until the seal. Drafts go to nobody. */
 function staffScoresOf(rows: RowReader, { id, status }: EvaluationWindow): object[] | string {
@@ -35,6 +37,46 @@ function matchOf(rows: RowReader, matchId: string, playerId: string): object {
   };
 }
 
+/** These have sections of their own, which read better than their rows. */
+const summarised: TableName[] = [
+  'players',
+  'windows',
+  'seals',
+  'staffScores',
+  'matches',
+  'matchActions',
+];
+
+/** By table, the rows that go with the player, and their own items of the rows that outlive them. */
+function recordsOf(rows: RowReader, playerId: string): Record<string, object[]> {
+  const shared = linksTo('players')
+    .filter(({ onErase }) => onErase !== 'cascade')
+    .flatMap((link) =>
+      rowsNaming(rows, link, playerId).map((row) => {
+        const value: unknown = Reflect.get(row, link.field);
+        const isOwn = (item: unknown): boolean =>
+          idsIn({ [link.field]: [item] }, link)[0] === playerId;
+        const own = Array.isArray(value) ? value.filter(isOwn) : value;
+        return { table: link.from, row: { id: row.id, [link.field]: own } };
+      }),
+    );
+  const all = [...rowsOfPlayer(rows, playerId), ...shared];
+  const namesPlayers = (table: TableName): boolean =>
+    linksFrom(table).some((link) => link.table === 'players');
+  const exported = tableNames.filter(
+    (table) =>
+      !summarised.includes(table) &&
+      !tableOf(table).unexported &&
+      (namesPlayers(table) || all.some((it) => it.table === table)),
+  );
+  return Object.fromEntries(
+    exported.map((table) => [
+      table,
+      all.flatMap((it) => (it.table === table ? { ...it.row, revisions: undefined } : [])),
+    ]),
+  );
+}
+
 /** Everything that the program holds on one player, and nothing on any other. */
 export async function playerRecord(
   workspace: Workspace,
@@ -44,12 +86,6 @@ export async function playerRecord(
   const player = await workspace.read((rows) => rows.get('players', playerId));
   if (!player) throw notFound('This player');
   const matchIds = await matchesNaming(workspace, playerId);
-  const notifications = await workspace.db
-    .selectFrom('notifications')
-    .selectAll()
-    .where('programId', '=', workspace.programId)
-    .where((is) => is('aboutPlayerId', '=', playerId).or('recipientId', '=', playerId))
-    .execute();
 
   return workspace.read((rows) => {
     const windows = rows.where('windows', 'playerId', playerId);
@@ -64,12 +100,8 @@ export async function playerRecord(
         seal: rows.get('seals', window.id) ?? null,
         staffScores: staffScoresOf(rows, window),
       })),
-      takes: rows.where('takes', 'playerId', playerId),
-      goals: rows.where('goals', 'playerId', playerId),
-      requests: rows.where('requests', 'playerId', playerId),
-      testResults: rows.where('testResults', 'playerId', playerId),
+      ...recordsOf(rows, playerId),
       matches: matchIds.map((matchId) => matchOf(rows, matchId, playerId)),
-      notifications: notifications.map((record) => decodeRow('notifications', record)),
       standards: [...versions].map((version) => standardOf(rows, version)),
     };
   });

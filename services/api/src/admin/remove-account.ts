@@ -1,9 +1,12 @@
 import { endSignInsOf } from '../accounts/sign-ins';
 import { noteInJournal } from '../backup/journal';
 import type { Transaction } from '../ledger/transaction';
+import { markAbsent } from '../sync/absent-rows';
 
 /** A removal without its entry in the journal. */
 export async function closeAccount(tx: Transaction, userId: string): Promise<void> {
+  // Its id is never issued again, even where a restored backup lacks the account.
+  await markAbsent(tx, { table: 'users', id: userId }, 'forbidden');
   const { user, teams } = await tx.read((rows) => ({
     user: rows.get('users', userId),
     teams: rows.all('teams').filter(({ coachIds }) => coachIds.includes(userId)),

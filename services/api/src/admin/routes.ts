@@ -1,7 +1,8 @@
 import {
+  alsoPlaysForSchema,
   moveSchema,
   programOverviewSchema,
-  teamDetailsSchema,
+  teamChangeSchema,
 } from '@gainline/shared/admin/program-overview';
 import { coachOf } from '../accounts/guards';
 import type { Routes } from '../http/routes';
@@ -12,7 +13,7 @@ import { config, done, nothing, params, writeAsAdmin } from './admin-write';
 import { dataRoutes } from './data-routes';
 import { readOverview } from './overview';
 import { standardRoutes } from './standard-routes';
-import { movePlayers, saveTeam } from './teams';
+import { movePlayers, saveTeam, setAlsoPlaysFor } from './teams';
 
 export const adminRoutes: Routes = async (app, services, io) => {
   for (const addRoutes of [staffRoutes, dataRoutes, rosterRoutes, standardRoutes]) {
@@ -31,21 +32,21 @@ export const adminRoutes: Routes = async (app, services, io) => {
     (request) => readOverview(new Workspace(services.db, coachOf(request).programId)),
   );
 
-  app.put(
+  app.patch(
     '/api/admin/teams/:id',
     {
       config,
       schema: {
-        summary: 'Create a team, or set its name and coaches',
+        summary: 'Create a team, or change its name and staff',
         params,
-        body: teamDetailsSchema,
+        body: teamChangeSchema,
         response: done,
       },
     },
     (request) =>
-      writeAsAdmin(services, request, (tx) =>
-        saveTeam(tx, { ...request.body, ...request.params }),
-      ).then(nothing),
+      writeAsAdmin(services, request, (tx) => saveTeam(tx, request.params.id, request.body)).then(
+        nothing,
+      ),
   );
 
   app.post(
@@ -56,5 +57,19 @@ export const adminRoutes: Routes = async (app, services, io) => {
     },
     (request) =>
       writeAsAdmin(services, request, (tx) => movePlayers(tx, request.body)).then(nothing),
+  );
+
+  app.post(
+    '/api/admin/players/also-plays-for',
+    {
+      config,
+      schema: {
+        summary: 'Start or end playing for a second team',
+        body: alsoPlaysForSchema,
+        response: done,
+      },
+    },
+    (request) =>
+      writeAsAdmin(services, request, (tx) => setAlsoPlaysFor(tx, request.body)).then(nothing),
   );
 };

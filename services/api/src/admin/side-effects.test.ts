@@ -3,10 +3,18 @@ import { closeWindows } from '@gainline/shared/evaluation/window-commands';
 import { matchStateOf } from '@gainline/shared/match/match-state';
 import { addPlayer } from '@gainline/shared/people/player-commands';
 import { writing } from '@gainline/shared/protocol/command';
+import { TestPhone } from '@gainline/sync/testing/test-phone';
 import { expect, test } from 'vitest';
 import { addSharedPlayer, openWindow, score } from '../pathway/testing/pathway-club';
 import { newsFor } from '../testing/news';
 import { openClub } from '../testing/open-club';
+
+async function newsOn(phone: TestPhone): Promise<string[]> {
+  await phone.sync();
+  const afresh = await TestPhone.of(phone.club, phone.coach);
+  expect(phone.rows.all('notifications')).toEqual(afresh.rows.all('notifications'));
+  return phone.rows.all('notifications').map(({ title }) => title);
+}
 
 test("a coach who leaves a team keeps no notification that names its players, and keeps their own team's", async () => {
   const club = await openClub();
@@ -15,10 +23,11 @@ test("a coach who leaves a team keeps no notification that names its players, an
   await openWindow(club, await club.addPlayer('Kit Marsh'), [club.admin, sam]);
   await openWindow(club, await club.addPlayer('Robin Vale', { teamId: u15 }), [club.admin, sam]);
 
-  const team = { name: 'U18', coachIds: [club.admin.userId] };
-  await club.call('PUT', `/api/admin/teams/${club.teamId}`, club.admin.token, team);
+  const phone = await TestPhone.of(club, sam);
+  const team = { remove: [sam.userId] };
+  await club.call('PATCH', `/api/admin/teams/${club.teamId}`, club.admin.token, team);
 
-  expect(await newsFor(club, sam.userId)).toEqual([expect.stringContaining('Robin Vale')]);
+  expect(await newsOn(phone)).toEqual([expect.stringContaining('Robin Vale')]);
 });
 
 test("a moved player's name leaves the old coach's notifications, and the player keeps their own", async () => {
@@ -30,10 +39,11 @@ test("a moved player's name leaves the old coach's notifications, and the player
   const goal = { id: randomUUID(), playerId: noor.id, text: 'Tackle low', dueDate: null };
   await club.run(club.admin, writing({ table: 'goals', op: 'insert', payload: goal }));
 
+  const phone = await TestPhone.of(club, sam);
   const move = { playerIds: [noor.id], teamId: seniors };
   await club.call('POST', '/api/admin/players/move', club.admin.token, move);
 
-  expect(await newsFor(club, sam.userId)).toEqual([]);
+  expect(await newsOn(phone)).toEqual([]);
   const { body } = await club.call('GET', '/api/pathway', noor.token);
   expect(body).toMatchObject({ notifications: [{ title: 'Your coach set you a goal' }] });
 });

@@ -1,4 +1,4 @@
-import { appendFileSync, mkdirSync } from 'node:fs';
+import { appendFileSync, mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { matchStateOf } from '@gainline/shared/match/match-state';
 import { replaceLiveLink } from '@gainline/shared/match/setup-commands';
@@ -106,7 +106,9 @@ test('a removed account stays removed, even after a crash tore the line before',
 test('an erasure that the journal cannot take is not acknowledged, and not made', async () => {
   const club = await openClub();
   const kit = await club.addPlayer('Kit Rao');
-  mkdirSync(join(club.services.settings.dataFolder, 'journal.jsonl'));
+  const journal = join(club.services.settings.dataFolder, 'journal.jsonl');
+  rmSync(journal);
+  mkdirSync(journal);
 
   expect((await asAdmin(club, `players/${kit}`)).status).toBe(500);
   expect(await club.read((rows) => rows.get('players', kit))).toBeDefined();

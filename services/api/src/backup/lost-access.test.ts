@@ -23,15 +23,14 @@ beforeEach(async () => {
 
 const journal = (): string => join(club.services.settings.dataFolder, 'journal.jsonl');
 
-async function send(method: 'POST' | 'PUT', path: string, by: TestCoach, body = {}): Promise<void> {
+async function send(method: string, path: string, by: TestCoach, body = {}): Promise<void> {
   const { token } = await club.signIn(by);
   expect((await club.call(method, `/api/${path}`, token, body)).status).toBe(200);
 }
 
 const setStaff = (coaches: TestCoach[]): Promise<void> =>
-  send('PUT', `admin/teams/${club.teamId}`, club.admin, {
-    name: 'U18',
-    coachIds: coaches.map(({ userId }) => userId),
+  send('PATCH', `admin/teams/${club.teamId}`, club.admin, {
+    [coaches.includes(jo) ? 'add' : 'remove']: [jo.userId],
   });
 
 const setRole = ({ userId }: TestCoach, role: string, by = club.admin): Promise<void> =>
@@ -193,8 +192,8 @@ test('a journal that version 0.1.0 wrote is read, with the lines added since', a
   const restore = await backUp(club);
   const facts = [{ kind: 'accountRemoved', userId: jo.userId }];
   writeFileSync(journal(), `\n${JSON.stringify({ programId: club.programId, facts })}`);
-  const team = { name: 'Seniors', coachIds: [club.admin.userId] };
-  await send('PUT', `admin/teams/${randomUUID()}`, club.admin, team);
+  const team = { name: 'Seniors', add: [club.admin.userId] };
+  await send('PATCH', `admin/teams/${randomUUID()}`, club.admin, team);
 
   await restore();
 

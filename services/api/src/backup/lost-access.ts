@@ -2,12 +2,10 @@ import { programOf } from '@gainline/shared/people/program';
 import { defaultMatchFormat } from '@gainline/shared/people/team';
 import { findAccount, setPasswordHash } from '../accounts/credentials';
 import { hashOf } from '../accounts/tokens';
-import { relocate } from '../admin/teams';
 import type { Transaction } from '../ledger/transaction';
-import { withdrawNewsOfLostPlayers } from '../notifications/withdraw';
-import { refuseIfErased } from '../sync/absent-rows';
-import { awaitMove } from './awaited-moves';
+import { erasedFrom } from '../sync/absent-rows';
 import type { Fact } from './journal';
+import { reapplyEdit } from './lasting-edits';
 
 type FactOf<Kind extends Fact['kind']> = Extract<Fact, { kind: Kind }>;
 
@@ -31,21 +29,20 @@ async function takeOffTeams(tx: Transaction, facts: Fact[]): Promise<void> {
   }
 }
 
-async function movePlayers(tx: Transaction, facts: Fact[]): Promise<string[]> {
+/** A player must have a team, also one that was made after the backup. */
+async function standInFor(tx: Transaction, id: string): Promise<string[]> {
+  if (await tx.read((rows) => rows.get('teams', id))) return [];
+  const name = `Team ${id.slice(0, 8)}`;
+  tx.put({ table: 'teams', row: { id, name, coachIds: [], format: defaultMatchFormat } });
+  return [`"${name}" stands in for a team made after the backup. Name it and staff it.`];
+}
+
+async function reapplyEdits(tx: Transaction, facts: Fact[]): Promise<string[]> {
   const advice: string[] = [];
-  for (const { playerId, teamId } of latest(facts, 'playerMoved', (move) => move.playerId)) {
-    if (await refuseIfErased(tx, { table: 'players', id: playerId })) continue;
-    let team = await tx.read((rows) => rows.get('teams', teamId));
-    if (!team) {
-      const name = `Team ${teamId.slice(0, 8)}`;
-      team = { id: teamId, name, coachIds: [], format: defaultMatchFormat };
-      tx.put({ table: 'teams', row: team });
-      await tx.flush();
-      advice.push(`"${name}" stands in for a team made after the backup. Name it and staff it.`);
-    }
-    const player = await tx.read((rows) => rows.get('players', playerId));
-    if (player) await relocate(tx, player, team);
-    else await awaitMove(tx, playerId, teamId);
+  for (const edit of latest(facts, 'edited', ({ table, id, part }) => table + id + part)) {
+    if ((await erasedFrom(tx, edit.table)).has(edit.id)) continue;
+    if (edit.part === 'teamId') advice.push(...(await standInFor(tx, String(edit.value))));
+    await reapplyEdit(tx, edit);
   }
   return advice;
 }
@@ -79,11 +76,10 @@ async function endPasswords(tx: Transaction, facts: Fact[]): Promise<string[]> {
 
 /**
  * Leaves each coach what they had both in the backup and at the journal's end, and returns what
- * the operator must put right. It grants nothing, as the journal may hold a change that failed.
+ * the operator must put right. It adds nobody to a staff, as the journal may hold a change that failed.
  */
 export async function withdrawLostAccess(tx: Transaction, facts: Fact[]): Promise<string[]> {
   await takeOffTeams(tx, facts);
-  const advice = [...(await movePlayers(tx, facts)), ...(await demoteAdmins(tx, facts))];
-  await withdrawNewsOfLostPlayers(tx);
+  const advice = [...(await reapplyEdits(tx, facts)), ...(await demoteAdmins(tx, facts))];
   return [...advice, ...(await endPasswords(tx, facts))];
 }

@@ -10,9 +10,11 @@ import { backupsFolder, timeForName } from './backups';
 import { copyDatabase, removeDatabase } from './copy-database';
 import { syncToDisk } from './sync-to-disk';
 
-async function prepare(settings: Settings, file: string): Promise<string[]> {
+type Options = Parameters<typeof afterRestore>[1];
+
+async function prepare(settings: Settings, file: string, options: Options): Promise<string[]> {
   const services = servicesOn(await migrated(connectSqlite(file)), settings);
-  const advice = await afterRestore(services).finally(() => services.db.destroy());
+  const advice = await afterRestore(services, options).finally(() => services.db.destroy());
   await syncToDisk(file);
   return advice;
 }
@@ -35,14 +37,18 @@ async function keepAside(settings: Settings, current: string): Promise<string | 
  * Puts a backup in the place of the SQLite database, and returns what the operator should know.
  * The backup is checked and made safe on the side, so a failure leaves the database as it was.
  */
-export function restore(settings: Settings, backup: string): Promise<string[]> {
+export function restore(
+  settings: Settings,
+  backup: string,
+  options: Options = {},
+): Promise<string[]> {
   const current = sqliteFileIn(settings.dataFolder);
   const staged = `${current}.restoring`;
   return whileLocked(settings, async () => {
     removeDatabase(staged);
     try {
       await copyDatabase(backup, staged);
-      const advice = await prepare(settings, staged);
+      const advice = await prepare(settings, staged, options);
       const kept = await keepAside(settings, current);
       for (const suffix of ['-wal', '-shm']) await rm(current + suffix, { force: true });
       await rename(staged, current);

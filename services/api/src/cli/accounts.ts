@@ -32,10 +32,9 @@ async function addCoach(services: Services, options: z.infer<typeof coachOptions
   }
 
   const { name, email, admin } = options;
-  const id = services.newId();
   const role = admin ? 'admin' : 'coach';
-  await write(services, team.programId, (tx) =>
-    addAccount(tx, { id, name, email, role, passwordHash: null, teamIds: [team.id] }),
+  const id = await write(services, team.programId, (tx) =>
+    addAccount(tx, { name, email, role, passwordHash: null, teamIds: [team.id] }),
   );
   console.log(
     `Send ${name} this one-time link to choose a password:\n${await issueLink(services, id)}`,

@@ -7,10 +7,22 @@ import { whileLocked } from '../db/folder-lock';
 import { readSettings, type Settings } from '../settings';
 import { withServices } from './with-services';
 
-const WHAT_FOLLOWS =
-  'Everyone is signed out and pathway sharing is off. ' +
-  'As coaches sign in, their phones send back the matches and evaluations that they hold. ' +
-  'Access that was taken away since the backup stays so. Access that was given must be given again.';
+interface RestoreOptions {
+  withoutJournal?: boolean;
+}
+
+const WITHOUT_JOURNAL = ['--without-journal', 'go on although the journal is lost'] as const;
+
+function whatFollows({ withoutJournal }: RestoreOptions): string {
+  const access = withoutJournal
+    ? 'Players erased, coaches removed and access ended since the backup may be back. Check each now.'
+    : 'Access that was taken away since the backup stays so.';
+  return (
+    'Everyone is signed out and pathway sharing is off. ' +
+    `As coaches sign in, their phones hand back all that they hold. ${access} ` +
+    'Accounts and places on a staff that were given since must be given again.'
+  );
+}
 
 function sqliteSettings(): Settings {
   const settings = readSettings(process.env);
@@ -28,14 +40,16 @@ async function makeBackup(file: string | undefined): Promise<void> {
   console.log(resolve(target));
 }
 
-async function restoreBackup(file: string): Promise<void> {
-  const advice = await restore(sqliteSettings(), resolve(file));
-  console.log([`Restored ${file}. ${WHAT_FOLLOWS}`, ...advice].join('\n'));
+async function restoreBackup(file: string, options: RestoreOptions): Promise<void> {
+  const advice = await restore(sqliteSettings(), resolve(file), options);
+  console.log([`Restored ${file}. ${whatFollows(options)}`, ...advice].join('\n'));
 }
 
-async function finishRestore(): Promise<void> {
-  const advice = await whileLocked(readSettings(process.env), () => withServices(afterRestore));
-  console.log([`The database is ready to serve. ${WHAT_FOLLOWS}`, ...advice].join('\n'));
+async function finishRestore(options: RestoreOptions): Promise<void> {
+  const advice = await whileLocked(readSettings(process.env), () =>
+    withServices((services) => afterRestore(services, options)),
+  );
+  console.log([`The database is ready to serve. ${whatFollows(options)}`, ...advice].join('\n'));
 }
 
 export function addBackupCommands(program: Command): void {
@@ -47,10 +61,12 @@ export function addBackupCommands(program: Command): void {
   program
     .command('restore <file>')
     .description('put a backup in the place of the SQLite database, and keep the one it replaces')
+    .option(...WITHOUT_JOURNAL)
     .action(restoreBackup);
 
   program
     .command('after-restore')
     .description('make a database safe to serve after pg_restore or a disk snapshot put it back')
+    .option(...WITHOUT_JOURNAL)
     .action(finishRestore);
 }

@@ -8,8 +8,10 @@ import { createPathway } from './migrations/0006-pathway';
 import { moveViewResets } from './migrations/0007-view-resets';
 import { addJournalTime } from './migrations/0008-journal-time';
 import { createAwaitedMoves } from './migrations/0009-awaited-moves';
+import { addTablePolicies } from './migrations/0010-table-policies';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
+import { indexReferences } from './reference-indexes';
 import { untyped } from './schema';
 
 /** The database's format version is the number of these that it has had. Only ever append. */
@@ -23,6 +25,7 @@ const migrations: Migration[] = [
   moveViewResets,
   addJournalTime,
   createAwaitedMoves,
+  addTablePolicies,
 ];
 
 const MIGRATION_LOCK = 1823;
@@ -54,5 +57,6 @@ export async function migrate({ db, pool }: Database): Promise<void> {
           .values({ version: index + 1 })
           .execute();
       }
+      if (stored < migrations.length) await indexReferences(tx);
     });
 }

@@ -1,6 +1,6 @@
 import { entryOf } from '@gainline/shared/collections/group-by';
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
-import { tableOf } from '@gainline/shared/protocol/tables';
+import { schemaOf } from '@gainline/shared/protocol/tables';
 import { z } from 'zod';
 import type { AnyRecord } from './schema';
 
@@ -12,7 +12,11 @@ interface Column {
 }
 
 function storedAs(field: z.core.$ZodType): Column['storedAs'] {
-  if (field instanceof z.ZodOptional || field instanceof z.ZodNullable) {
+  if (
+    field instanceof z.ZodOptional ||
+    field instanceof z.ZodNullable ||
+    field instanceof z.ZodDefault
+  ) {
     return storedAs(field.unwrap());
   }
   if (field instanceof z.ZodBoolean) return 'flag';
@@ -26,12 +30,16 @@ const columnsByTable = new Map<TableName, Column[]>();
 /** A table's columns follow from its shared schema, so the two cannot drift apart. */
 export function columnsOf(table: TableName): Column[] {
   return entryOf(columnsByTable, table, () =>
-    Object.entries(tableOf(table).row.shape).map(([name, field]) => ({
+    Object.entries(schemaOf(table).shape).map(([name, field]) => ({
       name,
       storedAs: storedAs(field),
       optional: field instanceof z.ZodOptional,
     })),
   );
+}
+
+export function isJson(table: TableName, field: string): boolean {
+  return columnsOf(table).some(({ name, storedAs }) => name === field && storedAs === 'json');
 }
 
 /** Adds the row's values to `cells`, in the order of `columnsOf`. */
@@ -51,5 +59,5 @@ export function decodeRow<Name extends TableName>(table: Name, record: AnyRecord
     if (value === null || storedAs === 'itself') row[name] = value;
     else row[name] = storedAs === 'flag' ? value === 1 : JSON.parse(String(value));
   }
-  return row as Row<Name>;
+  return row as unknown as Row<Name>;
 }

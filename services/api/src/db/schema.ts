@@ -11,7 +11,9 @@ type Column<Value> = Value extends boolean
       ? null
       : Value;
 
-type Synced<Name extends TableName> = { [Key in keyof Row<Name>]-?: Column<Row<Name>[Key]> } & {
+type Synced<Name extends TableName> = {
+  [Key in Exclude<keyof Row<Name>, 'signature'>]-?: Column<Row<Name>[Key]>;
+} & {
   programId: string;
   /** The program's counter when the row last changed. */
   seq: number;
@@ -26,7 +28,14 @@ export type Schema = { [Name in TableName]: Synced<Name> } & {
     latestStamp: number;
     journalledAt: number;
     tableSeqs: string;
+    removalSeq: number;
+    commitId: string | null;
+    signingKey: string | null;
   };
+  /** A device that has seen a commit which is not here proves that the database went back. */
+  commits: { programId: string; id: string };
+  /** Rows that have left a coach's view. */
+  removals: { programId: string; userId: string; seq: number; tableName: TableName; id: string };
   /** The counter at which what a user may see last changed. */
   viewResets: { programId: string; userId: string; counter: number };
   receipts: {
@@ -38,10 +47,8 @@ export type Schema = { [Name in TableName]: Synced<Name> } & {
   };
   /** Rows that will never arrive, so that what waits for them is refused rather than kept waiting. */
   absentRows: { programId: string; tableName: TableName; id: string; code: RefusalCode };
-  /** Live links that must never work again. */
-  replacedLinks: { programId: string; matchId: string; slug: string; replacedBy: string };
-  /** The teams of moved players whom a restored backup lacked, for when a phone hands them back. */
-  awaitedMoves: { programId: string; playerId: string; teamId: string };
+  /** Journalled edits to rows that a restored backup lacked, for when a phone hands them back. */
+  awaitedEdits: { programId: string; id: string; part: string; edit: string };
   accounts: { userId: string; programId: string; email: string; passwordHash: string | null };
   signIns: {
     tokenHash: string;

@@ -63,7 +63,7 @@ test('too many entries are refused before any is read', async () => {
   const club = await openClub();
   const tooMany = Array(syncLimits.entries + 1).fill(0);
 
-  for (const fields of [{ groups: tooMany }, { groups: [tooMany] }, { unsentWindowIds: tooMany }]) {
+  for (const fields of [{ groups: tooMany }, { groups: [tooMany] }, { unsent: tooMany }]) {
     expect(await send(club, requestWith(club, fields))).toMatchObject(tooLarge);
   }
 });

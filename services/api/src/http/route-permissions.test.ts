@@ -103,11 +103,17 @@ const routes: Record<string, [Statuses, Aim?]> = {
     ({ club }) => ({ body: { ...squad, teamId: club.teamId } }),
   ],
   'POST /api/admin/standard': [forAdmins(200), sending({ basedOn: 1, pillars: renamedPillars })],
-  'PUT /api/admin/teams/{id}': [
+  'POST /api/admin/players/also-plays-for': [
+    forAdmins(404),
+    ({ player, rival }) => ({
+      body: { playerIds: [player.id], teamId: rival.teamId, plays: true },
+    }),
+  ],
+  'PATCH /api/admin/teams/{id}': [
     forAdmins(200),
     ({ club, rival }) => ({
       id: club.teamId,
-      body: { name: 'Mine', coachIds: [rival.admin.userId] },
+      body: { name: 'Mine', add: [rival.admin.userId] },
     }),
   ],
 };

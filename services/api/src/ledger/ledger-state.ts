@@ -1,6 +1,5 @@
 import type { TableName } from '@gainline/shared/protocol/rows';
 import type { Coach } from '../accounts/sign-ins';
-import { inBatches } from '../db/batches';
 import { prepared } from '../db/prepared';
 import type { Db, Schema } from '../db/schema';
 
@@ -15,6 +14,12 @@ export interface LedgerState {
   journalledAt: number;
   /** The counter at each table's last change, which lets a pull skip most tables. */
   tableSeqs: Partial<Record<TableName, number>>;
+  /** The counter when a row last left a coach's view. */
+  removalSeq: number;
+  /** The last commit that raised the counter. */
+  commitId: string | null;
+  /** Signs the rows that devices receive. Null until the program's first write. */
+  signingKey: string | null;
 }
 
 export interface CoachLedger extends LedgerState {
@@ -33,7 +38,15 @@ function decode<Stored extends Schema['ledgers']>([record]: Stored[]): Omit<Stor
 export async function createLedger(db: Db, programId: string, epoch: string): Promise<void> {
   await db
     .insertInto('ledgers')
-    .values({ programId, epoch, counter: 0, latestStamp: 0, journalledAt: 0, tableSeqs: '{}' })
+    .values({
+      programId,
+      epoch,
+      counter: 0,
+      latestStamp: 0,
+      journalledAt: 0,
+      removalSeq: 0,
+      tableSeqs: '{}',
+    })
     .execute();
 }
 
@@ -80,24 +93,18 @@ const update = prepared((db, { programId, ...state }: Schema['ledgers']) =>
   db.updateTable('ledgers').set(state).where('programId', '=', programId),
 );
 
-export async function saveLedger(
-  tx: Db,
-  ledger: LedgerState,
-  viewResets: ReadonlyMap<string, number>,
-): Promise<void> {
-  const { programId } = ledger;
-  await update(tx, { ...ledger, tableSeqs: JSON.stringify(ledger.tableSeqs) });
-  await inBatches([...viewResets], (batch) =>
-    tx
-      .insertInto('viewResets')
-      .values(batch.map(([userId, counter]) => ({ programId, userId, counter })))
-      .onConflict((conflict) =>
-        conflict
-          .columns(['programId', 'userId'])
-          .doUpdateSet(({ ref }) => ({ counter: ref('excluded.counter') })),
-      )
-      .execute(),
-  );
+const insertCommit = prepared((db, commit: Schema['commits']) =>
+  db.insertInto('commits').values(commit),
+);
+
+export async function saveLedger(tx: Db, ledger: LedgerState, newCommitId?: string): Promise<void> {
+  const { programId, commitId, tableSeqs } = ledger;
+  if (newCommitId) await insertCommit(tx, { programId, id: newCommitId });
+  await update(tx, {
+    ...ledger,
+    commitId: newCommitId ?? commitId,
+    tableSeqs: JSON.stringify(tableSeqs),
+  });
 }
 
 export async function allProgramIds(db: Db): Promise<string[]> {

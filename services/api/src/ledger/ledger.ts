@@ -1,8 +1,5 @@
-import { keepLastingChanges } from '../backup/lasting-changes';
-import { notifyCoaches } from '../notifications/reactions';
-import { reactForPlayers } from '../pathway/reactions';
 import type { Services } from '../services';
-import { audienceOf, resetChangedViews } from '../sync/audience';
+import { updateViews } from './views';
 import { createLedger, lockLedger, saveLedger } from './ledger-state';
 import { Transaction } from './transaction';
 import type { Change } from './workspace';
@@ -16,9 +13,11 @@ export interface Commit {
 }
 
 /** Runs in the transaction of the changes, after they are written, and may stage more. */
-export type Reaction = (tx: Transaction, changes: readonly Change[]) => Promise<void>;
-
-const reactions: Reaction[] = [resetChangedViews, notifyCoaches, reactForPlayers];
+export type Reaction = (
+  tx: Transaction,
+  changes: readonly Change[],
+  services: Services,
+) => Promise<void>;
 
 /** The one way to change a program's synced rows. It resolves once the commit is on disk. */
 export async function write<Result>(
@@ -29,21 +28,19 @@ export async function write<Result>(
 ): Promise<Result> {
   const { result, commit } = await services.db.transaction().execute(async (db) => {
     if (newProgram) await createLedger(db, programId, services.newId());
-    const tx = new Transaction(db, await lockLedger(db, programId), services.now());
+    const tx = new Transaction(db, await lockLedger(db, programId), services);
+    const counterBefore = tx.ledger.counter;
     const result = await work(tx);
 
+    for (const react of services.reactions) {
+      await tx.flush();
+      await react(tx, [...tx.changes], services);
+    }
+    const audience = await updateViews(tx);
     await tx.flush();
-    const changes = [...tx.changes];
-    for (const react of reactions) await react(tx, changes);
-    await keepLastingChanges(services.settings, tx);
-    await tx.flush();
-    await saveLedger(db, tx.ledger, tx.viewResets);
-
-    const audience = await audienceOf(tx);
-    return {
-      result,
-      commit: { programId, counter: tx.ledger.counter, changes: tx.changes, audience },
-    };
+    const { ledger, changes } = tx;
+    await saveLedger(db, ledger, ledger.counter > counterBefore ? services.newId() : undefined);
+    return { result, commit: { programId, counter: ledger.counter, changes, audience } };
   });
 
   for (const listener of services.commitListeners) {

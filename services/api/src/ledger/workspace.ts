@@ -4,7 +4,7 @@ import type { Row, RowReader, RowRef, TableName, TableRow } from '@gainline/shar
 import type { Entry } from '@gainline/shared/protocol/sync';
 import { inBatches } from '../db/batches';
 import { prepared } from '../db/prepared';
-import { columnsOf, decodeRow } from '../db/row-codec';
+import { decodeRow, isJson } from '../db/row-codec';
 import { untyped, type Db } from '../db/schema';
 
 /** The coach's entry that led to a change. Changes that the server makes itself have none. */
@@ -48,7 +48,7 @@ class Lookups {
 /** One program's rows, loaded on demand, with changes staged on top. */
 export class Workspace {
   readonly changes: Change[] = [];
-  private readonly rows = new RowSet();
+  protected readonly rows = new RowSet();
   private readonly loaded = new Lookups();
   private wanted = new Lookups();
 
@@ -122,8 +122,7 @@ export class Workspace {
 
   private async load(table: TableName, column: string, values: string[]): Promise<void> {
     const { db, programId } = this;
-    const isList = columnsOf(table).some((it) => it.name === column && it.storedAs === 'json');
-    const select = isList ? selectHolding : selectBy;
+    const select = isJson(table, column) ? selectHolding : selectBy;
     const records = await inBatches(values, (batch) =>
       select(db, { programId, values: batch }, table, column),
     );

@@ -4,7 +4,7 @@ import { staffScoreId } from '@gainline/shared/evaluation/staff-score';
 import { planAlerts } from '@gainline/shared/notifications/alert-plan';
 import { markRead } from '@gainline/shared/notifications/mark-read';
 import { inOneTap, writing } from '@gainline/shared/protocol/command';
-import { createEvent, editEvent } from '@gainline/shared/schedule/event-commands';
+import { cancelEvent, createEvent, editEvent } from '@gainline/shared/schedule/event-commands';
 import { saveSession } from '@gainline/shared/schedule/session-commands';
 import { TestPhone } from '@gainline/sync/testing/test-phone';
 import { beforeEach, expect, test } from 'vitest';
@@ -182,7 +182,7 @@ test('a take leads to the evaluation that it is about', async () => {
 test('matches and sessions are announced an hour ahead, under the id that a phone schedules', async () => {
   await addEvent({ type: 'match', title: 'U18 v Oakmere', opponent: 'Oakmere' });
   await addEvent({ type: 'event', title: 'Club dinner' });
-  await club.run(alex, editEvent(await addEvent({ title: 'Called off' }), { cancelled: true }));
+  await club.run(alex, cancelEvent(await addEvent({ title: 'Called off' })));
   const { rows } = await TestPhone.of(club, jo);
   const { schedule } = planAlerts({ rows, userId: jo.userId, now, muted: [], canSchedule: true });
 
@@ -212,7 +212,7 @@ test('a coach hears when an edit that never saw theirs replaces it, and not othe
   await pass(1000);
   await club.run(alex, saveSession(seenByBoth.id, { title: 'Mauls', blocks: [] }, 0));
   expect(await titlesFor(jo)).toEqual([
-    'A later edit by Alex Reid replaced your change to Training',
-    'A later edit by Alex Reid replaced your plan for Rucks',
+    'Event, Training. A later edit by Alex Reid replaced yours.',
+    'Session plan, Rucks. A later edit by Alex Reid replaced yours.',
   ]);
 });

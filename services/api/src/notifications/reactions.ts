@@ -1,12 +1,13 @@
+import { describeConflict } from '@gainline/shared/conflicts/conflict-commands';
 import { coachName } from '@gainline/shared/evaluation/staff-names';
 import type { SetAsideReason } from '@gainline/shared/evaluation/staff-score';
 import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { Message } from '@gainline/shared/notifications/message';
 import { playerName, subjectOf } from '@gainline/shared/notifications/subject';
 import type { RowReader } from '@gainline/shared/protocol/rows';
+import { ownersOf } from '@gainline/shared/protocol/scope';
 import type { Reaction } from '../ledger/ledger';
 import type { Change } from '../ledger/workspace';
-import { teamOf } from '../sync/access';
 import { localPushGateway } from './push-gateway';
 
 type ChangeTo<Name extends Change['table']> = Extract<Change, { table: Name }>;
@@ -73,7 +74,7 @@ function ofPlayer(
   { table, before, after, cause }: ChangeTo<'requests' | 'goals' | 'takes'>,
   { kind, refId, deed }: Pick<Message, 'kind' | 'refId'> & { deed: string },
 ): Message[] {
-  const staff = teamOf(rows, table, after)?.coachIds ?? [];
+  const staff = ownersOf(rows, table, after) ?? [];
   return staff
     .filter((id) => id !== cause?.userId)
     .map((recipientId) => ({
@@ -86,21 +87,18 @@ function ofPlayer(
     }));
 }
 
-/** Tells a coach that their edit was replaced by a colleague who had not seen it. */
-function ofEdit(rows: RowReader, change: ChangeTo<'events' | 'sessions'>): Message[] {
-  const { table, before, after, cause } = change;
-  const basedOn = cause?.entry.payload.basedOn;
-  if (!before || before.updatedBy === after.updatedBy) return [];
-  if (typeof basedOn !== 'number' || basedOn >= before.updatedAt) return [];
-  const lost = table === 'events' ? 'change to' : 'plan for';
+function ofConflict(rows: RowReader, { before, after }: ChangeTo<'conflicts'>): Message[] {
+  if (before) return [];
+  const { id: refId, coachId: recipientId, playerId: aboutPlayerId } = after;
+  const { title, message } = describeConflict(rows, after);
   return [
     {
-      recipientId: before.updatedBy,
-      kind: table === 'events' ? 'eventReplaced' : 'sessionReplaced',
-      key: `${after.id}/${before.updatedAt}`,
-      refId: after.id,
-      title: `A later edit by ${coachName(rows, after.updatedBy)} replaced your ${lost} ${before.title}`,
-      aboutPlayerId: null,
+      recipientId,
+      kind: 'editReplaced',
+      key: refId,
+      refId,
+      title: `${title}. ${message}`,
+      aboutPlayerId,
     },
   ];
 }
@@ -111,9 +109,8 @@ function newsOf(rows: RowReader, change: Change, now: number): Message[] {
       return ofWindow(rows, change, now);
     case 'staffScores':
       return ofScore(rows, change);
-    case 'events':
-    case 'sessions':
-      return ofEdit(rows, change);
+    case 'conflicts':
+      return ofConflict(rows, change);
     case 'requests': {
       const { status, playerId: refId } = change.after;
       const deed = change.before ? 'is still waiting for an evaluation' : 'asked for an evaluation';
@@ -136,7 +133,7 @@ function newsOf(rows: RowReader, change: Change, now: number): Message[] {
 /** A coach who has left the team hears no more of it. */
 function toCurrentStaff(rows: RowReader, change: Change, messages: Message[]): Message[] {
   if (messages.length === 0) return messages;
-  const staff = teamOf(rows, change.table, change.after)?.coachIds ?? [];
+  const staff = ownersOf(rows, change.table, change.after) ?? [];
   return messages.filter(({ recipientId }) => staff.includes(recipientId));
 }
 

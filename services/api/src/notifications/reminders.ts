@@ -4,11 +4,11 @@ import {
   WINDOW_NOTICE_MS,
   type Reminder,
 } from '@gainline/shared/notifications/reminders';
+import { ownersOf } from '@gainline/shared/protocol/scope';
 import { decodeRow } from '../db/row-codec';
 import { write } from '../ledger/ledger';
 import { Workspace } from '../ledger/workspace';
 import type { Services } from '../services';
-import { teamOf } from '../sync/access';
 import { localPushGateway, unsent } from './push-gateway';
 
 async function dueReminders(workspace: Workspace, now: number): Promise<Reminder[]> {
@@ -32,7 +32,7 @@ async function dueReminders(workspace: Workspace, now: number): Promise<Reminder
     const events = starting.map((record) => decodeRow('events', record));
     const windows = closing.map((record) => {
       const window = decodeRow('windows', record);
-      const staff = teamOf(rows, 'windows', window)?.coachIds ?? [];
+      const staff = ownersOf(rows, 'windows', window) ?? [];
       return { ...window, raterIds: window.raterIds.filter((id) => staff.includes(id)) };
     });
     return remindersOf(rows, { events, windows }, now).filter(({ at }) => at <= now);

@@ -26,7 +26,7 @@ function newsIn({ table, before, after }: Change): string | undefined {
 
 function messageFor(change: Change): Message[] {
   const [title, row] = [newsIn(change), change.after];
-  if (!title || !('playerId' in row)) return [];
+  if (!title || !('playerId' in row) || !row.playerId) return [];
   const about = { recipientId: row.playerId, aboutPlayerId: row.playerId, refId: row.id };
   // A request can be accepted more than once, if its evaluation is cancelled in between.
   const occasion = change.table === 'requests' ? change.cause?.entry.id : title;
@@ -44,7 +44,8 @@ export const reactForPlayers: Reaction = async (tx, changes) => {
     }
   }
 
-  const messages = changes.flatMap(messageFor);
+  // Rows handed back after a restore were news the first time round.
+  const messages = changes.filter(({ cause }) => cause?.entry.op !== 'restore').flatMap(messageFor);
   const forShared = await tx.read((rows) =>
     messages.filter(({ recipientId }) => sharedPlayer(rows, recipientId, tx.now)),
   );

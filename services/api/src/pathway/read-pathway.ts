@@ -4,6 +4,7 @@ import {
   type PathwayEvaluation,
 } from '@gainline/shared/pathway/pathway';
 import { programOf } from '@gainline/shared/people/program';
+import { teamIdsOf } from '@gainline/shared/people/squad';
 import { sealsOf } from '@gainline/shared/progress/record';
 import type { Row, RowReader } from '@gainline/shared/protocol/rows';
 import { standardOf } from '@gainline/shared/standard/standard';
@@ -65,7 +66,7 @@ export async function readPathway(services: Services, signIn: SignIn): Promise<P
   const pathway = await workspace.read((rows): Pathway => {
     const evaluations = publishedEvaluations(rows, player.id);
     const versions = new Set(evaluations.map(({ standardVersion }) => standardVersion));
-    const events = rows.where('events', 'teamId', player.teamId);
+    const events = teamIdsOf(player).flatMap((id) => rows.where('events', 'teamId', id));
     const fixtures = new Set([
       ...events.filter(({ type }) => type === 'match'),
       ...ownMatchIds.flatMap((id) => rows.get('events', id) ?? []),

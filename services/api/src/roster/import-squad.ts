@@ -89,7 +89,7 @@ export async function importSquad(
       if (!file.newTeams.includes(name)) {
         throw new Problem(409, 'outOfDate', `Nothing was imported. There is no team ${name}.`);
       }
-      await saveTeam(tx, { id: services.newId(), name, coachIds: [] });
+      await saveTeam(tx, services.newId(), { name });
     }
 
     const teamIds = await tx.read(teamIdsByName);

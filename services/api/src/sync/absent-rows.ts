@@ -1,9 +1,13 @@
+import { entryOf } from '@gainline/shared/collections/group-by';
 import { refuse, type Outcome, type RefusalCode } from '@gainline/shared/protocol/outcome';
-import type { RowRef } from '@gainline/shared/protocol/rows';
+import type { RowRef, TableName } from '@gainline/shared/protocol/rows';
 import type { Transaction } from '../ledger/transaction';
+
+const erasedIds = new WeakMap<Transaction, Map<TableName, Promise<Set<string>>>>();
 
 /** Records that a row will never arrive. An erasure outranks any earlier reason. */
 export async function markAbsent(tx: Transaction, row: RowRef, code: RefusalCode): Promise<void> {
+  if (code === 'erased') erasedIds.delete(tx);
   await tx.db
     .insertInto('absentRows')
     .values({ programId: tx.programId, tableName: row.table, id: row.id, code })
@@ -14,25 +18,31 @@ export async function markAbsent(tx: Transaction, row: RowRef, code: RefusalCode
     .execute();
 }
 
-async function whyAbsent(tx: Transaction, row: RowRef): Promise<RefusalCode | undefined> {
-  const absent = await tx.db
+const absentFrom = ({ db, programId }: Transaction, table: TableName) =>
+  db
     .selectFrom('absentRows')
-    .select('code')
-    .where('programId', '=', tx.programId)
-    .where('tableName', '=', row.table)
-    .where('id', '=', row.id)
-    .executeTakeFirst();
-  return absent?.code;
+    .select(['id', 'code'])
+    .where('programId', '=', programId)
+    .where('tableName', '=', table);
+
+export async function whyAbsent(tx: Transaction, row: RowRef): Promise<RefusalCode | undefined> {
+  return (await absentFrom(tx, row.table).where('id', '=', row.id).executeTakeFirst())?.code;
 }
 
-const erased = refuse('erased', 'This player has been erased.');
-
-export async function refuseIfErased(tx: Transaction, row: RowRef): Promise<Outcome | undefined> {
-  return (await whyAbsent(tx, row)) === 'erased' ? erased : undefined;
+/** Read once a transaction, since every new row is checked against it. */
+export function erasedFrom(tx: Transaction, table: TableName): Promise<Set<string>> {
+  const byTable = erasedIds.get(tx) ?? new Map<TableName, Promise<Set<string>>>();
+  erasedIds.set(tx, byTable);
+  return entryOf(byTable, table, async () => {
+    const rows = await absentFrom(tx, table).where('code', '=', 'erased').execute();
+    return new Set(rows.map(({ id }) => id));
+  });
 }
+
+export const erased = refuse('erased', 'This player has been erased.');
+export const orphaned = refuse('orphaned', 'It builds on an earlier change that was refused.');
 
 export async function refuseIfAbsent(tx: Transaction, row: RowRef): Promise<Outcome | undefined> {
   const code = await whyAbsent(tx, row);
-  if (code === 'erased') return erased;
-  return code && refuse('orphaned', 'It builds on an earlier change that was refused.');
+  return code && (code === 'erased' ? erased : orphaned);
 }

@@ -1,25 +1,20 @@
-import { decide } from '@gainline/shared/protocol/decide';
-import { refuse, type Outcome } from '@gainline/shared/protocol/outcome';
+import type { Outcome } from '@gainline/shared/protocol/outcome';
+import type { Loss } from '@gainline/shared/protocol/revise';
 import type { Entry, Verdict } from '@gainline/shared/protocol/sync';
 import type { Transaction } from '../ledger/transaction';
-import { markAbsent, refuseIfAbsent, refuseIfErased } from './absent-rows';
-import { forbid } from './access';
-
-const noSeal = refuse('orphaned', 'This evaluation is not sealed on the server.');
+import { erased, erasedFrom, markAbsent, orphaned, refuseIfAbsent } from './absent-rows';
+import { judge } from './judge';
+import { recordConflicts } from './record-conflicts';
 
 async function outcomeOf(tx: Transaction, userId: string, entry: Entry): Promise<Outcome> {
-  const outcome = await tx.read(
-    (rows) => forbid(entry, userId, rows, tx) ?? decide(entry, rows, userId, tx.now),
-  );
-  if (outcome.status === 'later') {
-    // A device sends its seal before publishing it, and a restore can wipe the record of a refusal.
-    const fallback = outcome.missing.table === 'seals' ? noSeal : outcome;
-    return (await refuseIfAbsent(tx, outcome.missing)) ?? fallback;
-  }
-  const createsPlayer = entry.table === 'players' && entry.op !== 'update';
-  const erased =
-    createsPlayer && (await refuseIfErased(tx, { table: 'players', id: entry.payload.id }));
-  return erased || outcome;
+  const { table, op, payload } = entry;
+  if (op !== 'update' && (await erasedFrom(tx, table)).has(payload.id)) return erased;
+  const outcome = await tx.read((rows) => judge(entry, userId, rows, tx));
+  if (outcome.status !== 'later') return outcome;
+  // A device sends a row before its edits, and a restore can wipe the record of a refusal.
+  const { missing } = outcome;
+  const lacksOwnRow = missing.table === table && missing.id === payload.id;
+  return (await refuseIfAbsent(tx, missing)) ?? (lacksOwnRow ? orphaned : outcome);
 }
 
 /** Stages every entry of a group, or none of them. */
@@ -30,11 +25,13 @@ export async function applyGroup(
 ): Promise<Verdict[]> {
   const changesBefore = tx.changes.length;
   const verdicts: Verdict[] = [];
+  const losses: Loss[] = [];
 
   for (const entry of group) {
     const outcome = await outcomeOf(tx, userId, entry);
     if (outcome.status === 'applied') {
       for (const change of outcome.changes) tx.put(change, { userId, entry });
+      losses.push(...(outcome.losses ?? []));
       tx.ledger.latestStamp = Math.max(tx.ledger.latestStamp, entry.stamp);
       verdicts.push({ id: entry.id, status: outcome.changes.length > 0 ? 'applied' : 'duplicate' });
       continue;
@@ -44,10 +41,13 @@ export async function applyGroup(
     if (outcome.status === 'later') return group.map(({ id }) => ({ id, status: 'later' }));
     if (outcome.status === 'refused') {
       for (const { op, table, payload } of group) {
-        if (op !== 'update') await markAbsent(tx, { table, id: payload.id }, outcome.code);
+        // A copy that one phone cannot vouch for may still come back from another.
+        const isFinal = op === 'insert' || (op === 'restore' && outcome.code === 'erased');
+        if (isFinal) await markAbsent(tx, { table, id: payload.id }, outcome.code);
       }
     }
     return group.map(({ id }) => ({ id, ...outcome }));
   }
+  if (losses.length > 0) await recordConflicts(tx, losses);
   return verdicts;
 }

@@ -1,12 +1,11 @@
-import { decide } from '@gainline/shared/protocol/decide';
 import { laneOf } from '@gainline/shared/protocol/lane';
 import type { RowRef } from '@gainline/shared/protocol/rows';
+import { scopeRefsOf } from '@gainline/shared/protocol/scope';
 import type { Entry, Verdict } from '@gainline/shared/protocol/sync';
-import { parentOf } from '@gainline/shared/protocol/tables';
 import type { Transaction } from '../ledger/transaction';
-import { forbid } from './access';
 import { applyGroup } from './apply-group';
 import type { Group } from './groups';
+import { judge } from './judge';
 import { Receipts } from './receipts';
 
 /** One device's groups, in order. */
@@ -23,7 +22,7 @@ const malformed = {
   message: 'The server cannot read this.',
 } as const;
 
-export function putOff({ ids, entries }: Group, waitingLanes: Set<string>): Verdict[] {
+export function defer({ ids, entries }: Group, waitingLanes: Set<string>): Verdict[] {
   for (const entry of entries ?? []) waitingLanes.add(laneOf(entry));
   return ids.map((id) => ({ id, status: 'later' }));
 }
@@ -36,7 +35,7 @@ async function preload(tx: Transaction, pushes: Push[]): Promise<void> {
     for (const { entries } of groups) {
       for (const entry of entries ?? []) {
         named.push({ table: entry.table, id: entry.payload.id });
-        const parentId = parentOf(entry.table, entry.payload)?.id;
+        const parentId = scopeRefsOf(entry.table, entry.payload)[0]?.id;
         if (parentId && !oneOfEachParent.has(parentId))
           oneOfEachParent.set(parentId, { userId, entry });
       }
@@ -44,10 +43,7 @@ async function preload(tx: Transaction, pushes: Push[]): Promise<void> {
   }
   await tx.preload(named);
   await tx.read((rows) => {
-    for (const { userId, entry } of oneOfEachParent.values()) {
-      forbid(entry, userId, rows, tx);
-      decide(entry, rows, userId, tx.now);
-    }
+    for (const { userId, entry } of oneOfEachParent.values()) judge(entry, userId, rows, tx);
   });
 }
 
@@ -58,7 +54,7 @@ export async function applyPushes(tx: Transaction, pushes: Push[]): Promise<Verd
   const receipts = await Receipts.lookUp(tx.db, userIds, entryIds);
   await preload(tx, pushes);
 
-  const judge = async ({ userId, waitingLanes }: Push, group: Group): Promise<Verdict[]> => {
+  const verdictsOn = async ({ userId, waitingLanes }: Push, group: Group): Promise<Verdict[]> => {
     const { ids, entries } = group;
     const earlier = ids.map((id) => receipts.earlierVerdict(userId, id)).filter((it) => !!it);
     if (earlier.length === ids.length) return earlier;
@@ -66,14 +62,14 @@ export async function applyPushes(tx: Transaction, pushes: Push[]): Promise<Verd
     const mustWait =
       waitingLanes.size > 0 && entries.some((entry) => waitingLanes.has(laneOf(entry)));
     const verdicts = mustWait ? undefined : await applyGroup(tx, userId, entries);
-    return verdicts && verdicts[0]?.status !== 'later' ? verdicts : putOff(group, waitingLanes);
+    return verdicts && verdicts[0]?.status !== 'later' ? verdicts : defer(group, waitingLanes);
   };
 
   const verdictsOfPushes: Verdict[][] = [];
   for (const push of pushes) {
     const verdicts: Verdict[] = [];
     for (const group of push.groups) {
-      for (const verdict of await judge(push, group)) {
+      for (const verdict of await verdictsOn(push, group)) {
         receipts.issue(push.userId, verdict);
         verdicts.push(verdict);
       }

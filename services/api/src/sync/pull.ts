@@ -1,12 +1,17 @@
-import type { Row, TableName } from '@gainline/shared/protocol/rows';
+import type { Row, RowRef, TableName } from '@gainline/shared/protocol/rows';
 import type { Cursor, RowsByTable, SyncReply } from '@gainline/shared/protocol/sync';
+import type { Viewer } from '@gainline/shared/protocol/table';
 import { tableNames, tableOf, tablesOfHome } from '@gainline/shared/protocol/tables';
+import type { Coach } from '../accounts/sign-ins';
 import type { Database } from '../db/open-database';
 import { prepared } from '../db/prepared';
+import { decodeRow } from '../db/row-codec';
 import type { AnyRecord, Db } from '../db/schema';
 import type { CoachLedger, LedgerState } from '../ledger/ledger-state';
+import { Workspace } from '../ledger/workspace';
 import { startFor } from './search-start';
-import { rowFor, seqOf, visibleRows, type Query, type Start, type Viewer } from './visibility';
+import { signatureOf } from './signatures';
+import { seqOf, visibleRows, type Query, type Start } from './visibility';
 
 /** A first page with this many rows ends after Home's tables, so Home need not wait. */
 const ENOUGH_FOR_HOME = 300;
@@ -17,7 +22,7 @@ export interface SeqRange {
 }
 
 interface PullRequest {
-  viewer: Viewer;
+  viewer: Coach & Viewer;
   ledger: LedgerState;
   cursor: Cursor | null;
   pageSize: number;
@@ -25,11 +30,11 @@ interface PullRequest {
   ownWrites: SeqRange | undefined;
 }
 
-type Pulled = Pick<SyncReply, 'rows' | 'cursor' | 'fresh' | 'remaining'>;
+type Pulled = Pick<SyncReply, 'removed' | 'rows' | 'cursor' | 'fresh' | 'remaining'>;
 type Page = NonNullable<Cursor['page']>;
 
 /** A table's changes between `since` and `below`, apart from those in the range. */
-interface Unread extends Viewer, SeqRange {
+interface Unread extends Coach, SeqRange {
   since: number;
   below: number;
 }
@@ -57,19 +62,59 @@ const selectNewest = prepared(
 export function usableCursor(cursor: Cursor | null, ledger: CoachLedger): Cursor | null {
   if (!cursor) return null;
   const readUpTo = cursor.page?.upTo ?? cursor.since;
-  return readUpTo < (ledger.viewResetAt ?? 0) || readUpTo > ledger.counter ? null : cursor;
+  return readUpTo < (ledger.viewResetAt ?? 0) ? null : cursor;
+}
+
+/** They come before the rows, of which any that has returned to the viewer is newer. */
+async function removedSince(
+  db: Db,
+  { viewer, ledger }: PullRequest,
+  since: number,
+): Promise<RowRef[]> {
+  if (ledger.removalSeq <= since) return [];
+  return db
+    .selectFrom('removals')
+    .select(['tableName as table', 'id'])
+    .where('programId', '=', viewer.programId)
+    .where('userId', '=', viewer.userId)
+    .where('seq', '>', since)
+    .where('seq', '<=', ledger.counter)
+    .execute();
+}
+
+async function rowsToSend(
+  db: Db,
+  { viewer, ledger }: PullRequest,
+  table: TableName,
+  records: AnyRecord[],
+): Promise<Row[]> {
+  const { redact } = tableOf(table).scope;
+  const stored: Row[] = records.map((record) => decodeRow(table, record));
+  const shown = redact
+    ? await new Workspace(db, viewer.programId).read((rows) =>
+        stored.flatMap((row) => redact(row, rows, viewer) ?? []),
+      )
+    : stored;
+  for (const row of shown) row.signature = signatureOf(ledger, table, row);
+  return shown;
 }
 
 /** Reads the changes after the cursor, table by table and newest first, up to a page of them. */
 export async function pull(database: Database, request: PullRequest): Promise<Pulled> {
   const { db } = database;
   const { viewer, ledger, cursor, pageSize, ownWrites } = request;
+  const { programId, userId } = viewer;
   const since = cursor?.since ?? 0;
-  const first: Page = cursor?.page ?? { upTo: ledger.counter, table: 'programs', below: null };
+  const first: Page = cursor?.page ?? {
+    upTo: ledger.counter,
+    table: tableNames[0] as TableName,
+    below: null,
+  };
   const search = { since, counter: ledger.counter };
   const start = await startFor(database, viewer, { ...search, limit: pageSize });
   const rows: Partial<Record<TableName, Row[]>> = {};
-  const pulled = { rows: rows as RowsByTable, fresh: cursor === null };
+  const removed = cursor && !cursor.page ? await removedSince(db, request, since) : [];
+  const pulled = { removed, rows: rows as RowsByTable, fresh: cursor === null };
 
   const changedFrom = (table: TableName): TableName[] =>
     tableNames
@@ -78,9 +123,9 @@ export async function pull(database: Database, request: PullRequest): Promise<Pu
 
   const unread = (table: TableName, page: Page): Unread => {
     const below = table === page.table ? page.below : null;
-    const isSpared = ownWrites && since > 0 && tableOf(table).rowFromInsert;
+    const isSpared = ownWrites && tableOf(table).rowFromInsert;
     const spared = isSpared ? ownWrites : NO_RANGE;
-    return { ...viewer, ...spared, since, below: below ?? Number.MAX_SAFE_INTEGER };
+    return { programId, userId, ...spared, since, below: below ?? Number.MAX_SAFE_INTEGER };
   };
 
   const countFrom = async (page: Page): Promise<number> => {
@@ -114,7 +159,7 @@ export async function pull(database: Database, request: PullRequest): Promise<Pu
       start,
     );
     const fitting = records.slice(0, room);
-    if (fitting.length > 0) rows[table] = fitting.map((record) => rowFor(viewer, table, record));
+    if (fitting.length > 0) rows[table] = await rowsToSend(db, request, table, fitting);
     taken += fitting.length;
     if (records.length > room) return endPageAt(table, Number(fitting.at(-1)?.seq));
   }

@@ -1,17 +1,30 @@
 import { entryOf } from '@gainline/shared/collections/group-by';
 import type { Verdict } from '@gainline/shared/protocol/sync';
+import { tableOf } from '@gainline/shared/protocol/tables';
 import type { Coach } from '../accounts/sign-ins';
+import { isDiskFull } from '../db/disk-full';
 import { write } from '../ledger/ledger';
+import type { Transaction } from '../ledger/transaction';
 import type { Services } from '../services';
-import { applyPushes, putOff, type Push } from './apply-pushes';
+import { applyPushes, defer, type Push } from './apply-pushes';
+import { batched } from './batched';
 import type { Group } from './groups';
-import { inTurns } from './in-turns';
 import type { SeqRange } from './pull';
+import { signatureOf } from './signatures';
 
 interface Pushed {
   verdicts: Verdict[];
   /** Set where the device can be spared the rows that it has just written. */
   ownWrites?: SeqRange;
+}
+
+/** A device that works a row out by itself still needs its signature. */
+function signSparedRows({ changes, ledger }: Transaction, verdicts: Verdict[]): void {
+  const byEntry = new Map(verdicts.map((verdict) => [verdict.id, verdict]));
+  for (const { table, after, cause } of changes) {
+    const verdict = cause && tableOf(table).rowFromInsert && byEntry.get(cause.entry.id);
+    if (verdict) verdict.signature = signatureOf(ledger, table, after);
+  }
 }
 
 function commit(services: Services, programId: string, pushes: Push[]): Promise<Pushed[]> {
@@ -22,6 +35,7 @@ function commit(services: Services, programId: string, pushes: Push[]): Promise<
     const predictable =
       pushes.length === 1 && pushes[0]?.groups.every((group) => group.predictable);
     const ownWrites = predictable ? { after, upTo: tx.ledger.counter } : undefined;
+    if (ownWrites) signSparedRows(tx, verdictsOfPushes.flat());
     return verdictsOfPushes.map((verdicts) => ({ verdicts, ownWrites }));
   });
 }
@@ -34,11 +48,11 @@ function committerOf(services: Services, programId: string): Committer {
   const ofPrograms = committers.get(services) ?? new Map<string, Committer>();
   committers.set(services, ofPrograms);
   return entryOf(ofPrograms, programId, () =>
-    inTurns((pushes) => commit(services, programId, pushes)),
+    batched((pushes) => commit(services, programId, pushes)),
   );
 }
 
-/** Halves a push until the group that makes the server fault is alone, and puts that one off. */
+/** Halves a push until the group that makes the server fault is alone, and defers that one. */
 async function pushInParts(services: Services, programId: string, push: Push): Promise<Verdict[]> {
   const { groups, waitingLanes } = push;
   try {
@@ -47,11 +61,12 @@ async function pushInParts(services: Services, programId: string, push: Push): P
     for (const lane of attempt.waitingLanes) waitingLanes.add(lane);
     return pushed?.verdicts ?? [];
   } catch (error) {
+    if (isDiskFull(error)) throw error;
     // If even an empty write fails, the fault is the database's and no group is to blame.
     await write(services, programId, async () => {});
     if (groups.length === 1) {
       services.reportFault(error);
-      return groups.flatMap((group) => putOff(group, waitingLanes));
+      return groups.flatMap((group) => defer(group, waitingLanes));
     }
     const middle = groups.length >> 1;
     const first = await pushInParts(services, programId, {

@@ -35,14 +35,14 @@ function requireOurProtocol(body: unknown): void {
 }
 
 const list = z.instanceof(Array).catch([]);
-const lists = z.object({ groups: list, unsentWindowIds: list });
+const lists = z.object({ groups: list, unsent: list });
 
 /** Checked before each item is, which for a million of them would take seconds. */
 function requireFewEnough(body: unknown): void {
-  const { groups = [], unsentWindowIds = [] } = lists.safeParse(body).data ?? {};
+  const { groups = [], unsent = [] } = lists.safeParse(body).data ?? {};
   const sizeOf = (group: unknown): number => (Array.isArray(group) && group.length) || 1;
   const entries = groups.reduce((sum: number, group) => sum + sizeOf(group), 0);
-  if (Math.max(entries, unsentWindowIds.length) > syncLimits.entries) {
+  if (Math.max(entries, unsent.length) > syncLimits.entries) {
     throw new Problem(413, 'tooLarge', `Send at most ${syncLimits.entries} entries at once.`);
   }
 }

@@ -13,7 +13,10 @@ export async function runCommand(tx: Transaction, tapper: Tapper, command: Comma
   const { userId, stamp, newId } = tapper;
   const groups = await tx.read((rows) => command({ ...tapper, rows, deviceId: userId }));
   for (const writes of groups) {
-    const entries = writes.map((write) => entryFor(write, newId(), stamp));
+    const ids = writes.map(() => newId());
+    const entries = await tx.read((rows) =>
+      writes.map((write, index) => entryFor(write, ids[index] ?? '', { rows, userId, stamp })),
+    );
     const [verdict] = await applyGroup(tx, userId, entries);
     if (verdict && verdict.status !== 'applied' && verdict.status !== 'duplicate') {
       throw new Refusal(verdict.message ?? 'It needs a row that is not there.');

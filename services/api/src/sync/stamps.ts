@@ -1,5 +1,4 @@
-/** A device learns the server's time over the network, so it may be a little ahead. */
-const TOLERANCE_MS = 2000;
+import { syncLimits } from '@gainline/shared/protocol/limits';
 
 /**
  * Gives a function that caps the stamps of one request, taken in order. A stamp in the future is
@@ -11,7 +10,7 @@ export function stampCapper(deviceNow: number, now: number): (stamp: number) => 
   return (given) => {
     if (given === previous.given) return previous.capped;
     const capped =
-      given <= now + TOLERANCE_MS
+      given <= now + syncLimits.clockToleranceMs
         ? given
         : Math.max(previous.capped + 1, Math.min(given - ahead, now));
     previous = { given, capped };

@@ -1,7 +1,10 @@
-import { id as idSchema } from '@gainline/shared/protocol/fields';
+import { withheldLanes } from '@gainline/shared/protocol/lane';
 import type { SyncReply, SyncRequest, Verdict } from '@gainline/shared/protocol/sync';
+import type { Viewer } from '@gainline/shared/protocol/table';
 import type { Coach } from '../accounts/sign-ins';
+import { recoverFromRollback } from '../backup/after-restore';
 import { signedOut } from '../http/problem';
+import { write } from '../ledger/ledger';
 import {
   readLedger,
   readLedgerFor,
@@ -9,46 +12,56 @@ import {
   type LedgerState,
 } from '../ledger/ledger-state';
 import type { Services } from '../services';
-import { closeDueWindows } from './close-due-windows';
 import { readGroups, type Group } from './groups';
 import { pull, usableCursor } from './pull';
 import { push } from './push';
-import { reveal, windowsToReveal } from './reveal';
-import type { Viewer } from './visibility';
+import { headOf, rollbackSeenBy } from './rollback';
 
-/** The windows that a request's scores are for, by whether the server has dealt with them. */
-function scoredWindows(
-  groups: Group[],
-  verdicts: Verdict[],
-): { sent: string[]; waiting: string[] } {
-  const later = new Set(verdicts.filter(({ status }) => status === 'later').map(({ id }) => id));
-  const windows = { sent: new Set<string>(), waiting: new Set<string>() };
-  for (const { entries } of groups) {
-    for (const { id, table, payload } of entries ?? []) {
-      const windowId = table === 'staffScores' && idSchema.safeParse(payload.windowId).data;
-      if (windowId) windows[later.has(id) ? 'waiting' : 'sent'].add(windowId);
-    }
-  }
-  return { sent: [...windows.sent], waiting: [...windows.waiting] };
+/** For tables whose rows come into a coach's view by a change that the sync itself must make. */
+export interface PullPolicy {
+  /** `sentLanes` are those in which the device has just sent writes to a table that redacts. */
+  afterPush(services: Services, viewer: Coach & Viewer, sentLanes: string[]): Promise<void>;
+  /** Releases what the changes after `since` owe the viewer. Returns whether there was any. */
+  release(
+    services: Services,
+    viewer: Coach & Viewer,
+    since: number,
+    ledger: LedgerState,
+  ): Promise<boolean>;
 }
 
-/** Reads the ledger at a point where no window before it still owes the viewer its scores. */
-async function ledgerAfterReveals(
+/** The request's withheld lanes, by whether the server has dealt with their writes. */
+function lanesOf(groups: Group[], verdicts: Verdict[]): { sent: string[]; waiting: string[] } {
+  const later = new Set(verdicts.filter(({ status }) => status === 'later').map(({ id }) => id));
+  const entries = groups.flatMap((group) => group.entries ?? []);
+  return {
+    sent: withheldLanes(entries.filter(({ id }) => !later.has(id))),
+    waiting: withheldLanes(entries.filter(({ id }) => later.has(id))),
+  };
+}
+
+/** Reads the ledger at a point where no change before it still owes the viewer rows. */
+async function ledgerOnceReleased(
   services: Services,
-  viewer: Viewer,
+  viewer: Coach & Viewer,
   { cursor }: SyncRequest,
 ): Promise<CoachLedger> {
   for (;;) {
     const ledger = await readLedgerFor(services.db, viewer);
     const since = usableCursor(cursor, ledger)?.since ?? 0;
-    if ((ledger.tableSeqs.windows ?? 0) <= since) return ledger;
-    const owed = await windowsToReveal(services, viewer, since, ledger.counter);
-    if (owed.length === 0) return ledger;
-    await reveal(services, viewer, owed);
+    if (!(await services.pullPolicy.release(services, viewer, since, ledger))) return ledger;
   }
 }
 
-function clockOf(
+/** A program from before rows were signed gets its key at its first write. */
+async function ledgerWithKey(services: Services, programId: string): Promise<LedgerState> {
+  const ledger = await readLedger(services.db, programId);
+  if (ledger.signingKey) return ledger;
+  await write(services, programId, async () => {});
+  return readLedger(services.db, programId);
+}
+
+function stateOf(
   ledger: LedgerState,
   time: number,
 ): Pick<SyncReply, 'epoch' | 'time' | 'latestStamp'> {
@@ -64,24 +77,35 @@ export async function sync(
   // A browser has one cookie, which may now be another coach's than this tab's.
   if (request.userId !== coach.userId) throw signedOut();
 
-  const before = await readLedger(services.db, coach.programId);
-  if (request.epoch !== null && request.epoch !== before.epoch) {
-    const nothing = { verdicts: [], rows: {}, cursor: { since: 0 }, fresh: false, remaining: 1 };
-    return { ...clockOf(before, services.now()), ...nothing };
+  const before = await ledgerWithKey(services, coach.programId);
+  const rollback = await rollbackSeenBy(services.db, before, request);
+  if (rollback === 'unnoticed') {
+    await recoverFromRollback(services, before);
+    throw signedOut();
+  }
+  if (rollback === 'known') {
+    const nothing = { verdicts: [], removed: [], rows: {}, cursor: { since: 0 }, remaining: 1 };
+    return {
+      ...stateOf(before, services.now()),
+      ...nothing,
+      head: null,
+      fresh: false,
+      rolledBack: true,
+    };
   }
 
   const groups = readGroups(request, services.now());
   const { verdicts, ownWrites } = await push(services, coach, groups);
+  const { sent, waiting } = lanesOf(groups, verdicts);
+  const viewer = { ...coach, unsent: [...request.unsent, ...waiting] };
+  await services.pullPolicy.afterPush(services, viewer, sent);
 
-  const { sent, waiting } = scoredWindows(groups, verdicts);
-  const viewer = { ...coach, blindWindowIds: [...request.unsentWindowIds, ...waiting] };
-  await closeDueWindows(services, coach.programId);
-  // An earlier pull may have passed these by, while the device still held its own scores.
-  await reveal(services, viewer, sent);
-
-  const ledger = await ledgerAfterReveals(services, viewer, request);
+  const ledger = await ledgerOnceReleased(services, viewer, request);
   const cursor = usableCursor(request.cursor, ledger);
   const { pageSize } = request;
   const pulled = await pull(services, { viewer, ledger, cursor, pageSize, ownWrites });
-  return { ...clockOf(ledger, services.now()), verdicts, ...pulled };
+  // A pull can meet rows that were committed while it ran.
+  const hasRows = Object.keys(pulled.rows).length > 0;
+  const head = headOf(hasRows ? await readLedger(services.db, coach.programId) : ledger);
+  return { ...stateOf(ledger, services.now()), head, rolledBack: false, verdicts, ...pulled };
 }

@@ -1,19 +1,23 @@
-import type { Row, TableName } from '@gainline/shared/protocol/rows';
+import { linksFrom, type Link } from '@gainline/shared/protocol/references';
+import type { TableName } from '@gainline/shared/protocol/rows';
 import { tableOf } from '@gainline/shared/protocol/tables';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type ExpressionBuilder,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import type { Coach } from '../accounts/sign-ins';
-import { decodeRow } from '../db/row-codec';
-import { untyped, type AnyRecord, type AnySchema, type Db } from '../db/schema';
-
-export interface Viewer extends Coach {
-  /** Windows whose other scores must wait until this device has sent its own. */
-  blindWindowIds: string[];
-}
+import { isJson } from '../db/row-codec';
+import { untyped, type AnySchema, type Db } from '../db/schema';
 
 export type Query = SelectQueryBuilder<AnySchema, string, unknown>;
+type Builder = ExpressionBuilder<AnySchema, string>;
 
 /** Lists of ids are JSON text, in which one uuid cannot match part of another. */
-export const holding = (id: string): RawBuilder<string> => sql`'%' || ${id} || '%'`;
+export const holding = (id: unknown): RawBuilder<string> => sql`'%' || ${id} || '%'`;
 
 /**
  * Where a search begins. Both find the same rows, but one costs as much as all the program's
@@ -21,62 +25,54 @@ export const holding = (id: string): RawBuilder<string> => sql`'%' || ${id} || '
  */
 export type Start = 'changes' | 'teams';
 
-/** The table, and the parents above it. The last is `teams`, unless all coaches share the rows. */
-function chainOf(table: TableName): TableName[] {
-  const { parent } = tableOf(table);
-  return parent ? [table, ...chainOf(parent.table)] : [table];
+function names(is: Builder, table: TableName, field: string, id: unknown): Expression<SqlBool> {
+  const column = `${table}.${field}`;
+  return isJson(table, field) ? is(column, 'like', holding(id)) : is(column, '=', id);
 }
 
-/** The rows of the viewer's teams. SQLite keeps the order of cross joins. */
-function withinOwnTeams(db: Db, table: TableName, viewer: Viewer, start: Start): Query {
-  const chain = chainOf(table);
-  const [first = table, ...others] = start === 'teams' ? [...chain].reverse() : chain;
-  let query = untyped(db).selectFrom<string>(first) as Query;
-  for (const name of others) query = query.crossJoin<string>(name) as Query;
-  for (const name of chain) {
-    const { parent } = tableOf(name);
-    query = query.where(`${name}.programId`, '=', viewer.programId);
-    if (parent) query = query.whereRef(`${name}.${parent.key}`, '=', `${parent.table}.id`);
-    if (name === 'teams') query = query.where('teams.coachIds', 'like', holding(viewer.userId));
+function namesOwnRow(is: Builder, link: Link, coach: Coach, start: Start): Expression<SqlBool> {
+  const { from, field, table } = link;
+  const owned = is
+    .selectFrom<string>(table)
+    .select(`${table}.id`)
+    .where(`${table}.programId`, '=', coach.programId)
+    .where((inner) => isOwnedBy(inner, table, coach, start));
+  return start === 'teams' && !isJson(from, field)
+    ? is(`${from}.${field}`, 'in', owned)
+    : is.exists(owned.where((inner) => names(inner, from, field, sql.ref(`${table}.id`))));
+}
+
+/** The table's scope in SQL, where `ownersOf` reads it for one row. */
+function isOwnedBy(is: Builder, table: TableName, coach: Coach, start: Start): Expression<SqlBool> {
+  const { row, scope } = tableOf(table);
+  const links = linksFrom(table).filter(({ inScope }) => inScope);
+  const ways = links.map((link) => namesOwnRow(is, link, coach, start));
+  if (scope.coach && links.every(({ field }) => row.shape[field].safeParse(null).success)) {
+    ways.push(is.and(links.map(({ field }) => is(`${table}.${field}`, 'is', null))));
   }
-  return query;
+  return is.and([
+    ...(scope.coach ? [names(is, table, scope.coach, coach.userId)] : []),
+    ...(links.length > 0 ? [is.or(ways)] : []),
+  ]);
 }
 
-/** Tables of which a coach sees less than all that their teams hold. */
-const narrowings: Partial<Record<TableName, (query: Query, viewer: Viewer) => Query>> = {
-  notifications: (query, { userId }) => query.where('recipientId', '=', userId),
-
-  staffScores: (query, { userId, blindWindowIds }) =>
-    query.where((is) =>
-      is('coachId', '=', userId).or(
-        is.and([
-          is('windows.revealedTo', 'like', holding(userId)),
-          is('submission', 'is not', null).or('setAside', 'is not', null),
-          ...(blindWindowIds.length > 0 ? [is('windowId', 'not in', blindWindowIds)] : []),
-        ]),
-      ),
-    ),
-};
-
-/** The plus keeps a search that starts from the teams off the index of all changes. */
+/** Unary + stops SQLite using the seq index. */
 export function seqOf(table: TableName, start: Start): RawBuilder<number> {
   return sql`${sql.raw(start === 'teams' ? '+' : '')}${sql.ref(`${table}.seq`)}`;
 }
 
-/** The rows of `table` that changed after `since` and that the viewer may see. */
+/** The rows of `table` that changed after `since` and are in the coach's scope. */
 export function visibleRows(
   db: Db,
   table: TableName,
-  viewer: Viewer,
+  coach: Coach,
   since: number,
   start: Start,
 ): Query {
-  const query = withinOwnTeams(db, table, viewer, start).where(seqOf(table, start), '>', since);
-  return narrowings[table]?.(query, viewer) ?? query;
-}
-
-/** A visible row as the viewer gets it. Drafts go to nobody but their author. */
-export function rowFor(viewer: Viewer, table: TableName, record: AnyRecord): Row {
-  const isColleagues = table === 'staffScores' && record.coachId !== viewer.userId;
-  return decodeRow(table, isColleagues ? { ...record, draft: null } : record);
+  const changed = (untyped(db).selectFrom<string>(table) as Query)
+    .where(`${table}.programId`, '=', coach.programId)
+    .where(seqOf(table, start), '>', since);
+  return tableOf(table).scope.program
+    ? changed
+    : changed.where((is) => isOwnedBy(is, table, coach, start));
 }

@@ -32,7 +32,7 @@ export function syncRequest(userId: string, entries: Entry[] = []): SyncRequest 
     epoch: null,
     cursor: null,
     pageSize: syncLimits.rowsInPage,
-    unsentWindowIds: [],
+    unsent: [],
     groups: entries.map((entry) => [entry]),
   };
 }

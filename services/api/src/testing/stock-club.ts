@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { recordScore } from '@gainline/shared/match/live-commands';
 import { pickPlayer } from '@gainline/shared/match/setup-commands';
+import { formerPlayer } from '@gainline/shared/people/former-player';
 import { writing } from '@gainline/shared/protocol/command';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
+import { write } from '../ledger/ledger';
 import { addSharedPlayer, publish } from '../pathway/testing/pathway-club';
 import { addAsks, addSeal } from './player-record';
 import type { TestClub } from './test-club';
@@ -40,7 +42,7 @@ export async function stockClub(club: TestClub): Promise<Stock> {
   const [matchId, eventId] = [await addMatch(club), randomUUID()];
   const sprint = { name: 'Sprint', value: 5.4, unit: 's', date: '2027-01-02' };
   const training = { id: eventId, teamId: club.teamId, title: 'Training', start: 1, end: 2 };
-  const plan = { id: eventId, eventId, title: 'Rucks', blocks: [], basedOn: 0 };
+  const plan = { id: eventId, eventId, title: 'Rucks', blocks: [] };
   for (const command of [
     pickPlayer(matchId, player.id, 'starter'),
     recordScore(matchId, 'try', 'us'),
@@ -56,5 +58,11 @@ export async function stockClub(club: TestClub): Promise<Stock> {
   ]) {
     await club.run(admin, command);
   }
+  const earlier = { id: eventId, eventId, title: 'Lost plan', blocks: [] };
+  await club.run(admin, writing({ table: 'sessions', op: 'insert', payload: earlier }));
+  await club.run(admin, writing({ table: 'sessions', op: 'insert', payload: plan, opened: null }));
+  await write(club.services, club.programId, async (tx) =>
+    tx.put({ table: 'formerPlayers', row: formerPlayer(club.teamId, player.id, 'Noor Haddad') }),
+  );
   return { player, sealId, matchId };
 }

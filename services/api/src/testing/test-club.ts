@@ -15,7 +15,7 @@ import type { App } from '../http/routes';
 import { createServer } from '../http/server';
 import { write } from '../ledger/ledger';
 import { Workspace } from '../ledger/workspace';
-import type { Services } from '../services';
+import { servicesOn, type Services } from '../services';
 import { readSettings } from '../settings';
 import { runCommand } from '../sync/run-command';
 import { openTestDatabase, type TestDatabase } from './test-database';
@@ -50,11 +50,8 @@ export class TestClub {
     environment: NodeJS.ProcessEnv,
   ) {
     this.services = {
-      ...database,
-      settings: readSettings(environment),
+      ...servicesOn(database, readSettings(environment)),
       now: clock.now,
-      newId: randomUUID,
-      commitListeners: new Set(),
       reportFault: (error) => this.faults.push(error),
     };
   }

@@ -32,7 +32,8 @@ export async function createSyncedTable(
   columns: Columns,
   references: Record<string, string> = {},
 ): Promise<void> {
-  let table = tableWith(db, name, { programId: 'text', id: 'text', seq: 'bigint', ...columns })
+  const common = { programId: 'text', id: 'text', seq: 'bigint', revisions: 'text?' } as const;
+  let table = tableWith(db, name, { ...common, ...columns })
     .addPrimaryKeyConstraint(`${name}_key`, ['programId', 'id'])
     .addForeignKeyConstraint(`${name}_program`, ['programId'], 'ledgers', ['programId']);
   for (const [column, target] of Object.entries(references)) {
@@ -43,11 +44,7 @@ export async function createSyncedTable(
   }
   await table.execute();
 
-  // Users are never deleted or searched by, so references to them need no index.
-  const searched = Object.keys(references).filter(
-    (key) => key !== 'id' && references[key] !== 'users',
-  );
-  for (const column of ['seq', ...searched]) await createIndex(db, name, ['programId', column]);
+  await createIndex(db, name, ['programId', 'seq']);
 }
 
 export async function createIndex(db: Db, table: string, columns: string[]): Promise<void> {

@@ -126,6 +126,10 @@ describe('a seal', () => {
     await expect(db.deleteFrom('seals').execute()).rejects.toThrow(/sealed/i);
 
     await club.run(club.admin, publishEvaluations([id]));
-    expect(await stored()).toEqual({ ...original, publishedAt: expect.any(Number) });
+    expect(await stored()).toEqual({
+      ...original,
+      publishedAt: expect.any(Number),
+      revisions: [expect.anything()],
+    });
   });
 });

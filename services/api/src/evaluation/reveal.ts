@@ -1,28 +1,32 @@
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
+import type { Viewer } from '@gainline/shared/protocol/table';
+import type { Coach } from '../accounts/sign-ins';
 import type { Database } from '../db/open-database';
 import { decodeRow } from '../db/row-codec';
-import { write } from '../ledger/ledger';
+import { write, type Reaction } from '../ledger/ledger';
 import { Workspace } from '../ledger/workspace';
 import type { Services } from '../services';
-import { startFor } from './search-start';
-import { holding, visibleRows, type Viewer } from './visibility';
+import { startFor } from '../sync/search-start';
+import type { PullPolicy } from '../sync/sync';
+import { holding, visibleRows } from '../sync/visibility';
+import { closeDueWindows } from './close-due-windows';
 
 /** Once a window closes, its scores go to the lead and to the raters who submitted. */
-function mayRead(window: EvaluationWindow, { userId, blindWindowIds }: Viewer): boolean {
+function mayRead(window: EvaluationWindow, { userId, unsent }: Viewer): boolean {
   return (
     window.status !== 'open' &&
     window.status !== 'cancelled' &&
     (window.leadCoachId === userId ||
       window.submittedBy.includes(userId) ||
       window.revealedTo.includes(userId)) &&
-    !blindWindowIds.includes(window.id)
+    !unsent.includes(window.id)
   );
 }
 
 /** The windows that changed after `since` and whose scores the viewer is now owed. */
-export async function windowsToReveal(
+async function windowsToReveal(
   database: Database,
-  viewer: Viewer,
+  viewer: Coach & Viewer,
   since: number,
   counter: number,
 ): Promise<string[]> {
@@ -41,9 +45,9 @@ export async function windowsToReveal(
  * Records that the viewer is no longer blind, before any score is sent, and marks the scores as
  * changed, so that a pull brings them even though nobody has touched them.
  */
-export async function reveal(
+async function reveal(
   services: Services,
-  viewer: Viewer,
+  viewer: Coach & Viewer,
   windowIds: string[],
 ): Promise<void> {
   const readable = (workspace: Workspace): Promise<EvaluationWindow[]> =>
@@ -64,6 +68,30 @@ export async function reveal(
       tx.put({ table: 'windows', row: { ...window, revealedTo } });
     }
     for (const row of scores)
-      if (row.coachId !== viewer.userId) tx.put({ table: 'staffScores', row });
+      if (row.coachId !== viewer.userId) tx.touch({ table: 'staffScores', row });
   });
 }
+
+export const blindScoring: PullPolicy = {
+  async afterPush(services, viewer, scoredWindowIds) {
+    await closeDueWindows(services, viewer.programId);
+    // An earlier pull may have passed these by, while the device still held its own scores.
+    await reveal(services, viewer, scoredWindowIds);
+  },
+  async release(services, viewer, since, { tableSeqs, counter }) {
+    if ((tableSeqs.windows ?? 0) <= since) return false;
+    const owed = await windowsToReveal(services, viewer, since, counter);
+    await reveal(services, viewer, owed);
+    return owed.length > 0;
+  },
+};
+
+/** A window that a phone hands back can bring its scores into view again. */
+export const resendRevealedScores: Reaction = async (tx, changes) => {
+  for (const { table, before, after } of changes) {
+    if (table !== 'windows' || !before || after.revealedTo.length <= before.revealedTo.length)
+      continue;
+    const scores = await tx.read((rows) => rows.where('staffScores', 'windowId', after.id));
+    for (const row of scores) tx.touch({ table: 'staffScores', row });
+  }
+};

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { inTurns } from './in-turns';
+import { batched } from './batched';
 
 test('calls that wait together share a turn, and each gets its own result', async () => {
   const turns = [];
   let late;
-  const double = inTurns(async (numbers) => {
+  const double = batched(async (numbers) => {
     turns.push(numbers);
     late ??= Promise.all([double(3), double(4)]);
     return numbers.map((number) => number * 2);
@@ -18,7 +18,7 @@ test('calls that wait together share a turn, and each gets its own result', asyn
 });
 
 test('a turn that fails rejects its own calls and no others', async () => {
-  const echo = inTurns(async (words) => {
+  const echo = batched(async (words) => {
     if (words.includes('bad')) throw new Error('Refused');
     return words;
   });

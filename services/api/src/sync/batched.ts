@@ -7,7 +7,7 @@ interface Waiter<Item, Result> {
 }
 
 /** Gives a function whose calls run one batch at a time: all that arrive during one make the next. */
-export function inTurns<Item, Result>(
+export function batched<Item, Result>(
   run: (items: Item[]) => Promise<Result[]>,
 ): (item: Item) => Promise<Result> {
   const queue: Waiter<Item, Result>[] = [];

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { blankSheet } from '../evaluation/score-sheet';
-import { RowSet } from '../protocol/row-set';
+import { RowSet } from './row-set';
 import { defaultPillars } from '../standard/default-standard';
 import { standardId } from '../standard/standard';
 import { describeWork } from './describe-work';

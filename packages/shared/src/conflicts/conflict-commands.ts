@@ -1,0 +1,64 @@
+import { groupBy } from '../collections/group-by';
+import { Refusal, writing, type Command, type Write } from '../protocol/command';
+import { describeWork } from '../protocol/describe-work';
+import { pick, type Parts } from '../protocol/merge';
+import { partsOf, withParts } from '../protocol/revise';
+import type { Row, RowReader, TableName } from '../protocol/rows';
+import { tableNames, tableOf } from '../protocol/tables';
+import type { WorkInWords } from '../protocol/wording';
+import type { Conflict } from './conflict';
+
+function writeOf(table: TableName, current: Row, values: Parts): Write {
+  const { merge, update, payloadFor } = tableOf(table);
+  const row = withParts(table, current, { ...partsOf(table, current), ...values });
+  const isLost = (part: string): boolean => part in values;
+  const fields = merge.flatMap(({ fields, split }) => {
+    const parts = Object.keys({ ...split(current), ...split(row) });
+    return fields.filter((field) => (parts.includes(field) ? isLost(field) : parts.some(isLost)));
+  });
+  const payload = payloadFor?.(row) ?? (update ? pick(row, ['id', ...fields]) : row);
+  return { table, op: update ? 'update' : 'insert', payload } as Write;
+}
+
+/** The ordinary writes that would bring the coach's version back. */
+function writesToPutBack(rows: RowReader, { rowId, lost }: Conflict): Write[] {
+  const byTable = groupBy(
+    lost.filter(({ json }) => json !== null),
+    ({ table }) => table,
+  );
+  return tableNames.flatMap((table) => {
+    const edits = byTable.get(table);
+    const current = edits && rows.get(table, rowId);
+    if (!current) return [];
+    const values = edits.map(({ part, json }) => [part, JSON.parse(json ?? '')]);
+    return writeOf(table, current, Object.fromEntries(values));
+  });
+}
+
+export function describeConflict(
+  rows: RowReader,
+  conflict: Conflict,
+): WorkInWords & { message: string } {
+  const { coachId, winnerId } = conflict;
+  const colleague = winnerId ? rows.get('users', winnerId)?.name : undefined;
+  const whose = winnerId === coachId ? 'on your other device' : `by ${colleague ?? 'an admin'}`;
+  const work = describeWork(rows, writesToPutBack(rows, conflict));
+  return { ...work, message: `A later edit ${whose} replaced yours.` };
+}
+
+function dismissal({ id, lost }: Conflict): Write {
+  const editIds = [...new Set(lost.flatMap(({ ids }) => ids[0] ?? []))];
+  return { table: 'conflicts', op: 'update', payload: { id, editIds } };
+}
+
+export function dismissConflict(conflict: Conflict): Command {
+  return writing(dismissal(conflict));
+}
+
+export function putBack(conflict: Conflict): Command {
+  return ({ rows }) => {
+    const writes = writesToPutBack(rows, conflict);
+    if (writes.length === 0) throw new Refusal('This is no longer on this device.');
+    return [[...writes, dismissal(conflict)]];
+  };
+}

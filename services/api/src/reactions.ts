@@ -1,0 +1,22 @@
+import { forgetErased } from './admin/erase-player';
+import { saveJournal } from './backup/journal';
+import { applyAwaitedEdits, journalLastingEdits } from './backup/lasting-edits';
+import { handOverEvaluations } from './evaluation/hand-over';
+import { resendRevealedScores } from './evaluation/reveal';
+import type { Reaction } from './ledger/ledger';
+import { notifyCoaches } from './notifications/reactions';
+import { reactForPlayers } from './pathway/reactions';
+import { keepFormerPlayersNames } from './people/former-players';
+
+/** What follows every write, in order. Each sees the changes of those before it. */
+export const reactions: Reaction[] = [
+  applyAwaitedEdits,
+  forgetErased,
+  keepFormerPlayersNames,
+  handOverEvaluations,
+  resendRevealedScores,
+  notifyCoaches,
+  reactForPlayers,
+  journalLastingEdits,
+  saveJournal,
+];
