@@ -45,7 +45,6 @@ for (const view of ['Month', 'Week']) {
     const date = (await day.getAttribute('data-testid'))?.slice(4);
 
     await day.tap();
-    await field(page, 'Title').fill('U18 training');
     await expectAccessible(page);
     await button(page, 'Save event').tap();
 
@@ -162,7 +161,6 @@ test('bad input is explained beside its field, and what was typed stays', async 
   await field(page, 'Repeat weekly until').fill('2042-01-01');
   await button(page, 'Save event').tap();
 
-  await expect(errorBeside(page, 'Title')).toHaveText('Enter a title.');
   await expect(errorBeside(page, 'Opponent')).toHaveText('Enter the opponent.');
   await expect(errorBeside(page, 'End')).toHaveText('The end must be after the start.');
   await expect(errorBeside(page, 'Repeat weekly until')).toHaveText('Repeat for at most 52 weeks.');
@@ -188,12 +186,11 @@ test("the browser's Back does not lose a half-typed event", async ({ club, phone
   await expect(button(page, /^Kit day/)).toBeVisible();
 });
 
-test('a weekly repeat keeps its local time when the clocks go forward', async ({
+test('a weekly repeat keeps its local time over a clock change, and changes from one event onward', async ({
   club,
   phoneOf,
 }) => {
   const page = await phoneOf(club.admin, '/event/new?day=2040-03-13');
-  await field(page, 'Title').fill('U18 training');
   await page.getByRole('checkbox', { name: 'Repeat weekly' }).tap();
   await field(page, 'Repeat weekly until').fill('2040-03-27');
   await expect(page.getByText('Adds 3 events.')).toBeVisible();
@@ -202,6 +199,27 @@ test('a weekly repeat keeps its local time when the clocks go forward', async ({
   await expect
     .poll(() => starts(club))
     .toEqual(['2040-03-13 18:00', '2040-03-20 18:00', '2040-03-27 18:00']);
+
+  const inOrder = () =>
+    club.read((rows) => [...rows.all('events')].sort((a, b) => a.start - b.start));
+  const onward = page.getByRole('radio', { name: 'This and 1 later' });
+  await page.goto(`/event/${(await inOrder())[1]?.id}`);
+  await button(page, 'Edit').tap();
+  await onward.tap();
+  await field(page, 'Start').fill('18:30');
+  await button(page, 'Save changes').tap();
+  await expect
+    .poll(() => starts(club))
+    .toEqual(['2040-03-13 18:00', '2040-03-20 18:30', '2040-03-27 18:30']);
+
+  const deleted = async () => (await inOrder()).map((event) => event.deleted);
+  await button(page, 'Delete event').tap();
+  await onward.tap();
+  await expectAccessible(page);
+  await button(page, 'Yes, delete 2').tap();
+  await expect.poll(deleted).toEqual([false, true, true]);
+  await button(page, 'Undo').tap();
+  await expect.poll(deleted).toEqual([false, false, false]);
 });
 
 test('a match is created, edited, cancelled and reinstated, and leads to Match Command', async ({
@@ -212,13 +230,24 @@ test('a match is created, edited, cancelled and reinstated, and leads to Match C
   await button(page, 'New event').tap();
   await page.getByRole('radio', { name: 'Match' }).tap();
   await field(page, 'Opponent').fill('Oakmere');
+  await page.getByRole('radio', { name: 'Away' }).tap();
+  await field(page, 'Start').fill('14:00');
+  await expect(field(page, 'End')).toHaveValue('15:00');
+  await field(page, 'Meet at').fill('12:45');
+  await field(page, 'Notes').fill('Bus from the clubhouse');
   await button(page, 'Save event').tap();
+  await expect(button(page, /^U18 v Oakmere/)).toContainText('Away · Meet 12:45');
+
+  await button(page, 'New event').tap();
+  await expect(page.getByRole('radio', { name: 'Match' })).toBeChecked();
+  await button(page, 'Back').tap();
   await button(page, /^U18 v Oakmere/).tap();
 
   await button(page, 'Edit').tap();
   await field(page, 'Opponent').fill('Saltcote');
   await button(page, 'Save changes').tap();
   await expect(page.getByRole('heading', { name: 'U18 v Saltcote' })).toBeVisible();
+  await expect(page.getByText('Bus from the clubhouse')).toBeVisible();
 
   await button(page, 'Cancel event').tap();
   await button(page, 'Yes, cancel it').tap();
@@ -227,6 +256,7 @@ test('a match is created, edited, cancelled and reinstated, and leads to Match C
     .toMatchObject([{ cancelled: true }, { opponent: 'Saltcote' }]);
 
   await button(page, 'Reinstate').tap();
+  await button(page, 'Yes, reinstate it').tap();
   await button(page, 'Open match command').tap();
   await expect(page).toHaveURL(/\/match\//);
 });

@@ -77,8 +77,11 @@ test('Home ranks a full day, and each item opens its target', async ({ club, pho
 
   await club.run(club.admin, recordClock(match, 'end'));
   await expect(page.getByTestId('live-match-card')).toBeHidden();
+  for (const name of ['Players', 'Home']) await page.getByRole('tab', { name }).tap();
   await page.getByTestId('agenda-70').tap();
-  await expect(page).toHaveURL(`/players/${tom}?tab=goals`);
+  await expect(page).toHaveURL(`/player/${tom}?tab=goals`);
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(page).toHaveURL('/');
 });
 
 test('the ranking moves on with the clock', async ({ club, phoneOf }) => {

@@ -2,6 +2,7 @@ import { isOnPage, turnPage, weekAround } from '@gainline/shared/schedule/calend
 import type { CalendarView } from '@gainline/shared/schedule/calendar-page';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { dayOf } from '@gainline/shared/schedule/local-time';
+import { allEvents, eventsOf } from '@gainline/shared/schedule/team-events';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
@@ -17,7 +18,7 @@ import { useCalendarTeam } from '@/hooks/calendar/use-calendar-team';
 import { useMoveEvent } from '@/hooks/calendar/use-move-event';
 import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useNote } from '@/hooks/store/use-note';
-import { useAllRows, useRow } from '@/hooks/store/use-rows';
+import { useRow, useRows } from '@/hooks/store/use-rows';
 import { useServerNow } from '@/hooks/store/use-server-now';
 import { DayBoard } from './day-board';
 import { dayText, slotText } from './event-wording';
@@ -45,8 +46,8 @@ export function CalendarScreen(): ReactElement {
   const today = dayOf(useServerNow(60_000));
   const wide = useWindowDimensions().width >= LAPTOP_WIDTH;
   const [team] = useCalendarTeam();
-  const allEvents = useAllRows('events');
-  const events = team ? allEvents.filter(({ teamId }) => teamId === team.id) : allEvents;
+  const rows = useRows();
+  const events = team ? eventsOf(rows, team.id) : allEvents(rows);
   const mayArrive = useMayArrive();
   const { move, question } = useMoveEvent();
   const [storedView, setView] = useNote('calendar-view', viewSchema);

@@ -1,12 +1,16 @@
+import { isInPlay } from '@gainline/shared/agenda/fixtures';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { editEvent } from '@gainline/shared/schedule/event-commands';
-import { eventFormSchema, fieldsOf } from '@gainline/shared/schedule/event-form';
+import { eventFormSchema, fieldsOf, usualTitle } from '@gainline/shared/schedule/event-form';
+import { dayOf, timeOf } from '@gainline/shared/schedule/local-time';
+import { editFromHereOn, laterInSeries } from '@gainline/shared/schedule/series';
 import { useState, type ReactElement } from 'react';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { useForm } from '@/components/ui/use-form';
 import { useSave } from '@/hooks/store/use-record';
-import { useRow } from '@/hooks/store/use-rows';
+import { useRows } from '@/hooks/store/use-rows';
 import { EventInputs } from './event-inputs';
+import { SeriesChoice, type Reach } from './series-choice';
 
 interface Props {
   event: CalendarEvent;
@@ -15,23 +19,33 @@ interface Props {
 
 export function EditEventSheet({ event, onClose }: Props): ReactElement {
   const save = useSave();
+  const rows = useRows();
+  const teamName = rows.get('teams', event.teamId)?.name ?? '';
   // The form shows the event as it was on opening, whatever arrives meanwhile.
-  const [seen] = useState({ ...event, opponent: useRow('matches', event.id)?.opponent });
-  const form = useForm(eventFormSchema, fieldsOf(seen, seen.opponent));
+  const [seen] = useState({ ...event, opponent: rows.get('matches', event.id)?.opponent });
+  const [reach, setReach] = useState<Reach>('one');
+  const form = useForm(eventFormSchema, fieldsOf(seen, teamName));
+  const later = laterInSeries(rows, seen).filter(({ deleted }) => !deleted);
+  const { day, startTime } = form.values;
+  const isMoved = day !== dayOf(seen.start) || startTime !== timeOf(seen.start);
+  const movesPlay = isMoved && isInPlay(rows, event);
 
-  const submit = form.submit(async ({ title, start, end, location, opponent }) => {
-    await save(editEvent(seen, { title, start, end, location, opponent }));
+  const submit = form.submit(async ({ type, teamId, ...edited }) => {
+    const title = edited.title || usualTitle({ type, ...edited }, teamName);
+    await save((reach === 'one' ? editEvent : editFromHereOn)(seen, { ...edited, title }));
     onClose();
   });
 
   return (
     <FormSheet
       title="Edit event"
-      saveLabel="Save changes"
+      saveLabel={movesPlay ? 'Move it anyway' : 'Save changes'}
+      warning={movesPlay ? 'This match has kicked off. Do you mean to move it?' : undefined}
       form={form}
       onSave={submit}
       onClose={onClose}
     >
+      <SeriesChoice later={later.length} value={reach} onChange={setReach} />
       <EventInputs form={form} />
     </FormSheet>
   );

@@ -60,6 +60,7 @@ export function PlanCard({ event }: { event: CalendarEvent }): ReactElement {
     <Card title="Session" aside={unsaved && <Badge tone="warning" label="Unsaved changes" />}>
       {session?.blocks.length ? (
         <>
+          {session.title !== event.title && <Text variant="strong">{session.title}</Text>}
           <SlotTotal planned={plannedMinutes(session.blocks)} slot={minutesIn(event)} />
           <Rows>
             {session.blocks.map((block) => (

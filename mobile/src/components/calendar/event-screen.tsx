@@ -1,24 +1,25 @@
+import { statusOf } from '@gainline/shared/agenda/fixtures';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
-import { cancelEvent, reinstateEvent } from '@gainline/shared/schedule/event-commands';
 import { drillsOf } from '@gainline/shared/schedule/plan';
+import { hasRecord, isDeleted } from '@gainline/shared/schedule/team-events';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { dotted } from '@/components/ui/dotted';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useMoveEvent } from '@/hooks/calendar/use-move-event';
 import { useRun } from '@/hooks/session/use-run';
-import { useRecord } from '@/hooks/store/use-record';
-import { useRow } from '@/hooks/store/use-rows';
+import { useRow, useRows } from '@/hooks/store/use-rows';
+import { CallOffSheet, type CallOff } from './call-off-sheet';
 import { EditEventSheet } from './edit-event-sheet';
 import { FixtureCard, PlanCard } from './event-cards';
-import { eventKinds, slotText } from './event-wording';
+import { eventKinds, meetText, placeText, slotText } from './event-wording';
 import { MissingEvent } from './missing-event';
+import { openEvent } from './open-event';
 import { QuickMoves } from './quick-moves';
 
 export function EventScreen({ eventId }: { eventId: string }): ReactElement {
@@ -27,12 +28,15 @@ export function EventScreen({ eventId }: { eventId: string }): ReactElement {
 }
 
 function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
-  const record = useRecord();
+  const rows = useRows();
   const { move, question } = useMoveEvent();
   const team = useRow('teams', event.teamId);
-  const [sheet, setSheet] = useState<'edit' | 'cancel'>();
+  const [sheet, setSheet] = useState<'edit' | CallOff>();
   const close = () => setSheet(undefined);
-  const leadsOn = event.type !== 'event' && !event.cancelled;
+  const deleted = isDeleted(rows, event);
+  const played = statusOf(rows, event) === 'finished';
+  const recorded = hasRecord(rows, event);
+  const leadsOn = event.type !== 'event' && (recorded || !(event.cancelled || deleted));
 
   return (
     <Screen
@@ -40,7 +44,7 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
       pinned={
         <VStack gap="xs">
           <Text variant="caption" align="center">
-            {dotted(team?.name, event.location)}
+            {dotted(team?.name, placeText(event))}
           </Text>
           <Text variant="display" heading={2} align="center">
             {event.title}
@@ -48,63 +52,88 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
           <Text variant="strong" color="secondary" align="center">
             {slotText(event)}
           </Text>
+          {event.meetMinutes !== null && (
+            <Text variant="caption" align="center">
+              {meetText(event)}
+            </Text>
+          )}
         </VStack>
       }
-      bottomBar={leadsOn && <WaysOn event={event} />}
+      bottomBar={leadsOn && <WaysOn event={event} played={played} />}
     >
-      {event.cancelled && (
+      {deleted && (
+        <Banner
+          tone="danger"
+          title="Deleted"
+          message="It is no longer on the calendar."
+          action={{ label: 'Restore', onPress: () => setSheet('restore') }}
+        />
+      )}
+      {event.cancelled && !deleted && (
         <Banner
           tone="danger"
           title="Cancelled"
           message="It stays on the calendar, struck out."
-          action={{ label: 'Reinstate', onPress: () => record(reinstateEvent(event)) }}
+          action={{ label: 'Reinstate', onPress: () => setSheet('reinstate') }}
         />
       )}
+      {event.notes ? (
+        <Card title="Notes">
+          <Text>{event.notes}</Text>
+        </Card>
+      ) : null}
       {event.type === 'match' && <FixtureCard event={event} />}
       {event.type === 'training' && <PlanCard event={event} />}
-      <Card title="Move">
-        <QuickMoves event={event} onMove={(day) => move(event, day)} />
-      </Card>
-      {question}
-      <HStack>
-        <Button
-          grow
-          variant="outline"
-          icon="create-outline"
-          label="Edit"
-          onPress={() => setSheet('edit')}
-        />
-        {!event.cancelled && (
-          <Button
-            grow
-            variant="outline"
-            icon="close-circle-outline"
-            label="Cancel event"
-            onPress={() => setSheet('cancel')}
-          />
-        )}
-      </HStack>
-      {sheet === 'edit' && <EditEventSheet event={event} onClose={close} />}
-      {sheet === 'cancel' && (
-        <ConfirmSheet
-          danger
-          title="Cancel this event?"
-          message={`${event.title} on ${slotText(event)} will show as cancelled. You can reinstate it later.`}
-          confirmLabel="Yes, cancel it"
-          cancelLabel="Keep it"
-          onConfirm={() => record(cancelEvent(event)).then(close)}
-          onClose={close}
-        />
+      {!deleted && (
+        <>
+          {!played && (
+            <Card title="Move">
+              <QuickMoves event={event} onMove={(day) => move(event, day)} />
+            </Card>
+          )}
+          <HStack>
+            <Button
+              grow
+              variant="outline"
+              icon="create-outline"
+              label="Edit"
+              onPress={() => setSheet('edit')}
+            />
+            {!event.cancelled && !played && (
+              <Button
+                grow
+                variant="outline"
+                icon="close-circle-outline"
+                label="Cancel event"
+                onPress={() => setSheet('cancel')}
+              />
+            )}
+          </HStack>
+          {!recorded && (
+            <Button
+              variant="link"
+              icon="trash-outline"
+              label="Delete event"
+              onPress={() => setSheet('delete')}
+            />
+          )}
+        </>
       )}
+      {question}
+      {sheet === 'edit' && <EditEventSheet event={event} onClose={close} />}
+      {sheet && sheet !== 'edit' && <CallOffSheet event={event} change={sheet} onClose={close} />}
     </Screen>
   );
 }
 
-function WaysOn({ event: { id, type } }: { event: CalendarEvent }): ReactElement {
+function WaysOn({ event, played }: { event: CalendarEvent; played: boolean }): ReactElement {
+  const { id, type } = event;
   const blocks = useRow('sessions', id)?.blocks ?? [];
   const { openLabel, open } = useRun(id, blocks);
   const openBuilder = () => router.push(`/session/${id}`);
 
+  if (played)
+    return <Button grow label="Match summary" onPress={() => openEvent(id, 'finished')} />;
   if (type === 'match') {
     return <Button grow label="Open match command" onPress={() => router.push(`/match/${id}`)} />;
   }

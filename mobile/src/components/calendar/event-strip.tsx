@@ -13,7 +13,7 @@ import { radius, space, target } from '@/constants/metrics';
 import { useMatchSummary } from '@/hooks/calendar/use-match-summary';
 import { useRow } from '@/hooks/store/use-rows';
 import { Movable } from './day-board';
-import { endText, lookOf, placeText, spokenEvent } from './event-wording';
+import { endText, lookOf, meetText, placeText, spokenEvent } from './event-wording';
 import { openEvent } from './open-event';
 
 interface Props {
@@ -35,6 +35,7 @@ export function EventStrip({ event, shape }: Props): ReactElement {
     !event.title.includes(teamName) && teamName,
     theme !== event.title && theme,
     placeText(event),
+    !news && meetText(event),
   );
   const struck = event.cancelled && styles.struck;
 

@@ -2,6 +2,7 @@ import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import {
   dayOf,
   instantAt,
+  MINUTE_MS,
   minutesIn,
   timeOf,
   type Slot,
@@ -53,8 +54,17 @@ export function slotText(slot: Slot): string {
   return `${dayText(dayOf(slot.start))}, ${hoursText(slot)}`;
 }
 
-export function placeText({ location }: CalendarEvent): string {
-  return dotted(location);
+export const venueNames = { home: 'Home', away: 'Away' };
+
+export function meetText({
+  start,
+  meetMinutes,
+}: Pick<CalendarEvent, 'start' | 'meetMinutes'>): string {
+  return meetMinutes === null ? '' : `Meet ${timeOf(start - meetMinutes * MINUTE_MS)}`;
+}
+
+export function placeText({ venue, location }: Pick<CalendarEvent, 'venue' | 'location'>): string {
+  return dotted(venue && venueNames[venue], location);
 }
 
 export function spokenEvent(event: CalendarEvent): string {

@@ -1,10 +1,11 @@
 import type { Team } from '@gainline/shared/people/team';
 import { eventTypeSchema } from '@gainline/shared/schedule/event';
-import { createEvent } from '@gainline/shared/schedule/event-commands';
+import { createEvent, type NewEvent } from '@gainline/shared/schedule/event-commands';
 import {
   blankFields,
   eventDaySchema,
   eventFormSchema,
+  usualTitle,
   type EventFields,
 } from '@gainline/shared/schedule/event-form';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -22,6 +23,7 @@ import { EmptyState } from '@/components/ui/states';
 import { showToast } from '@/components/ui/toast';
 import { useForm } from '@/components/ui/use-form';
 import { useGoBack } from '@/components/ui/use-go-back';
+import { useCalendarTeam } from '@/hooks/calendar/use-calendar-team';
 import { useMyTeams } from '@/hooks/players/use-my-teams';
 import { useNote } from '@/hooks/store/use-note';
 import { useSave } from '@/hooks/store/use-record';
@@ -31,6 +33,7 @@ import { EventInputs, RepeatInputs } from './event-inputs';
 import { eventKinds, slotText } from './event-wording';
 
 const halfTypedSchema = z.custom<EventFields>();
+const lastKindSchema = z.object({ teamId: z.string(), type: eventTypeSchema });
 const types = eventTypeSchema.options.map((value) => ({ value, label: eventKinds[value].label }));
 
 export function NewEventScreen({ day }: { day: string | undefined }): ReactElement {
@@ -55,7 +58,13 @@ function NewEventForm({ teams, day }: { teams: Team[]; day: string | undefined }
   const save = useSave();
   const goBack = useGoBack('/calendar');
   const now = useServerNow(60_000);
-  const form = useForm(eventFormSchema, blankFields(teams[0]?.id ?? '', now, day));
+  const [shownTeam] = useCalendarTeam();
+  const [last, setLast] = useNote('event-kind', lastKindSchema);
+  const team = shownTeam ?? teams.find(({ id }) => id === last?.teamId) ?? teams[0];
+  const kind = { teamId: team?.id ?? '', type: last?.type ?? 'training' };
+  const form = useForm(eventFormSchema, blankFields(kind, now, day));
+  const titleOf = (event: Pick<NewEvent, 'teamId' | 'type' | 'title' | 'opponent'>) =>
+    event.title || usualTitle(event, teams.find(({ id }) => id === event.teamId)?.name ?? '');
   const [saved, setSaved] = useState(false);
   const [halfTyped, setHalfTyped] = useNote('event-draft', halfTypedSchema);
   const forget = () => void setHalfTyped(undefined);
@@ -66,7 +75,8 @@ function NewEventForm({ teams, day }: { teams: Team[]; day: string | undefined }
   }, [form.dirty, form.values]);
 
   const submit = form.submit(async (event) => {
-    await save(createEvent({ ...event, id: newId() }));
+    await save(createEvent({ ...event, id: newId(), title: titleOf(event) }));
+    void setLast({ teamId: event.teamId, type: event.type });
     setSaved(true);
     forget();
     showToast(`Saved${event.repeatUntil ? ' weekly from' : ' for'} ${slotText(event)}`, 'success');
@@ -80,9 +90,9 @@ function NewEventForm({ teams, day }: { teams: Team[]; day: string | undefined }
       pinned={form.error && <Banner tone="danger" message={form.error} />}
       bottomBar={<Button grow label="Save event" busy={form.busy || saved} onPress={submit} />}
     >
-      {halfTyped?.title && !form.dirty ? (
+      {halfTyped && !form.dirty ? (
         <Banner
-          message={`You left “${halfTyped.title}” unsaved.`}
+          message={`You left “${titleOf(halfTyped) || 'Event'}” unsaved.`}
           action={{ label: 'Continue', onPress: () => form.set(halfTyped) }}
           onDismiss={forget}
         />
@@ -91,8 +101,9 @@ function NewEventForm({ teams, day }: { teams: Team[]; day: string | undefined }
         <VStack gap="ms">
           <RadioChips label="Type" options={types} {...form.field('type')} />
           <RadioChips label="Team" options={choicesOf(teams)} {...form.field('teamId')} />
-          <EventInputs form={form} />
-          <RepeatInputs form={form} />
+          <EventInputs form={form}>
+            <RepeatInputs form={form} />
+          </EventInputs>
         </VStack>
       </Card>
       <LeaveGuard active={form.dirty && !form.busy && !saved} onDiscard={forget} />

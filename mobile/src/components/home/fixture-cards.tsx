@@ -3,7 +3,7 @@ import { resultText } from '@gainline/shared/match/wording';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { dayOf, timeOf } from '@gainline/shared/schedule/local-time';
 import type { ReactElement } from 'react';
-import { nearDayText, placeText } from '@/components/calendar/event-wording';
+import { meetText, nearDayText, placeText } from '@/components/calendar/event-wording';
 import { openEvent } from '@/components/calendar/open-event';
 import { Card } from '@/components/ui/card';
 import { dotted } from '@/components/ui/dotted';
@@ -38,7 +38,10 @@ function FixtureCard(props: { title: string; event: CalendarEvent; today: string
         <Row
           icon={result ? 'trophy-outline' : 'shield-outline'}
           title={event.title}
-          caption={dotted(nearDayText(dayOf(event.start), today), !result && placeText(event))}
+          caption={dotted(
+            nearDayText(dayOf(event.start), today),
+            !result && dotted(placeText(event), meetText(event)),
+          )}
           value={result ?? timeOf(event.start)}
           onPress={() => openEvent(event.id, match?.status)}
         />

@@ -3,7 +3,7 @@ import { resultWord } from '@gainline/shared/match/wording';
 import type { Pathway, PathwayMatch } from '@gainline/shared/pathway/pathway';
 import { format } from 'date-fns/format';
 import type { ComponentProps, ReactElement } from 'react';
-import { eventKinds } from '@/components/calendar/event-wording';
+import { eventKinds, meetText, placeText } from '@/components/calendar/event-wording';
 import { Badge } from '@/components/ui/badge';
 import { CardList } from '@/components/ui/card-list';
 import { dotted } from '@/components/ui/dotted';
@@ -48,10 +48,14 @@ export function ScheduleTab({ pathway, onRefresh }: Props): ReactElement {
       onRefresh={onRefresh}
       items={pathway.schedule}
       titleOf={monthOf}
-      rowOf={({ type, title, start, location, cancelled }) => ({
+      rowOf={({ type, title, start, cancelled, ...event }) => ({
         icon: eventKinds[type].icon,
         title,
-        caption: dotted(format(start, 'EEE d MMM'), location),
+        caption: dotted(
+          format(start, 'EEE d MMM'),
+          placeText(event),
+          meetText({ ...event, start }),
+        ),
         ...(cancelled
           ? { trailing: <Badge tone="danger" label="Cancelled" /> }
           : { value: format(start, 'HH:mm') }),

@@ -182,7 +182,7 @@ test('what a player sent ranks 70 until it is answered or the player is archived
   goal({});
   expect(agenda()).toMatchObject([
     { title: 'Goal from Noor Haddad', reason: 'Proposed yesterday', priority: 70 },
-    { title: 'Request from Noor Haddad', path: '/players/noor?tab=goals', priority: 70 },
+    { title: 'Request from Noor Haddad', path: '/player/noor?tab=goals', priority: 70 },
   ]);
   rows.set('players', 'noor', { ...rows.get('players', 'noor'), archived: true });
   expect(agenda()).toEqual([]);

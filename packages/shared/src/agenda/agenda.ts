@@ -25,7 +25,7 @@ function playerItems(rows: RowReader, now: number): AgendaItem[] {
         dueAt: createdAt,
         priority: priorities.fromPlayer,
         reason: `${wording[type].verb} ${daysAgo(createdAt, now)}`,
-        path: `/players/${playerId}?tab=goals`,
+        path: `/player/${playerId}?tab=goals`,
       };
     }),
   );

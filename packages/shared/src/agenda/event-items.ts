@@ -3,6 +3,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { teamsCoachedBy } from '../people/squad';
 import type { RowReader } from '../protocol/rows';
 import type { CalendarEvent } from '../schedule/event';
+import { isOn } from '../schedule/team-events';
 import { priorities, type AgendaItem } from './agenda-item';
 import { isInPlay, statusOf } from './fixtures';
 import { timeLeft } from './when';
@@ -43,15 +44,14 @@ function reasonFor(rows: RowReader, event: CalendarEvent, userId: string, now: n
 export function eventItems(rows: RowReader, userId: string, now: number): AgendaItem[] {
   const midnight = endOfDay(now).getTime();
   return rows.all('events').flatMap((event): AgendaItem[] => {
-    const { type, start, end, cancelled } = event;
-    if (cancelled) return [];
+    const { type, start, end } = event;
     if (isInPlay(rows, event)) {
       const priority = priorities.liveMatch;
       return [{ ...rowOf(event), type: 'liveMatch', priority, reason: 'Live now' }];
     }
     const isSoon = type !== 'event' && start <= now + SOON_MS;
     const isDue = end > now && (isSoon || start <= midnight);
-    if (!isDue || statusOf(rows, event) === 'finished') return [];
+    if (!isDue || !isOn(rows, event) || statusOf(rows, event) === 'finished') return [];
     const priority = isSoon ? priorities.startingSoon : priorities.today;
     return [{ ...rowOf(event), type, priority, reason: reasonFor(rows, event, userId, now) }];
   });

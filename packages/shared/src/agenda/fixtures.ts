@@ -2,6 +2,7 @@ import type { MatchAction } from '../match/match-action';
 import { matchStateOf, type MatchStatus } from '../match/match-state';
 import type { RowReader } from '../protocol/rows';
 import type { CalendarEvent } from '../schedule/event';
+import { isOn } from '../schedule/team-events';
 
 export function statusOf(rows: RowReader, { id, type }: CalendarEvent): MatchStatus | undefined {
   return type === 'match' ? matchStateOf(rows, id)?.status : undefined;
@@ -34,7 +35,7 @@ export function isInPlay(rows: RowReader, event: CalendarEvent): boolean {
 }
 
 function fixturesIn(rows: RowReader): CalendarEvent[] {
-  return rows.all('events').filter(({ type, cancelled }) => type === 'match' && !cancelled);
+  return rows.all('events').filter((event) => event.type === 'match' && isOn(rows, event));
 }
 
 /** The earliest match still to be played, other than those in `shownIds`. */

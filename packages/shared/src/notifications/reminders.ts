@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { statusAt, type EvaluationWindow } from '../evaluation/window';
 import type { RowReader } from '../protocol/rows';
 import type { CalendarEvent } from '../schedule/event';
+import { isOn } from '../schedule/team-events';
 import type { Message } from './message';
 import { subjectOf } from './subject';
 
@@ -21,7 +22,7 @@ const windowNotices = [
 
 function eventReminders(rows: RowReader, event: CalendarEvent, now: number): Reminder[] {
   const { id, type, title, start, updatedAt, updatedBy } = event;
-  if (type === 'event' || event.cancelled || start <= now) return [];
+  if (type === 'event' || start <= now || !isOn(rows, event)) return [];
   const at = start - EVENT_NOTICE_MS;
   const coachIds = rows.get('teams', event.teamId)?.coachIds ?? [];
   return coachIds

@@ -27,6 +27,8 @@ const eventSchema = z.object({
   start: instant,
   end: instant,
   location: z.string().nullable(),
+  venue: z.enum(['home', 'away']).nullable(),
+  meetMinutes: z.int().nullable(),
   cancelled: z.boolean(),
 });
 

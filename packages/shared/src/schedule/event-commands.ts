@@ -5,13 +5,13 @@ import { pick } from '../protocol/merge';
 import { wholeEventFields, type CalendarEvent, type EventDetails } from './event';
 import { dayOf, daysBetween, slotAfter } from './local-time';
 
-export interface NewEvent extends Pick<
-  CalendarEvent,
-  'id' | 'teamId' | 'type' | 'title' | 'start' | 'end' | 'location'
-> {
+export interface NewEvent
+  extends
+    Pick<CalendarEvent, 'id' | 'teamId' | 'type' | 'title' | 'start' | 'end' | 'location'>,
+    Partial<Pick<CalendarEvent, 'venue' | 'meetMinutes' | 'notes' | 'seriesId'>> {
   /** A match needs one. */
   opponent?: string;
-  /** Adds a separate event each week up to and including this day. The first has `id`. */
+  /** Makes a series, with an event each week up to and including this day. The first has `id`. */
   repeatUntil?: string;
 }
 
@@ -37,14 +37,16 @@ export function createEvent({ opponent = '', repeatUntil, ...first }: NewEvent):
     const length = repeatUntil ? weeklyCount(firstDay, repeatUntil) : 1;
     return Array.from({ length }, (_, week): Write[] => {
       const repeat = week > 0 && { id: context.newId(), ...slotAfter(first, 7 * week) };
-      const payload = { ...first, ...repeat, cancelled: false };
+      const seriesId = repeatUntil ? first.id : first.seriesId;
+      const payload = { ...first, ...repeat, seriesId, cancelled: false };
       const match = first.type === 'match' ? [newMatchWrite(context, payload.id, opponent)] : [];
       return [{ table: 'events', op: 'insert', payload }, ...match];
     });
   };
 }
 
-type EventChanges = Partial<Omit<EventDetails, 'cancelled'>> & { opponent?: string };
+export type EventFlag = 'cancelled' | 'deleted';
+export type EventChanges = Partial<Omit<EventDetails, EventFlag>> & { opponent?: string };
 
 /**
  * `seen` is the event as the coach had it in view. What they changed is laid over the event as it
@@ -91,17 +93,20 @@ export function moveEventToStart(seen: CalendarEvent, start: number): Command {
   return editEvent(seen, { start, end: start + seen.end - seen.start });
 }
 
-function setCancelled({ id }: CalendarEvent, cancelled: boolean): Command {
+type Named = Pick<CalendarEvent, 'id'>;
+
+/** Cancels or deletes the events, or takes that back. Each stands or falls alone. */
+export function setFlag(events: readonly Named[], flag: EventFlag, value: boolean): Command {
   return ({ rows }) =>
-    rows.get('events', id)?.cancelled === cancelled
-      ? []
-      : [[{ table: 'events', op: 'update', payload: { id, cancelled } }]];
+    events
+      .filter(({ id }) => rows.get('events', id)?.[flag] !== value)
+      .map(({ id }) => [{ table: 'events', op: 'update', payload: { id, [flag]: value } }]);
 }
 
-export function cancelEvent(seen: CalendarEvent): Command {
-  return setCancelled(seen, true);
+export function cancelEvent(event: Named): Command {
+  return setFlag([event], 'cancelled', true);
 }
 
-export function reinstateEvent(seen: CalendarEvent): Command {
-  return setCancelled(seen, false);
+export function reinstateEvent(event: Named): Command {
+  return setFlag([event], 'cancelled', false);
 }

@@ -9,6 +9,7 @@ import { moveViewResets } from './migrations/0007-view-resets';
 import { addJournalTime } from './migrations/0008-journal-time';
 import { createAwaitedMoves } from './migrations/0009-awaited-moves';
 import { addTablePolicies } from './migrations/0010-table-policies';
+import { addEventDetails } from './migrations/0011-event-details';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { indexReferences } from './reference-indexes';
@@ -26,6 +27,7 @@ const migrations: Migration[] = [
   addJournalTime,
   createAwaitedMoves,
   addTablePolicies,
+  addEventDetails,
 ];
 
 const MIGRATION_LOCK = 1823;

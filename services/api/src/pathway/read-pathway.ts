@@ -7,6 +7,7 @@ import { programOf } from '@gainline/shared/people/program';
 import { teamIdsOf } from '@gainline/shared/people/squad';
 import { sealsOf } from '@gainline/shared/progress/record';
 import type { Row, RowReader } from '@gainline/shared/protocol/rows';
+import { eventsOf } from '@gainline/shared/schedule/team-events';
 import { standardOf } from '@gainline/shared/standard/standard';
 import type { SignIn } from '../accounts/sign-ins';
 import { decodeRow } from '../db/row-codec';
@@ -66,7 +67,7 @@ export async function readPathway(services: Services, signIn: SignIn): Promise<P
   const pathway = await workspace.read((rows): Pathway => {
     const evaluations = publishedEvaluations(rows, player.id);
     const versions = new Set(evaluations.map(({ standardVersion }) => standardVersion));
-    const events = teamIdsOf(player).flatMap((id) => rows.where('events', 'teamId', id));
+    const events = teamIdsOf(player).flatMap((id) => eventsOf(rows, id));
     const fixtures = new Set([
       ...events.filter(({ type }) => type === 'match'),
       ...ownMatchIds.flatMap((id) => rows.get('events', id) ?? []),
