@@ -17,18 +17,16 @@ export interface ListDraft<Preview> {
   retry: () => void;
 }
 
-/** A file, the choices made about it, and how the server reads the two. `extra` is sent as well. */
+/** A file, the choices made about it, and how the server reads the two. It waits for a `path`. */
 export function useListDraft<Preview>(
-  path: string,
+  path: string | undefined,
   schema: z.ZodType<Preview>,
-  extra?: object,
 ): ListDraft<Preview> {
   const [{ file, opened }, setDraft] = useState<{ file?: ListFile; opened: number }>({ opened: 0 });
-  const body = file && { ...file, ...extra };
   const { data, error, isFetching, refetch } = useQuery<Preview>(
     {
-      queryKey: ['listPreview', opened, path, { ...body, base64: undefined }],
-      queryFn: body ? () => callApi(path, schema, { body }) : skipToken,
+      queryKey: ['listPreview', opened, path, { ...file, base64: undefined }],
+      queryFn: file && path ? () => callApi(path, schema, { body: file }) : skipToken,
       // A choice leaves the rows in place while it is checked. Another file does not.
       placeholderData: (before, query) => (query?.queryKey[1] === opened ? before : undefined),
       gcTime: 0,

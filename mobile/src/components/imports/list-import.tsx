@@ -1,5 +1,10 @@
 import { counted } from '@gainline/shared/agenda/when';
-import type { ListField, ListPreview, ListRow } from '@gainline/shared/imports/list';
+import {
+  noChoices,
+  type ListField,
+  type ListPreview,
+  type ListRow,
+} from '@gainline/shared/imports/list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { ListDraft } from '@/api/list-preview';
 import { Banner } from '@/components/ui/banner';
@@ -80,7 +85,7 @@ export function ListImport<Row extends ListRow>(props: Props<Row>): ReactElement
         {props.children}
         <Questions draft={draft} />
       </SourceCard>
-      {file && !preview && !draft.error && <LoadingState label="Reading the list" />}
+      {draft.stale && !preview && <LoadingState label="Reading the list" />}
       {draft.error && <ErrorState message={draft.error} onRetry={draft.retry} />}
       {preview?.problems.map((text) => (
         <Banner key={text} tone="danger" message={text} />
@@ -172,7 +177,7 @@ function Questions({ draft }: { draft: ListDraft<ListPreview> }): ReactNode {
       draft.choose(({ answers }) =>
         // Rows and columns are known by their numbers, which mean nothing on another sheet.
         id === 'sheet'
-          ? { answers: { sheet: value }, columns: [], corrections: [], ticks: [] }
+          ? { ...noChoices, answers: { sheet: value } }
           : { answers: { ...answers, [id]: value } },
       );
     return <Picker key={id} label={label} options={options} value={answer} onChange={onChange} />;

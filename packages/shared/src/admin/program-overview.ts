@@ -46,8 +46,6 @@ export const newAccountSchema = userSchema.pick({ name: true, role: true }).exte
 });
 export type NewAccountDetails = z.infer<typeof newAccountSchema>;
 
-export const oneTimeLinkSchema = z.object({ link: z.string() });
-
 export const moveSchema = z.object({ playerIds: z.array(id).min(1).max(1000), teamId: id });
 export type Move = z.infer<typeof moveSchema>;
 

@@ -2,11 +2,9 @@ import { z } from 'zod';
 import { opponentSchema } from '../match/match';
 import { instant, text } from '../protocol/fields';
 import {
-  listFileSchema,
   listLimits,
   listPreviewSchema,
   listRowSchema,
-  rowNumber,
   type ListField,
   type ListPreview,
 } from './list';
@@ -58,12 +56,6 @@ export type FixtureRow = z.infer<typeof fixtureRowSchema>;
 export const fixturePreviewSchema = listPreviewSchema.extend({
   rows: z.array(fixtureRowSchema).max(listLimits.items),
 });
-
-export const fixtureImportSchema = listFileSchema.extend({
-  /** Rows that the coach says are new matches, and not moves of ones in the calendar. */
-  separate: z.array(rowNumber).max(listLimits.items).default([]),
-});
-export type FixtureImport = z.infer<typeof fixtureImportSchema>;
 
 export const fixturesImportedSchema = z.object({ added: z.int(), changed: z.int() });
 export type FixturesImported = z.infer<typeof fixturesImportedSchema>;

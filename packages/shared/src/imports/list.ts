@@ -46,7 +46,7 @@ const sentence = z.string().max(1000);
 const sentences = z.array(sentence).max(20);
 
 /** Rows count from 1, as in a spreadsheet. */
-export const rowNumber = z.int().min(1).max(listLimits.rows);
+const rowNumber = z.int().min(1).max(listLimits.rows);
 
 const questionId = z.enum(['sheet', 'name', 'dateOrder', 'year', 'zone', 'us']);
 export type QuestionId = z.infer<typeof questionId>;
@@ -66,10 +66,18 @@ const choicesSchema = z.object({
     .array(z.object({ row: rowNumber, ticked: z.boolean() }))
     .max(listLimits.rows)
     .default([]),
+  /** Rows that are new matches, and not moves of ones in the calendar. */
+  separate: z.array(rowNumber).max(listLimits.items).default([]),
 });
 export type ListChoices = z.infer<typeof choicesSchema>;
 
-export const noChoices: ListChoices = { answers: {}, columns: [], corrections: [], ticks: [] };
+export const noChoices: ListChoices = {
+  answers: {},
+  columns: [],
+  corrections: [],
+  ticks: [],
+  separate: [],
+};
 
 export const listFileSchema = choicesSchema.extend({
   base64: z.string().max(4 * Math.ceil(listLimits.bytes / 3), FILE_TOO_LARGE),

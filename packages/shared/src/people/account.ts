@@ -37,7 +37,7 @@ export const linkToken = z.string().max(100);
 
 export const issuedLinkSchema = z.object({
   link: z.string().max(500),
-  mailed: z.boolean().default(false),
+  mailed: z.boolean(),
 });
 export type IssuedLink = z.infer<typeof issuedLinkSchema>;
 

@@ -4,7 +4,7 @@ import { derivedId } from '@gainline/shared/protocol/derived-id';
 import { Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
 import { whyAbsent } from '../sync/absent-rows';
-import { findAccount } from './credentials';
+import { findAccount, freeAddress } from './credentials';
 
 export interface NewAccount extends Omit<User, 'id' | 'removed'> {
   id?: string;
@@ -12,14 +12,6 @@ export interface NewAccount extends Omit<User, 'id' | 'removed'> {
   /** Null until the coach chooses a password through their link. */
   passwordHash: string | null;
   teamIds: string[];
-}
-
-/** A removed account gives up its address. Its user stays, as the author of old scores. */
-async function freeAddress({ db }: Transaction, email: string): Promise<void> {
-  const earlier = await findAccount(db, 'email', email);
-  if (!earlier?.removed) return;
-  await db.deleteFrom('oneTimeLinks').where('userId', '=', earlier.userId).execute();
-  await db.deleteFrom('accounts').where('userId', '=', earlier.userId).execute();
 }
 
 /**

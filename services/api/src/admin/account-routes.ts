@@ -1,13 +1,14 @@
-import { newAccountSchema, oneTimeLinkSchema } from '@gainline/shared/admin/program-overview';
+import { newAccountSchema } from '@gainline/shared/admin/program-overview';
+import { issuedLinkSchema } from '@gainline/shared/people/account';
 import { addAccount } from '../accounts/add-account';
 import { coachOf } from '../accounts/guards';
-import { issueLink } from '../accounts/one-time-links';
+import { invite } from '../accounts/link-mail';
 import { Problem } from '../http/problem';
 import type { Routes } from '../http/routes';
 import { dismiss, endPassword, setRole } from './accounts';
 import { config, done, nothing, params, writeAsAdmin } from './admin-write';
 
-const response = { 200: oneTimeLinkSchema };
+const response = { 200: issuedLinkSchema };
 
 export const staffRoutes: Routes = (app, services) => {
   app.post(
@@ -23,7 +24,7 @@ export const staffRoutes: Routes = (app, services) => {
     async (request) => {
       const account = { ...request.body, passwordHash: null };
       const id = await writeAsAdmin(services, request, (tx) => addAccount(tx, account));
-      return { link: await issueLink(services, id) };
+      return invite(services, id);
     },
   );
 
@@ -43,7 +44,7 @@ export const staffRoutes: Routes = (app, services) => {
         throw new Problem(400, 'invalid', 'Change your own password in Settings.');
       }
       await writeAsAdmin(services, request, (tx) => endPassword(tx, id));
-      return { link: await issueLink(services, id) };
+      return invite(services, id);
     },
   );
 

@@ -2,6 +2,7 @@ import type { AccountChange } from '@gainline/shared/admin/corrections';
 import type { User } from '@gainline/shared/people/user';
 import { findAccount, freeAddress, replacePassword } from '../accounts/credentials';
 import { endLinksOf } from '../accounts/one-time-links';
+import { hashOf } from '../accounts/tokens';
 import { noteInJournal } from '../backup/journal';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
@@ -51,6 +52,7 @@ export async function correctAccount(
   if (holder?.userId === userId) return;
   if (holder) throw new Problem(409, 'emailTaken', 'An account already uses this e-mail address.');
   await tx.db.updateTable('accounts').set({ email }).where('userId', '=', userId).execute();
+  noteInJournal(tx, { kind: 'emailChanged', userId, emailId: hashOf(userId + email) });
   // They may have been mailed to a stranger.
   await endLinksOf(tx.db, userId);
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import {
-  oneTimeLinkSchema,
   programOverviewSchema,
   type ProgramOverview,
 } from '@gainline/shared/admin/program-overview';
+import { issuedLinkSchema } from '@gainline/shared/people/account';
 import { defaultPillars } from '@gainline/shared/standard/default-standard';
 import { expect, test } from 'vitest';
 import { openWindow, score, seal } from '../pathway/testing/pathway-club';
@@ -29,7 +29,7 @@ async function overviewOf(club: TestClub): Promise<ProgramOverview> {
 }
 
 async function useLink(club: TestClub, issued: Reply, password: string): Promise<number> {
-  const token = new URL(oneTimeLinkSchema.parse(issued.body).link).searchParams.get('token');
+  const token = new URL(issuedLinkSchema.parse(issued.body).link).searchParams.get('token');
   const body = { token, password, client: 'phone' };
   return (await club.call('POST', '/api/choose-password', undefined, body)).status;
 }

@@ -4,7 +4,6 @@ import type { Routes } from '../http/routes';
 import { Workspace } from '../ledger/workspace';
 import { nudge } from '../pathway/nudges';
 import { config, done, params, writeAsAdmin } from './admin-write';
-import { correctionRoutes } from './correction-routes';
 import { erasePlayer } from './erase-player';
 import { evaluationsCsv } from './evaluations-csv';
 import { playerRecord } from './player-record';
@@ -17,9 +16,7 @@ function withIsoTimes(key: string, value: unknown): unknown {
   return value === 0 ? null : new Date(value).toISOString();
 }
 
-export const dataRoutes: Routes = async (app, services, io) => {
-  await correctionRoutes(app, services, io);
-
+export const dataRoutes: Routes = (app, services, io) => {
   app.get(
     '/api/admin/evaluations.csv',
     { config, schema: { summary: 'Download every sealed evaluation' } },

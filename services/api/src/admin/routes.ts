@@ -10,13 +10,20 @@ import { Workspace } from '../ledger/workspace';
 import { rosterRoutes } from '../roster/routes';
 import { staffRoutes } from './account-routes';
 import { config, done, nothing, params, writeAsAdmin } from './admin-write';
+import { correctionRoutes } from './correction-routes';
 import { dataRoutes } from './data-routes';
 import { readOverview } from './overview';
 import { standardRoutes } from './standard-routes';
 import { movePlayers, saveTeam, setAlsoPlaysFor } from './teams';
 
 export const adminRoutes: Routes = async (app, services, io) => {
-  for (const addRoutes of [staffRoutes, dataRoutes, rosterRoutes, standardRoutes]) {
+  for (const addRoutes of [
+    staffRoutes,
+    correctionRoutes,
+    dataRoutes,
+    rosterRoutes,
+    standardRoutes,
+  ]) {
     await addRoutes(app, services, io);
   }
 

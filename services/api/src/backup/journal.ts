@@ -39,6 +39,7 @@ const factSchema = z.union([
   z.object({ kind: z.literal('staffChanged'), teamId: id, userId: id, joined: z.boolean() }),
   z.object({ kind: z.literal('roleChanged'), userId: id, role: userSchema.shape.role }),
   z.object({ kind: z.literal('passwordEnded'), userId: id, passwordId: id }),
+  z.object({ kind: z.literal('emailChanged'), userId: id, emailId: id }),
   // Up to version 0.2.0, these two edits had kinds of their own.
   z
     .object({ kind: z.literal('linkReplaced'), matchId: id, replacedBy: id })

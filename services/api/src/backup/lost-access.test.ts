@@ -199,3 +199,14 @@ test('a journal that version 0.1.0 wrote is read, with the lines added since', a
 
   expect(await club.read((rows) => rows.get('users', jo.userId))).toMatchObject({ removed: true });
 });
+
+test('an e-mail address that was corrected does not come back', async () => {
+  await choosePassword(jo);
+  const restore = await backUp(club);
+  await send('PATCH', `admin/accounts/${jo.userId}`, club.admin, { email: 'jo.m@example.org' });
+
+  await restore();
+
+  expect(await signsIn(jo)).toBe(false);
+  expect(await signsIn({ ...jo, email: `${jo.userId}@changed.invalid` })).toBe(true);
+});

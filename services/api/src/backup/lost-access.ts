@@ -74,6 +74,19 @@ async function endPasswords(tx: Transaction, facts: Fact[]): Promise<string[]> {
   return advice;
 }
 
+/** Whoever reads mail at an address that was corrected could ask for a new password there. */
+async function endAddresses(tx: Transaction, facts: Fact[]): Promise<string[]> {
+  const advice: string[] = [];
+  for (const { userId, emailId } of latest(facts, 'emailChanged', (change) => change.userId)) {
+    const account = await findAccount(tx.db, 'userId', userId);
+    if (!account || account.removed || hashOf(userId + account.email) === emailId) continue;
+    const email = `${userId}@changed.invalid`;
+    await tx.db.updateTable('accounts').set({ email }).where('userId', '=', userId).execute();
+    advice.push(`${account.name} signs in as ${email} until an admin corrects their e-mail again.`);
+  }
+  return advice;
+}
+
 /**
  * Leaves each coach what they had both in the backup and at the journal's end, and returns what
  * the operator must put right. It adds nobody to a staff, as the journal may hold a change that failed.
@@ -81,5 +94,5 @@ async function endPasswords(tx: Transaction, facts: Fact[]): Promise<string[]> {
 export async function withdrawLostAccess(tx: Transaction, facts: Fact[]): Promise<string[]> {
   await takeOffTeams(tx, facts);
   const advice = [...(await reapplyEdits(tx, facts)), ...(await demoteAdmins(tx, facts))];
-  return [...advice, ...(await endPasswords(tx, facts))];
+  return [...advice, ...(await endAddresses(tx, facts)), ...(await endPasswords(tx, facts))];
 }

@@ -1,3 +1,4 @@
+import { squadOf } from '@gainline/shared/people/squad';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import type { Server } from 'socket.io';
 import { findSignIn } from '../accounts/sign-ins';
@@ -17,14 +18,19 @@ export function nudge(io: Server, programId: string, playerIds: string[]): void 
   if (rooms.length > 0) io.of(NAMESPACE).to(rooms).emit('changed');
 }
 
-/** A player learns nothing of an evaluation before it is published, not even when it was touched. */
+/** A player learns nothing of the coaches' own work, not even when it was touched. */
 function playerToTell(change: Change): string[] {
   const { table, before, after } = change;
   if (table === 'players') return before ? [after.id] : [];
   if (table === 'notifications') {
     return after.recipientId === after.aboutPlayerId ? [after.recipientId] : [];
   }
-  if (table === 'windows' || (table === 'seals' && after.publishedAt === null)) return [];
+  if (
+    table === 'windows' ||
+    table === 'conflicts' ||
+    (table === 'seals' && after.publishedAt === null)
+  )
+    return [];
   return 'playerId' in after && after.playerId && !('matchId' in after) ? [after.playerId] : [];
 }
 
@@ -39,7 +45,7 @@ function teamToTell(rows: RowReader, { table, after }: Change): string[] {
 function sharedPlayersToTell(rows: RowReader, changes: readonly Change[]): string[] {
   const teamIds = new Set(changes.flatMap((change) => teamToTell(rows, change)));
   return [...teamIds]
-    .flatMap((teamId) => rows.where('players', 'teamId', teamId))
+    .flatMap((teamId) => squadOf(rows, teamId))
     .flatMap(({ id, pathwayShared }) => (pathwayShared ? id : []));
 }
 

@@ -203,7 +203,7 @@ test('a player hears that their goal was accepted, and can mark only their own n
   expect(read.map(({ recipientId }) => recipientId)).toEqual([player.id]);
 });
 
-test("publishing and erasure nudge the player's socket, which a coach's token cannot open", async () => {
+test("publishing, events, goals and erasure nudge the player's socket, which a coach's token cannot open", async () => {
   const club = await openClub();
   const player = await addSharedPlayer(club);
   const id = await evaluate(club, player.id, 'Calm.');
@@ -221,6 +221,24 @@ test("publishing and erasure nudge the player's socket, which a coach's token ca
   await next(socket, 'connect');
   const [message] = await Promise.all([next(socket, 'changed'), publish(club, id)]);
   expect(message).toEqual([]);
+  const [eventId, goalId] = [randomUUID(), randomUUID()];
+  const training = { id: eventId, teamId: club.teamId, type: 'training', title: 'Rucks' };
+  for (const write of [
+    {
+      table: 'events',
+      op: 'insert',
+      payload: { ...training, start: 1, end: 2, location: null, cancelled: false },
+    },
+    { table: 'events', op: 'update', payload: { id: eventId, cancelled: true } },
+    {
+      table: 'goals',
+      op: 'insert',
+      payload: { id: goalId, playerId: player.id, text: 'Kick', dueDate: null },
+    },
+    { table: 'goals', op: 'update', payload: { id: goalId, status: 'achieved' } },
+  ]) {
+    await Promise.all([next(socket, 'changed'), club.run(club.admin, writing(write))]);
+  }
   const erased = club.call('DELETE', `/api/admin/players/${player.id}`, club.admin.token);
   expect(await Promise.all([next(socket, 'changed'), erased])).toMatchObject([[], { status: 200 }]);
 });
