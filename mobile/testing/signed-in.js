@@ -31,6 +31,7 @@ export function serve(rows) {
     ok: true,
     json: async () => ({
       ...{ epoch, time: Date.now(), latestStamp: 0, verdicts: [], fresh: false, remaining: 0 },
+      ...{ head: null, rolledBack: false, removed: [] },
       rows: { ...club, ...rows },
       cursor,
     }),
