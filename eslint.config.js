@@ -4,12 +4,45 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', 'e2e/**'];
+const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'webkit/**'];
+
+// Node and browsers have these and the phones' engine does not, so no test would notice.
+const message = 'Hermes lacks it.';
+const lacking = (object, properties) =>
+  properties.map((property) => ({ object, property, message }));
 
 const missingFromHermes = [
-  { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
-  { object: 'Object', property: 'groupBy', message: 'Hermes lacks it. Use groupBy from shared.' },
-  { object: 'Map', property: 'groupBy', message: 'Hermes lacks it. Use groupBy from shared.' },
+  { property: 'toSorted', message: `${message} Sort a copy.` },
+  ...['Object', 'Map'].map((object) => ({
+    object,
+    property: 'groupBy',
+    message: `${message} Use groupBy from shared.`,
+  })),
+  ...['toBase64', 'fromBase64', 'toHex', 'fromHex', 'getOrInsert', 'getOrInsertComputed'].map(
+    (property) => ({ property, message }),
+  ),
+  ...lacking('Array', ['fromAsync']),
+  ...lacking('RegExp', ['escape']),
+  ...lacking('Math', ['sumPrecise', 'f16round']),
+  ...lacking('JSON', ['rawJSON']),
+  ...lacking('Intl', ['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'PluralRules']),
+  ...lacking('Intl', ['RelativeTimeFormat', 'Segmenter', 'supportedValuesOf']),
+];
+
+const makesIterator =
+  ':matches([arguments.length=0][callee.property.name=/^(keys|values|entries)$/], [callee.property.name=matchAll])';
+const iteratorHelper = '/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/';
+
+const syntaxMissingFromHermes = [
+  {
+    selector: `MemberExpression[property.name=${iteratorHelper}] > CallExpression.object${makesIterator}`,
+    message: 'Hermes lacks iterator helpers. Spread into an array first.',
+  },
+  {
+    selector:
+      ':matches(MemberExpression > .object, NewExpression > .callee)[name=/^(Iterator|Temporal|FinalizationRegistry|Atomics|SharedArrayBuffer|Float16Array|DisposableStack)$/]',
+    message,
+  },
 ];
 
 const impure = [
@@ -54,6 +87,11 @@ export default defineConfig(
   {
     files: ['mobile/**'],
     rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+  },
+  {
+    files: ['{mobile,packages}/**'],
+    ignores: tests,
+    rules: { 'no-restricted-syntax': ['error', ...syntaxMissingFromHermes] },
   },
   {
     files: ['packages/**'],

@@ -13,3 +13,9 @@ test('a 29 February birthday falls on 1 March in other years', () => {
   expect(ageOn('2026-03-01', '2008-02-29')).toBe(18);
   expect(ageOn('2028-02-29', '2008-02-29')).toBe(20);
 });
+
+test("a device that does not know the program's zone counts by its own", () => {
+  const midnightHere = new Date(2027, 0, 9).getTime();
+  expect(isAdult('2009-01-09', 'Europe/Newly_Named', midnightHere - 1)).toBe(false);
+  expect(isAdult('2009-01-09', 'Europe/Newly_Named', midnightHere)).toBe(true);
+});

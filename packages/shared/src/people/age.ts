@@ -1,11 +1,18 @@
 export const ADULT_AGE = 18;
 
+function dateIn(timeZone: string, time: number): string {
+  const digits = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  try {
+    return new Date(time).toLocaleDateString('en-US', { timeZone, ...digits });
+  } catch {
+    // An older phone may lack the zone, such as Europe/Kyiv, and is most likely in it.
+    return new Date(time).toLocaleDateString('en-US', digits);
+  }
+}
+
 /** The calendar day, YYYY-MM-DD, that it is in `timeZone` at `time`. */
 export function dayIn(timeZone: string, time: number): string {
-  const digits = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-  const [month, day, year] = new Date(time)
-    .toLocaleDateString('en-US', { timeZone, ...digits })
-    .split('/');
+  const [month, day, year] = dateIn(timeZone, time).split('/');
   return `${year}-${month}-${day}`;
 }
 
