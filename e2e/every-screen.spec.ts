@@ -116,6 +116,7 @@ test('guest and player screens are accessible and fit', async ({ club, newDevice
     [`/live/${liveMatch.liveSlug}`],
     ['/set-up?token=any', 'Create program'],
     ['/choose-password?token=any'],
+    ['/invite'],
     ['/sign-in', 'Are you a player?'],
   ]);
 

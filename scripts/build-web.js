@@ -27,7 +27,7 @@ async function writeServiceWorker() {
   const { warnings } = await requireFromApp('workbox-build').generateSW({
     swDest: join(dist, 'service-worker.js'),
     globDirectory: dist,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
     // Fonts are exported under assets/node_modules, which Workbox skips by default.
     globIgnores: [],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,

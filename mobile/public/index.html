@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="only light" />
     <meta name="theme-color" content="#FFFFFF" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/icon-180.png" />
     <title>Gainline</title>
     <style>
       html,
@@ -22,11 +24,20 @@
       }
       #root {
         display: flex;
+        /* Screens keep clear of the top and bottom themselves. This is the notch in landscape. */
+        margin: 0 env(safe-area-inset-right) 0 env(safe-area-inset-left);
+      }
+      .loading {
+        margin: auto;
+        color: #4a4f57;
+        font:
+          16px system-ui,
+          sans-serif;
       }
     </style>
   </head>
   <body>
     <noscript>Gainline needs JavaScript. Turn it on and reload this page.</noscript>
-    <div id="root"></div>
+    <div id="root"><p class="loading" role="status">Loading Gainline…</p></div>
   </body>
 </html>

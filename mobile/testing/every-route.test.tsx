@@ -49,6 +49,7 @@ const playerCases: Cases = {
 const guestCases: Cases = {
   '(guest)/choose-password': ['/choose-password?token=abc', /password/i],
   '(guest)/forgot-password': ['/forgot-password', /Send link/],
+  '(guest)/invite': ['/invite', /gainline.example.org/],
   '(guest)/player-sign-in': ['/player-sign-in', /Send code/],
   '(guest)/set-up': ['/set-up?token=abc', /program/i],
   '(guest)/sign-in': ['/sign-in', /Are you a player/],

@@ -1,5 +1,7 @@
 import { problemSchema } from '@gainline/shared/protocol/problem';
+import { getNetworkStateAsync } from 'expo-network';
 import { readToken } from '@/lib/token';
+import { explainUnreachable, NO_SIGNAL } from './unreachable';
 
 const DEADLINE_MS = 30_000;
 
@@ -23,20 +25,25 @@ export interface Call {
 }
 
 export const notOurServer = (): ApiError =>
-  new ApiError('unreadable', 'That reply did not come from a Gainline server. Try again later.');
+  new ApiError(
+    'unreadable',
+    'That reply did not come from a Gainline server. Check the address, or try again later.',
+  );
 
-const offline = (): ApiError =>
-  new ApiError('offline', 'Offline: the server cannot be reached. Find a signal and try again.');
+async function unreachable(server: string, { message }: Error): Promise<never> {
+  const { isConnected } = await getNetworkStateAsync();
+  throw new ApiError('offline', isConnected ? explainUnreachable(server, message) : NO_SIGNAL);
+}
 
 const readJson = (response: Response): Promise<unknown> => response.json().catch(() => undefined);
 
 /** Resolves only for a successful response: with its JSON, or undefined where it has none. */
 export function callServer(server: string, path: string, call: Call = {}): Promise<unknown> {
-  return withinDeadline((signal) => send(server + path, call, signal).then(readJson));
+  return withinDeadline((signal) => send(server, path, call, signal).then(readJson));
 }
 
 export function fetchFile(server: string, path: string): Promise<Blob> {
-  return withinDeadline(async (signal) => (await send(server + path, {}, signal)).blob());
+  return withinDeadline(async (signal) => (await send(server, path, {}, signal)).blob());
 }
 
 /** Aborting is not enough: on Android, reading a body that was cut off never settles. */
@@ -44,7 +51,7 @@ function withinDeadline<Result>(work: (signal: AbortSignal) => Promise<Result>):
   const aborter = new AbortController();
   return new Promise((resolve, reject) => {
     const deadline = setTimeout(() => {
-      reject(offline());
+      reject(new ApiError('offline', NO_SIGNAL));
       aborter.abort();
     }, DEADLINE_MS);
     void work(aborter.signal)
@@ -53,10 +60,15 @@ function withinDeadline<Result>(work: (signal: AbortSignal) => Promise<Result>):
   });
 }
 
-async function send(url: string, call: Call, signal: AbortSignal): Promise<Response> {
+async function send(
+  server: string,
+  path: string,
+  call: Call,
+  signal: AbortSignal,
+): Promise<Response> {
   const { body, method = body === undefined ? 'GET' : 'POST', anonymous } = call;
   const token = anonymous ? undefined : await readToken();
-  const response = await fetch(url, {
+  const response = await fetch(server + path, {
     method,
     signal,
     body: JSON.stringify(body),
@@ -64,9 +76,7 @@ async function send(url: string, call: Call, signal: AbortSignal): Promise<Respo
       ...(body !== undefined && { 'content-type': 'application/json' }),
       ...(token && { authorization: `Bearer ${token}` }),
     },
-  }).catch(() => {
-    throw offline();
-  });
+  }).catch((failure: Error) => unreachable(server, failure));
   if (response.ok) return response;
 
   const problem = problemSchema.safeParse(await readJson(response)).data;

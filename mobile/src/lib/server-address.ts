@@ -19,3 +19,8 @@ export const serverAddressSchema = z
   .transform((address) =>
     address.replace(ADDRESS, (_, scheme = 'https://', host) => scheme + host),
   );
+
+/** Opens the phone app's sign-in with this server filled in. */
+export function appLinkTo(server: string): string {
+  return `gainline://sign-in?server=${encodeURIComponent(server)}`;
+}

@@ -15,13 +15,15 @@ import type { Replica } from './replica';
 const DEADLINE_MS = 30_000;
 
 export type Connection =
-  | { state: 'unknown' | 'online' | 'offline' | 'signedOut' }
+  | { state: 'unknown' | 'online' | 'signedOut' }
+  /** No reply came. `cause` is what the transport said, which is not fit to show. */
+  | { state: 'offline'; cause?: string }
   /** The server answered with a fault, or the device could not store its answer. */
-  | { state: 'failing' }
+  | { state: 'failing'; message?: string }
   /** The app and the server speak different versions. */
   | { state: 'outdated'; message: string };
 
-type Answer = Awaited<ReturnType<Transport>> | 'timeout' | 'unreachable';
+type Answer = Awaited<ReturnType<Transport>> | 'timeout' | { cause: string };
 
 /** Talks to the server until there is nothing more to say, or something goes wrong. */
 export class Sender {
@@ -43,7 +45,8 @@ export class Sender {
       const request = this.requestFor(batch);
       const sentAt = this.options.clock.now();
       const answer = await this.ask(request);
-      if (this.stopped || answer === 'unreachable') return { state: 'offline' };
+      if (this.stopped) return { state: 'offline' };
+      if (answer !== 'timeout' && 'cause' in answer) return { state: 'offline', ...answer };
       if (answer === 'timeout' || answer.status === 413) {
         const smaller = this.batcher.shrink(batch);
         if (answer === 'timeout' || !smaller)
@@ -117,7 +120,7 @@ export class Sender {
         aborter.abort();
       };
       const cancelDeadline = clock.after(DEADLINE_MS, this.giveUp);
-      transport(request, aborter.signal).then(finish, () => finish('unreachable'));
+      transport(request, aborter.signal).then(finish, (error) => finish({ cause: String(error) }));
     });
   }
 
@@ -153,5 +156,5 @@ function connectionAfter({ status, body }: { status: number; body: unknown }): C
   const problem = problemSchema.safeParse(body).data;
   if (problem && status === 401) return { state: 'signedOut' };
   if (problem && status === 426) return { state: 'outdated', message: problem.message };
-  return { state: 'failing' };
+  return { state: 'failing', message: problem?.message };
 }

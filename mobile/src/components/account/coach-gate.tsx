@@ -1,11 +1,12 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { CoachNotifier } from '@/components/notifications/notifier';
 import { SyncBanners } from '@/components/sync/sync-banners';
 import { Screen } from '@/components/ui/screen';
 import { ScreenChrome } from '@/components/ui/screen-chrome';
 import { ErrorState } from '@/components/ui/states';
 import { EngineContext } from '@/hooks/store/use-engine';
+import { protectStorage } from '@/hooks/use-storage-at-risk';
 import { reopenSession, useSession } from '@/lib/session';
 
 const banners = <SyncBanners />;
@@ -13,6 +14,9 @@ const banners = <SyncBanners />;
 /** Lets a signed-in coach through to their data, and sends anyone else where they belong. */
 export function CoachGate({ children }: { children: ReactNode }): ReactElement {
   const { device, engine, failure } = useSession();
+  useEffect(() => {
+    if (engine) void protectStorage();
+  }, [engine]);
 
   if (device?.session?.kind === 'player') return <Redirect href="/pathway" />;
   if (failure) {

@@ -8,9 +8,11 @@ import { BrandGround } from '@/components/ui/brand-ground';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
-import { serverAddressSchema } from '@/lib/server-address';
+import { serverAddressSchema, serverIsFixed } from '@/lib/server-address';
 import { useSession } from '@/lib/session';
 import { SignInFields } from './sign-in-fields';
+import { useOfferedServer } from './use-offered-server';
+import { VanishedStoreBanner } from './vanished-store-banner';
 
 const signInSchema = credentialsSchema.extend({ server: serverAddressSchema });
 
@@ -18,10 +20,16 @@ const signInSchema = credentialsSchema.extend({ server: serverAddressSchema });
 const OWN_PATH = /^\/[a-z]/;
 
 export function SignInScreen(): ReactElement {
+  const offered = useOfferedServer();
+  // An invite link can arrive while the form is showing.
+  return <SignInForm key={offered.server} {...offered} />;
+}
+
+function SignInForm({ server, replaces }: ReturnType<typeof useOfferedServer>): ReactElement {
   const { next = '' } = useLocalSearchParams<{ next?: string }>();
   const device = useSession((state) => state.device);
   const form = useForm(signInSchema, {
-    server: device?.server ?? '',
+    server,
     email: device?.lapsed?.email ?? '',
     password: '',
   });
@@ -41,6 +49,13 @@ export function SignInScreen(): ReactElement {
           message="Your sign-in has ended. Your work is safe on this device, and syncs when you sign in again."
         />
       )}
+      <VanishedStoreBanner />
+      {replaces ? (
+        <Banner
+          tone="warning"
+          message={`The link changed your club's address from ${replaces}. Sign in only if you know the new one.`}
+        />
+      ) : null}
       <SignInFields field={form.field} onNext={() => password.current?.focus()} />
       <TextField
         ref={password}
@@ -55,8 +70,16 @@ export function SignInScreen(): ReactElement {
       <Button
         variant="link"
         label="Are you a player?"
-        onPress={() => router.push('/player-sign-in')}
+        onPress={() =>
+          router.push({
+            pathname: '/player-sign-in',
+            params: serverIsFixed ? {} : { server: form.values.server },
+          })
+        }
       />
+      {serverIsFixed && (
+        <Button variant="link" label="Use the phone app" onPress={() => router.push('/invite')} />
+      )}
     </BrandGround>
   );
 }

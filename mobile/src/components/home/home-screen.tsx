@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { LiveMatchCard } from '@/components/match/live-match-card';
 import { AlertsInvitation } from '@/components/notifications/alerts-invitation';
+import { HomeScreenCard } from '@/components/settings/home-screen-card';
 import { Card } from '@/components/ui/card';
 import { Row, Rows } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactElement {
       {items.length > 0 && !declinedAlerts && (
         <AlertsInvitation onDismiss={() => setDeclinedAlerts(true)} />
       )}
+      {isComplete && <HomeScreenCard dismissible />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { requestCode, verifyCode, verifyDob, type Applicant } from '@/api/pathway-sign-in';
 import { SignInFields } from '@/components/account/sign-in-fields';
+import { useOfferedServer } from '@/components/account/use-offered-server';
 import { BrandGround } from '@/components/ui/brand-ground';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
@@ -30,9 +31,10 @@ interface StepProps {
 
 export function PlayerSignInScreen(): ReactElement {
   const device = useSession((state) => state.device);
+  const { server } = useOfferedServer();
   const [progress, goTo] = useState<Progress>({
     step: 'email',
-    server: device?.server ?? '',
+    server,
     email: '',
   });
   const applicant = { server: progress.server, email: progress.email };

@@ -13,6 +13,7 @@ import { useMe } from '@/hooks/store/use-me';
 import { useAllRows } from '@/hooks/store/use-rows';
 import { useSession } from '@/lib/session';
 import { ChangePasswordSheet } from './change-password-sheet';
+import { HomeScreenCard } from './home-screen-card';
 import { SignOutSheet } from './sign-out-sheet';
 
 export function SettingsScreen(): ReactElement {
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings" right="none" pinned={<SignedInAs />}>
       <RefusedWorkCard />
       <SyncCard />
+      <HomeScreenCard />
       <NotificationSettings />
       <Card title="Account">
         <Rows>
@@ -35,6 +37,12 @@ export function SettingsScreen(): ReactElement {
               onPress={() => router.push('/admin')}
             />
           )}
+          <Row
+            icon="qr-code-outline"
+            title="Connect a phone"
+            caption="A link and code with your club's address"
+            onPress={() => router.push('/invite')}
+          />
           <Row icon="key-outline" title="Change password" onPress={() => setSheet('password')} />
           <Row
             icon="log-out-outline"

@@ -1,5 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
+import { isCertificateFault } from '@/api/unreachable';
 import { Banner } from '@/components/ui/banner';
 import { useScreenChrome } from '@/components/ui/screen-chrome';
 import { useConflicts } from '@/hooks/store/use-conflicts';
@@ -36,10 +37,12 @@ function StandingBanners(): ReactElement {
   const connection = useSyncStatus((status) => status.connection);
   const pending = useSyncStatus((status) => status.pending);
   const waiting = pending > 0 ? `${pending} queued, saved on this device` : 'you can keep working';
+  const isUntrusted = connection.state === 'offline' && isCertificateFault(connection.cause);
+  const why = { label: 'Why?', onPress: () => router.push('/settings') };
   return (
     <>
       {program?.demo && <Banner flush message="Demo club: everyone here is made up" />}
-      {connection.state === 'offline' && (
+      {connection.state === 'offline' && !isUntrusted && (
         <Banner
           flush
           tone="warning"
@@ -47,8 +50,8 @@ function StandingBanners(): ReactElement {
           message={`Offline · ${waiting}`}
         />
       )}
-      {connection.state === 'failing' && (
-        <Banner flush tone="warning" message={`Cannot sync · ${waiting}`} />
+      {(connection.state === 'failing' || isUntrusted) && (
+        <Banner flush tone="warning" message={`Cannot sync · ${waiting}`} action={why} />
       )}
       {connection.state === 'outdated' && (
         <Banner flush tone="warning" message={connection.message} />

@@ -3,6 +3,7 @@ import type { WaitingWork } from '@gainline/sync/outbox';
 import type { Connection } from '@gainline/sync/sender';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useState, type ReactElement } from 'react';
+import { isCertificateFault, UNTRUSTED } from '@/api/unreachable';
 import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -16,10 +17,16 @@ import { useSyncStatus, useWaitingWork } from '@/hooks/store/use-sync-status';
 
 const LISTED = 20;
 
-const troubles: Partial<Record<Connection['state'], string>> = {
-  offline: 'The server cannot be reached. Gainline keeps trying by itself.',
-  failing: 'The last try failed. Gainline keeps trying by itself.',
-};
+function troubleWith(connection: Connection): string | undefined {
+  const retrying = 'Gainline keeps trying by itself.';
+  if (connection.state === 'outdated') return connection.message;
+  if (connection.state === 'failing')
+    return `${connection.message ?? 'The last try failed.'} ${retrying}`;
+  if (connection.state !== 'offline') return undefined;
+  return isCertificateFault(connection.cause)
+    ? UNTRUSTED
+    : `The server cannot be reached. ${retrying}`;
+}
 
 function lastSynced(syncedAt: number | null, now: number): string {
   if (syncedAt === null) return 'Not synced yet';
@@ -36,7 +43,7 @@ export function SyncCard(): ReactElement {
   const skippedRows = useSyncStatus((status) => status.skippedRows);
   const now = useServerNow(30_000);
   const [busy, setBusy] = useState(false);
-  const trouble = connection.state === 'outdated' ? connection.message : troubles[connection.state];
+  const trouble = troubleWith(connection);
 
   const syncNow = (): void => {
     setBusy(true);

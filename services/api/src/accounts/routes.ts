@@ -25,7 +25,7 @@ import { coachOf } from './guards';
 import { checkLink, redeemLink } from './one-time-links';
 import { hashPassword } from './passwords';
 import { recoveryRoutes } from './recovery-routes';
-import { endSignIn, startSignIn } from './sign-ins';
+import { endSignIn, findCoach, startSignIn } from './sign-ins';
 import { handOverToken, takeBackToken, tokenOf } from './token-carriers';
 
 /** These hash a password, which is slow on purpose. A whole club may share one address. */
@@ -77,6 +77,19 @@ export const accountRoutes: Routes = async (app, services, io) => {
     },
     async ({ body, ip }, reply) =>
       signIn(reply, body.client, await checkCredentials(services, body, ip)),
+  );
+
+  app.get(
+    '/api/sign-in',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary:
+          "Whether the caller holds a coach's sign-in, which a browser cannot see for itself",
+        response: { 200: z.object({ isCoach: z.boolean() }) },
+      },
+    },
+    async (request) => ({ isCoach: (await findCoach(services, tokenOf(request))) !== undefined }),
   );
 
   app.post(

@@ -44,6 +44,7 @@ const routes: Record<string, [Statuses, Aim?]> = {
   'POST /api/sign-in': [alike(401), sending({ ...setUpDetails, email: 'alex.reid@example.org' })],
   'POST /api/forgot-password': [[200, 200, 200, 429], sending({ email: 'who@example.org' })],
   'POST /api/check-link': [alike(410), sending({ token: 'guess' })],
+  'GET /api/sign-in': [alike(200)],
   'POST /api/sign-out': [alike(200)],
   'POST /api/change-password': [
     forCoaches(401),
