@@ -86,7 +86,7 @@ test('taps and a half-typed comment survive the app being killed offline', async
   const id = await openWindowFor(club, 'Noor Haddad', [club.admin]);
   const page = await phoneOf(club.admin, `/evaluation/${id}`);
   await goOffline(page);
-  await button(page, 'Compare the five bands: Skills').tap();
+  await button(page, 'Compare bands: Skills').tap();
   await page
     .getByRole('dialog')
     .getByRole('radio', { name: /Building/ })

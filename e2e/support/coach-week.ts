@@ -40,6 +40,6 @@ export async function proposeGoal(club: TestClub, playerId: string): Promise<voi
   const goal = { id: randomUUID(), playerId, text: 'Kick off both feet', dueDate: null };
   await write(club.services, club.programId, async (tx) => {
     const row = { ...goal, status: 'proposed', proposedBy: 'player', createdAt: tx.now } as const;
-    tx.put({ table: 'goals', row });
+    tx.put({ table: 'goals', row: { ...row, pillarKey: null, removed: false } });
   });
 }

@@ -1,6 +1,7 @@
+import { mayScore, owesScore } from '@gainline/shared/evaluation/may-score';
 import { scoreOf } from '@gainline/shared/evaluation/my-score';
 import { statusAt } from '@gainline/shared/evaluation/window';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { usePillars, useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine, useFromEngine } from '@/hooks/store/use-engine';
 import { useMayArrive } from '@/hooks/store/use-may-arrive';
@@ -20,6 +21,14 @@ export function EvaluationScreen({ windowId }: { windowId: string }): ReactEleme
   const player = useRow('players', window?.playerId);
   const pillars = usePillars(window?.standardVersion);
   const hasMyScore = useFromEngine(({ rows }) => scoreOf(rows, windowId, userId) !== undefined);
+  const isScoring = useFromEngine(
+    ({ rows }) =>
+      window !== undefined &&
+      (statusAt(window, now) === 'open'
+        ? mayScore(window, userId, now)
+        : owesScore(rows, window, userId, now)),
+  );
+  const [isCorrecting, setCorrecting] = useState(false);
   const mayArrive = useMayArrive();
   const missing = (
     <NotHere
@@ -31,13 +40,16 @@ export function EvaluationScreen({ windowId }: { windowId: string }): ReactEleme
 
   const subject = { window, player, pillars };
   if (seal) return <SealedScreen {...subject} seal={seal} />;
+  if (isScoring || (isCorrecting && mayScore(window, userId, now))) {
+    // A comment typed on a blank sheet would replace the saved one.
+    if (mayArrive && !hasMyScore) return missing;
+    return <ScoringScreen {...subject} onSubmitted={() => setCorrecting(false)} />;
+  }
   switch (statusAt(window, now)) {
     case 'open':
-      if (!window.raterIds.includes(userId)) return <WatchingScreen {...subject} />;
-      // A comment typed on a blank sheet would replace the saved one.
-      return mayArrive && !hasMyScore ? missing : <ScoringScreen {...subject} />;
+      return <WatchingScreen {...subject} />;
     case 'closed':
-      return <ReviewScreen {...subject} />;
+      return <ReviewScreen {...subject} onScore={() => setCorrecting(true)} />;
     case 'cancelled':
       return <CancelledScreen {...subject} />;
     default:

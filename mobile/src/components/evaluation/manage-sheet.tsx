@@ -1,10 +1,16 @@
 import { counted } from '@gainline/shared/agenda/when';
 import { idsOf, nextDeadline } from '@gainline/shared/evaluation/round';
 import { coachName, namesInWords } from '@gainline/shared/evaluation/staff-names';
-import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
+import {
+  isFinished,
+  mayBeCancelled,
+  statusAt,
+  type EvaluationWindow,
+} from '@gainline/shared/evaluation/window';
 import { cancelWindows, takeOverWindows } from '@gainline/shared/evaluation/window-commands';
 import type { Command } from '@gainline/shared/protocol/command';
 import { useState, type ReactElement } from 'react';
+import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Divider, VStack } from '@/components/ui/layout';
 import { Row, Rows } from '@/components/ui/row';
@@ -32,12 +38,14 @@ export function ManageSheet({ windows, onClose }: Props): ReactElement {
   const record = useRecord();
   const [step, setStep] = useState<'extend' | 'close' | 'cancel' | 'takeOver'>();
 
-  const unfinished = windows.filter(({ status }) => !['published', 'cancelled'].includes(status));
+  const unfinished = windows.filter((window) => !isFinished(window));
   const mine = unfinished.filter(({ leadCoachId }) => leadCoachId === userId);
   const theirs = unfinished.filter(({ leadCoachId }) => leadCoachId !== userId);
   const open = mine.filter((window) => statusAt(window, now) === 'open');
   const deadline = nextDeadline(open, now);
-  const cancellable = mine.filter(({ submittedBy }) => submittedBy.length === 0);
+  const cancellable = mine.filter((window) => mayBeCancelled(rows, window));
+  const scored = cancellable.filter(({ submittedBy }) => submittedBy.length > 0);
+  const isWhole = cancellable.length === windows.length;
 
   const confirming = (command: Command, news: string) => ({
     onClose,
@@ -76,6 +84,12 @@ export function ManageSheet({ windows, onClose }: Props): ReactElement {
         cancelLabel="Keep"
         {...confirming(cancelWindows(idsOf(cancellable)), 'Cancelled')}
       >
+        {scored.length > 0 && (
+          <Banner
+            tone="warning"
+            message={`Scores were submitted for ${counted(scored.length, 'player')}. Each coach can copy theirs into the other evaluation.`}
+          />
+        )}
         {leftOut(cancellable)}
       </ConfirmSheet>
     );
@@ -85,7 +99,7 @@ export function ManageSheet({ windows, onClose }: Props): ReactElement {
     return (
       <ConfirmSheet
         title="Take over as lead?"
-        message={`You will close, seal and publish in place of ${namesInWords(rows, leads, userId)}.`}
+        message={`You will close, seal and publish in place of ${namesInWords(rows, leads, userId)}, who will be told.`}
         confirmLabel="Take over"
         {...confirming(takeOverWindows(idsOf(theirs)), 'You are now the lead')}
       />
@@ -118,8 +132,14 @@ export function ManageSheet({ windows, onClose }: Props): ReactElement {
             <Row
               icon="close-circle-outline"
               iconColor="danger"
-              title={windows.length > 1 ? 'Cancel unscored evaluations' : 'Cancel evaluation'}
-              caption={`${counted(cancellable.length, 'player')} with no submitted score`}
+              title={
+                windows.length === 1
+                  ? 'Cancel evaluation'
+                  : isWhole
+                    ? 'Cancel round'
+                    : 'Cancel some evaluations'
+              }
+              caption={`${counted(cancellable.length, 'player')} ${scored.length > 0 ? 'opened twice, or ' : ''}with no submitted score`}
               onPress={() => setStep('cancel')}
             />
           )}

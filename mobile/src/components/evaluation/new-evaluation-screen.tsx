@@ -1,6 +1,8 @@
 import { openWindow, openWindowOf } from '@gainline/shared/evaluation/window-commands';
 import { windowForm } from '@gainline/shared/evaluation/window-form';
+import { pendingRequestOf } from '@gainline/shared/pathway/evaluation-request';
 import type { Player } from '@gainline/shared/people/player';
+import { coachesOf, teamIdsOf } from '@gainline/shared/people/squad';
 import type { Team } from '@gainline/shared/people/team';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useForm } from '@/components/ui/use-form';
 import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
+import { useMyTeams } from '@/hooks/players/use-my-teams';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useSave } from '@/hooks/store/use-record';
 import { useRow, useRows } from '@/hooks/store/use-rows';
@@ -23,31 +26,30 @@ import { closingTime } from './wording';
 
 const TITLE = 'New evaluation';
 
-interface Props {
-  playerId?: string;
-  requestId?: string;
-}
-
-export function NewEvaluationScreen({ playerId, requestId }: Props): ReactElement {
+export function NewEvaluationScreen({ playerId }: { playerId?: string }): ReactElement {
   const player = useRow('players', playerId);
-  const team = useRow('teams', player?.teamId);
+  const myTeams = useMyTeams();
+  const [team] = (player ? teamIdsOf(player) : []).flatMap((id) =>
+    myTeams.filter((it) => it.id === id),
+  );
   if (!playerId) return <PlayerChooser title={TITLE} />;
   if (!player || !team) {
     return <NotHere title={TITLE} message="This player is not in one of your teams." />;
   }
-  return <WindowForm player={player} team={team} requestId={requestId} />;
+  return <WindowForm player={player} team={team} />;
 }
 
-function WindowForm({ player, team, requestId }: Props & { player: Player; team: Team }) {
+function WindowForm({ player, team }: { player: Player; team: Team }) {
   const { userId } = useEngine();
   const now = useWindowClock();
   const save = useSave();
   const [id] = useState(() => newId());
-  const request = useRow('requests', requestId);
-  const running = openWindowOf(useRows(), player.id, now);
+  const rows = useRows();
+  const request = pendingRequestOf(rows, player.id);
+  const running = openWindowOf(rows, player.id, now);
   const form = useForm(windowForm(now), usualTerms(team, userId, now));
   const open = form.submit(async (terms) => {
-    await save(openWindow({ ...terms, id, playerId: player.id, requestId: request?.id }));
+    await save(openWindow({ ...terms, id, playerId: player.id }));
     router.replace(`/evaluation/${id}`);
   });
 
@@ -78,7 +80,7 @@ function WindowForm({ player, team, requestId }: Props & { player: Player; team:
           message={request.note || 'They left no note.'}
         />
       )}
-      <TermsCard team={team} field={form.field} />
+      <TermsCard coachIds={coachesOf(rows, player)} field={form.field} />
     </Screen>
   );
 }

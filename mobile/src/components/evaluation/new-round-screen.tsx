@@ -2,6 +2,7 @@ import { counted } from '@gainline/shared/agenda/when';
 import { openRound, openWindowOf } from '@gainline/shared/evaluation/window-commands';
 import { roundForm } from '@gainline/shared/evaluation/window-form';
 import { byName } from '@gainline/shared/people/player-search';
+import { squadOf } from '@gainline/shared/people/squad';
 import type { Team } from '@gainline/shared/people/team';
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
@@ -41,13 +42,12 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
   const save = useSave();
   const [opened, setOpened] = useState(false);
 
-  const squadOf = (teamId: string) =>
-    rows
-      .where('players', 'teamId', teamId)
+  const playersIn = (teamId: string) =>
+    squadOf(rows, teamId)
       .filter(({ archived }) => !archived)
       .sort(byName);
   const freeIn = (teamId: string) =>
-    squadOf(teamId).flatMap(({ id }) => (openWindowOf(rows, id, now) ? [] : id));
+    playersIn(teamId).flatMap(({ id }) => (openWindowOf(rows, id, now) ? [] : id));
 
   const form = useForm(roundForm(now), {
     ...usualTerms(firstTeam, userId, now),
@@ -56,7 +56,7 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
     playerIds: freeIn(firstTeam.id),
   });
   const team = teams.find(({ id }) => id === form.values.teamId) ?? firstTeam;
-  const [squad, free] = [squadOf(team.id), freeIn(team.id)];
+  const [squad, free] = [playersIn(team.id), freeIn(team.id)];
   const players = form.field('playerIds');
   const chosen = players.value.filter((id) => free.includes(id));
   const allChosen = chosen.length === free.length;
@@ -67,7 +67,7 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
   };
   const open = form.submit(async (round) => {
     const id = newId();
-    await save(openRound({ ...round, id }));
+    await save(openRound({ ...round, id, teamName: team.name }));
     setOpened(true);
     router.replace(`/round/${id}`);
   });
@@ -104,7 +104,7 @@ function RoundForm({ teams, firstTeam }: { teams: Team[]; firstTeam: Team }): Re
           )}
         </VStack>
       </Card>
-      <TermsCard team={team} field={form.field} />
+      <TermsCard coachIds={team.coachIds} field={form.field} />
       <Card
         title={`Players · ${chosen.length} of ${squad.length}`}
         action={

@@ -25,7 +25,8 @@ export function PillarScoringCard({
   windowId,
   pillar,
   insist,
-}: Props & { insist: boolean }): ReactElement {
+  onEvidence,
+}: Props & { insist: boolean; onEvidence: (pillar: Pillar) => void }): ReactElement {
   const { key, name, bands, subAttributes } = pillar;
   const mark = useFromMySheet(windowId, (sheet) => sheet.pillars[key]);
   const hasComment = useFromMySheet(windowId, (sheet) => Boolean(sheet.pillarComments[key]));
@@ -53,11 +54,8 @@ export function PillarScoringCard({
         </Text>
       )}
       <HStack wrap justify="space-between" style={styles.tucked}>
-        <SmallLink
-          label="Compare the five bands"
-          subject={name}
-          onPress={() => setComparing(true)}
-        />
+        <SmallLink label="Evidence" subject={name} onPress={() => onEvidence(pillar)} />
+        <SmallLink label="Compare bands" subject={name} onPress={() => setComparing(true)} />
         <NotObservedToggle subject={name} mark={mark} onChange={pick} />
       </HStack>
       {expanded && <PillarDetails windowId={windowId} pillar={pillar} />}

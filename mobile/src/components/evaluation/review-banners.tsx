@@ -1,9 +1,11 @@
+import { mayScore } from '@gainline/shared/evaluation/may-score';
 import type { Review } from '@gainline/shared/evaluation/review';
 import { coachName, namesInWords } from '@gainline/shared/evaluation/staff-names';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { useSealWasRefused } from '@/hooks/evaluation/use-seal-choices';
+import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRows } from '@/hooks/store/use-rows';
 
@@ -11,12 +13,15 @@ import { useRows } from '@/hooks/store/use-rows';
 export function ReviewBanners({
   window,
   review,
+  onScore,
 }: {
   window: EvaluationWindow;
   review: Review;
+  onScore: () => void;
 }): ReactElement {
   const { userId } = useEngine();
   const rows = useRows();
+  const isBlind = mayScore(window, userId, useWindowClock());
   const wasRefused = useSealWasRefused(window.id);
   const { awaitedIds, unsubmittedIds } = review;
   const leads = window.leadCoachId === userId;
@@ -50,11 +55,21 @@ export function ReviewBanners({
           message="They arrive at the next sync. Until then the defaults leave them out, and it cannot be sealed."
         />
       )}
+      {isBlind && (
+        <Banner
+          icon="eye-off-outline"
+          message="You have not seen anyone else's scores, so yours still count until the seal."
+          action={{
+            label: window.submittedBy.includes(userId) ? 'Correct' : 'Score',
+            onPress: onScore,
+          }}
+        />
+      )}
       {window.submittedBy.length === 0 ? (
         <Banner
           tone="warning"
           title="Nobody submitted a score"
-          message="One may still arrive from a phone that had no signal. Otherwise the lead can cancel this under Staff and options."
+          message="The staff can still submit until the seal. Otherwise the lead can cancel this under Staff and options."
         />
       ) : (
         unsubmittedIds.length > 0 && (

@@ -8,9 +8,11 @@ import { useSealChoices } from '@/hooks/evaluation/use-seal-choices';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRows } from '@/hooks/store/use-rows';
 import { FinalBandSheet } from './final-band-sheet';
+import { GoalOutcomes } from './goal-outcomes';
 import { Identity } from './identity';
 import { ManagedScreen } from './managed-screen';
 import { ReviewBanners } from './review-banners';
+import { ScoringBanners } from './scoring-banners';
 import { SealSheet, type Seen } from './seal-sheet';
 import { StaffComments, UncountedScores } from './staff-notes';
 import { StaffTable } from './staff-table';
@@ -19,7 +21,11 @@ import { SummaryField } from './summary-field';
 import { submittedCount } from './wording';
 
 /** A closed window: the lead settles and seals it, and the others look on. */
-export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
+export function ReviewScreen({
+  window,
+  player,
+  onScore,
+}: SubjectProps & { onScore: () => void }): ReactElement {
   const { userId } = useEngine();
   const review = reviewOf(useRows(), window, userId);
   const [{ overrides, summary }] = useSealChoices(window.id);
@@ -47,7 +53,12 @@ export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
       pinned={
         <Identity
           name={player.name}
-          caption={dotted('Closed', submittedCount(window), late > 0 && `${late} arrived late`)}
+          caption={dotted(
+            player.archived && 'Archived',
+            'Closed',
+            submittedCount(window),
+            late > 0 && `${late} arrived late`,
+          )}
         />
       }
       bottomBar={
@@ -62,7 +73,8 @@ export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
         )
       }
     >
-      <ReviewBanners window={window} review={review} />
+      <ScoringBanners windows={[window]} />
+      <ReviewBanners window={window} review={review} onScore={onScore} />
       {hasScores && (
         <StaffTable
           review={review}
@@ -70,6 +82,9 @@ export function ReviewScreen({ window, player }: SubjectProps): ReactElement {
           outcome={leads ? 'Final' : 'Default'}
           onOpen={leads ? setOpenKey : undefined}
         />
+      )}
+      {hasScores && review.awaitedIds.length === 0 && (
+        <GoalOutcomes window={window} finals={finals} />
       )}
       <StaffComments review={review} />
       {leads && hasScores && (

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
+import { IconButton } from '@/components/ui/icon-button';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/primitives';
@@ -15,9 +16,11 @@ import { useEditDraft, useFromMySheet } from '@/hooks/evaluation/use-my-sheet';
 import { useEngine, useFromEngine } from '@/hooks/store/use-engine';
 import { useRow } from '@/hooks/store/use-rows';
 import { BandPicker } from './band-picker';
+import { EvidenceSheet } from './evidence-sheet';
 import { ManagedScreen } from './managed-screen';
 import { PillarGuide } from './pillar-guide';
 import { RoundDeadlines } from './round-deadlines';
+import { ScoringBanners } from './scoring-banners';
 import { NotObservedToggle } from './small-actions';
 import type { RoundProps } from './subject';
 import { SubmitAllButton } from './submit-all-button';
@@ -35,6 +38,7 @@ export function RoundByPillar(round: RoundProps): ReactElement | null {
       pillars.at(-1),
   );
   const [lastPicked, setLastPicked] = useState<Mark>();
+  const [studied, setStudied] = useState<EvaluationWindow>();
   if (!pillar) return null;
 
   const turnTo = (key: string) => {
@@ -73,7 +77,11 @@ export function RoundByPillar(round: RoundProps): ReactElement | null {
         round={windows}
         pillar={pillar}
         onPick={setLastPicked}
+        onEvidence={setStudied}
       />
+      {studied && (
+        <EvidenceSheet window={studied} pillar={pillar} onClose={() => setStudied(undefined)} />
+      )}
     </ManagedScreen>
   );
 }
@@ -81,6 +89,7 @@ export function RoundByPillar(round: RoundProps): ReactElement | null {
 interface LineProps {
   pillar: Pillar;
   onPick: (mark: Mark | undefined) => void;
+  onEvidence: (window: EvaluationWindow) => void;
 }
 
 function SquadList({
@@ -91,14 +100,24 @@ function SquadList({
   return (
     <CardList
       items={windows}
-      header={<RoundDeadlines windows={round} />}
+      header={
+        <>
+          <RoundDeadlines windows={round} />
+          <ScoringBanners windows={round} />
+        </>
+      }
       keyOf={({ id }) => id}
       renderItem={(window) => <SquadLine window={window} {...line} />}
     />
   );
 }
 
-function SquadLine({ window, pillar, onPick }: LineProps & { window: EvaluationWindow }) {
+function SquadLine({
+  window,
+  pillar,
+  onPick,
+  onEvidence,
+}: LineProps & { window: EvaluationWindow }) {
   const player = useRow('players', window.playerId);
   const mark = useFromMySheet(window.id, (sheet) => sheet.pillars[pillar.key]);
   const isEdited = useFromEngine(
@@ -124,6 +143,13 @@ function SquadLine({ window, pillar, onPick }: LineProps & { window: EvaluationW
             </Text>
           )}
         </Touchable>
+        <IconButton
+          icon="document-text-outline"
+          iconSize={22}
+          color="brand"
+          label={`Evidence: ${name}`}
+          onPress={() => onEvidence(window)}
+        />
         <NotObservedToggle subject={name} mark={mark} onChange={pick} />
       </HStack>
       <BandPicker label={name} bands={pillar.bands} value={mark} onPick={pick} />

@@ -28,6 +28,7 @@ import { RoundDeadlines } from './round-deadlines';
 import { roundEntries, type RoundEntry } from './round-entries';
 import { RoundSealSheet } from './round-seal-sheet';
 import { RoundTasks } from './round-tasks';
+import { ScoringBanners } from './scoring-banners';
 import type { Seen } from './seal-sheet';
 import { StaffTally } from './staff-tally';
 import type { RoundProps } from './subject';
@@ -57,7 +58,7 @@ export function RoundByPlayer(round: RoundProps): ReactElement {
     ({ status, leadCoachId }) => status === 'sealed' && leadCoachId === userId,
   );
   const caption = dotted(
-    rows.get('teams', rows.get('players', windows[0]?.playerId ?? '')?.teamId ?? '')?.name,
+    windows[0]?.teamName,
     counted(windows.length, 'player'),
     deadline ? `closes ${closingTime(deadline, now)}` : 'closed',
     closed.length > 0 && `${windows.filter(isSealed).length} sealed`,
@@ -136,6 +137,7 @@ export function RoundByPlayer(round: RoundProps): ReactElement {
                 {deadline && windows.some(({ closesAt }) => closesAt !== deadline) && (
                   <RoundDeadlines windows={windows} />
                 )}
+                <ScoringBanners windows={windows} />
                 <RoundTasks windows={windows} />
               </>
             )

@@ -38,6 +38,14 @@ export function RoundTasks({
         )}
         {sealed > 0 && (
           <Row
+            icon="flag-outline"
+            title="Make goals"
+            caption="From each player's next step"
+            onPress={() => router.push(`/round/${roundId}/goals`)}
+          />
+        )}
+        {sealed > 0 && (
+          <Row
             icon="print-outline"
             title="Print all reports"
             caption={`${counted(sealed, 'page')} in one document`}

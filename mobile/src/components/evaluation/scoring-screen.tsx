@@ -2,7 +2,9 @@ import { progressOf } from '@gainline/shared/evaluation/my-score';
 import { windowsOfRound } from '@gainline/shared/evaluation/round';
 import { submitScores } from '@gainline/shared/evaluation/score-commands';
 import { OVERALL } from '@gainline/shared/evaluation/sheet-edits';
+import { statusAt } from '@gainline/shared/evaluation/window';
 import { dutyOf } from '@gainline/shared/evaluation/workload';
+import type { Pillar } from '@gainline/shared/standard/pillar';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
@@ -23,9 +25,11 @@ import { useRecord } from '@/hooks/store/use-record';
 import { useRows } from '@/hooks/store/use-rows';
 import { haptic } from '@/lib/haptics';
 import { CommentField } from './comment-field';
+import { EvidenceSheet } from './evidence-sheet';
 import { Identity } from './identity';
 import { ManagedScreen } from './managed-screen';
 import { PillarScoringCard } from './pillar-scoring-card';
+import { ScoringBanners } from './scoring-banners';
 import { StaffTally } from './staff-tally';
 import type { SubjectProps } from './subject';
 import { BLIND_PROMISE, CHANGES_UNSUBMITTED, closingTime } from './wording';
@@ -33,19 +37,32 @@ import { BLIND_PROMISE, CHANGES_UNSUBMITTED, closingTime } from './wording';
 const CARDS_IN_VIEW = 4;
 
 /** One coach's scores for one player. Each card watches its own pillar. */
-export function ScoringScreen(subject: SubjectProps): ReactElement {
+export function ScoringScreen({
+  onSubmitted,
+  ...subject
+}: SubjectProps & { onSubmitted: () => void }): ReactElement {
   const { window, player, pillars } = subject;
   const [insist, setInsist] = useState(false);
+  const [studied, setStudied] = useState<Pillar>();
   const cards = pillars.map((pillar) => (
-    <PillarScoringCard key={pillar.key} windowId={window.id} pillar={pillar} insist={insist} />
+    <PillarScoringCard
+      key={pillar.key}
+      windowId={window.id}
+      pillar={pillar}
+      insist={insist}
+      onEvidence={setStudied}
+    />
   ));
   return (
     <ManagedScreen
       title={player.name}
       windows={[window]}
       pinned={<ScoringStatus {...subject} />}
-      bottomBar={<ScoringButtons {...subject} onRefused={() => setInsist(true)} />}
+      bottomBar={
+        <ScoringButtons {...subject} onSubmitted={onSubmitted} onRefused={() => setInsist(true)} />
+      }
     >
+      <ScoringBanners windows={[window]} />
       {cards.slice(0, CARDS_IN_VIEW)}
       <BelowTheFold>
         {cards.slice(CARDS_IN_VIEW)}
@@ -56,6 +73,9 @@ export function ScoringScreen(subject: SubjectProps): ReactElement {
           <StaffTally windows={[window]} />
         </Card>
       </BelowTheFold>
+      {studied && (
+        <EvidenceSheet window={window} pillar={studied} onClose={() => setStudied(undefined)} />
+      )}
     </ManagedScreen>
   );
 }
@@ -63,26 +83,39 @@ export function ScoringScreen(subject: SubjectProps): ReactElement {
 function ScoringStatus({ window, player, pillars }: SubjectProps): ReactElement {
   const rows = useRows();
   const { stage, scored } = progressOf(rows, window, useEngine().userId);
+  const now = useWindowClock();
+  const isOpen = statusAt(window, now) === 'open';
   const caption = dotted(
-    player.position,
-    rows.get('teams', player.teamId)?.name,
-    `closes ${closingTime(window.closesAt, useWindowClock())}`,
+    player.archived ? 'Archived' : player.position,
+    window.teamName,
+    isOpen ? `closes ${closingTime(window.closesAt, now)}` : 'closed',
     `${scored} of ${pillars.length} scored`,
   );
   return (
     <Identity caption={caption}>
       {stage === 'submitted' ? (
-        <Badge tone="success" icon="checkmark" label="Submitted · you can edit until it closes" />
+        <Badge
+          tone="success"
+          icon="checkmark"
+          label={isOpen ? 'Submitted · you can edit until it closes' : 'Submitted'}
+        />
       ) : stage === 'edited' ? (
         <Badge tone="warning" icon="create-outline" label={CHANGES_UNSUBMITTED} />
       ) : (
-        <Badge icon="eye-off-outline" label={BLIND_PROMISE} />
+        <Badge
+          icon="eye-off-outline"
+          label={isOpen ? BLIND_PROMISE : 'Only you can see these until you submit'}
+        />
       )}
     </Identity>
   );
 }
 
-function ScoringButtons({ window, onRefused }: SubjectProps & { onRefused: () => void }) {
+function ScoringButtons({
+  window,
+  onSubmitted,
+  onRefused,
+}: SubjectProps & Record<'onSubmitted' | 'onRefused', () => void>) {
   const { userId } = useEngine();
   const now = useWindowClock();
   const rows = useRows();
@@ -97,8 +130,9 @@ function ScoringButtons({ window, onRefused }: SubjectProps & { onRefused: () =>
   };
   const submit = async () => {
     if (!(await fold([window.id]))) return;
-    if (await record(submitScores(window.id))) haptic('success');
-    else onRefused();
+    if (!(await record(submitScores(window.id)))) return onRefused();
+    haptic('success');
+    onSubmitted();
   };
 
   if (typed || progressOf(rows, window, userId).stage !== 'submitted') {

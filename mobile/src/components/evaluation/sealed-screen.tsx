@@ -2,17 +2,20 @@ import { counted } from '@gainline/shared/agenda/when';
 import { reviewOf } from '@gainline/shared/evaluation/review';
 import type { Seal } from '@gainline/shared/evaluation/seal';
 import { coachName } from '@gainline/shared/evaluation/staff-names';
+import { progressAt } from '@gainline/shared/progress/record';
 import { subAttributeStandings } from '@gainline/shared/progress/standing';
 import type { Pillar } from '@gainline/shared/standard/pillar';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { dateInFull } from '@/components/progress/dates';
+import { MakeGoalButton } from '@/components/progress/make-goal-button';
+import { NextStepCard } from '@/components/progress/progress-cards';
 import { Badge } from '@/components/ui/badge';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { dotted } from '@/components/ui/dotted';
-import { HStack, VStack } from '@/components/ui/layout';
+import { HStack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -23,12 +26,14 @@ import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRows } from '@/hooks/store/use-rows';
 import { BandPicker, BandWords } from './band-picker';
+import { GoalOutcomes } from './goal-outcomes';
 import { Identity } from './identity';
 import { ManagedScreen } from './managed-screen';
 import { PublishSheet } from './publish-sheet';
 import { StaffComments, UncountedScores } from './staff-notes';
 import { StaffTable } from './staff-table';
 import type { SubjectProps } from './subject';
+import { TakeThread } from './take-thread';
 
 export function SealedScreen({
   window,
@@ -40,6 +45,7 @@ export function SealedScreen({
   const rows = useRows();
   const review = reviewOf(rows, window, userId);
   const isPending = useUnsentSeals().includes(seal.id);
+  const progress = progressAt(rows, seal);
   const takes = useTakes(seal);
   const [publishing, setPublishing] = useState(false);
   useForgetChoicesOnce(!isPending, seal.id);
@@ -101,14 +107,20 @@ export function SealedScreen({
       </Card>
       {takes.length > 0 && (
         <Card title="The player's take">
-          {takes.map(({ id, text, createdAt }) => (
-            <VStack key={id} gap="xxs">
-              <Text>{text}</Text>
-              <Text variant="small">{dateInFull(createdAt)}</Text>
-            </VStack>
+          {takes.map((take) => (
+            <TakeThread key={take.id} take={take} />
           ))}
         </Card>
       )}
+      {progress && (
+        <NextStepCard {...progress}>
+          <MakeGoalButton progress={progress} />
+        </NextStepCard>
+      )}
+      <GoalOutcomes
+        window={window}
+        finals={pillars.map((pillar) => ({ pillar, band: seal.finalBands[pillar.key] }))}
+      />
       {pillars.map((pillar) => (
         <SealedPillar key={pillar.key} pillar={pillar} seal={seal} />
       ))}

@@ -31,14 +31,14 @@ export function ClosingFields({ day, time }: Record<keyof Closing, Bound>): Reac
 }
 
 export function TermsCard({
-  team,
+  coachIds,
   field,
 }: {
-  team: Team;
+  coachIds: readonly string[];
   field: Form<Terms, unknown>['field'];
 }): ReactElement {
   const rows = useRows();
-  const staff = team.coachIds.map((id) => ({ value: id, label: coachName(rows, id) }));
+  const staff = coachIds.map((id) => ({ value: id, label: coachName(rows, id) }));
   return (
     <Card title="Staff and deadline">
       <VStack gap="md">

@@ -1,14 +1,16 @@
 import { TAKE_LIMIT } from '@gainline/shared/pathway/player-take';
 import { newRequestSchema, newTakeSchema } from '@gainline/shared/pathway/player-writes';
 import { derivedId } from '@gainline/shared/protocol/derived-id';
+import { dayOf } from '@gainline/shared/schedule/local-time';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAddTake, useAskForEvaluation, useProposeGoal } from '@/api/pathway';
-import { GOAL_LIMIT, goalFormSchema } from '@/components/players/goal-form';
+import { GOAL_LIMIT, goalForm } from '@/components/players/goal-form';
 import { DateField } from '@/components/ui/date-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useForm, type Form } from '@/components/ui/use-form';
+import { useNow } from '@/hooks/use-now';
 import { newId } from '@/lib/ids';
 
 interface Closable {
@@ -56,7 +58,7 @@ export function TakeSheet({
 }
 
 export function GoalSheet({ onClose }: Closable): ReactElement {
-  const form = useForm(goalFormSchema, { text: '', dueDate: '' });
+  const form = useForm(goalForm(dayOf(useNow(60_000))), { text: '', dueDate: '' });
   return (
     <MessageSheet title="Propose goal" form={form} send={useProposeGoal()} onClose={onClose}>
       <TextField

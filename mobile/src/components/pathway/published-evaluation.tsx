@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { BandsInWords } from '@/components/progress/bands-in-words';
 import { PillarRadar } from '@/components/progress/pillar-radar';
 import { NextStepCard } from '@/components/progress/progress-cards';
+import { Remark } from '@/components/progress/remark';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { VStack } from '@/components/ui/layout';
@@ -47,9 +48,16 @@ export function PublishedEvaluation({ pathway, evaluation }: Props): ReactElemen
       <NextStepCard seal={evaluation} earlier={earlier} pillars={pillars} />
       <Card title="My take">
         {takes.map((take) => (
-          <VStack key={take.id} gap="xxs">
-            <Text>{take.text}</Text>
-            <Text variant="caption">{dateInFull(take.createdAt)}</Text>
+          <VStack key={take.id}>
+            <Remark by={`You · ${dateInFull(take.createdAt)}`} text={take.text} />
+            {take.replies.map(({ id: replyId, coachName, text, createdAt }) => (
+              <Remark
+                key={replyId}
+                isReply
+                by={`${coachName} · ${dateInFull(createdAt)}`}
+                text={text}
+              />
+            ))}
           </VStack>
         ))}
         {takes.length === 0 && (

@@ -28,9 +28,7 @@ export function RequestCard({
   const open = useUnsealedWindows(playerId).find(({ status }) => status === 'open');
   const [declining, setDeclining] = useState(false);
   const evaluate = () =>
-    open
-      ? record(answerWithOpenWindow(id))
-      : router.push(`/evaluation/new?playerId=${playerId}&requestId=${id}`);
+    open ? record(answerWithOpenWindow(id)) : router.push(`/evaluation/new?playerId=${playerId}`);
   return (
     <Card title="Evaluation request">
       <Text>{note || 'They would like a new evaluation.'}</Text>

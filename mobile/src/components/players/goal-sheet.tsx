@@ -5,8 +5,9 @@ import { DateField } from '@/components/ui/date-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
+import { useToday } from '@/hooks/players/use-today';
 import { useSave } from '@/hooks/store/use-record';
-import { GOAL_LIMIT, goalFormSchema } from './goal-form';
+import { GOAL_LIMIT, goalForm } from './goal-form';
 
 interface Props {
   playerId: string;
@@ -17,7 +18,10 @@ interface Props {
 
 export function GoalSheet({ playerId, goal, onClose }: Props): ReactElement {
   const save = useSave();
-  const form = useForm(goalFormSchema, { text: goal?.text ?? '', dueDate: goal?.dueDate ?? '' });
+  const form = useForm(goalForm(useToday(), goal?.dueDate), {
+    text: goal?.text ?? '',
+    dueDate: goal?.dueDate ?? '',
+  });
   const submit = form.submit(async (details) => {
     await save(goal ? editGoal(goal, details) : addGoal(playerId, details));
     onClose();

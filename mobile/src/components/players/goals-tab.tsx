@@ -1,20 +1,24 @@
 import type { Goal } from '@gainline/shared/pathway/goal';
 import type { Player } from '@gainline/shared/people/player';
-import { setGoalStatus } from '@gainline/shared/progress/development-commands';
+import { setGoalsRemoved, setGoalStatus } from '@gainline/shared/progress/development-commands';
+import { goalsOf } from '@gainline/shared/progress/goals';
+import { currentStandard } from '@gainline/shared/standard/standard';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { dateInBrief } from '@/components/progress/dates';
 import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { dotted } from '@/components/ui/dotted';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Rows } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
 import { space } from '@/constants/metrics';
 import { useToday } from '@/hooks/players/use-today';
 import { useRecord } from '@/hooks/store/use-record';
-import { useRowsWhere } from '@/hooks/store/use-rows';
+import { useRows, useRowsWhere } from '@/hooks/store/use-rows';
 import { ProposalCard, RequestCard } from './answer-cards';
 import { GoalSheet } from './goal-sheet';
 
@@ -26,9 +30,7 @@ const sections = [
 
 export function GoalsTab({ player }: { player: Player }): ReactElement {
   const today = useToday();
-  const goals = [...useRowsWhere('goals', 'playerId', player.id)].sort(
-    (a, b) => b.createdAt - a.createdAt,
-  );
+  const goals = goalsOf(useRows(), player.id);
   const requests = useRowsWhere('requests', 'playerId', player.id).filter(
     ({ status }) => status === 'pending',
   );
@@ -81,8 +83,13 @@ export function GoalsTab({ player }: { player: Player }): ReactElement {
 }
 
 function ListedGoal({ goal, today, onEdit }: { goal: Goal; today: string; onEdit: () => void }) {
-  const { id, text, status, dueDate, proposedBy } = goal;
+  const { id, text, status, dueDate, proposedBy, pillarKey } = goal;
   const record = useRecord();
+  const pillar = currentStandard(useRows())?.pillars.find(({ key }) => key === pillarKey);
+  const remove = async () => {
+    if (!(await record(setGoalsRemoved([id], true)))) return;
+    showToast('Goal removed', 'neutral', () => record(setGoalsRemoved([id], false)));
+  };
   const active = status === 'active';
   const overdue = active && dueDate !== null && dueDate < today;
   const due = active && dueDate && `${overdue ? 'Was due' : 'Due'} ${dateInBrief(dueDate, today)}`;
@@ -94,7 +101,7 @@ function ListedGoal({ goal, today, onEdit }: { goal: Goal; today: string; onEdit
     <VStack gap="xxs" style={styles.goal}>
       <Text variant="strong">{text}</Text>
       <Text variant="caption" color={overdue ? 'warning' : undefined}>
-        {due ? `${due} · ${origin}` : origin}
+        {dotted(pillar?.name, due, origin)}
       </Text>
       <HStack wrap style={styles.actions}>
         <Button
@@ -111,6 +118,13 @@ function ListedGoal({ goal, today, onEdit }: { goal: Goal; today: string; onEdit
           label="Edit"
           spokenLabel={`Edit: ${text}`}
           onPress={onEdit}
+        />
+        <Button
+          size="small"
+          variant="link"
+          label="Remove"
+          spokenLabel={`Remove: ${text}`}
+          onPress={remove}
         />
       </HStack>
     </VStack>

@@ -2,19 +2,16 @@ import type { Player } from '@gainline/shared/people/player';
 import { progressAt, sealsOf, type DatedSeal } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { TakeThread } from '@/components/evaluation/take-thread';
 import { AverageTile } from '@/components/progress/average-tile';
 import { dateInFull } from '@/components/progress/dates';
 import { PillarTrends } from '@/components/progress/pillar-trends';
 import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
-import { VStack } from '@/components/ui/layout';
 import { Row, Rows } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
-import { colors } from '@/constants/colors';
-import { radius, space } from '@/constants/metrics';
 import { useTakes } from '@/hooks/evaluation/use-takes';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
 import { useRow, useRows } from '@/hooks/store/use-rows';
@@ -73,21 +70,9 @@ function SealedEntry({ seal, pending }: { seal: DatedSeal; pending: boolean }): 
           />
         }
       />
-      {takes.map(({ id, text, createdAt }) => (
-        <VStack key={id} gap="xxs" style={styles.take}>
-          <Text variant="small">{`Player's take · ${dateInFull(createdAt)}`}</Text>
-          <Text>{text}</Text>
-        </VStack>
+      {takes.map((take) => (
+        <TakeThread key={take.id} take={take} />
       ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  take: {
-    marginBottom: space.ms,
-    padding: space.ms,
-    borderRadius: radius.sm,
-    backgroundColor: colors.page,
-  },
-});

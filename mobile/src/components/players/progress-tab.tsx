@@ -2,6 +2,8 @@ import type { Player } from '@gainline/shared/people/player';
 import { progressAt, sealsOf } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { NotesCard } from '@/components/notes/notes-card';
+import { MakeGoalButton } from '@/components/progress/make-goal-button';
 import { BandsCard, NextStepCard, RadarCard } from '@/components/progress/progress-cards';
 import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Banner } from '@/components/ui/banner';
@@ -23,8 +25,11 @@ export function ProgressTab({ player }: { player: Player }): ReactElement {
       {progress ? (
         <>
           <RadarCard {...progress} />
-          <NextStepCard {...progress} />
+          <NextStepCard {...progress}>
+            <MakeGoalButton progress={progress} />
+          </NextStepCard>
           <UnderWay player={player} />
+          <NotesCard player={player} />
           <BelowTheFold>
             <BandsCard title="Current bands" {...progress} />
             <Button
@@ -47,6 +52,7 @@ export function ProgressTab({ player }: { player: Player }): ReactElement {
             </Card>
           </OnceLoaded>
           <UnderWay player={player} />
+          <NotesCard player={player} />
         </>
       )}
     </>

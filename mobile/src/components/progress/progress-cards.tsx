@@ -1,7 +1,7 @@
 import type { Seal } from '@gainline/shared/evaluation/seal';
 import type { Progress } from '@gainline/shared/progress/record';
 import { focusOf, standingsOf } from '@gainline/shared/progress/standing';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { BandsInWords } from './bands-in-words';
@@ -28,14 +28,21 @@ export function RadarCard({ seal, earlier, pillars }: Progress): ReactElement {
 interface NextStepProps extends Pick<Progress, 'pillars'> {
   seal: Pick<Seal, 'finalBands'>;
   earlier?: Pick<Seal, 'finalBands'>;
+  children?: ReactNode;
 }
 
-export function NextStepCard({ seal, earlier, pillars }: NextStepProps): ReactElement | null {
+export function NextStepCard({
+  seal,
+  earlier,
+  pillars,
+  children,
+}: NextStepProps): ReactElement | null {
   const focus = focusOf(standingsOf(pillars, seal.finalBands, earlier?.finalBands));
   if (!focus?.next) return null;
   return (
     <Card title={`Next step · ${focus.pillar.name} ${focus.band.level} to ${focus.next.level}`}>
       <Text>{focus.next.descriptor}</Text>
+      {children}
     </Card>
   );
 }

@@ -17,6 +17,7 @@ import type { Report } from './report';
 import { reportStyles } from './report-styles';
 
 const MAX_SUMMARY_LINES = 8;
+const MAX_GOALS = 4;
 
 /** In pixels: A4 inside its margins, and the room there between the header and the footer. */
 const PAGE_WIDTH = 700;
@@ -66,6 +67,13 @@ function pillarLine(standing: Standing, progress: Progress): Markup {
   </tr>`;
 }
 
+function goalLines(goals: Report['goals']): string[] {
+  const lines = goals
+    .slice(0, MAX_GOALS)
+    .map(({ text, dueDate }) => (dueDate ? `${text} (by ${dateInFull(dueDate)})` : text));
+  return goals.length > MAX_GOALS ? [...lines, `And ${goals.length - MAX_GOALS} more`] : lines;
+}
+
 /** Blank lines go, and a long run of short lines becomes a paragraph. No word is left out. */
 function compact(summary: string): string {
   const lines = summary.split('\n').filter((line) => line.trim());
@@ -76,7 +84,7 @@ function compact(summary: string): string {
  * The largest type, in pixels, at which the text should fill no more than the page. A phone cannot
  * measure the page before it prints, so this counts lines at an average width of letter.
  */
-function typeSize(report: Report, standings: Standing[], summary: string, focus: string): number {
+function typeSize(report: Report, standings: Standing[], paragraphs: string[]): number {
   const heightAt = (size: number): number => {
     const lines = (text: string, width: number) => Math.ceil((text.length * 0.6 * size) / width);
     const column = (PAGE_WIDTH - 40 - 13.5 * size) / 2;
@@ -85,8 +93,11 @@ function typeSize(report: Report, standings: Standing[], summary: string, focus:
       const now = lines(band.descriptor, column) + lines(detailsOf(standing, report), column);
       return 0.9 + Math.max(3, now, lines(next?.descriptor ?? '', column));
     });
-    const words = sum([...summary.split('\n'), focus].map((text) => lines(text, PAGE_WIDTH - 340)));
-    return 1.32 * size * sum(rows) + Math.max(265, 65 + 1.32 * size * words);
+    const words = sum(paragraphs.map((text) => lines(text, PAGE_WIDTH - 340)));
+    return (
+      1.32 * size * sum(rows) +
+      Math.max(265, (report.goals.length > 0 ? 95 : 65) + 1.32 * size * words)
+    );
   };
   let size = 14;
   while (heightAt(size) > BODY_HEIGHT) size -= 0.25;
@@ -98,7 +109,10 @@ function page(report: Report): Markup {
   const standings = standingsOf(pillars, seal.finalBands, earlier?.finalBands);
   const focus = focusOf(standings);
   const summary = compact(seal.summary);
-  const size = typeSize(report, standings, summary, focus?.next?.descriptor ?? '');
+  const step = focus?.next?.descriptor ?? '';
+  const isStepAGoal = report.goals.some(({ text }) => text === step);
+  const goals = goalLines(report.goals.filter(({ text }) => text !== step));
+  const size = typeSize(report, standings, [...summary.split('\n'), step, ...goals]);
   const footnotes = [
     `Sealed ${dateInFull(seal.sealedAt)}${sealedByName ? ` by ${sealedByName}` : ''}`,
     report.pending && 'Seal pending',
@@ -119,7 +133,8 @@ function page(report: Report): Markup {
       ${radar(report, standings)}
       <div class="words">
         ${summary && markup`<div class="summary"><h2>From your coaches</h2><p>${summary}</p></div>`}
-        ${focus?.next && markup`<div class="focus"><h2>Start here · ${focus.pillar.name} ${focus.band.level} to ${focus.next.level}</h2><p>${focus.next.descriptor}</p></div>`}
+        ${focus?.next && markup`<div class="focus"><h2>${isStepAGoal ? 'Your goal' : 'Start here'} · ${focus.pillar.name} ${focus.band.level} to ${focus.next.level}</h2><p>${focus.next.descriptor}</p></div>`}
+        ${goals.length > 0 && markup`<div><h2>${isStepAGoal ? 'Also working on' : 'Your goals'}</h2><ul>${goals.map((goal) => markup`<li>${goal}</li>`)}</ul></div>`}
       </div>
     </section>
     <table>

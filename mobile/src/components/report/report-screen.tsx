@@ -63,6 +63,13 @@ function Printable({ report }: { report: Report }): ReactElement {
         </Card>
       )}
       <NextStepCard {...report} />
+      {report.goals.length > 0 && (
+        <Card title="Goals">
+          {report.goals.map(({ id, text }) => (
+            <Text key={id}>{text}</Text>
+          ))}
+        </Card>
+      )}
       <BandsCard title="Bands" {...report} />
       <Text variant="caption" align="center">
         It prints on one A4 page with every next step, and holds no single coach’s scores or

@@ -35,6 +35,7 @@ export const reportStyles = `
 .report .down { color: ${colors.warning}; }
 .report .words { flex: 1; display: grid; gap: 10px; }
 .report .summary p { white-space: pre-line; }
+.report ul { padding-left: 1.1em; }
 .report .focus { padding: 8px 12px; border-radius: 8px; background: ${colors.brandTint}; }
 .report .focus h2 { color: ${colors.brandDeep}; }
 .report table { width: 100%; border-collapse: collapse; table-layout: fixed; font: inherit; }

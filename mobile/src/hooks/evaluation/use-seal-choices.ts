@@ -21,8 +21,10 @@ function choicesFor({ notes }: Engine, windowId: string): SealChoices {
   return sealChoicesSchema.safeParse(notes.get(noteName(windowId))).data ?? noChoices;
 }
 
-const isAboutSeal = ({ entries }: Notice, windowId: string): boolean =>
-  entries.some(({ table, payload }) => table === 'seals' && payload.id === windowId);
+const isAboutSeal = ({ entries, others }: Notice, windowId: string): boolean =>
+  [entries, ...others]
+    .flat()
+    .some(({ table, payload }) => table === 'seals' && payload.id === windowId);
 
 export type ChangeChoices = (change: (choices: SealChoices) => Partial<SealChoices>) => void;
 

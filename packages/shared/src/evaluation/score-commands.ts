@@ -1,16 +1,19 @@
 import { Refusal, type Command, type TapContext, type Write } from '../protocol/command';
+import { mayScore } from './may-score';
 import { progressOf, sameSheet, scoreOf, workingSheet } from './my-score';
 import type { ScoreSheet } from './score-sheet';
 import type { SheetEdit } from './sheet-edits';
 import { staffScoreId } from './staff-score';
-import { ALREADY_SEALED, isSealed, statusAt, type EvaluationWindow } from './window';
+import { ALREADY_SEALED, isSealed, statusAt } from './window';
 
-function requireOpen(windowId: string, { rows, stamp }: TapContext): EvaluationWindow {
+function requireScorable(windowId: string, { rows, userId, stamp }: TapContext): void {
   const window = rows.get('windows', windowId);
   if (!window) throw new Refusal('This evaluation is not on this device.');
   if (isSealed(window)) throw new Refusal(ALREADY_SEALED);
-  if (statusAt(window, stamp) !== 'open') throw new Refusal('This evaluation has closed.');
-  return window;
+  if (window.status === 'cancelled') throw new Refusal('This evaluation was cancelled.');
+  if (statusAt(window, stamp) === 'closed' && window.revealedTo.includes(userId)) {
+    throw new Refusal('This evaluation has closed, and you have been shown the other scores.');
+  }
 }
 
 function mySheet(windowId: string, { rows, userId }: TapContext): ScoreSheet {
@@ -25,7 +28,7 @@ function saving(windowId: string, userId: string, sheet: ScoreSheet, submitted: 
 /** The edit is given the sheet as it stands after every earlier tap, so quick taps all hold. */
 export function editDraft(windowId: string, edit: SheetEdit): Command {
   return (context) => {
-    requireOpen(windowId, context);
+    requireScorable(windowId, context);
     const before = mySheet(windowId, context);
     const after = edit(before);
     return sameSheet(before, after) ? [] : [saving(windowId, context.userId, after, false)];
@@ -36,7 +39,7 @@ export function editDraft(windowId: string, edit: SheetEdit): Command {
 export function submitScores(windowId: string, edit: SheetEdit = (sheet) => sheet): Command {
   return (context) => {
     const { rows, userId } = context;
-    requireOpen(windowId, context);
+    requireScorable(windowId, context);
     const draft = mySheet(windowId, context);
     const sheet = edit(draft);
     const submitted = scoreOf(rows, windowId, userId)?.submission?.sheet;
@@ -45,13 +48,13 @@ export function submitScores(windowId: string, edit: SheetEdit = (sheet) => shee
   };
 }
 
-/** Submits each of these that is complete and still open, and leaves the rest as drafts. */
+/** Submits each of these that is complete and can still count, and leaves the rest as drafts. */
 export function submitComplete(windowIds: readonly string[]): Command {
   return (context) => {
     const { rows, userId, stamp } = context;
     return windowIds
       .flatMap((id) => rows.get('windows', id) ?? [])
-      .filter((each) => statusAt(each, stamp) === 'open' && progressOf(rows, each, userId).ready)
+      .filter((each) => mayScore(each, userId, stamp) && progressOf(rows, each, userId).ready)
       .map(({ id }) => saving(id, userId, mySheet(id, context), true));
   };
 }

@@ -14,6 +14,7 @@ import { evaluatedName, underTheirNames } from './write-wording';
 
 const stampedSheet = z.object({ sheet: scoreSheetSchema, at: instant });
 
+// Only scores that 0.2.0 stored have `changedAfterClose`.
 const setAsideReason = z.enum(['afterSeal', 'afterReveal', 'changedAfterClose', 'cancelled']);
 export type SetAsideReason = z.infer<typeof setAsideReason>;
 
@@ -40,13 +41,12 @@ export function staffScoreId(windowId: string, coachId: string): string {
 function reasonToSetAside(
   window: EvaluationWindow,
   score: StaffScore,
-  { stamp, now }: RuleContext,
+  now: number,
 ): SetAsideReason | undefined {
   if (isSealed(window)) return 'afterSeal';
   if (window.status === 'cancelled') return 'cancelled';
-  if (statusAt(window, now) === 'open') return undefined;
-  if (window.revealedTo.includes(score.coachId)) return 'afterReveal';
-  return score.submission && stamp > window.closesAt ? 'changedAfterClose' : undefined;
+  const isBlind = statusAt(window, now) === 'open' || !window.revealedTo.includes(score.coachId);
+  return isBlind ? undefined : 'afterReveal';
 }
 
 function save(score: StaffScore, window: EvaluationWindow): Outcome {
@@ -74,12 +74,12 @@ function submit(
     const submission = { id: entryId, sheet, at, late: false };
     return save(asSealed(score, [entryId], [submission]), window);
   }
-  const reason = reasonToSetAside(window, score, context);
+  const reason = reasonToSetAside(window, score, now);
   if (at < Math.max(score.submission?.at ?? 0, (reason && score.setAside?.at) || 0)) {
     return supersede('You submitted later scores on another device.');
   }
   if (reason) return save({ ...score, setAside: { sheet, at, reason } }, window);
-  const late = score.submission?.late ?? statusAt(window, now) !== 'open';
+  const late = statusAt(window, now) !== 'open';
   return save({ ...score, submission: { id: entryId, sheet, at, late } }, window);
 }
 

@@ -1,12 +1,12 @@
 import { Refusal, type Command, type TapContext, type Write } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
 import { currentStandard } from '../standard/standard';
-import { statusAt, type EvaluationWindow } from './window';
+import { isFinished, statusAt, type EvaluationWindow } from './window';
 
 export type WindowTerms = Pick<EvaluationWindow, 'closesAt' | 'leadCoachId' | 'raterIds'>;
 
 type NewWindow = WindowTerms &
-  Pick<EvaluationWindow, 'id' | 'playerId' | 'roundId' | 'roundName' | 'requestId'>;
+  Pick<EvaluationWindow, 'id' | 'playerId' | 'roundId' | 'roundName' | 'teamName'>;
 
 export function openWindowOf(
   rows: RowReader,
@@ -21,43 +21,42 @@ export function openWindowOf(
 function opening(window: NewWindow, { rows }: TapContext): Write[] {
   const standard = currentStandard(rows);
   if (!standard) throw new Refusal('The Standard is not on this device yet. Sync and try again.');
-  const payload = { ...window, standardVersion: standard.version };
+  const payload = { ...window, requestId: null, standardVersion: standard.version };
   return [{ table: 'windows', op: 'insert', payload }];
 }
 
-export function openWindow(
-  window: WindowTerms & { id: string; playerId: string; requestId?: string | null },
-): Command {
+export function openWindow(window: WindowTerms & { id: string; playerId: string }): Command {
   return (context) => {
     if (context.rows.get('windows', window.id)) return [];
     if (openWindowOf(context.rows, window.playerId, context.stamp)) {
       throw new Refusal('This player already has an open evaluation.');
     }
-    const alone = { roundId: null, roundName: null, requestId: window.requestId ?? null };
+    const alone = { roundId: null, roundName: null, teamName: null };
     return [opening({ ...window, ...alone }, context)];
   };
 }
 
 /** Leaves out players who already have an open window. */
 export function openRound(
-  round: WindowTerms & { id: string; name: string; playerIds: readonly string[] },
+  round: WindowTerms & {
+    id: string;
+    name: string;
+    teamName?: string;
+    playerIds: readonly string[];
+  },
 ): Command {
-  const { id: roundId, name: roundName, playerIds, ...terms } = round;
+  const { id: roundId, name: roundName, playerIds, teamName = null, ...terms } = round;
   return (context) => {
     const { rows, stamp, newId } = context;
     const free = [...new Set(playerIds)].filter((id) => !openWindowOf(rows, id, stamp));
     if (free.length === 0) throw new Refusal('Choose a player who has no open evaluation.');
-    return free.map((playerId) => {
-      const asked = rows
-        .where('requests', 'playerId', playerId)
-        .find(({ status }) => status === 'pending');
-      const requestId = asked?.id ?? null;
-      return opening({ ...terms, id: newId(), playerId, roundId, roundName, requestId }, context);
-    });
+    const shared = { ...terms, roundId, roundName, teamName };
+    return free.map((playerId) => opening({ ...shared, id: newId(), playerId }, context));
   };
 }
 
-type Change = { change: 'close' | 'cancel' | 'takeOver' } | { change: 'extend'; closesAt: number };
+type Change =
+  { change: 'close' | 'cancel' | 'takeOver' | 'reveal' } | { change: 'extend'; closesAt: number };
 
 function steer(
   ids: readonly string[],
@@ -88,6 +87,19 @@ export function cancelWindows(ids: readonly string[]): Command {
   return steer(ids, { change: 'cancel' }, ({ status }) => status !== 'cancelled');
 }
 
+/** For a coach with unsubmitted work, who would sooner see the staff's scores than finish it. */
+export function revealScores(ids: readonly string[]): Command {
+  return steer(
+    ids,
+    { change: 'reveal' },
+    (window, { userId }) => !window.revealedTo.includes(userId),
+  );
+}
+
 export function takeOverWindows(ids: readonly string[]): Command {
-  return steer(ids, { change: 'takeOver' }, (window, { userId }) => window.leadCoachId !== userId);
+  return steer(
+    ids,
+    { change: 'takeOver' },
+    (window, { userId }) => window.leadCoachId !== userId && !isFinished(window),
+  );
 }

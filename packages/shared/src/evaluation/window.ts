@@ -1,12 +1,13 @@
 import { z } from 'zod';
-import { requestNamedBy, requestsLeftBy } from '../pathway/evaluation-request';
+import { pendingRequestOf, requestNamedBy, requestsLeftBy } from '../pathway/evaluation-request';
 import { coachesOf, playerName } from '../people/squad';
-import { id, instant, requiredText } from '../protocol/fields';
+import { id, instant, requiredText, text } from '../protocol/fields';
 import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
 import type { RowReader, TableRow } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
 import { words, type WorkInWords } from '../protocol/wording';
 import { standardId, standardOf } from '../standard/standard';
+import { duplicateOf } from './duplicates';
 import { evaluatedName } from './write-wording';
 
 const coachIds = z.array(id).max(250);
@@ -17,6 +18,8 @@ const newWindowSchema = z.object({
   /** Windows opened together for a squad share a round's id and name. */
   roundId: id.nullable(),
   roundName: requiredText(60, 'Name the round.').nullable(),
+  /** The team's name at the time, which a later move or renaming leaves alone. */
+  teamName: text(60).nullable().default(null),
   requestId: id.nullable(),
   closesAt: instant,
   leadCoachId: id,
@@ -51,6 +54,22 @@ export function isUnderWay({ status }: EvaluationWindow): boolean {
   return status === 'open' || status === 'closed';
 }
 
+export function isFinished({ status }: EvaluationWindow): boolean {
+  return status === 'published' || status === 'cancelled';
+}
+
+/** After the close, colleagues' scores are for the lead and for those who submitted. */
+export function mayAskForScores(window: EvaluationWindow, userId: string): boolean {
+  const { leadCoachId, submittedBy } = window;
+  const hasOthers = submittedBy.some((coachId) => coachId !== userId);
+  return hasOthers && (leadCoachId === userId || submittedBy.includes(userId));
+}
+
+/** Submitted scores are never thrown away, unless they have a duplicate to be copied to. */
+export function mayBeCancelled(rows: RowReader, window: EvaluationWindow): boolean {
+  return isUnderWay(window) && (window.submittedBy.length === 0 || !!duplicateOf(rows, window));
+}
+
 export const ALREADY_SEALED = 'This evaluation is sealed and cannot be changed.';
 
 function open(window: z.infer<typeof newWindowSchema>, context: RuleContext): Outcome {
@@ -66,6 +85,8 @@ function open(window: z.infer<typeof newWindowSchema>, context: RuleContext): Ou
   const staff = coachesOf(rows, player);
   const row: EvaluationWindow = {
     ...window,
+    teamName: window.teamName ?? rows.get('teams', player.teamId)?.name ?? null,
+    requestId: pendingRequestOf(rows, player.id)?.id ?? window.requestId,
     raterIds: staff.filter((coachId) => window.raterIds.includes(coachId)),
     leadCoachId: staff.includes(window.leadCoachId) ? window.leadCoachId : userId,
     status: 'open',
@@ -79,7 +100,7 @@ function open(window: z.infer<typeof newWindowSchema>, context: RuleContext): Ou
 }
 
 const windowChangeSchema = z.discriminatedUnion('change', [
-  z.object({ id, change: z.enum(['close', 'cancel', 'takeOver']) }),
+  z.object({ id, change: z.enum(['close', 'cancel', 'takeOver', 'reveal']) }),
   z.object({ id, change: z.literal('extend'), closesAt: instant }),
 ]);
 
@@ -93,7 +114,17 @@ function steer(
   const save = (fields: Partial<EvaluationWindow>, ...more: TableRow[]): Outcome =>
     apply({ table: 'windows', row: { ...window, ...fields, updatedAt } }, ...more);
 
-  if (request.change === 'takeOver') return save({ leadCoachId: userId });
+  if (request.change === 'takeOver') {
+    return isFinished(window)
+      ? refuse('outOfDate', `This evaluation is ${window.status}, so it needs no lead.`)
+      : save({ leadCoachId: userId });
+  }
+  if (request.change === 'reveal') {
+    const revealedTo = [...new Set([...window.revealedTo, userId])];
+    return status === 'closed' && mayAskForScores(window, userId)
+      ? apply({ table: 'windows', row: { ...window, status, revealedTo } })
+      : apply();
+  }
   if (request.change === 'close' && status !== 'open') return apply();
   if (window.leadCoachId !== userId) return refuse('forbidden', 'Only the lead coach can do this.');
   if (isSealed(window)) return refuse('sealed', ALREADY_SEALED);
@@ -102,15 +133,18 @@ function steer(
     case 'close':
       return save({ status: 'closed', closesAt: Math.min(stamp, window.closesAt) });
     case 'cancel':
-      return window.submittedBy.length > 0
-        ? refuse('outOfDate', 'A coach has submitted a score, so this cannot be cancelled.')
-        : save({ status: 'cancelled' }, ...requestsLeftBy(rows, window));
+      if (status === 'cancelled') return apply();
+      return mayBeCancelled(rows, window)
+        ? save({ status: 'cancelled' }, ...requestsLeftBy(rows, window))
+        : refuse('outOfDate', 'A coach has submitted a score, so this cannot be cancelled.');
     case 'extend':
-      if (request.closesAt === window.closesAt) return apply();
-      if (status !== 'open') return refuse('outOfDate', 'This window has closed for good.');
-      return request.closesAt > window.closesAt
+      if (request.closesAt <= window.closesAt) return apply();
+      return status === 'open'
         ? save({ closesAt: request.closesAt })
-        : refuse('invalid', 'Choose a later closing time.');
+        : refuse(
+            'outOfDate',
+            'Scoring closed before the extension arrived. Scores still count until the seal.',
+          );
   }
 }
 
@@ -137,10 +171,12 @@ function restore(
   const latest = current && current.updatedAt >= held.updatedAt ? current : held;
   const hasClosed = [held, current].some((copy) => copy && copy.status !== 'open');
   const submittedBy = current?.submittedBy ?? [];
-  const stillCancelled = latest.status === 'cancelled' && submittedBy.length === 0;
+  const stillCancelled =
+    latest.status === 'cancelled' && submittedBy.every((id) => latest.submittedBy.includes(id));
   const row: EvaluationWindow = {
     ...(current ?? held),
     leadCoachId: latest.leadCoachId,
+    raterIds: [...new Set([...(current?.raterIds ?? []), ...latest.raterIds])],
     closesAt: latest.closesAt,
     updatedAt: latest.updatedAt,
     status: stillCancelled ? 'cancelled' : hasClosed ? 'closed' : 'open',
@@ -154,6 +190,7 @@ const changeNames = {
   close: 'Close the evaluation',
   cancel: 'Cancel the evaluation',
   extend: 'Extend the evaluation',
+  reveal: 'See the staff’s scores',
   takeOver: 'Take over as lead',
 };
 
@@ -168,7 +205,7 @@ function describe(
 
 export const windows = {
   row: windowSchema,
-  version: 1,
+  version: 2,
   references: {
     playerId: { table: 'players', onErase: 'cascade' },
     requestId: { table: 'requests', onErase: 'keep' },

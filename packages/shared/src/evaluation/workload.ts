@@ -18,7 +18,7 @@ export interface Job {
   id: string;
   isRound: boolean;
   title: string;
-  teamName: string | undefined;
+  teamName: string | null;
   duty: Duty;
   windows: EvaluationWindow[];
   /** The windows that ask for `duty`. */
@@ -59,11 +59,11 @@ export function workloadOf(rows: RowReader, userId: string, now: number): Job[] 
       const byDuty = groupBy(windows, (window) => dutyOf(rows, window, userId, now));
       const duty = duties.find((each) => byDuty.has(each)) ?? 'done';
       const due = byDuty.get(duty) ?? [];
-      return due.slice(0, 1).map(({ roundId, roundName, playerId }) => ({
+      return due.slice(0, 1).map(({ roundId, roundName, playerId, teamName }) => ({
         id,
         isRound: roundId !== null,
         title: roundName ?? playerName(rows, playerId),
-        teamName: rows.get('teams', rows.get('players', playerId)?.teamId ?? '')?.name,
+        teamName,
         duty,
         windows,
         due,

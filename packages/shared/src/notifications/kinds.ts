@@ -21,6 +21,8 @@ const kinds = {
   roundOpened: aRound,
   windowClosing: { ...aWindow, reminds: true },
   roundClosing: { ...aRound, reminds: true },
+  windowChanged: aWindow,
+  roundChanged: aRound,
   windowToSeal: aWindow,
   roundToSeal: aRound,
   windowScoreSetAside: aWindow,

@@ -7,7 +7,7 @@ import { tableRow, type RowReader, type TableRow } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
 import { words } from '../protocol/wording';
 
-/** Made by a player. Opening a window that names it makes it scheduled, until that is cancelled. */
+/** Made by a player. Opening any window on them makes it scheduled, until that is cancelled. */
 export const evaluationRequestSchema = z.object({
   id,
   playerId: id,
@@ -19,6 +19,10 @@ export type EvaluationRequest = z.infer<typeof evaluationRequestSchema>;
 
 const couldAnswer = ({ status, closesAt }: EvaluationWindow, request: EvaluationRequest): boolean =>
   status !== 'cancelled' && closesAt >= request.createdAt;
+
+export function pendingRequestOf(rows: RowReader, playerId: string): EvaluationRequest | undefined {
+  return rows.where('requests', 'playerId', playerId).find(({ status }) => status === 'pending');
+}
 
 /** The request that becomes scheduled when this window opens, if there is one. */
 export function requestNamedBy(rows: RowReader, opened: EvaluationWindow): TableRow[] {

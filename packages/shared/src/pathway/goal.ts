@@ -5,44 +5,57 @@ import { byField } from '../protocol/merge';
 import { apply } from '../protocol/outcome';
 import { rule, type Table } from '../protocol/table';
 import { words } from '../protocol/wording';
+import { keySchema, MAX_DESCRIPTOR_LENGTH } from '../standard/pillar';
 
+// A band's descriptor can become a goal.
 export const goalDetailsSchema = z.object({
-  text: requiredText(300, 'Say what the goal is.'),
+  text: requiredText(MAX_DESCRIPTOR_LENGTH, 'Say what the goal is.'),
   dueDate: day.nullable(),
 });
 export type GoalDetails = z.infer<typeof goalDetailsSchema>;
 
-export const goalSchema = goalDetailsSchema.extend({
+const newGoalSchema = goalDetailsSchema.extend({
   id,
   playerId: id,
+  /** Set on a goal that was made from an evaluation's next step. */
+  pillarKey: keySchema.nullable().default(null),
+});
+
+export const goalSchema = newGoalSchema.extend({
   status: z.enum(['proposed', 'active', 'achieved', 'declined']),
   proposedBy: z.enum(['player', 'coach']),
   createdAt: instant,
+  removed: z.boolean().default(false),
 });
 export type Goal = z.infer<typeof goalSchema>;
 
-const goalChangeSchema = goalDetailsSchema
-  .partial()
-  .extend({ id, status: goalSchema.shape.status.exclude(['proposed']).optional() });
+const goalChangeSchema = goalDetailsSchema.partial().extend({
+  id,
+  status: goalSchema.shape.status.exclude(['proposed']).optional(),
+  removed: z.boolean().optional(),
+});
 
 export const goals = {
   row: goalSchema,
-  version: 1,
+  version: 2,
   references: { playerId: { table: 'players', onErase: 'cascade' } },
   scope: { through: ['playerId'] },
-  merge: [byField('text', 'dueDate', 'status')],
+  merge: [byField('text', 'dueDate', 'status', 'removed')],
   wording: {
     noun: 'Goal',
     describe: (goal: Partial<Goal> & { id: string }, rows) =>
       words(
-        ['Goal', playerName(rows, goal.playerId ?? rows.get('goals', goal.id)?.playerId)],
+        [
+          goal.removed ? 'Remove a goal' : 'Goal',
+          playerName(rows, goal.playerId ?? rows.get('goals', goal.id)?.playerId),
+        ],
         [goal.text, goal.dueDate && `Due ${goal.dueDate}`, goal.status && `Marked ${goal.status}`],
       ),
   },
-  insert: rule(goalDetailsSchema.extend({ id, playerId: id }), (goal, { stamp }) =>
+  insert: rule(newGoalSchema, (goal, { stamp }) =>
     apply({
       table: 'goals',
-      row: { ...goal, status: 'active', proposedBy: 'coach', createdAt: stamp },
+      row: { ...goal, status: 'active', proposedBy: 'coach', createdAt: stamp, removed: false },
     }),
   ),
   update: rule(goalChangeSchema, (change, _, goal: Goal) =>

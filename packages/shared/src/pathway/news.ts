@@ -2,7 +2,11 @@ import type { Pathway } from './pathway';
 
 /** The screen that a player's notification opens. */
 export function pathToNews({ evaluations, goals }: Pathway, refId: string): string {
-  if (evaluations.some(({ id }) => id === refId)) return `/pathway/evaluation/${refId}`;
+  const evaluation = evaluations.find(
+    ({ id, takes }) =>
+      id === refId || takes.some(({ replies }) => replies.some((reply) => reply.id === refId)),
+  );
+  if (evaluation) return `/pathway/evaluation/${evaluation.id}`;
   return `/pathway?tab=${goals.some(({ id }) => id === refId) ? 'goals' : 'evaluations'}`;
 }
 

@@ -6,7 +6,14 @@ import { pillarSchema } from '../standard/pillar';
 import { evaluationRequestSchema } from './evaluation-request';
 import { goalSchema } from './goal';
 import { playerTakeSchema } from './player-take';
+import { takeReplySchema } from './take-reply';
 import { testResultSchema } from './test-result';
+
+const remark = { id: true, text: true, createdAt: true } as const;
+
+const takeSchema = playerTakeSchema.pick(remark).extend({
+  replies: z.array(takeReplySchema.pick(remark).extend({ coachName: z.string() })),
+});
 
 const evaluationSchema = z.object({
   id,
@@ -17,7 +24,7 @@ const evaluationSchema = z.object({
   /** Whole bands, since a mean would hint at what each coach gave. */
   subAttributeBands: byKey(bandLevel),
   summary: z.string(),
-  takes: z.array(playerTakeSchema.pick({ id: true, text: true, createdAt: true })),
+  takes: z.array(takeSchema),
 });
 
 const eventSchema = z.object({

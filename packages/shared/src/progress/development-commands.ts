@@ -19,6 +19,10 @@ export function setGoalStatus(id: string, status: Exclude<Goal['status'], 'propo
   return writing({ table: 'goals', op: 'update', payload: { id, status } });
 }
 
+export function setGoalsRemoved(ids: readonly string[], removed: boolean): Command {
+  return () => ids.map((id) => [{ table: 'goals', op: 'update', payload: { id, removed } }]);
+}
+
 export function addTestResult(playerId: string, details: TestDetails): Command {
   return ({ newId }) => [
     [{ table: 'testResults', op: 'insert', payload: { ...details, id: newId(), playerId } }],

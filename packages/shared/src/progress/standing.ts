@@ -27,11 +27,16 @@ export function standingsOf(
   });
 }
 
-/** The pillar to work on first: the lowest, and among equals the one that has gained least. */
+/** The lowest first, and among equals the one that has gained least. */
+export function inOrderOfNeed(standings: readonly Standing[]): Standing[] {
+  return [...standings].sort(
+    (a, b) => a.band.level - b.band.level || (a.change ?? 0) - (b.change ?? 0),
+  );
+}
+
+/** The pillar to work on first. */
 export function focusOf(standings: readonly Standing[]): Standing | undefined {
-  return standings
-    .filter(({ next }) => next)
-    .sort((a, b) => a.band.level - b.band.level || (a.change ?? 0) - (b.change ?? 0))[0];
+  return inOrderOfNeed(standings).find(({ next }) => next);
 }
 
 /** The sub-attributes that were scored, each at the band nearest its mean. */

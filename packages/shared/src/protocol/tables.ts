@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { entryOf } from '../collections/group-by';
 import { conflicts } from '../conflicts/conflict';
+import { observations } from '../evaluation/observation';
 import { seals } from '../evaluation/seal';
 import { staffScores } from '../evaluation/staff-score';
 import { windows } from '../evaluation/window';
@@ -10,6 +11,7 @@ import { notifications } from '../notifications/notification';
 import { requests } from '../pathway/evaluation-request';
 import { goals } from '../pathway/goal';
 import { takes } from '../pathway/player-take';
+import { replies } from '../pathway/take-reply';
 import { testResults } from '../pathway/test-result';
 import { formerPlayers } from '../people/former-player';
 import { players } from '../people/player';
@@ -41,6 +43,8 @@ export const tables = {
   sessions,
   seals,
   takes,
+  replies,
+  observations,
   staffScores,
   matchActions,
   conflicts,

@@ -8,7 +8,7 @@ export const MAX_NAME_LENGTH = 40;
 export const MAX_LABEL_LENGTH = 30;
 export const MAX_DESCRIPTOR_LENGTH = 400;
 
-const keySchema = z
+export const keySchema = z
   .string()
   .regex(
     /^[a-z][a-z0-9-]{0,39}$/,

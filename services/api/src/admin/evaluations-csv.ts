@@ -33,7 +33,7 @@ export function evaluationsCsv(rows: RowReader): string {
     const evaluation = [
       player?.name,
       player?.dob,
-      player && rows.get('teams', player.teamId)?.name,
+      rows.get('windows', seal.id)?.teamName,
       rows.get('windows', seal.id)?.roundName,
       programDay(rows, seal.sealedAt),
       rows.get('users', seal.sealedBy)?.name,

@@ -1,4 +1,4 @@
-import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
+import { isUnderWay, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import { programOf } from '@gainline/shared/people/program';
 import { idsIn, linksFrom, linksTo, rowsNaming } from '@gainline/shared/protocol/references';
 import type { RowReader, TableName } from '@gainline/shared/protocol/rows';
@@ -9,9 +9,11 @@ import type { Workspace } from '../ledger/workspace';
 import { appearanceIn, matchesNaming } from '../pathway/appearances';
 import { rowsOfPlayer } from './erase-player';
 
+const WITHHELD = 'Withheld until the evaluation is sealed.';
+
 /** An admin may be a rater, and a late score counts until the seal. Drafts go to nobody. */
 function staffScoresOf(rows: RowReader, { id, status }: EvaluationWindow): object[] | string {
-  if (status === 'open' || status === 'closed') return 'Withheld until the evaluation is sealed.';
+  if (status === 'open' || status === 'closed') return WITHHELD;
   return rows
     .where('staffScores', 'windowId', id)
     .filter(({ submission, setAside }) => submission ?? setAside)
@@ -101,6 +103,8 @@ export async function playerRecord(
         staffScores: staffScoresOf(rows, window),
       })),
       ...recordsOf(rows, playerId),
+      // A colleague's notes would tell an admin who is scoring what that colleague thinks.
+      ...(windows.some(isUnderWay) && { observations: WITHHELD }),
       matches: matchIds.map((matchId) => matchOf(rows, matchId, playerId)),
       standards: [...versions].map((version) => standardOf(rows, version)),
     };

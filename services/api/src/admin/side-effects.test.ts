@@ -126,6 +126,7 @@ test("a moved player's new coach hears what is left to score and to seal", async
 
   expect(await newsFor(club, sam.userId)).toEqual([
     'Kit’s evaluation is open for your scores',
-    'Robin’s evaluation is ready to seal',
+    'Kit’s evaluation: you now lead in place of Alex Reid',
+    'Robin’s evaluation: you now lead in place of Alex Reid',
   ]);
 });

@@ -10,6 +10,7 @@ import { addJournalTime } from './migrations/0008-journal-time';
 import { createAwaitedMoves } from './migrations/0009-awaited-moves';
 import { addTablePolicies } from './migrations/0010-table-policies';
 import { addEventDetails } from './migrations/0011-event-details';
+import { addEvidence } from './migrations/0012-evidence';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { indexReferences } from './reference-indexes';
@@ -28,6 +29,7 @@ const migrations: Migration[] = [
   createAwaitedMoves,
   addTablePolicies,
   addEventDetails,
+  addEvidence,
 ];
 
 const MIGRATION_LOCK = 1823;

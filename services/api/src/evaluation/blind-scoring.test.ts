@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { addObservation } from '@gainline/shared/evaluation/observation-commands';
 import { editDraft } from '@gainline/shared/evaluation/score-commands';
 import { noChoices, publishEvaluations } from '@gainline/shared/evaluation/seal-commands';
 import { markPillar, writeComments } from '@gainline/shared/evaluation/sheet-edits';
@@ -5,6 +7,7 @@ import { staffScoreId } from '@gainline/shared/evaluation/staff-score';
 import {
   closeWindows,
   extendWindows,
+  revealScores,
   takeOverWindows,
 } from '@gainline/shared/evaluation/window-commands';
 import { TestPhone } from '@gainline/sync/testing/test-phone';
@@ -15,6 +18,7 @@ import { openClub } from '../testing/open-club';
 import type { TestClub, TestCoach } from '../testing/test-club';
 
 const SUBMITTED = 'Jo-submitted-this';
+const NOTED = 'Jo-noted-this';
 const DRAFTED = 'Jo-only-drafted-this';
 
 /** Collects every message that the coach's socket is sent. */
@@ -52,6 +56,11 @@ describe.each([
       }
     };
 
+    const playerId = phone.rows.get('windows', id).playerId;
+    await club.run(
+      b,
+      addObservation({ id: randomUUID(), playerId, pillarKey: 'skills', text: NOTED }),
+    );
     await club.run(b, editDraft(id, markPillar('skills', 5)));
     await lookEverywhere();
     await club.run(b, submitting(id, [5], { comment: SUBMITTED, subAttributes: { tackle: 5 } }));
@@ -66,13 +75,46 @@ describe.each([
 
     const heard = (): string => JSON.stringify([phone.replies, pages, messages]);
     const secrets = [SUBMITTED, '"skills":5', '"tackle":5', staffScoreId(id, b.userId)];
-    for (const secret of [...secrets, DRAFTED]) expect(heard()).not.toContain(secret);
+    for (const secret of [...secrets, DRAFTED, NOTED]) expect(heard()).not.toContain(secret);
     expect(phone.rows.get('windows', id)?.submittedBy).toContain(b.userId);
 
     await phone.tap(closeWindows([id]));
     await phone.sync();
     for (const secret of secrets) expect(heard()).toContain(secret);
-    expect(heard()).not.toContain(DRAFTED);
+    await lookEverywhere();
+    for (const secret of [DRAFTED, NOTED]) expect(heard()).not.toContain(secret);
+  });
+
+  test('gets none of them by taking over after the seal, nor after it is published', async () => {
+    const club = await openClub();
+    const a = isAdmin ? club.admin : await club.addCoach('Amir Khan');
+    const b = await club.addCoach('Jo Marsh');
+    const id = await openWindowFor(club, 'Noor Haddad', isLead ? [a, b] : [b, a]);
+    const { playerId } = await club.read((rows) => rows.get('windows', id));
+    const messages = await listenAs(club, a);
+    const phone = await TestPhone.of(club, a);
+    for (const step of [
+      addObservation({ id: randomUUID(), playerId, pillarKey: 'skills', text: NOTED }),
+      takeOverWindows([id]),
+      submitting(id, [5], { comment: SUBMITTED }),
+      closeWindows([id]),
+      sealingAsSeen(id),
+    ]) {
+      await club.run(b, step);
+    }
+    for (const step of [takeOverWindows([id]), revealScores([id]), publishEvaluations([id])]) {
+      await phone.sync();
+      await phone.tap(step);
+    }
+    await phone.sync();
+
+    expect(phone.rows.get('windows', id)).toMatchObject({
+      status: 'published',
+      leadCoachId: a.userId,
+    });
+    const heard = JSON.stringify([phone.replies, (await TestPhone.of(club, a)).replies, messages]);
+    for (const secret of [SUBMITTED, NOTED, staffScoreId(id, b.userId)])
+      expect(heard).not.toContain(secret);
   });
 });
 

@@ -1,8 +1,9 @@
+import { isDueScores } from '@gainline/shared/evaluation/may-score';
+import { idsOf } from '@gainline/shared/evaluation/round';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { Viewer } from '@gainline/shared/protocol/table';
 import type { Coach } from '../accounts/sign-ins';
 import type { Database } from '../db/open-database';
-import { decodeRow } from '../db/row-codec';
 import { write, type Reaction } from '../ledger/ledger';
 import { Workspace } from '../ledger/workspace';
 import type { Services } from '../services';
@@ -11,15 +12,15 @@ import type { PullPolicy } from '../sync/sync';
 import { holding, visibleRows } from '../sync/visibility';
 import { closeDueWindows } from './close-due-windows';
 
-/** Once a window closes, its scores go to the lead and to the raters who submitted. */
-function mayRead(window: EvaluationWindow, { userId, unsent }: Viewer): boolean {
-  return (
-    window.status !== 'open' &&
-    window.status !== 'cancelled' &&
-    (window.leadCoachId === userId ||
-      window.submittedBy.includes(userId) ||
-      window.revealedTo.includes(userId)) &&
-    !unsent.includes(window.id)
+function revealable(
+  workspace: Workspace,
+  viewer: Viewer,
+  ids: string[],
+): Promise<EvaluationWindow[]> {
+  return workspace.read((rows) =>
+    ids
+      .flatMap((id) => rows.get('windows', id) ?? [])
+      .filter((it) => !viewer.unsent.includes(it.id) && isDueScores(rows, it, viewer.userId)),
   );
 }
 
@@ -34,11 +35,17 @@ async function windowsToReveal(
   const records = await visibleRows(database.db, 'windows', viewer, since, start)
     .where('windows.status', '!=', 'open')
     .where('windows.revealedTo', 'not like', holding(viewer.userId))
-    .selectAll('windows')
+    .where((is) =>
+      is('windows.leadCoachId', '=', viewer.userId).or(
+        'windows.submittedBy',
+        'like',
+        holding(viewer.userId),
+      ),
+    )
+    .select('windows.id')
     .execute();
-  return records
-    .map((record) => decodeRow('windows', record))
-    .flatMap((window) => (mayRead(window, viewer) ? window.id : []));
+  const ids = records.map(({ id }) => String(id));
+  return idsOf(await revealable(new Workspace(database.db, viewer.programId), viewer, ids));
 }
 
 /**
@@ -50,16 +57,11 @@ async function reveal(
   viewer: Coach & Viewer,
   windowIds: string[],
 ): Promise<void> {
-  const readable = (workspace: Workspace): Promise<EvaluationWindow[]> =>
-    workspace.read((rows) =>
-      windowIds
-        .flatMap((id) => rows.get('windows', id) ?? [])
-        .filter((window) => mayRead(window, viewer)),
-    );
-  if ((await readable(new Workspace(services.db, viewer.programId))).length === 0) return;
+  const workspace = new Workspace(services.db, viewer.programId);
+  if ((await revealable(workspace, viewer, windowIds)).length === 0) return;
 
   await write(services, viewer.programId, async (tx) => {
-    const windows = await readable(tx);
+    const windows = await revealable(tx, viewer, windowIds);
     const scores = await tx.read((rows) =>
       windows.flatMap(({ id }) => rows.where('staffScores', 'windowId', id)),
     );
@@ -86,7 +88,7 @@ export const blindScoring: PullPolicy = {
   },
 };
 
-/** A window that a phone hands back can bring its scores into view again. */
+/** A coach's own request, or a window that a phone hands back, can bring scores into view. */
 export const resendRevealedScores: Reaction = async (tx, changes) => {
   for (const { table, before, after } of changes) {
     if (table !== 'windows' || !before || after.revealedTo.length <= before.revealedTo.length)

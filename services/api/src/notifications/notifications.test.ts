@@ -149,7 +149,7 @@ test('a score that arrives after the seal is reported to its author and the lead
 test('what a player sends reaches their own coaches, who can each mark it read', async () => {
   const outsider = await club.addCoach('Sam Oak', [await club.addTeam('U15')]);
   const sent = { playerId: noor, createdAt: now };
-  const goal = { text: 'Kick off both feet', dueDate: null, proposedBy: 'player' };
+  const goal = { text: 'Kick off both feet', dueDate: null, proposedBy: 'player', removed: false };
   await write(club.services, club.programId, async (tx) => {
     tx.put({ table: 'goals', row: { ...sent, ...goal, id: randomUUID(), status: 'proposed' } });
     tx.put({

@@ -1,73 +1,14 @@
 import { describeConflict } from '@gainline/shared/conflicts/conflict-commands';
-import { coachName } from '@gainline/shared/evaluation/staff-names';
-import type { SetAsideReason } from '@gainline/shared/evaluation/staff-score';
-import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { Message } from '@gainline/shared/notifications/message';
-import { playerName, subjectOf } from '@gainline/shared/notifications/subject';
+import { playerName } from '@gainline/shared/notifications/subject';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import { ownersOf } from '@gainline/shared/protocol/scope';
+import { newsOfScore, newsOfWindow } from '../evaluation/news';
 import type { Reaction } from '../ledger/ledger';
 import type { Change } from '../ledger/workspace';
 import { localPushGateway } from './push-gateway';
 
 type ChangeTo<Name extends Change['table']> = Extract<Change, { table: Name }>;
-
-const isReadyToSeal = ({ status, submittedBy }: EvaluationWindow): boolean =>
-  status === 'closed' && submittedBy.length > 0;
-
-function ofWindow(
-  rows: RowReader,
-  { before, after, cause }: ChangeTo<'windows'>,
-  now: number,
-): Message[] {
-  // Work done offline arrives in one go, so the window may already have moved on.
-  const window = rows.get('windows', after.id) ?? after;
-  const tell = (recipientIds: string[], occasion: 'Opened' | 'ToSeal', news: string): Message[] =>
-    recipientIds
-      .filter((recipientId) => recipientId !== cause?.userId)
-      .map((recipientId) => {
-        const { scope, name, ...about } = subjectOf(rows, window);
-        const title = `${name} ${news}`;
-        return { ...about, recipientId, kind: `${scope}${occasion}`, key: about.refId, title };
-      });
-
-  if (statusAt(window, now) === 'open') {
-    const newRaters = window.raterIds.filter((id) => !before?.raterIds.includes(id));
-    return tell(newRaters, 'Opened', 'is open for your scores');
-  }
-  const leadKnew = before && isReadyToSeal(before) && before.leadCoachId === after.leadCoachId;
-  return isReadyToSeal(after) && isReadyToSeal(window) && !leadKnew
-    ? tell([window.leadCoachId], 'ToSeal', 'is ready to seal')
-    : [];
-}
-
-const whySetAside: Record<SetAsideReason, string> = {
-  afterSeal: 'arrived after the seal',
-  afterReveal: 'came after you were shown the others',
-  changedAfterClose: 'were changed after the close',
-  cancelled: 'arrived after it was cancelled',
-};
-
-function ofScore(rows: RowReader, { before, after }: ChangeTo<'staffScores'>): Message[] {
-  const { setAside, coachId, windowId } = after;
-  if (!setAside || setAside.at === before?.setAside?.at) return [];
-  const window = rows.get('windows', windowId);
-  if (!window) return [];
-
-  const { scope, name, ...about } = subjectOf(rows, window);
-  const tell = (recipientId: string, whose: string): Message => ({
-    ...about,
-    recipientId,
-    kind: `${scope}ScoreSetAside`,
-    key: `${about.refId}/${coachId}/${setAside.reason}`,
-    title: `${name}: scores from ${whose} ${whySetAside[setAside.reason]} and do not count`,
-  });
-  const leadHears = setAside.reason === 'afterSeal' && window.leadCoachId !== coachId;
-  return [
-    tell(coachId, 'you'),
-    ...(leadHears ? [tell(window.leadCoachId, coachName(rows, coachId))] : []),
-  ];
-}
 
 function ofPlayer(
   rows: RowReader,
@@ -106,9 +47,9 @@ function ofConflict(rows: RowReader, { before, after }: ChangeTo<'conflicts'>): 
 function newsOf(rows: RowReader, change: Change, now: number): Message[] {
   switch (change.table) {
     case 'windows':
-      return ofWindow(rows, change, now);
+      return newsOfWindow(rows, change, now);
     case 'staffScores':
-      return ofScore(rows, change);
+      return newsOfScore(rows, change);
     case 'conflicts':
       return ofConflict(rows, change);
     case 'requests': {

@@ -4,7 +4,10 @@ import {
   type NewRequest,
   type NewTake,
 } from '@gainline/shared/pathway/player-writes';
+import { programDay } from '@gainline/shared/people/player';
+import { dueDateProblem } from '@gainline/shared/progress/goals';
 import { tableRow, type Row, type RowReader } from '@gainline/shared/protocol/rows';
+import { millisecondsInDay } from 'date-fns/constants';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
 import { requireShared } from './sharing';
@@ -50,13 +53,25 @@ export function proposeGoal(tx: Transaction, playerId: string, goal: GoalProposa
   return addOwn(
     tx,
     'goals',
-    { ...goal, playerId, status: 'proposed', proposedBy: 'player', createdAt: tx.now },
-    (own) =>
+    {
+      ...goal,
+      playerId,
+      status: 'proposed',
+      proposedBy: 'player',
+      createdAt: tx.now,
+      pillarKey: null,
+      removed: false,
+    },
+    (own, rows) => {
+      // The player's own day may be the one before the program's.
+      const problem = dueDateProblem(goal.dueDate, programDay(rows, tx.now - millisecondsInDay));
+      if (problem) throw new Problem(400, 'invalid', problem);
       holdTo(
         limit,
         own.filter(({ status }) => status === 'proposed'),
         `You have ${limit} goals waiting. Propose another once your coach has answered one.`,
-      ),
+      );
+    },
   );
 }
 

@@ -10,6 +10,7 @@ function newsIn({ table, before, after }: Change): string | undefined {
   if (table === 'seals' && after.publishedAt !== null && !before?.publishedAt) {
     return 'Your coach published a new evaluation';
   }
+  if (table === 'replies' && !before) return 'Your coach replied to your take';
   if (table === 'goals' && after.status !== before?.status) {
     if (!before && after.status === 'active') return 'Your coach set you a goal';
     if (before?.status === 'proposed') {

@@ -1,10 +1,13 @@
+import { coachName } from '@gainline/shared/evaluation/staff-names';
 import {
   pathwaySchema,
   type Pathway,
   type PathwayEvaluation,
 } from '@gainline/shared/pathway/pathway';
+import { repliesTo } from '@gainline/shared/pathway/take-reply';
 import { programOf } from '@gainline/shared/people/program';
 import { teamIdsOf } from '@gainline/shared/people/squad';
+import { goalsOf } from '@gainline/shared/progress/goals';
 import { sealsOf } from '@gainline/shared/progress/record';
 import type { Row, RowReader } from '@gainline/shared/protocol/rows';
 import { eventsOf } from '@gainline/shared/schedule/team-events';
@@ -38,7 +41,15 @@ function publishedEvaluations(rows: RowReader, playerId: string): PathwayEvaluat
       Object.entries(seal.subAttributeMeans).map(([key, mean]) => [key, Math.round(mean)]),
     ),
     summary: seal.summary,
-    takes: takes.filter((take) => take.evaluationId === seal.id),
+    takes: takes
+      .filter((take) => take.evaluationId === seal.id)
+      .map((take) => ({
+        ...take,
+        replies: repliesTo(rows, take.id).map((it) => ({
+          ...it,
+          coachName: coachName(rows, it.coachId),
+        })),
+      })),
   }));
 }
 
@@ -88,7 +99,7 @@ export async function readPathway(services: Services, signIn: SignIn): Promise<P
       matches: newestFirst([...fixtures], ({ start }) => start)
         .flatMap(({ id }) => appearanceIn(rows, id, player.id) ?? [])
         .slice(0, LIST_LIMIT),
-      goals: newestFirst(rows.where('goals', 'playerId', player.id), createdAt),
+      goals: goalsOf(rows, player.id),
       requests: newestFirst(rows.where('requests', 'playerId', player.id), createdAt),
       tests: newestFirst(rows.where('testResults', 'playerId', player.id), ({ date }) =>
         Date.parse(date),

@@ -13,21 +13,19 @@ import { addSharedPlayer, evaluate } from './testing/pathway-club';
 
 let club: TestClub;
 let playerId: string;
+let ask: () => Promise<unknown>;
 const requestId = randomUUID();
 
 beforeEach(async () => {
   club = await openClub();
   const { id, token } = await addSharedPlayer(club);
   playerId = id;
-  await club.call('POST', '/api/pathway/requests', token, { id: requestId, note: null });
+  ask = () => club.call('POST', '/api/pathway/requests', token, { id: requestId, note: null });
 });
 
-async function open(requestId: string | null): Promise<string> {
+async function open(): Promise<string> {
   const id = randomUUID();
-  await club.run(
-    club.admin,
-    openWindow({ id, playerId, requestId, ...termsFor(club, [club.admin]) }),
-  );
+  await club.run(club.admin, openWindow({ id, playerId, ...termsFor(club, [club.admin]) }));
   return id;
 }
 
@@ -47,14 +45,16 @@ async function handBackAfter(restore: () => Promise<unknown>): Promise<void> {
 test('cancelling the evaluation that a player asked for puts their request back, and says so', async () => {
   const jo = await club.addCoach('Jo Marsh');
   await evaluate(club, playerId, 'This one was not for the request.');
+  await ask();
 
-  await cancel(await open(requestId));
+  await cancel(await open());
 
   expect(await status()).toBe('pending');
   expect(await newsFor(club, jo.userId)).toEqual([
+    'Noor Haddad asked for an evaluation',
     'Noor Haddad is still waiting for an evaluation',
   ]);
-  await open(requestId);
+  await open();
   expect(await newsFor(club, playerId)).toEqual([
     'Your coach accepted your request for an evaluation',
     'Your coach accepted your request for an evaluation',
@@ -63,7 +63,8 @@ test('cancelling the evaluation that a player asked for puts their request back,
 });
 
 test('so does cancelling one that was open already and was given as the answer', async () => {
-  const windowId = await open(null);
+  const windowId = await open();
+  await ask();
   await club.run(club.admin, answerWithOpenWindow(requestId));
 
   await cancel(windowId);
@@ -72,7 +73,8 @@ test('so does cancelling one that was open already and was given as the answer',
 });
 
 test('so does a cancellation that a phone hands back after a restore', async () => {
-  const windowId = await open(requestId);
+  await ask();
+  const windowId = await open();
   const restore = await backUp(club);
   await cancel(windowId);
 
@@ -82,7 +84,8 @@ test('so does a cancellation that a phone hands back after a restore', async () 
 });
 
 test('a request stays answered while a second window for it stands', async () => {
-  const first = await open(requestId);
+  await ask();
+  const first = await open();
   const twin = { ...(await club.read((rows) => rows.get('windows', first))), id: randomUUID() };
   await club.run(club.admin, writing({ table: 'windows', op: 'insert', payload: twin }));
 
@@ -92,9 +95,9 @@ test('a request stays answered while a second window for it stands', async () =>
 });
 
 test('a cancellation that the backup holds does not undo a later answer', async () => {
-  await cancel(await open(requestId));
-  await open(null);
-  await club.run(club.admin, answerWithOpenWindow(requestId));
+  await ask();
+  await cancel(await open());
+  await open();
 
   await handBackAfter(await backUp(club));
 
@@ -102,10 +105,11 @@ test('a cancellation that the backup holds does not undo a later answer', async 
 });
 
 test('a window that is handed back answers its request again', async () => {
-  const first = await open(requestId);
+  await ask();
+  const first = await open();
   const restore = await backUp(club);
   await cancel(first);
-  await open(requestId);
+  await open();
 
   await handBackAfter(restore);
 

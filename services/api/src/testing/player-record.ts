@@ -77,7 +77,15 @@ export async function addAsks(
     const from = () => ({ id: randomUUID(), playerId, createdAt: tx.now });
     const proposal = (text: string): TableRow => ({
       table: 'goals',
-      row: { ...from(), text, dueDate: null, status: 'proposed', proposedBy: 'player' },
+      row: {
+        ...from(),
+        text,
+        dueDate: null,
+        status: 'proposed',
+        proposedBy: 'player',
+        pillarKey: null,
+        removed: false,
+      },
     });
     for (const text of goals) tx.put(proposal(text));
     tx.put({ table: 'requests', row: { ...from(), note, status: 'pending' } });

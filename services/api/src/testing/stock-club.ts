@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { addObservation } from '@gainline/shared/evaluation/observation-commands';
 import { recordScore } from '@gainline/shared/match/live-commands';
 import { pickPlayer } from '@gainline/shared/match/setup-commands';
+import { replyToTake } from '@gainline/shared/pathway/reply-commands';
 import { formerPlayer } from '@gainline/shared/people/former-player';
 import { writing } from '@gainline/shared/protocol/command';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
@@ -44,6 +46,13 @@ export async function stockClub(club: TestClub): Promise<Stock> {
   const training = { id: eventId, teamId: club.teamId, title: 'Training', start: 1, end: 2 };
   const plan = { id: eventId, eventId, title: 'Rucks', blocks: [] };
   for (const command of [
+    replyToTake(take.id, 'Thank you, Noor.'),
+    addObservation({
+      id: randomUUID(),
+      playerId: player.id,
+      pillarKey: 'skills',
+      text: 'Noor saw the gap.',
+    }),
     pickPlayer(matchId, player.id, 'starter'),
     recordScore(matchId, 'try', 'us'),
     createEvent({ ...training, type: 'training', location: null }),

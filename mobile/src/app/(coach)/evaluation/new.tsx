@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { NewEvaluationScreen } from '@/components/evaluation/new-evaluation-screen';
 
 export default function NewEvaluationRoute(): ReactElement {
-  const { playerId, requestId } = useLocalSearchParams<{ playerId?: string; requestId?: string }>();
-  return <NewEvaluationScreen playerId={playerId} requestId={requestId} />;
+  const { playerId } = useLocalSearchParams<{ playerId?: string }>();
+  return <NewEvaluationScreen playerId={playerId} />;
 }
