@@ -73,7 +73,9 @@ export class Engine {
     this.replica = new Replica({ ...options, root, onChange });
     this.rows = this.replica.view.rows;
     this.notes = new Notes(root.folder('notes'), onChange);
-    this.sender = new Sender(this.replica, options);
+    const transport: Transport = (request, signal) =>
+      options.transport({ ...request, ...this.replica.stamps.report() }, signal);
+    this.sender = new Sender(this.replica, { ...options, transport });
     this.scheduler = new Scheduler(options.clock, () => this.round());
     this.recentLoaded = Promise.all([this.replica.loadRecent(), this.notes.load()]);
     this.allLoaded = this.recentLoaded.then(
@@ -144,7 +146,7 @@ export class Engine {
   async reloadOutbox(): Promise<void> {
     const { outbox, stamps } = this.replica;
     await outbox.load();
-    stamps.resumeAfter(Math.max(stamps.peek() - 1, outbox.latestStamp()));
+    stamps.resumeAfter(outbox.latestStamp());
     this.replica.rebase();
   }
 
@@ -184,7 +186,7 @@ export class Engine {
 
   private async round(): Promise<RoundResult> {
     await this.allLoaded;
-    const { outbox, stamps } = this.replica;
+    const { outbox } = this.replica;
     if (outbox.unreadable > 0) await this.reloadOutbox().catch(() => {});
     const connection = await this.sender.round().catch((): Connection => ({ state: 'failing' }));
     if (connection.state !== this.connection.state) this.connection = connection;
@@ -192,7 +194,7 @@ export class Engine {
     const drained = outbox.groups.length === 0;
     const done = connection.state === 'online' && drained;
     const paused = connection.state === 'signedOut';
-    if (drained && !this.recorder.busy) stamps.resumeAfter(0);
+    if (drained && !this.recorder.busy) await this.replica.settleClock();
     if (!done && !paused && this.hasCoverage) await outbox.countFailure();
     this.announce();
     return paused ? 'pause' : done ? 'done' : 'retry';

@@ -1,4 +1,6 @@
 import { chunks } from '@gainline/shared/collections/chunks';
+import { matchesUnderWay } from '@gainline/shared/match/under-way';
+import { isLog } from '@gainline/shared/protocol/is-log';
 import { descendantsOf } from '@gainline/shared/protocol/references';
 import type { RowSet } from '@gainline/shared/protocol/row-set';
 import type { Row, TableName } from '@gainline/shared/protocol/rows';
@@ -58,7 +60,7 @@ export class Replica {
     this.outbox = new Outbox(options.root);
     this.cache = new Cache(options.root, this.view.rows);
     this.notices = new Notices(options.root.folder('notices'));
-    this.stamps = new StampClock(options.clock);
+    this.stamps = new StampClock(options.clock, (now) => matchesUnderWay(this.view.rows, now));
     this.newEntryId = entryIds(options.newId());
   }
 
@@ -116,6 +118,7 @@ export class Replica {
       }
       if (caughtUp) this.dropRowsNotRefetched(rows);
     }, caughtUp);
+    if (this.holdsFutureTaps(reply)) this.stamps.catchUp();
     this.cache.cursor = reply.cursor;
     this.head = reply.head;
     if (caughtUp) this.syncedAt = reply.time;
@@ -152,6 +155,19 @@ export class Replica {
     await this.saveContact();
     await this.saveEpoch(epoch);
     this.rebase();
+  }
+
+  /** With no tap unsent, the clock may go back to the server's time. */
+  async settleClock(): Promise<void> {
+    if (this.stamps.settle()) await this.saveContact().catch(() => {});
+  }
+
+  private holdsFutureTaps({ rows }: SyncReply): boolean {
+    const now = this.stamps.now();
+    return tableNames.filter(isLog).some((table) => {
+      const { history } = tableOf(table);
+      return rows[table]?.some((row) => (history?.dateOf(row, this.view.rows) ?? 0) > now);
+    });
   }
 
   private saveContact(): Promise<void> {

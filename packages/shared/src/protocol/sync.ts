@@ -46,6 +46,10 @@ export const syncRequestSchema = z.object({
   userId: id,
   /** The device's clock as it sends, read the way it stamps its taps. */
   stamp: z.int().min(0),
+  /** That clock's time at the last reply. */
+  heardAt: z.int().min(0).optional(),
+  /** How far the device keeps that clock ahead of the server's, until a match ends. */
+  lead: z.int().optional(),
   epoch: id.nullable(),
   /** From the last reply. A server that does not know it has lost rows. */
   head: z.string().max(80).nullish(),
@@ -80,7 +84,9 @@ export const syncReplySchema = z.object({
   /** The server has lost rows that this device may hold. Nothing else in the reply then counts. */
   rolledBack: z.boolean(),
   time: instant,
-  /** No row carries a later stamp. */
+  /** The server's clock has gone back since the device's last reply. */
+  clockSetBack: z.boolean().optional(),
+  /** The latest stamp that the server has stored, of those that were not in its future. */
   latestStamp: instant,
   verdicts: listOf(verdictSchema),
   /** Rows that were erased or are no longer the user's. All that hangs from them goes too. */

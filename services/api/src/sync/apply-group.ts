@@ -5,6 +5,7 @@ import type { Transaction } from '../ledger/transaction';
 import { erased, erasedFrom, markAbsent, orphaned, refuseIfAbsent } from './absent-rows';
 import { judge } from './judge';
 import { recordConflicts } from './record-conflicts';
+import { latestOf } from './stamps';
 
 async function outcomeOf(tx: Transaction, userId: string, entry: Entry): Promise<Outcome> {
   const { table, op, payload } = entry;
@@ -32,7 +33,7 @@ export async function applyGroup(
     if (outcome.status === 'applied') {
       for (const change of outcome.changes) tx.put(change, { userId, entry });
       losses.push(...(outcome.losses ?? []));
-      tx.ledger.latestStamp = Math.max(tx.ledger.latestStamp, entry.stamp);
+      tx.ledger.latestStamp = latestOf([tx.ledger.latestStamp, entry.stamp], tx.now);
       verdicts.push({ id: entry.id, status: outcome.changes.length > 0 ? 'applied' : 'duplicate' });
       continue;
     }

@@ -1,28 +1,33 @@
 import { entrySchema, type Entry, type SyncRequest } from '@gainline/shared/protocol/sync';
 import { z } from 'zod';
-import { stampCapper } from './stamps';
+import { correctionFor } from './stamps';
 
 export interface Group {
   ids: string[];
   /** Null where one of them is malformed. */
   entries: Entry[] | null;
-  /** The device can work out the group's rows: no stamp was capped, and none is a restore. */
+  /** The device can work out the group's rows: no stamp was moved, and none is a restore. */
   predictable: boolean;
 }
 
 const isEntry = (entry: unknown): entry is Entry => z.validate(entrySchema, entry);
 
-export function readGroups({ groups, stamp }: SyncRequest, now: number): Group[] {
-  const cap = stampCapper(stamp, now);
-  return groups.map((entries) => {
-    const ids = entries.map(({ id }) => id);
-    if (!entries.every(isEntry)) return { ids, entries: null, predictable: true };
+export function readGroups(
+  request: SyncRequest,
+  now: number,
+): { groups: Group[]; clockSetBack: boolean } {
+  const readable = request.groups.map((entries) => (entries.every(isEntry) ? entries : null));
+  const entries = readable.flatMap((group) => group ?? []);
+  const { clockSetBack, stampOf } = correctionFor(request, entries, now);
+  const groups = request.groups.map((given, index) => {
+    const entries = readable[index] ?? null;
     let predictable = true;
-    for (const entry of entries) {
-      const capped = cap(entry.stamp);
-      predictable &&= entry.op !== 'restore' && capped === entry.stamp;
-      entry.stamp = capped;
+    for (const entry of entries ?? []) {
+      const stamp = stampOf(entry);
+      predictable &&= entry.op !== 'restore' && stamp === entry.stamp;
+      entry.stamp = stamp;
     }
-    return { ids, entries, predictable };
+    return { ids: given.map(({ id }) => id), entries, predictable };
   });
+  return { groups, clockSetBack };
 }

@@ -77,6 +77,7 @@ export async function sync(
   // A browser has one cookie, which may now be another coach's than this tab's.
   if (request.userId !== coach.userId) throw signedOut();
 
+  const { groups, clockSetBack } = readGroups(request, services.now());
   const before = await ledgerWithKey(services, coach.programId);
   const rollback = await rollbackSeenBy(services.db, before, request);
   if (rollback === 'unnoticed') {
@@ -88,13 +89,13 @@ export async function sync(
     return {
       ...stateOf(before, services.now()),
       ...nothing,
+      clockSetBack,
       head: null,
       fresh: false,
       rolledBack: true,
     };
   }
 
-  const groups = readGroups(request, services.now());
   const { verdicts, ownWrites } = await push(services, coach, groups);
   const { sent, waiting } = lanesOf(groups, verdicts);
   const viewer = { ...coach, unsent: [...request.unsent, ...waiting] };
@@ -107,5 +108,6 @@ export async function sync(
   // A pull can meet rows that were committed while it ran.
   const hasRows = Object.keys(pulled.rows).length > 0;
   const head = headOf(hasRows ? await readLedger(services.db, coach.programId) : ledger);
-  return { ...stateOf(ledger, services.now()), head, rolledBack: false, verdicts, ...pulled };
+  const state = { ...stateOf(ledger, services.now()), clockSetBack, head, rolledBack: false };
+  return { ...state, verdicts, ...pulled };
 }
