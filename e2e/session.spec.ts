@@ -150,8 +150,14 @@ test("unsaved edits outlast Back and a restart, and warn of a colleague's versio
   await club.run(await club.addCoach('Jo Marsh'), saveSession(id, { title: 'Jo', blocks: [] }, 0));
   await restart(page);
   await button(page, 'Plan session').tap();
-  await expect(page.getByText('changed on another device')).toBeVisible();
+  await button(page, 'Copy a previous session').scrollIntoViewIfNeeded();
+  await expect(page.getByText('changed on another device')).toBeInViewport();
+  await button(page, 'Start run sheet').tap();
+  await expect(page.getByRole('dialog')).toContainText('Jo Marsh saved this session');
+  await button(page, 'Not now').tap();
+  expect(await savedOrder(club)).toEqual([]);
   await button(page, 'Save session').tap();
+  await button(page, 'Replace it').tap();
 
   await expect.poll(() => savedOrder(club)).toEqual(['Warm-up: Jog']);
   await button(page, 'Back').tap();

@@ -43,6 +43,10 @@ module.exports = {
   getAllScheduledNotificationsAsync: async () => [...centre.scheduled.values()],
   cancelScheduledNotificationAsync: async (identifier) => void centre.scheduled.delete(identifier),
   cancelAllScheduledNotificationsAsync: async () => centre.scheduled.clear(),
+  getPresentedNotificationsAsync: async () => centre.shown.map((request) => ({ request })),
+  async dismissNotificationAsync(id) {
+    centre.shown = centre.shown.filter(({ identifier }) => identifier !== id);
+  },
   dismissAllNotificationsAsync: async () => void (centre.shown = []),
   getLastNotificationResponse: () => centre.lastTap,
   clearLastNotificationResponse: () => void (centre.lastTap = null),

@@ -15,8 +15,8 @@ const queryKey = ['pathway'];
 /** What was already there when the app opened is left to the bell. */
 function announceNews(pathway: Pathway): void {
   const before = queryClient.getQueryData<Pathway | null>(queryKey);
-  for (const { id, title, refId } of before ? newsSince(before, pathway) : []) {
-    void showAlert({ id, title, path: pathToNews(pathway, refId) });
+  for (const news of before ? newsSince(before, pathway) : []) {
+    void showAlert({ id: news.id, title: news.title, path: pathToNews(pathway, news) });
   }
 }
 

@@ -79,6 +79,14 @@ export async function scheduleAlerts(
   postedSinceLaunch = true;
 }
 
+/** Takes these off the lock screen and the notification list, if they are there. */
+export async function dismissAlerts(ids: readonly string[]): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (ids.includes(request.identifier))
+      await Notifications.dismissNotificationAsync(request.identifier);
+  }
+}
+
 /** Takes back what is scheduled and what is on show. */
 export async function clearAlerts(): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();

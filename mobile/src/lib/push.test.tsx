@@ -22,14 +22,14 @@ jest.mock('expo-background-task', () => ({
 
 const { centre } = jest.requireMock('expo-notifications');
 const HOUR = 3_600_000;
-const playerId = newId();
+const [playerId, windowId] = [newId(), newId()];
 
 const record = (fields) => ({
   id: newId(),
   recipientId: coachId,
-  kind: 'goalProposed',
-  refId: playerId,
-  title: 'Noor proposed a goal',
+  kind: 'take',
+  refId: windowId,
+  title: 'Noor added a take',
   aboutPlayerId: playerId,
   read: false,
   createdAt: Date.now(),
@@ -86,11 +86,11 @@ test('a record that arrives is shown unprompted and once, and a first sync’s b
   const notifications = [record()];
   serve({ notifications });
   await engine().sync();
-  await waitFor(() => expect(shown()).toEqual(['Noor proposed a goal']), { timeout: 10_000 });
+  await waitFor(() => expect(shown()).toEqual(['Noor added a take']), { timeout: 10_000 });
 
   await reopenSession();
   await arrive({ notifications });
-  expect(shown()).toEqual(['Noor proposed a goal']);
+  expect(shown()).toEqual(['Noor added a take']);
 });
 
 test('a deadline is scheduled, and follows its event when that moves or is cancelled', async () => {
@@ -115,6 +115,17 @@ test('the server’s record does not double an alert that was scheduled on the p
   const notifications = [reminderOf(known), reminderOf(added)];
   await arrive({ events: [added], notifications });
   expect(centre.shown).toMatchObject(notifications.map(({ id }) => ({ identifier: id })));
+});
+
+test('a reminder leaves the lock screen when its session is cancelled', async () => {
+  const event = training(Date.now() + 2 * HOUR);
+  await start({ events: [event] });
+  passTime(1.5 * HOUR);
+  centre.fireAlarms();
+  await arrive({ notifications: [record()] });
+  expect(shown()).toEqual(['Training starts within the hour', 'Noor added a take']);
+  await arrive({ events: [{ ...event, cancelled: true }] });
+  expect(shown()).toEqual(['Noor added a take']);
 });
 
 test('an open app alerts by itself, and once, when an alarm is running late', async () => {
@@ -188,7 +199,7 @@ test('permission is asked only on a tap, and a topic turned off falls silent', a
   fireEvent.press(screen.getByRole('switch', { name: /Matches and sessions/ }));
   const muted = record({ kind: 'eventReplaced', title: 'Replaced' });
   await act(() => arrive({ notifications: [muted, record()] }));
-  expect([shown(), centre.scheduled.size]).toEqual([['Noor proposed a goal'], 0]);
+  expect([shown(), centre.scheduled.size]).toEqual([['Noor added a take'], 0]);
 });
 
 test('an alert that launched the app opens its target once, and is marked read', async () => {
@@ -197,6 +208,6 @@ test('an alert that launched the app opens its target once, and is marked read',
   centre.tap(centre.shown[0]);
   show(<CoachNotifier />).unmount();
   show(<CoachNotifier />);
-  expect(Linking.openURL.mock.calls).toEqual([[`gainline://players/${playerId}?tab=goals`]]);
+  expect(Linking.openURL.mock.calls).toEqual([[`gainline://evaluation/${windowId}`]]);
   await waitFor(() => expect(engine().rows.all('notifications')).toMatchObject([{ read: true }]));
 });

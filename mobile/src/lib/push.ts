@@ -9,6 +9,7 @@ import { holdsEverything } from './first-sync';
 import {
   canScheduleAlerts,
   clearAlerts,
+  dismissAlerts,
   readAlertPermission,
   scheduleAlerts,
   showAlert,
@@ -41,7 +42,7 @@ async function bringUpToDate(engine: Engine): Promise<void> {
   const { rows, userId, notes } = engine;
   const now = engine.now();
   const remembered = alertMemorySchema.safeParse(notes.get(MEMORY_NOTE)).data;
-  const { show, schedule, due, memory } = planAlerts({
+  const { show, schedule, due, dismiss, memory } = planAlerts({
     rows,
     userId,
     now,
@@ -59,6 +60,7 @@ async function bringUpToDate(engine: Engine): Promise<void> {
 
   const deviceAhead = Date.now() - now;
   if (JSON.stringify(memory) !== JSON.stringify(remembered)) await notes.set(MEMORY_NOTE, memory);
+  await dismissAlerts(dismiss);
   for (const alert of show) await showAlert(alert);
   const byDeviceClock = schedule.map((alert) => ({ ...alert, at: alert.at + deviceAhead }));
   await scheduleAlerts(byDeviceClock, due);
@@ -71,7 +73,7 @@ export function refreshAlerts(): Promise<void> {
 }
 
 function inputsOf(engine: Engine): unknown[] {
-  const tables = ['notifications', 'events', 'windows', 'teams'] as const;
+  const tables = ['notifications', 'events', 'windows', 'teams', 'requests', 'goals'] as const;
   const lists = tables.map((table) => engine.rows.all(table));
   return [holdsEverything(engine), engine.notes.get(MUTED_NOTE), ...lists];
 }

@@ -4,6 +4,7 @@ import { drillsOf } from '@gainline/shared/schedule/plan';
 import { hasRecord, isDeleted } from '@gainline/shared/schedule/team-events';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { EquipmentCard } from '@/components/session/plan-advice';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -84,6 +85,7 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
       ) : null}
       {event.type === 'match' && <FixtureCard event={event} />}
       {event.type === 'training' && <PlanCard event={event} />}
+      <EquipmentCard blocks={rows.get('sessions', event.id)?.blocks ?? []} />
       {!deleted && (
         <>
           {!played && (

@@ -1,3 +1,4 @@
+import { isUnread } from '@gainline/shared/notifications/dealt-with';
 import { targetOf } from '@gainline/shared/notifications/kinds';
 import { markRead } from '@gainline/shared/notifications/mark-read';
 import type { Notification } from '@gainline/shared/notifications/notification';
@@ -9,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { useAlertPermission } from '@/hooks/notifications/use-alert-permission';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRecord } from '@/hooks/store/use-record';
-import { useAllRows } from '@/hooks/store/use-rows';
+import { useRows } from '@/hooks/store/use-rows';
 import { useServerNow } from '@/hooks/store/use-server-now';
 import { AlertsInvitation } from './alerts-invitation';
 import { NoNotifications, NotificationList } from './notification-list';
@@ -19,7 +20,10 @@ export function NotificationsScreen(): ReactElement {
   const record = useRecord();
   const now = useServerNow(60_000);
   const [permission] = useAlertPermission();
-  const notifications = useAllRows('notifications');
+  const rows = useRows();
+  const notifications = rows
+    .all('notifications')
+    .map((each) => ({ ...each, read: !isUnread(rows, each, now) }));
   const unreadIds = notifications.flatMap(({ id, read }) => (read ? [] : id));
 
   const open = (notification: Notification): void => {

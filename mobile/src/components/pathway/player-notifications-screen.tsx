@@ -30,9 +30,9 @@ function News({ pathway, refresh }: { pathway: Pathway; refresh: () => unknown }
   const read = (ids: string[]) =>
     markRead(ids).catch((error: Error) => showToast(error.message, 'danger'));
 
-  const open = ({ id, refId }: Pathway['notifications'][number]) => {
-    if (unreadIds.includes(id)) void read([id]);
-    router.dismissTo(pathToNews(pathway, refId) as Href);
+  const open = (notification: Pathway['notifications'][number]) => {
+    if (!notification.read) void read([notification.id]);
+    router.dismissTo(pathToNews(pathway, notification) as Href);
   };
 
   const markAll = unreadIds.length > 0 && (
@@ -48,7 +48,7 @@ function News({ pathway, refresh }: { pathway: Pathway; refresh: () => unknown }
         onRefresh={refresh}
         header={permission === 'unasked' && <PlayerAlertsInvitation />}
         empty={
-          <NoNotifications message="You will hear when your coach publishes an evaluation, sets a goal or answers you." />
+          <NoNotifications message="You will hear when your coach publishes an evaluation, sets a goal, answers you, or moves or cancels an event this week." />
         }
       />
     </Screen>

@@ -1,13 +1,17 @@
 import { drillFormSchema } from '@gainline/shared/schedule/plan';
 import { blockSchema, type Block, type Drill } from '@gainline/shared/schedule/session';
+import { currentStandard } from '@gainline/shared/standard/standard';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { HStack } from '@/components/ui/layout';
+import { CheckChips } from '@/components/ui/pills';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
+import { useRows } from '@/hooks/store/use-rows';
 import { newId } from '@/lib/ids';
+import { LibraryOffers } from './library-offers';
 
 /** What can be done to a block or drill that is in the plan already. */
 export interface Placement {
@@ -44,26 +48,50 @@ export function BlockSheet({ item, onDone, ...sheet }: Props<Block>): ReactEleme
   );
 }
 
+function fieldsOf({
+  name = '',
+  minutes = 10,
+  points = '',
+  equipment,
+  pillars = [],
+}: Partial<Drill> = {}) {
+  return { name, minutes: String(minutes), points, equipment: equipment ?? '', pillars };
+}
+
 export function DrillSheet({ item, onDone, ...sheet }: Props<Drill>): ReactElement {
-  const form = useForm(drillFormSchema, {
-    id: item?.id ?? newId(),
-    name: item?.name ?? '',
-    minutes: String(item?.minutes ?? 10),
-    points: item?.points ?? '',
-    equipment: item?.equipment ?? '',
-  });
+  const pillars = currentStandard(useRows())?.pillars ?? [];
+  const form = useForm(drillFormSchema, { id: item?.id ?? newId(), ...fieldsOf(item) });
+  const [settledName, setSettledName] = useState(item?.name);
+  const pick = (drill: Drill) => {
+    form.set(fieldsOf(drill));
+    setSettledName(drill.name);
+  };
   const submit = form.submit(onDone);
   return (
     <LineSheet {...sheet} noun="drill" removal="this drill" dirty={form.dirty} onSubmit={submit}>
       <TextField label="Drill name" autoFocus={!item} {...form.field('name')} />
+      {form.values.name !== settledName && <LibraryOffers typed={form.values.name} onPick={pick} />}
       <TextField label="Minutes" kind="integer" selectTextOnFocus {...form.field('minutes')} />
       <TextField
         label="Coaching points"
-        hint="Optional. One point a line."
+        hint="Optional. One a line. Every coach in the program can reuse them, so name no player."
         multiline
         {...form.field('points')}
       />
-      <TextField label="Equipment" hint="Optional" {...form.field('equipment')} />
+      <TextField
+        label="Equipment"
+        hint="Optional"
+        placeholder="6 balls, cones"
+        {...form.field('equipment')}
+      />
+      <CheckChips
+        label="Pillars it trains"
+        options={pillars.map(({ key, name }) => ({ value: key, label: name }))}
+        {...form.field('pillars')}
+        onChange={(keys) =>
+          form.set({ pillars: keys.filter((key) => pillars.some((each) => each.key === key)) })
+        }
+      />
     </LineSheet>
   );
 }

@@ -15,7 +15,7 @@ import {
   TOO_MANY_DRILLS,
   type Block,
 } from '@gainline/shared/schedule/session';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { VStack } from '@/components/ui/layout';
@@ -29,12 +29,14 @@ interface Props {
   blocks: Block[];
   onChange: (blocks: Block[]) => void;
   header: ReactElement;
+  /** What follows the plan. */
+  children: ReactNode;
 }
 
 /** The open sheet. `lineId` is the line being edited, or the block that gains a drill. */
 type Editing = { kind: 'block' | 'drill'; isNew: boolean; lineId?: string };
 
-export function PlanEditor({ blocks, onChange, header }: Props): ReactElement {
+export function PlanEditor({ blocks, onChange, header, children }: Props): ReactElement {
   const [editing, setEditing] = useState<Editing>();
   const lines = linesOf(blocks);
   const index = lines.findIndex(({ id }) => id === editing?.lineId);
@@ -87,13 +89,14 @@ export function PlanEditor({ blocks, onChange, header }: Props): ReactElement {
           setEditing({ kind: drill ? 'drill' : 'block', isNew: false, lineId: id })
         }
         footer={
-          <VStack style={styles.footer}>
-            <Button variant="outline" icon="add" label="Add block" onPress={addBlock} />
+          <VStack gap="ms" style={styles.footer}>
             {blocks.length === 0 && (
               <Text color="secondary" align="center">
                 No blocks yet. A block groups drills, such as a warm-up or set piece.
               </Text>
             )}
+            <Button variant="outline" icon="add" label="Add block" onPress={addBlock} />
+            {children}
           </VStack>
         }
       />

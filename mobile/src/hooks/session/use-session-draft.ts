@@ -2,6 +2,7 @@ import { inOneTap } from '@gainline/shared/protocol/command';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { moveEventToDay } from '@gainline/shared/schedule/event-commands';
 import { eventDaySchema } from '@gainline/shared/schedule/event-form';
+import { fileDrills } from '@gainline/shared/schedule/library';
 import { dayOf } from '@gainline/shared/schedule/local-time';
 import { planSchema } from '@gainline/shared/schedule/session';
 import { saveSession } from '@gainline/shared/schedule/session-commands';
@@ -61,7 +62,11 @@ export function useSessionDraft(event: CalendarEvent): SessionDraft {
     }
     if (session && !stored) return true;
     const saved = await record(
-      inOneTap([saveSession(event.id, draft, draft.basedOn), moveEventToDay(event, day)]),
+      inOneTap([
+        saveSession(event.id, draft, draft.basedOn),
+        fileDrills(event.id, draft.blocks),
+        moveEventToDay(event, day),
+      ]),
     );
     if (saved) await setStored(undefined);
     return saved;

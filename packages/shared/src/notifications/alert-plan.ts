@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import type { RowReader } from '../protocol/rows';
+import { isUnread } from './dealt-with';
 import { isReminder, targetOf, topicOf, type Topic } from './kinds';
 import { notificationId } from './message';
 import type { Notification } from './notification';
@@ -39,6 +40,8 @@ interface AlertPlan {
   schedule: TimedAlert[];
   /** Alerts whose time has come and that still matter. One is shown if its alarm has yet to fire. */
   due: LocalAlert[];
+  /** The ids of alerts that may be on show, and have been read, dealt with or withdrawn since. */
+  dismiss: string[];
   memory: AlertMemory;
 }
 
@@ -67,7 +70,7 @@ export function planAlerts({
     !muted.some((topic) => topic === topicOf(kind));
 
   const fired = Object.entries(memory?.scheduled ?? {}).filter(([, at]) => at <= now);
-  const dealtWith = new Map(
+  const alerted = new Map(
     [...Object.entries(memory?.dealtWith ?? {}), ...fired].filter(
       ([, at]) => at > now - REMEMBER_FOR_MS,
     ),
@@ -85,27 +88,34 @@ export function planAlerts({
     .filter(([, each]) => canSchedule && isWanted(each))
     .map(([id, each]) => ({ ...alertOf({ ...each, id }), at: each.at }));
   const due = timed.filter(
-    ({ id, at }) => at <= now && dealtWith.has(id) && !rows.get('notifications', id)?.read,
+    ({ id, at }) => at <= now && alerted.has(id) && !rows.get('notifications', id)?.read,
   );
   const schedule = timed
-    .filter(({ id, at }) => at > now && !dealtWith.has(id))
+    .filter(({ id, at }) => at > now && !alerted.has(id))
     .sort((a, b) => a.at - b.at)
     .slice(0, MOST_SCHEDULED);
   const scheduled = Object.fromEntries(schedule.map(({ id, at }) => [id, at]));
 
   const arrived = rows
     .all('notifications')
-    .filter(({ id }) => !dealtWith.has(id) && !(id in scheduled))
+    .filter(({ id }) => !alerted.has(id) && !(id in scheduled))
     .filter(({ createdAt }) => createdAt > now - NEWS_FOR_MS)
     .sort((a, b) => a.createdAt - b.createdAt);
-  for (const { id, createdAt } of arrived) dealtWith.set(id, createdAt);
+  for (const { id, createdAt } of arrived) alerted.set(id, createdAt);
 
   const isNews = (record: Notification): boolean =>
-    !record.read && isWanted(record) && (!isReminder(record.kind) || reminders.has(record.id));
+    isUnread(rows, record, now) &&
+    isWanted(record) &&
+    (!isReminder(record.kind) || reminders.has(record.id));
+  const isSpent = (id: string): boolean => {
+    const record = rows.get('notifications', id);
+    return record ? !isUnread(rows, record, now) : !reminders.has(id);
+  };
   return {
     show: memory ? arrived.filter(isNews).map(alertOf) : [],
     schedule,
     due,
-    memory: { dealtWith: Object.fromEntries(dealtWith), scheduled },
+    dismiss: [...alerted.keys()].filter(isSpent),
+    memory: { dealtWith: Object.fromEntries(alerted), scheduled },
   };
 }

@@ -32,12 +32,14 @@ const kinds = {
   take: { ...aWindow, topic: 'players' },
   matchStarting: { topic: 'schedule', reminds: true, pathTo: (id) => `/match/${id}` },
   sessionStarting: { ...aSession, reminds: true },
+  eventChanged: { topic: 'schedule', pathTo: (id) => `/event/${id}` },
   editReplaced: { topic: 'schedule', pathTo: () => '/settings' },
   // These two are no longer sent, and old ones still open.
   eventReplaced: { topic: 'schedule', pathTo: (id) => `/event/${id}` },
   sessionReplaced: aSession,
-  /** The one kind that goes to players. */
+  // These two go to players.
   published: { topic: 'evaluations', pathTo: () => '/pathway' },
+  scheduleChanged: { topic: 'schedule', pathTo: () => '/pathway?tab=schedule' },
 } satisfies Record<string, Kind>;
 
 export type NotificationKind = keyof typeof kinds;

@@ -1,7 +1,12 @@
+import { targetOf } from '../notifications/kinds';
 import type { Pathway } from './pathway';
 
 /** The screen that a player's notification opens. */
-export function pathToNews({ evaluations, goals }: Pathway, refId: string): string {
+export function pathToNews(
+  { evaluations, goals }: Pathway,
+  { kind, refId }: Pathway['notifications'][number],
+): string {
+  if (kind === 'scheduleChanged') return targetOf({ kind, refId });
   const evaluation = evaluations.find(
     ({ id, takes }) =>
       id === refId || takes.some(({ replies }) => replies.some((reply) => reply.id === refId)),

@@ -19,6 +19,7 @@ import { programs } from '../people/program';
 import { teams } from '../people/team';
 import { users } from '../people/user';
 import { events } from '../schedule/event';
+import { libraryDrills } from '../schedule/library-drill';
 import { sessions } from '../schedule/session';
 import { standards } from '../standard/standard';
 import { MOST_PARTS, revisionSchema } from './revision';
@@ -41,6 +42,7 @@ export const tables = {
   testResults,
   notifications,
   sessions,
+  libraryDrills,
   seals,
   takes,
   replies,

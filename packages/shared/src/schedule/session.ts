@@ -4,6 +4,7 @@ import { whole } from '../protocol/merge';
 import { apply } from '../protocol/outcome';
 import { rule, type Table } from '../protocol/table';
 import { words } from '../protocol/wording';
+import { PILLAR_COUNT } from '../standard/pillar';
 import { editedFields, lastEdit, withFirstRevision } from './last-edit';
 
 export const MOST_BLOCKS = 12;
@@ -18,6 +19,8 @@ export const drillSchema = z.object({
   minutes: z.int(MINUTES).min(1, MINUTES).max(90, MINUTES),
   points: text(1000),
   equipment: text(200).nullable(),
+  /** The keys of the pillars that it trains. */
+  pillars: z.array(text(40)).max(PILLAR_COUNT).optional(),
 });
 export type Drill = z.infer<typeof drillSchema>;
 

@@ -11,6 +11,7 @@ import { createAwaitedMoves } from './migrations/0009-awaited-moves';
 import { addTablePolicies } from './migrations/0010-table-policies';
 import { addEventDetails } from './migrations/0011-event-details';
 import { addEvidence } from './migrations/0012-evidence';
+import { createLibraryDrills } from './migrations/0013-library-drills';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { indexReferences } from './reference-indexes';
@@ -30,6 +31,7 @@ const migrations: Migration[] = [
   addTablePolicies,
   addEventDetails,
   addEvidence,
+  createLibraryDrills,
 ];
 
 const MIGRATION_LOCK = 1823;

@@ -6,6 +6,7 @@ import { replyToTake } from '@gainline/shared/pathway/reply-commands';
 import { formerPlayer } from '@gainline/shared/people/former-player';
 import { writing } from '@gainline/shared/protocol/command';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
+import { fileDrills } from '@gainline/shared/schedule/library';
 import { write } from '../ledger/ledger';
 import { addSharedPlayer, publish } from '../pathway/testing/pathway-club';
 import { addAsks, addSeal } from './player-record';
@@ -56,6 +57,13 @@ export async function stockClub(club: TestClub): Promise<Stock> {
     pickPlayer(matchId, player.id, 'starter'),
     recordScore(matchId, 'try', 'us'),
     createEvent({ ...training, type: 'training', location: null }),
+    fileDrills(eventId, [
+      {
+        id: eventId,
+        name: 'Warm-up',
+        drills: [{ id: eventId, name: 'Jog', minutes: 5, points: '', equipment: null }],
+      },
+    ]),
     writing(
       { table: 'sessions', op: 'insert', payload: plan },
       {

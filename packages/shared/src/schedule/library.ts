@@ -1,0 +1,90 @@
+import { byName } from '../people/player-search';
+import type { Command, Write } from '../protocol/command';
+import type { RowReader } from '../protocol/rows';
+import { sameValue } from '../protocol/same-value';
+import { matcherFor } from '../text/matcher';
+import { drillKey, libraryId } from './library-drill';
+import { drillsOf } from './plan';
+import type { Block, Drill, Session } from './session';
+
+const RECENT_SESSIONS = 60;
+
+/** The latest saved first. */
+export function recentSessions(rows: RowReader): Session[] {
+  return [...rows.all('sessions')]
+    .sort((a, b) => b.updatedAt - a.updatedAt)
+    .slice(0, RECENT_SESSIONS);
+}
+
+/** The program's drills by name, with any that only the coach's own recent plans hold. */
+export function drillLibrary(rows: RowReader): Drill[] {
+  const own = recentSessions(rows).flatMap(({ blocks }) => drillsOf(blocks));
+  const drills = new Map(own.reverse().map((drill) => [drillKey(drill.name), drill]));
+  for (const { removed, updatedAt, ...drill } of rows.all('libraryDrills')) {
+    if (removed) drills.delete(drillKey(drill.name));
+    else drills.set(drillKey(drill.name), drill);
+  }
+  return [...drills.values()].sort(byName);
+}
+
+/** The drills that hold what was typed. Those that begin with it come first. */
+export function drillsNamed(library: readonly Drill[], typed: string): Drill[] {
+  const [matches, start] = [matcherFor(typed), drillKey(typed)];
+  const begins = ({ name }: Drill): number => Number(drillKey(name).startsWith(start));
+  return library.filter(({ name }) => matches(name)).sort((a, b) => begins(b) - begins(a));
+}
+
+/** The drills that train the pillar and are not in the plan yet. */
+export function drillsFor(
+  library: readonly Drill[],
+  pillarKey: string,
+  blocks: readonly Block[],
+): Drill[] {
+  const planned = new Set(drillsOf(blocks).map(({ name }) => drillKey(name)));
+  return library.filter(
+    ({ name, pillars }) => pillars?.includes(pillarKey) && !planned.has(drillKey(name)),
+  );
+}
+
+function contentOf({
+  name,
+  minutes,
+  points,
+  equipment,
+  pillars = [],
+}: Drill): Required<Omit<Drill, 'id'>> {
+  return { name, minutes, points, equipment, pillars };
+}
+
+function entryFor(drill: Drill, removed: boolean): Write[] {
+  const payload = { ...contentOf(drill), id: libraryId(drill.name), removed };
+  return [{ table: 'libraryDrills', op: 'insert', payload }];
+}
+
+/**
+ * Goes with saving a plan, and files the drills that are new or changed in it. What a coach left
+ * blank keeps what the library has.
+ */
+export function fileDrills(eventId: string, blocks: readonly Block[]): Command {
+  return ({ rows }) => {
+    const saved = drillsOf(rows.get('sessions', eventId)?.blocks ?? []).map(contentOf);
+    const distinct = new Map(drillsOf(blocks).map((drill) => [libraryId(drill.name), drill]));
+    return [...distinct].flatMap(([id, drill]) => {
+      const filed = rows.get('libraryDrills', id);
+      if (filed && saved.some((each) => sameValue(each, contentOf(drill)))) return [];
+      if (!filed || filed.removed) return [entryFor(drill, false)];
+      const filled = {
+        ...drill,
+        points: drill.points || filed.points,
+        equipment: drill.equipment ?? filed.equipment,
+        pillars: drill.pillars?.length ? drill.pillars : filed.pillars,
+      };
+      return sameValue(contentOf(filled), contentOf(filed)) ? [] : [entryFor(filled, false)];
+    });
+  };
+}
+
+/** Takes a drill out of the library, or puts it back. The plans that have it keep it. */
+export function setDrillRemoved(drill: Drill, removed: boolean): Command {
+  return () => [entryFor(drill, removed)];
+}

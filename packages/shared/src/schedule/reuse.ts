@@ -1,0 +1,61 @@
+import { inOneTap, type Command } from '../protocol/command';
+import type { RowReader } from '../protocol/rows';
+import type { CalendarEvent } from './event';
+import { recentSessions } from './library';
+import { drillsOf } from './plan';
+import type { Plan } from './session';
+import { saveSession } from './session-commands';
+import { eventsOf, isOn } from './team-events';
+
+const MOST_SOURCES = 20;
+const MOST_TARGETS = 12;
+
+/** A plan that only repeats its training's title takes the title of the training that it goes to. */
+function planFor(to: CalendarEvent, from: CalendarEvent, { title, blocks }: Plan): Plan {
+  return { title: title === from.title ? to.title : title, blocks };
+}
+
+export interface PlanToCopy {
+  from: CalendarEvent;
+  title: string;
+  plan: Plan;
+}
+
+/** Recent plans, the team's own first. One that was used for several weeks is listed once. */
+export function plansToCopy(rows: RowReader, to: CalendarEvent): PlanToCopy[] {
+  const distinct = new Map<string, PlanToCopy>();
+  for (const session of recentSessions(rows)) {
+    const { eventId, title, blocks } = session;
+    const from = rows.get('events', eventId);
+    if (!from || eventId === to.id || drillsOf(blocks).length === 0) continue;
+    const key = JSON.stringify([title, blocks]);
+    if (!distinct.has(key)) distinct.set(key, { from, title, plan: planFor(to, from, session) });
+  }
+  const isOwn = ({ from }: PlanToCopy): number => Number(from.teamId === to.teamId);
+  return [...distinct.values()].sort((a, b) => isOwn(b) - isOwn(a)).slice(0, MOST_SOURCES);
+}
+
+/** The team's next trainings that have no plan, earliest first. */
+export function unplannedAfter(rows: RowReader, { teamId, start }: CalendarEvent): CalendarEvent[] {
+  return eventsOf(rows, teamId)
+    .filter((event) => event.type === 'training' && event.start > start && isOn(rows, event))
+    .filter(({ id }) => !rows.get('sessions', id)?.blocks.length)
+    .sort((a, b) => a.start - b.start)
+    .slice(0, MOST_TARGETS);
+}
+
+/** Gives each training its own copy of the saved plan. */
+export function copyPlan(from: CalendarEvent, trainings: readonly CalendarEvent[]): Command {
+  return (context) => {
+    const session = context.rows.get('sessions', from.id);
+    if (!session) return [];
+    const copies = trainings.map((to) =>
+      saveSession(
+        to.id,
+        planFor(to, from, session),
+        context.rows.get('sessions', to.id)?.updatedAt ?? 0,
+      ),
+    );
+    return inOneTap(copies)(context);
+  };
+}
