@@ -1,7 +1,8 @@
 import type { Storage } from '@gainline/sync/ports';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { watched } from './watched-storage';
 
-export const storage: Storage = {
+export const storage: Storage = watched({
   keys: () => AsyncStorage.getAllKeys(),
   async getMany(keys) {
     const values = new Map(await AsyncStorage.multiGet(keys));
@@ -9,4 +10,4 @@ export const storage: Storage = {
   },
   set: (key, value) => AsyncStorage.setItem(key, value),
   removeMany: (keys) => AsyncStorage.multiRemove(keys),
-};
+});

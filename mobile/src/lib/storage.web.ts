@@ -1,5 +1,6 @@
 import type { Storage } from '@gainline/sync/ports';
 import { createStore, promisifyRequest } from 'idb-keyval';
+import { watched } from './watched-storage';
 
 // On the web AsyncStorage is localStorage, which three seasons would overflow.
 const store = createStore('gainline', 'values');
@@ -17,7 +18,7 @@ function transact<Result>(
   });
 }
 
-export const storage: Storage = {
+export const storage: Storage = watched({
   async keys() {
     const [keys] = await transact('readonly', (values) => [values.getAllKeys()]);
     return keys as string[];
@@ -29,4 +30,4 @@ export const storage: Storage = {
   async removeMany(keys) {
     await transact('readwrite', (values) => keys.map((key) => values.delete(key)));
   },
-};
+});

@@ -1,6 +1,6 @@
 import { Stack, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScreenChrome } from '@/components/ui/screen-chrome';
+import { ScreenChrome, useScreenChrome } from '@/components/ui/screen-chrome';
 import { colors } from '@/constants/colors';
 
 const options = {
@@ -15,5 +15,7 @@ export function ScreenStack(): ReactElement {
 }
 
 function Coverable({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenChrome covered={!useIsFocused()}>{children}</ScreenChrome>;
+  const isFocused = useIsFocused();
+  const { covered } = useScreenChrome();
+  return <ScreenChrome covered={covered || !isFocused}>{children}</ScreenChrome>;
 }

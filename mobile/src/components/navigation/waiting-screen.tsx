@@ -20,7 +20,7 @@ export function WaitingScreen({ failure, onRetry }: Props): ReactElement {
       </Text>
       <Box>
         {failure ? (
-          <ErrorState title="Cannot open yet" message={failure} onRetry={onRetry} />
+          <ErrorState title="Cannot carry on yet" message={failure} onRetry={onRetry} />
         ) : (
           <LoadingState />
         )}
