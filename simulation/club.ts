@@ -2,6 +2,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addAccount } from '@gainline/api/accounts/add-account';
 import { foundProgram } from '@gainline/api/accounts/found-program';
+import { saveTeam } from '@gainline/api/admin/teams';
 import type { Journal } from '@gainline/api/backup/journal';
 import { connectSqlite, migrated, type Database } from '@gainline/api/db/open-database';
 import { write } from '@gainline/api/ledger/ledger';
@@ -9,13 +10,14 @@ import { servicesOn } from '@gainline/api/services';
 import { readSettings } from '@gainline/api/settings';
 import { runCommand } from '@gainline/api/sync/run-command';
 import { saveTeamSheet } from '@gainline/shared/match/setup-commands';
+import { addPlayer, setAlsoPlaysFor } from '@gainline/shared/people/player-commands';
 import { writing, type Command } from '@gainline/shared/protocol/command';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
 import { defaultPillars } from '@gainline/shared/standard/default-standard';
 import { Dice } from './dice';
 
 export const KICK_OFF = Date.UTC(2027, 0, 9, 14);
-export const STARTERS = 3;
+const STARTERS = 3;
 export const pillarKeys = defaultPillars.map(({ key }) => key);
 
 /** The journal is kept in memory, so nothing is ever written to this folder. */
@@ -33,14 +35,13 @@ export class MemoryJournal implements Journal {
   }
 }
 
-/** The database from which every run starts: three coaches, five players, a match, a training. */
+/** The database from which every run starts: two teams, which share Ben and two players. */
 export interface Club {
   bytes: Buffer;
   journal: string;
   programId: string;
-  teamId: string;
+  teamIds: [string, string];
   coachIds: [string, string, string];
-  playerIds: string[];
   matchId: string;
 }
 
@@ -67,7 +68,7 @@ export async function foundClub(): Promise<Club> {
   });
   const coachIds: Club['coachIds'] = [userId, newId(), newId()];
   const playerIds = Array.from({ length: STARTERS + 2 }, newId);
-  const matchId = newId();
+  const [matchId, otherTeamId] = [newId(), newId()];
 
   const details = { teamId, dob: '2010-03-04', email: null, position: null };
   const slot = { teamId, start: KICK_OFF, end: KICK_OFF + 7_200_000, location: null };
@@ -77,6 +78,8 @@ export async function foundClub(): Promise<Club> {
     ),
     createEvent({ ...slot, id: newId(), type: 'training', title: 'Training' }),
     createEvent({ ...slot, id: matchId, type: 'match', title: 'Match', opponent: 'Oakmere' }),
+    addPlayer({ ...details, id: newId(), teamId: otherTeamId, name: 'Q' }),
+    ...playerIds.slice(0, 2).map((id) => setAlsoPlaysFor(id, [otherTeamId])),
     saveTeamSheet(
       matchId,
       playerIds.map((playerId, index) => ({
@@ -87,11 +90,26 @@ export async function foundClub(): Promise<Club> {
     ),
   ];
   await write(services, programId, async (tx) => {
-    await addAccount(tx, { ...account('ben'), id: coachIds[1], role: 'coach', teamIds: [teamId] });
-    await addAccount(tx, { ...account('cat'), id: coachIds[2], role: 'coach', teamIds: [teamId] });
-    for (const command of commands) await runCommand(tx, { userId, stamp: tx.now, newId }, command);
+    await saveTeam(tx, otherTeamId, { name: 'U16' });
+    const [, ben, cat] = coachIds;
+    await addAccount(tx, {
+      ...account('ben'),
+      id: ben,
+      role: 'coach',
+      teamIds: [teamId, otherTeamId],
+    });
+    await addAccount(tx, { ...account('cat'), id: cat, role: 'coach', teamIds: [otherTeamId] });
+    const tapper = { userId: ben, stamp: tx.now, newId };
+    for (const command of commands) await runCommand(tx, tapper, command);
   });
   const bytes = bytesOf(database);
   await database.db.destroy();
-  return { bytes, journal: journal.text, programId, teamId, coachIds, playerIds, matchId };
+  return {
+    bytes,
+    journal: journal.text,
+    programId,
+    teamIds: [teamId, otherTeamId],
+    coachIds,
+    matchId,
+  };
 }

@@ -1,3 +1,4 @@
+import type { TableRow } from '@gainline/shared/protocol/rows';
 import { Engine } from '@gainline/sync/engine';
 import type { Clock, Storage } from '@gainline/sync/ports';
 import { MemoryStorage } from '@gainline/sync/testing/memory-storage';
@@ -53,6 +54,14 @@ export class Device {
     this.engine = engine;
     engine.subscribe(() => this.signInWhenAsked(engine));
     void engine.sync();
+  }
+
+  /** The server's rows that are in this device's storage. */
+  stored(): TableRow[] {
+    return [...this.disk.values].flatMap(([key, json]) => {
+      const [folder, table] = key.split('/').slice(3);
+      return folder === 'cache' ? JSON.parse(json).rows.map((row: object) => ({ table, row })) : [];
+    });
   }
 
   /** The coach signs in again a little after the app asks. */

@@ -52,9 +52,11 @@ export function transportFor(world: World, server: Server, caller: Caller): Tran
       world.clock.after(dice.between(0, 40_000), () => void deliver(token, json).catch(() => {}));
     }
     await travel('request');
+    const { rollbacks } = server;
     const answer = await deliver(token, json);
     if (world.strikes(0.1, `${name}'s reply is lost`)) return lose();
     await travel('reply');
-    return answer;
+    // What phones hold is noted at a rollback, so no earlier reply may change it afterwards.
+    return rollbacks === server.rollbacks ? answer : lose();
   };
 }

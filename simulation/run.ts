@@ -1,7 +1,8 @@
-import { tableNames } from '@gainline/shared/protocol/tables';
+import type { TableName } from '@gainline/shared/protocol/rows';
 import { checks } from './checks';
 import type { Club } from './club';
 import { Device } from './device';
+import { enteredBy } from './entered';
 import { Server } from './server';
 import { anyTap } from './taps';
 import { Witness, type Deed } from './witness';
@@ -24,6 +25,7 @@ export interface RunResult {
   taps: number;
   faults: number;
   refusals: number;
+  tables: TableName[];
   violations: string[];
   trace: string[];
 }
@@ -64,6 +66,7 @@ class Run {
   async storm(): Promise<void> {
     const { world, devices } = this;
     const { dice } = world;
+    this.witness.startFrom(await this.server.rows());
     for (const device of devices) {
       device.token = await this.server.signIn(device.userId);
       await device.start();
@@ -75,6 +78,7 @@ class Run {
       for (let burst = dice.between(1, 7); burst > 0; burst--) void this.tap(device);
       await world.pass(dice.between(0, 1500));
       if (dice.chance(0.6)) await this.misfortune(dice.pick(devices));
+      if (dice.chance(0.25)) await this.server.administer();
       if (dice.chance(0.2)) void dice.pick(devices).engine?.sync();
       await world.pass(dice.between(0, 6000));
     }
@@ -85,14 +89,17 @@ class Run {
   async calm(): Promise<void> {
     const { world, devices } = this;
     world.stormy = false;
+    this.server.skewMs = 0;
     world.log('the faults stop');
     for (const device of devices) {
       Object.assign(device, { hasSignal: true, fullUntil: 0, killIn: Infinity });
     }
     const calmFrom = world.clock.time;
-    const isAtRest = ({ engine }: Device): boolean =>
-      engine?.status.pending === 0 &&
-      (engine.status.syncedAt ?? 0) > Math.max(calmFrom, this.witness.lastChangeAt);
+    const isAtRest = ({ engine }: Device): boolean => {
+      const syncedAt = engine?.status.syncedAt ?? 0;
+      const isUpToDate = syncedAt > Math.max(calmFrom, this.witness.lastChangeAt);
+      return engine?.status.pending === 0 && isUpToDate && syncedAt <= world.clock.time;
+    };
     do await world.pass(5000);
     while (!devices.every(isAtRest) && world.clock.time < calmFrom + 30 * MINUTE);
 
@@ -105,11 +112,13 @@ class Run {
   }
 
   async check(): Promise<void> {
-    const { world, witness, server, devices, club } = this;
-    const rows = await server.read(
-      (reader) => (tableNames.forEach((table) => reader.all(table)), reader),
-    );
-    const ending = { club, witness, devices, rows, receipts: await server.receipts() };
+    const { world, witness, server, devices } = this;
+    const [rows, receipts, erased] = [
+      await server.rows(),
+      await server.receipts(),
+      await server.erased(),
+    ];
+    const ending = { witness, devices, rows, receipts, erased };
     for (const [name, check] of Object.entries(checks)) {
       for (const detail of check(ending)) world.violate(name, detail);
     }
@@ -123,8 +132,11 @@ class Run {
     const recorded = await engine?.record((context) => {
       const groups = anyTap(world.dice, this.club, label)(context);
       const { stamp } = context;
-      const early = stamp > world.clock.time;
-      deeds = groups.flat().map((write) => ({ ...write, label, device, stamp, early }));
+      const aheadMs = stamp - world.clock.time;
+      const known = { label, device, stamp, aheadMs, rollbacksBefore: this.server.rollbacks };
+      deeds = groups
+        .flat()
+        .map((write) => ({ ...write, ...known, entered: enteredBy(write, context) }));
       witness.deeds.push(...deeds);
       return groups;
     });
@@ -136,7 +148,6 @@ class Run {
       const isIt = ({ op, stamp, table }: { op: string; stamp: number; table: string }): boolean =>
         op === deed.op && stamp === deed.stamp && table === deed.table;
       const group = engine.waiting().findLast(({ entries }) => entries.some(isIt));
-      deed.groupId = group?.id;
       deed.entryId = group?.entries.find(isIt)?.id ?? 'never queued';
       const what = `${deed.op} ${deed.table} ${JSON.stringify(deed.payload)}`;
       world.log(`${device.name} confirms ${label} as ${deed.entryId.slice(-4)}: ${what}`);
@@ -159,15 +170,22 @@ class Run {
     } else if (roll <= 80) {
       world.fault(`${device.name}'s coach is signed out`);
       await server.expireTokens(device.userId);
+    } else if (roll <= 84) {
+      server.skewMs = server.skewMs > 0 ? 0 : 60 * MINUTE;
+      world.fault(`the server's clock is now ${server.skewMs} ms ahead`);
     } else if (!this.restores) {
       world.fault(`${device.name}'s storage fills up`);
       device.fullUntil = world.clock.time + dice.between(2000, 20_000);
-    } else if (roll <= 90) {
+    } else if (roll <= 91) {
       world.log('a backup is taken');
       server.takeBackup();
     } else {
-      world.fault('the server is restored from its backup');
-      await server.restoreBackup();
+      const announced = dice.chance(0.5);
+      world.fault(announced ? 'a backup is restored' : 'the server starts on a snapshot');
+      await server.goBackToBackup(
+        announced,
+        this.devices.flatMap((each) => each.stored()),
+      );
     }
   }
 
@@ -190,5 +208,13 @@ export async function runSeed(seed: number, club: Club): Promise<RunResult> {
   const notices = run.devices.flatMap(({ engine }) => engine?.status.notices ?? []);
   const refusals = notices.filter(({ status }) => status === 'refused').length;
   const { faults, violations, trace } = run.world;
-  return { seed, taps: run.taps, faults, refusals, violations, trace };
+  return {
+    seed,
+    taps: run.taps,
+    faults,
+    refusals,
+    tables: [...run.witness.writtenTables],
+    violations,
+    trace,
+  };
 }

@@ -1,15 +1,16 @@
 import { endSignInsOf, findCoach, startSignIn } from '@gainline/api/accounts/sign-ins';
-import { afterRestore } from '@gainline/api/backup/after-restore';
+import { afterRestore, recoverIfBehindJournal } from '@gainline/api/backup/after-restore';
 import { connectSqlite } from '@gainline/api/db/open-database';
 import { keepingStatements } from '@gainline/api/db/sqlite-statements';
-import { signedOut } from '@gainline/api/http/problem';
-import type { Commit } from '@gainline/api/ledger/ledger';
+import { Problem, signedOut } from '@gainline/api/http/problem';
+import { write, type Commit } from '@gainline/api/ledger/ledger';
 import { Workspace } from '@gainline/api/ledger/workspace';
 import { servicesOn, type Services } from '@gainline/api/services';
 import { sync } from '@gainline/api/sync/sync';
-import type { RowReader } from '@gainline/shared/protocol/rows';
+import type { RowReader, TableRow } from '@gainline/shared/protocol/rows';
 import { syncRequestSchema, type Verdict } from '@gainline/shared/protocol/sync';
 import { Kysely, SqliteDialect } from 'kysely';
+import { administer, everything } from './admin';
 import { bytesOf, MemoryJournal, settings, type Club } from './club';
 import type { Witness } from './witness';
 import type { World } from './world';
@@ -23,6 +24,9 @@ class InjectedFault extends Error {}
 
 /** The real server's sync and sign-in, on SQLite in memory, with a database that can fail. */
 export class Server {
+  /** How far the server's clock is ahead. */
+  skewMs = 0;
+  rollbacks = 0;
   private services: Services;
   private readonly journal: MemoryJournal;
   private backup: Buffer;
@@ -55,13 +59,16 @@ export class Server {
     world.inHand++;
     try {
       const coach = await findCoach(services, token);
-      const { code, message } = signedOut();
-      if (!coach) return { status: 401, text: JSON.stringify({ code, message }) };
+      if (!coach) throw signedOut();
       const request = syncRequestSchema.parse(JSON.parse(json));
       const reply = await sync(services, coach, request);
       this.witness.seeReply(request, reply);
       return { status: 200, text: JSON.stringify(reply) };
     } catch (error) {
+      if (error instanceof Problem) {
+        const { code, message } = error;
+        return { status: 401, text: JSON.stringify({ code, message }) };
+      }
       services.reportFault(error);
       return { status: 500, text: '{}' };
     } finally {
@@ -84,14 +91,28 @@ export class Server {
     this.backup = bytesOf(this.services);
   }
 
-  async restoreBackup(): Promise<void> {
+  /** With `announced` the operator restores it. Otherwise the server just starts on a snapshot. */
+  async goBackToBackup(announced: boolean, held: TableRow[]): Promise<void> {
+    this.rollbacks++;
     await this.restartFrom(this.backup);
-    this.witness.seeRestore(await this.receipts());
-    await afterRestore(this.services);
+    this.witness.startFrom(await this.rows());
+    this.witness.seeRollback(await this.receipts(), held);
+    await (announced ? afterRestore : recoverIfBehindJournal)(this.services);
   }
 
-  read<Result>(query: (rows: RowReader) => Result): Promise<Result> {
-    return new Workspace(this.services.db, this.club.programId).read(query);
+  async administer(): Promise<void> {
+    const { services, world, club } = this;
+    const what = await write(services, club.programId, (tx) => administer(tx, world, club));
+    world.log(`on the server, ${what}`);
+  }
+
+  rows(): Promise<RowReader> {
+    return new Workspace(this.services.db, this.club.programId).read(everything);
+  }
+
+  async erased(): Promise<Set<string>> {
+    const absent = this.services.db.selectFrom('absentRows').select('id');
+    return new Set((await absent.where('code', '=', 'erased').execute()).map(({ id }) => id));
   }
 
   async receipts(): Promise<Map<string, Verdict['status']>> {
@@ -121,11 +142,13 @@ export class Server {
     return {
       ...servicesOn({ db: new Kysely({ dialect }), sqlite }, settings),
       journal: this.journal,
-      now: world.clock.now,
+      now: () => world.clock.time + this.skewMs,
       newId: world.dice.uuid,
       commitListeners: new Set([(commit: Commit) => witness.seeCommit(commit)]),
       reportFault: (error) => {
-        if (!(error instanceof InjectedFault)) world.violate('server fault', String(error));
+        if (typeof error === 'string') world.log(error);
+        else if (!(error instanceof InjectedFault))
+          world.violate('server fault', String((error as Error).stack));
       },
     };
   }

@@ -1,10 +1,19 @@
+import { isOpen } from '@gainline/shared/conflicts/conflict';
+import { dismissConflict, putBack } from '@gainline/shared/conflicts/conflict-commands';
+import { editDraft } from '@gainline/shared/evaluation/score-commands';
+import { markPillar } from '@gainline/shared/evaluation/sheet-edits';
 import { staffScoreId } from '@gainline/shared/evaluation/staff-score';
 import { isSealed, statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import { recordClock, recordScore, recordSub } from '@gainline/shared/match/live-commands';
+import { pickPlayer } from '@gainline/shared/match/setup-commands';
 import { undoPlay } from '@gainline/shared/match/timeline-commands';
+import { squadOf, teamsCoachedBy } from '@gainline/shared/people/squad';
 import { writing, type Command, type TapContext } from '@gainline/shared/protocol/command';
+import type { TableName } from '@gainline/shared/protocol/rows';
+import { tableNames, tableOf } from '@gainline/shared/protocol/tables';
 import { createEvent, editEvent } from '@gainline/shared/schedule/event-commands';
 import { saveSession } from '@gainline/shared/schedule/session-commands';
+import { anyWrite } from './any-write';
 import { KICK_OFF, pillarKeys, type Club } from './club';
 import type { Dice } from './dice';
 
@@ -15,10 +24,12 @@ const bands = (dice: Dice): Record<string, number> =>
   Object.fromEntries(pillarKeys.map((key) => [key, dice.between(1, 5)]));
 
 const play: Choice = ({ rows, dice, club }) => {
-  const matchId = dice.chance(0.8) ? club.matchId : dice.pick(rows.all('matches'))?.id;
-  if (!matchId) return undefined;
+  const match =
+    (dice.chance(0.8) && rows.get('matches', club.matchId)) || dice.pick(rows.all('matches'));
+  if (!match) return undefined;
+  const { id: matchId, sheet } = match;
   const side = dice.pick(['us', 'them'] as const);
-  const [off = '', on = ''] = [dice.pick(club.playerIds), dice.pick(club.playerIds)];
+  const [off = '', on = ''] = [dice.pick(sheet)?.playerId, dice.pick(sheet)?.playerId];
   return dice.pick([
     recordScore(matchId, 'try', side),
     recordScore(matchId, 'conversion', side),
@@ -29,25 +40,31 @@ const play: Choice = ({ rows, dice, club }) => {
   ]);
 };
 
-const schedule: Choice = ({ rows, dice, club, label, newId }) => {
+const schedule: Choice = ({ rows, dice, userId, label, newId }) => {
   const event = dice.pick(rows.all('events'));
   if (!event || dice.chance(0.15)) {
     const slot = { start: KICK_OFF, end: KICK_OFF + 3_600_000, location: null, opponent: 'Elm' };
     const type = dice.pick(['match', 'training'] as const);
-    return createEvent({ ...slot, id: newId(), teamId: club.teamId, type, title: label });
+    const teamId = dice.pick(teamsCoachedBy(rows, userId))?.id ?? '';
+    return createEvent({ ...slot, id: newId(), teamId, type, title: label });
   }
-  if (event.type === 'match' || dice.chance(0.4)) return editEvent(event, { title: label });
+  if (event.type === 'match' && dice.chance(0.6)) {
+    const role = dice.pick(['starter', 'bench', 'out'] as const);
+    return pickPlayer(event.id, dice.pick(squadOf(rows, event.teamId))?.id ?? '', role);
+  }
+  if (event.type === 'match') return editEvent(event, { title: label, opponent: label });
+  if (dice.chance(0.4)) return editEvent(event, { location: label });
   const basedOn = rows.get('sessions', event.id)?.updatedAt ?? 0;
   return saveSession(event.id, { title: label, blocks: [] }, basedOn);
 };
 
-const openWindow: Choice = ({ dice, club, userId, stamp, newId }) =>
+const openWindow: Choice = ({ rows, dice, club, userId, stamp, newId }) =>
   writing({
     table: 'windows',
     op: 'insert',
     payload: {
       id: newId(),
-      playerId: dice.pick(club.playerIds) ?? '',
+      playerId: dice.pick(rows.all('players'))?.id ?? '',
       roundId: null,
       roundName: null,
       requestId: null,
@@ -61,6 +78,9 @@ const openWindow: Choice = ({ dice, club, userId, stamp, newId }) =>
 function score({ id: windowId }: EvaluationWindow, tap: Parameters<Choice>[0]): Command {
   const { dice, userId, label } = tap;
   const sheet = { pillars: bands(dice), subAttributes: {}, pillarComments: {}, comment: label };
+  if (dice.chance(0.25)) {
+    return editDraft(windowId, markPillar(dice.pick(pillarKeys) ?? '', dice.between(1, 5)));
+  }
   const id = staffScoreId(windowId, userId);
   const payload = { id, windowId, sheet, submitted: dice.chance(0.65) };
   return writing({ table: 'staffScores', op: 'insert', payload });
@@ -83,8 +103,8 @@ const evaluate: Choice = (tap) => {
   if (!window || dice.chance(0.05)) return openWindow(tap);
 
   const { id } = window;
-  const isOpen = statusAt(window, stamp) === 'open';
-  if (isOpen && dice.chance(0.75)) return score(window, tap);
+  const takesScores = statusAt(window, stamp) === 'open';
+  if (takesScores && dice.chance(0.75)) return score(window, tap);
   if (window.leadCoachId !== userId) {
     const takeOver = writing({
       table: 'windows',
@@ -96,7 +116,7 @@ const evaluate: Choice = (tap) => {
   if (isSealed(window)) {
     return writing({ table: 'seals', op: 'update', payload: { id, published: true } });
   }
-  if (!isOpen && window.submittedBy.length > 0) return seal(window, tap);
+  if (!takesScores && window.submittedBy.length > 0) return seal(window, tap);
   const payload = dice.pick([
     { id, change: 'close' },
     { id, change: 'close' },
@@ -106,10 +126,37 @@ const evaluate: Choice = (tap) => {
   return writing({ table: 'windows', op: 'update', payload });
 };
 
+const settleConflict: Choice = ({ rows, dice }) => {
+  const conflict = dice.pick(rows.all('conflicts').filter(isOpen));
+  return conflict && dice.pick([putBack, dismissConflict])(conflict);
+};
+
+/** These take the stories above, since chance would hardly ever meet their rules. */
+const scripted: TableName[] = ['matchActions', 'windows', 'staffScores', 'seals', 'conflicts'];
+
+const writableTables = tableNames.filter((name) => tableOf(name).insert ?? tableOf(name).update);
+
+const anyTable: Choice = (tap) => {
+  const table = tap.dice.pick(writableTables.filter((name) => !scripted.includes(name)));
+  const write = table && anyWrite(table, tap);
+  return write && writing(write);
+};
+
 /** Something that a coach might do with what their phone shows. The phone may still refuse it. */
 export function anyTap(dice: Dice, club: Club, label: string): Command {
   return (context) => {
-    const choose = dice.pick([play, play, play, evaluate, evaluate, evaluate, schedule]);
+    const choose = dice.pick([
+      play,
+      play,
+      evaluate,
+      evaluate,
+      evaluate,
+      schedule,
+      anyTable,
+      anyTable,
+      anyTable,
+      settleConflict,
+    ]);
     return choose({ ...context, dice, club, label })?.(context) ?? [];
   };
 }

@@ -39,6 +39,15 @@ export function without(conflict: Conflict, isSettled: (edit: LostEdit) => boole
   return { ...conflict, lost };
 }
 
+/** Edits are only ever added and settled, so two copies join as all of both. */
+function joined(one: Conflict, other: Conflict): Conflict {
+  const keyOf = ({ table, part, ids }: LostEdit): string => table + part + ids[0];
+  const both = [...one.lost, ...other.lost];
+  const settled = new Set(both.filter(({ json }) => json === null).map(keyOf));
+  const lost = [...new Map(both.map((edit) => [keyOf(edit), edit])).values()];
+  return without({ ...one, lost }, (edit) => settled.has(keyOf(edit)));
+}
+
 /** It names what the coach read, since more may have been added while they were offline. */
 const dismissalSchema = z.object({ id, editIds: z.array(ancestry.element).max(MOST_PARTS) });
 
@@ -61,6 +70,8 @@ export const conflicts = {
       row: without(conflict, ({ ids }) => editIds.includes(ids[0] ?? '')),
     }),
   ),
+  restore: (_, { held, current }) =>
+    apply({ table: 'conflicts', row: joined(current ?? held, held) }),
 } satisfies Table<Conflict>;
 
 declare module '../protocol/rows' {

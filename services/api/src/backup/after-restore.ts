@@ -31,7 +31,7 @@ async function endSignIns({ db, programId }: Transaction): Promise<void> {
 
 /** Does nothing if the program has meanwhile left `epoch`. Returns what the operator must do. */
 async function makeSafe(services: Services, { programId, epoch }: LedgerState): Promise<string[]> {
-  const { facts, endsAt } = await readJournal(services.journal, programId);
+  const { facts, endsAt } = (await readJournal(services.journal))(programId);
   return write(services, programId, async (tx) => {
     if (tx.ledger.epoch !== epoch) return [];
     const journalledAt = Math.max(tx.ledger.journalledAt, endsAt);
@@ -47,7 +47,7 @@ async function makeSafe(services: Services, { programId, epoch }: LedgerState): 
 }
 
 async function requireJournal(services: Services, ledger: LedgerState): Promise<void> {
-  const { facts, endsAt } = await readJournal(services.journal, ledger.programId);
+  const { facts, endsAt } = (await readJournal(services.journal))(ledger.programId);
   if (facts.length > 0 && endsAt >= ledger.journalledAt) return;
   throw new Error(
     'Nothing was changed: journal.jsonl is missing from the data folder, or older than this backup. ' +
@@ -75,11 +75,24 @@ export async function afterRestore(
   return advice;
 }
 
-/** For a database that went back in time with nobody saying so, which a phone has just proved. */
+/** For a database that went back in time with nobody saying so. */
 export async function recoverFromRollback(services: Services, ledger: LedgerState): Promise<void> {
   const advice = await makeSafe(services, ledger);
   const news =
     `Program ${ledger.programId} has lost commits, as after a disk snapshot. Everyone is signed out, ` +
     'and phones hand back what they hold. If the journal went back too, repeat any erasure or removal since.';
   services.reportFault([news, ...advice].join('\n'));
+}
+
+/** At a start. A journal that is ahead of the database shows a rollback before any phone can. */
+export async function recoverIfBehindJournal(services: Services): Promise<void> {
+  const journalOf = await readJournal(services.journal);
+  for (const programId of await allProgramIds(services.db)) {
+    const isBehind = ({ journalledAt }: LedgerState): boolean =>
+      journalOf(programId).endsAt > journalledAt;
+    if (!isBehind(await readLedger(services.db, programId))) continue;
+    // Again under the lock, since another server may be between its journal and its commit.
+    const ledger = await write(services, programId, async (tx) => ({ ...tx.ledger }));
+    if (isBehind(ledger)) await recoverFromRollback(services, ledger);
+  }
 }

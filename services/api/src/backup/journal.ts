@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { groupBy } from '@gainline/shared/collections/group-by';
 import { userSchema } from '@gainline/shared/people/user';
 import { revisionSchema } from '@gainline/shared/protocol/revision';
 import type { TableName } from '@gainline/shared/protocol/rows';
@@ -117,15 +118,22 @@ function parseLine(line: string): z.infer<typeof lineSchema>[] {
   return [lineSchema.parse(json)];
 }
 
-/** In order of time, since the file may be several servers' journals joined. */
+interface ProgramJournal {
+  facts: Fact[];
+  endsAt: number;
+}
+
+/** Gives each program's part, in order of time, since the file may be several servers' joined. */
 export async function readJournal(
   journal: Journal,
-  programId: string,
-): Promise<{ facts: Fact[]; endsAt: number }> {
-  const lines = (await journal.read())
-    .split('\n')
-    .flatMap(parseLine)
-    .filter((line) => line.programId === programId)
-    .sort((a, b) => a.at - b.at);
-  return { facts: lines.flatMap(({ facts }) => facts), endsAt: lines.at(-1)?.at ?? 0 };
+): Promise<(programId: string) => ProgramJournal> {
+  const lines = (await journal.read()).split('\n').flatMap(parseLine);
+  const byProgram = groupBy(
+    lines.sort((a, b) => a.at - b.at),
+    ({ programId }) => programId,
+  );
+  return (programId) => {
+    const own = byProgram.get(programId) ?? [];
+    return { facts: own.flatMap(({ facts }) => facts), endsAt: own.at(-1)?.at ?? 0 };
+  };
 }

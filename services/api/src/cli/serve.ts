@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { Command } from 'commander';
 import { issueLink } from '../accounts/one-time-links';
+import { recoverIfBehindJournal } from '../backup/after-restore';
 import { whileLocked } from '../db/folder-lock';
 import type { App } from '../http/routes';
 import { createServer } from '../http/server';
@@ -63,6 +64,7 @@ function describe(settings: Settings): string[] {
 
 async function serveUntilStopped(services: Services, prepare: Prepare): Promise<void> {
   const stopped = toldToStop().then(exitSoon);
+  await recoverIfBehindJournal(services);
   const app = await createServer(services, existsSync(WEB_FOLDER) ? WEB_FOLDER : undefined);
   const stopTimers = startTimers(services);
   try {

@@ -2,7 +2,7 @@ import { groupBy } from '@gainline/shared/collections/group-by';
 import { isOpen, without, type Conflict, type LostEdit } from '@gainline/shared/conflicts/conflict';
 import { WHOLE } from '@gainline/shared/protocol/merge';
 import type { Loss } from '@gainline/shared/protocol/revise';
-import { follows, type Revision } from '@gainline/shared/protocol/revision';
+import { follows, MOST_PARTS, type Revision } from '@gainline/shared/protocol/revision';
 import type { RowReader, RowRef } from '@gainline/shared/protocol/rows';
 import { sameValue } from '@gainline/shared/protocol/same-value';
 import { scopeRefsOf } from '@gainline/shared/protocol/scope';
@@ -47,13 +47,13 @@ async function recordForRow(tx: Transaction, rowId: string, losses: Loss[]): Pro
     });
     const isFree = (conflict: Conflict): boolean =>
       conflict.coachId === coachId &&
+      conflict.lost.length < MOST_PARTS / 4 &&
       conflict.lost.some(({ table }) => table === first.table) &&
       earlier.some((was) => was.id === conflict.id && isOpen(was)) &&
       !conflict.lost.some((edit) => edit.json !== null && kept.some((it) => samePart(edit, it)));
     const open = conflicts.find(isFree);
     if (open) {
-      const others = open.lost.filter((edit) => !kept.some((loss) => samePart(edit, loss)));
-      open.lost = [...others, ...lost];
+      open.lost = [...open.lost, ...lost];
       continue;
     }
     const owner = await tx.read((rows) => ownerOf(rows, first));

@@ -16,7 +16,10 @@ async function tablesOf(db: Db): Promise<Set<string>> {
 }
 
 /** Copies the database row by row, which works on both kinds. Returns what restores that copy. */
-export async function backUp(club: TestClub): Promise<() => ReturnType<typeof afterRestore>> {
+export async function backUp(
+  club: TestClub,
+  makeSafe = afterRestore,
+): Promise<() => ReturnType<typeof afterRestore>> {
   const { drop, ...copy } = await openTestDatabase();
   for (const table of await tablesOf(club.services.db)) {
     const records = await untyped(club.services.db).selectFrom(table).selectAll().execute();
@@ -25,7 +28,7 @@ export async function backUp(club: TestClub): Promise<() => ReturnType<typeof af
   onTestFinished(() => club.app.close().then(drop));
   return async () => {
     await club.app.close();
-    const advice = await afterRestore(Object.assign(club.services, copy));
+    const advice = await makeSafe(Object.assign(club.services, copy));
     club.app = await createServer(club.services);
     return advice;
   };
