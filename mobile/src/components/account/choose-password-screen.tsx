@@ -7,6 +7,7 @@ import { BrandGround } from '@/components/ui/brand-ground';
 import { Button } from '@/components/ui/button';
 import { useForm } from '@/components/ui/use-form';
 import { NewPasswordField } from './new-password-field';
+import { UsedLink, useLinkUsed } from './used-link';
 
 const choiceSchema = z.object({ password: newPassword });
 
@@ -17,7 +18,15 @@ export function ChoosePasswordScreen(): ReactElement {
     await choosePassword(token, password);
     router.replace('/');
   });
+  const isUsed = useLinkUsed(token);
 
+  if (isUsed) {
+    return (
+      <UsedLink advice="If you have chosen a password, sign in with it.">
+        <Button variant="link" label="Get a new link" onPress={() => router.replace('/forgot-password')} />
+      </UsedLink>
+    );
+  }
   return (
     <BrandGround
       title="Choose a password"

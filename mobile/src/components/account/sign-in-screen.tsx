@@ -1,13 +1,15 @@
 import { credentialsSchema } from '@gainline/shared/people/account';
 import { Redirect, router, useLocalSearchParams, type Href } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { signIn } from '@/api/account';
 import { Banner } from '@/components/ui/banner';
 import { BrandGround } from '@/components/ui/brand-ground';
 import { Button } from '@/components/ui/button';
+import { HStack } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
+import { readAwaitedCode } from '@/lib/awaited-code';
 import { serverAddressSchema, serverIsFixed } from '@/lib/server-address';
 import { useSession } from '@/lib/session';
 import { SignInFields } from './sign-in-fields';
@@ -21,6 +23,9 @@ const OWN_PATH = /^\/[a-z]/;
 
 export function SignInScreen(): ReactElement {
   const offered = useOfferedServer();
+  useEffect(() => {
+    void readAwaitedCode().then((awaited) => awaited && router.navigate('/player-sign-in'));
+  }, []);
   // An invite link can arrive while the form is showing.
   return <SignInForm key={offered.server} {...offered} />;
 }
@@ -35,6 +40,7 @@ function SignInForm({ server, replaces }: ReturnType<typeof useOfferedServer>): 
   });
   const password = useRef<TextInput>(null);
   const submit = form.submit(signIn);
+  const typedServer = serverIsFixed ? {} : { server: form.values.server };
 
   if (device?.session) return <Redirect href={(OWN_PATH.test(next) ? next : '/') as Href} />;
   return (
@@ -67,16 +73,23 @@ function SignInForm({ server, replaces }: ReturnType<typeof useOfferedServer>): 
         {...form.field('password')}
       />
       <Button label="Sign in" busy={form.busy} onPress={submit} />
-      <Button
-        variant="link"
-        label="Are you a player?"
-        onPress={() =>
-          router.push({
-            pathname: '/player-sign-in',
-            params: serverIsFixed ? {} : { server: form.values.server },
-          })
-        }
-      />
+      <HStack wrap justify="center" gap="xs">
+        <Button
+          variant="link"
+          label="Forgot password"
+          onPress={() =>
+            router.push({
+              pathname: '/forgot-password',
+              params: { ...typedServer, email: form.values.email },
+            })
+          }
+        />
+        <Button
+          variant="link"
+          label="Are you a player?"
+          onPress={() => router.push({ pathname: '/player-sign-in', params: typedServer })}
+        />
+      </HStack>
       {serverIsFixed && (
         <Button variant="link" label="Use the phone app" onPress={() => router.push('/invite')} />
       )}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
@@ -9,11 +10,13 @@ import { copyText } from '@/lib/files';
 export interface IssuedLink {
   name: string;
   link: string;
+  mailed: boolean;
 }
 
 export function LinkSheet({
   name,
   link,
+  mailed,
   onClose,
 }: IssuedLink & { onClose: () => void }): ReactElement {
   const copy = () =>
@@ -32,8 +35,9 @@ export function LinkSheet({
         </>
       }
     >
+      {mailed && <Banner tone="success" message={`Mailed to ${name}.`} />}
       <Text color="secondary">
-        {`Send this to ${name}, who opens it to choose a password. It works once, for 7 days, and is not shown again.`}
+        {`${mailed ? 'You can also send' : 'Send'} this to ${name}, who opens it to choose a password. It works once, for 7 days, and is not shown again.`}
       </Text>
       <Card>
         <Text variant="label" selectable>

@@ -5,7 +5,7 @@ import {
   dobAnswerSchema,
 } from '@gainline/shared/pathway/player-sign-in';
 import { Redirect } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { requestCode, verifyCode, verifyDob, type Applicant } from '@/api/pathway-sign-in';
 import { SignInFields } from '@/components/account/sign-in-fields';
 import { useOfferedServer } from '@/components/account/use-offered-server';
@@ -15,6 +15,7 @@ import { DateField } from '@/components/ui/date-field';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
 import { useGoBack } from '@/components/ui/use-go-back';
+import { forgetAwaitedCode, readAwaitedCode } from '@/lib/awaited-code';
 import { useBackButton } from '@/lib/back-button';
 import { serverAddressSchema } from '@/lib/server-address';
 import { useSession } from '@/lib/session';
@@ -32,11 +33,18 @@ interface StepProps {
 export function PlayerSignInScreen(): ReactElement {
   const device = useSession((state) => state.device);
   const { server } = useOfferedServer();
-  const [progress, goTo] = useState<Progress>({
+  const [progress, setProgress] = useState<Progress>({
     step: 'email',
     server,
     email: '',
   });
+  useEffect(() => {
+    void readAwaitedCode().then((awaited) => awaited && setProgress({ ...awaited, step: 'code' }));
+  }, []);
+  const goTo = (next: Progress) => {
+    if (next.step === 'email') void forgetAwaitedCode();
+    setProgress(next);
+  };
   const applicant = { server: progress.server, email: progress.email };
   // A code works once, so there is no going back to it from the date of birth.
   useBackButton(progress.step !== 'email', () => goTo({ ...applicant, step: 'email' }));
