@@ -66,7 +66,7 @@ test('Home ranks a full day, and each item opens its target', async ({ club, pho
 
   const page = await phoneOf(club.admin, '/', middayZone());
   await expect(agenda(page)).toHaveText([
-    /Score Winter round0 of 2 done · closes today/,
+    /Score the Winter round0 of 2 done · closes today/,
     /Seal Noor Haddad/,
     /Goal from Tom ReillyProposed today/,
     /Senior trainingStarts in 2 hours · Pitch 2/,

@@ -22,6 +22,7 @@ function samplesOf(rows: RowReader) {
   return {
     open: windowThatIs('open'),
     closed: windowThatIs('closed'),
+    sealedRoundId: rows.get('windows', take!.evaluationId)!.roundId,
     sealId: take!.evaluationId,
     player: rows.get('players', take!.playerId)!,
     request: rows.all('requests')[0]!,

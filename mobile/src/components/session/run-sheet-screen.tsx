@@ -11,6 +11,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MissingEvent } from '@/components/calendar/missing-event';
+import { TeamNoteSheet } from '@/components/notes/note-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -40,6 +41,7 @@ export function RunSheetScreen({ eventId }: { eventId: string }): ReactElement {
   const blocks = session?.blocks ?? [];
   const { place, setRun, goToPrevious } = useRun(eventId, blocks);
   const [restarting, setRestarting] = useState(false);
+  const [noting, setNoting] = useState(false);
 
   if (!event || awaitsSession) return <MissingEvent title="Run sheet" />;
   if (!session || drillsOf(blocks).length === 0) {
@@ -93,6 +95,14 @@ export function RunSheetScreen({ eventId }: { eventId: string }): ReactElement {
           message={`You have been through the whole plan of ${plannedMinutes(blocks)} minutes.`}
         />
       )}
+      <Button
+        size="large"
+        variant="outline"
+        icon="create-outline"
+        label="Note on a player"
+        onPress={() => setNoting(true)}
+      />
+      {noting && <TeamNoteSheet teamId={event.teamId} onClose={() => setNoting(false)} />}
       <ConfirmSheet
         large
         visible={restarting}

@@ -165,11 +165,11 @@ describe('evaluations', () => {
     window({ ...round, closesAt, status: 'cancelled' });
     expect(agenda()).toMatchObject([
       {
-        title: 'Score Winter round',
+        title: 'Score the Winter round',
         reason: '12 of 30 done · closes today',
         path: '/round/winter',
       },
-      { title: 'Seal Winter round', reason: '2 of 30 sealed', path: '/round/winter' },
+      { title: 'Seal the Winter round', reason: '2 of 30 sealed', path: '/round/winter' },
     ]);
   });
 });

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { groupBy } from '../collections/group-by';
+import { roundInWords, windowsOfRound } from '../evaluation/round';
 import { isSealed, statusAt, type EvaluationWindow } from '../evaluation/window';
 import { playerName } from '../notifications/subject';
 import type { RowReader } from '../protocol/rows';
@@ -13,12 +14,6 @@ function oneForEachRound(windows: EvaluationWindow[]): EvaluationWindow[] {
   return [...rounds.values()].flatMap((round) => round.slice(0, 1));
 }
 
-function roundOf(rows: RowReader, { roundId }: EvaluationWindow): EvaluationWindow[] {
-  return rows
-    .all('windows')
-    .filter((each) => each.roundId === roundId && each.status !== 'cancelled');
-}
-
 function rowFor(
   rows: RowReader,
   verb: string,
@@ -26,7 +21,7 @@ function rowFor(
 ): Pick<AgendaItem, 'refId' | 'title' | 'dueAt' | 'path'> {
   return {
     refId: roundId ?? id,
-    title: `${verb} ${roundId ? (roundName ?? 'the round') : playerName(rows, playerId)}`,
+    title: `${verb} ${roundName ? roundInWords(roundName) : playerName(rows, playerId)}`,
     dueAt: closesAt,
     path: roundId ? `/round/${roundId}` : `/evaluation/${id}`,
   };
@@ -41,7 +36,7 @@ export function itemsToScore(rows: RowReader, userId: string, now: number): Agen
     .filter((each) => isMine(each) && !isDone(each));
 
   return oneForEachRound(due).map((window) => {
-    const mine = window.roundId ? roundOf(rows, window).filter(isMine) : undefined;
+    const mine = window.roundId ? windowsOfRound(rows, window.roundId).filter(isMine) : undefined;
     const progress = mine
       ? `${mine.filter(isDone).length} of ${mine.length} done`
       : 'Not submitted';
@@ -57,7 +52,7 @@ export function itemsToScore(rows: RowReader, userId: string, now: number): Agen
 
 function sealingProgress(rows: RowReader, window: EvaluationWindow): string {
   if (window.roundId) {
-    const round = roundOf(rows, window);
+    const round = windowsOfRound(rows, window.roundId);
     return `${round.filter(isSealed).length} of ${round.length} sealed`;
   }
   const scores = window.submittedBy.length;
