@@ -1,5 +1,6 @@
 import { addTestMatch } from '@gainline/api/testing/test-match';
 import { recordScore } from '@gainline/shared/match/live-commands';
+import { writing } from '@gainline/shared/protocol/command';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { press } from './support/labelled';
 
@@ -24,6 +25,11 @@ test('acceptance 12: a family sees a synced score within 5 s, until the link is 
   await expect(family.getByRole('timer')).not.toHaveText(
     await family.getByRole('timer').innerText(),
   );
+  await expect(family.getByRole('listitem')).toContainText('Try · U18');
+  expect(await family.evaluate(() => [...document.fonts].map(({ status }) => status))).toEqual([
+    'loaded',
+    'loaded',
+  ]);
   await expectAccessible(family);
 
   await press(coach, 'Share live link', 'Replace', 'Replace link');
@@ -63,4 +69,20 @@ test('a page whose socket drops during a try rejoins, and an older broadcast cha
   );
   await expect(family.locator('#us')).toHaveText('5');
   await expect(family.getByText('Reconnecting')).toBeHidden();
+});
+
+test('a page opened before the link has synced shows the match by itself', async ({
+  club,
+  newDevice,
+}) => {
+  const liveSlug = 'ab'.repeat(16);
+  const family = await newDevice();
+  await family.goto(`/live/${liveSlug}`);
+  await expect(family.getByRole('heading', { name: 'This link is not live' })).toBeVisible();
+  const { id } = await addTestMatch(club);
+  await club.run(
+    club.admin,
+    writing({ table: 'matches', op: 'update', payload: { id, liveSlug } }),
+  );
+  await expect(family.getByRole('heading', { name: 'U18 v Oakmere' })).toBeVisible();
 });

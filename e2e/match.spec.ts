@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { addTestMatch } from '@gainline/api/testing/test-match';
-import { recordClock } from '@gainline/shared/match/live-commands';
+import { formatPresets } from '@gainline/shared/match/format';
+import { recordCard, recordClock } from '@gainline/shared/match/live-commands';
+import { setMatchFormat } from '@gainline/shared/match/setup-commands';
+import { writing } from '@gainline/shared/protocol/command';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
-import { button, press } from './support/labelled';
+import { button, field, press } from './support/labelled';
 import { restart } from './support/restart';
 import { doubleTap } from './support/tapping';
 
@@ -35,7 +39,7 @@ test('acceptance 4: a try and a conversion make 7–0, and undoing the conversio
   await expect(button(page, 'Conversion for us')).toBeDisabled();
 
   await doubleTap(button(page, 'Try for us'));
-  await expect(page.getByText('Conversion open for')).toBeVisible();
+  await expect(page.getByText('Conversion open')).toBeVisible();
   await expect(button(page, 'Conversion for Oakmere')).toBeDisabled();
   await expectAccessible(page);
   await press(page, 'Conversion for us');
@@ -71,12 +75,20 @@ test('acceptance 5: three offline actions show as queued, and a resend leaves ex
   await expectScore(page, 7, 3);
 });
 
-test('every button is at least 64 pt, and scoring needs no scrolling at 360×640', async ({
+test('every button is at least 64 pt, and neither four cards nor naming a scorer needs scrolling at 360×640', async ({
   club,
   phoneOf,
 }) => {
-  const match = await matchWithSheet(club, { opponent: 'Old Wimbledonians Development XV' });
+  const playerIds = [];
+  for (let shirt = 1; shirt <= 17; shirt++)
+    playerIds.push(await club.addPlayer(`Sam Shirt${shirt}`));
+  const match = await addTestMatch(club, {
+    playerIds,
+    opponent: 'Old Wimbledonians Development XV',
+  });
   await club.run(club.admin, recordClock(match.id, 'start'));
+  for (const id of playerIds.slice(0, 4))
+    await club.run(club.admin, recordCard(match.id, 'yellowCard', 'us', id));
   const viewport = { width: 360, height: 640 };
   const page = await phoneOf(club.admin, `/match/${match.id}`, { viewport });
   await press(page, 'Try for us');
@@ -92,9 +104,15 @@ test('every button is at least 64 pt, and scoring needs no scrolling at 360×640
     expect(boxes.filter(({ width, height }) => Math.min(width, height) < 64)).toEqual([]);
     return boxes;
   };
-  const boxes = await measure(page);
-  expect(boxes).toHaveLength(15);
-  expect(boxes.filter(({ top, bottom }) => top < 0 || bottom > viewport.height)).toEqual([]);
+  const expectAllInView = async (count) => {
+    await expect(page.getByRole('button')).toHaveCount(count);
+    const boxes = await measure(page);
+    expect(boxes.filter(({ top, bottom }) => top < 0 || bottom > viewport.height)).toEqual([]);
+  };
+  await expectAllInView(27);
+  await expectAccessible(page);
+  await press(page, 'Skip');
+  await expectAllInView(16);
 
   for (const path of [
     ['Sub'],
@@ -128,7 +146,8 @@ test('two offline phones, one reloaded midway, end with the same timeline', asyn
 
   await press(a, 'Start');
   await Promise.all([press(a, 'Try for us'), press(b, 'Try for us')]);
-  await press(b, 'Conversion for us');
+  await press(b, 'Conversion for us', 'Skip');
+  await press(a, 'Skip');
   await sub(a, /^6 Idris/);
   await restart(a);
   await expect(badge(a)).toContainText('3 queued');
@@ -149,10 +168,16 @@ test('two offline phones, one reloaded midway, end with the same timeline', asyn
   expect(await b.getByTestId('play').allTextContents()).toEqual(
     await a.getByTestId('play').allTextContents(),
   );
-  await expect(b.getByText('Does not count. The player coming off is not')).toBeVisible();
   await expectAccessible(b);
-  await press(b, /^Count both/);
+  await press(b, /Does not count$/);
+  await expect(b.getByText('The player coming off is not in the lineup')).toBeVisible();
+  await press(b, 'Close', /counted once$/, 'Count both');
   await expect(a.getByRole('img', { name: 'U18 12' })).toBeVisible();
+
+  await press(a, /^Full time at/, 'Undo');
+  await expect(a.getByRole('dialog')).toContainText('The match will be live');
+  await press(a, 'Undo it', /^Full time at.*Undone$/, 'Redo');
+  await expect(b.getByTestId('match-phase').last()).toHaveText('Full time');
 });
 
 test('a copied team sheet, a card, a refused sub and a missed try reach the summary', async ({
@@ -162,7 +187,12 @@ test('a copied team sheet, a card, a refused sub and a missed try reach the summ
   await matchWithSheet(club, { opponent: 'Fenwick', start: Date.now() - 7 * 24 * 3_600_000 });
   const match = await addTestMatch(club);
   const page = await phoneOf(club.admin, `/match/${match.id}`);
-  await press(page, 'Pick the team', 'Copy last match (Fenwick)', 'Start Noor Haddad');
+  await press(page, 'Pick the team', 'Copy last match (Fenwick)', /^6 Blindside flanker/);
+  await press(page.getByRole('dialog'), /^Noor Haddad/);
+  await expect(page.getByRole('dialog', { name: '7 Openside flanker' })).toBeVisible();
+  await press(page, 'Close', 'Share or print');
+  await expect(page.getByTestId('team-sheet-text')).toContainText('5 Tom');
+  await press(page, 'Close');
   await expect(page.getByText('6 of 15 starting · 2 on the bench')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Done', 'Start', 'More', 'Yellow card', /^2 Kofi/);
@@ -174,14 +204,88 @@ test('a copied team sheet, a card, a refused sub and a missed try reach the summ
   await press(page, /^7 Finn/);
   await press(page, 'Sub', /^1 Ellis/, /^7 Finn/);
   await expect(page.getByTestId('toast')).toContainText('sent off cannot come on again');
-  await press(page, 'Close', 'Timeline', 'Add what was missed');
+  await press(page, 'Close', 'Sub', /^2 Kofi/, /^6 Idris/);
+  await expect(page.getByRole('dialog', { name: 'Replace No. 2?' })).toBeVisible();
+  await press(page, 'Replace', 'Timeline', 'Add what was missed');
   await page.getByRole('textbox', { name: 'Minutes' }).fill('30');
   await press(page, 'Add');
   await expect(page.getByText('The clock has only reached')).toBeVisible();
   await page.getByRole('textbox', { name: 'Minutes' }).fill('0');
-  await press(page, 'Add', /^Add conversion/, 'Back');
+  await press(page, 'Add', /^Try · Us/, /^3 Rory/, /^Try · 3/, 'Add conversion');
+  await page.getByRole('tab', { name: 'Overview' }).tap();
+  await expect(page.getByTestId('scorer')).toContainText('Rory Quinn1 try5 pts');
+  await press(page, 'Back');
   await expectScore(page, 7, 0);
 
   await press(page, 'More', 'Minutes played');
-  await expect(page.getByTestId('minutes-row').nth(1)).toContainText('Started · Yellow card');
+  await expect(page.getByTestId('minutes-row').nth(1)).toContainText('Hooker · Yellow card');
+});
+
+test('five festival games with rolling subs take three taps between games', async ({
+  club,
+  phoneOf,
+}) => {
+  const match = await matchWithSheet(club, { starters: 6 });
+  await club.run(club.admin, setMatchFormat(match.id, formatPresets.U8));
+  const page = await phoneOf(club.admin, `/match/${match.id}`);
+  await press(page, 'Start');
+  await expect(button(page, 'Penalty for us')).toHaveCount(0);
+
+  for (const opponent of ['Fenwick', 'Ashdown', 'Redcliffe', 'Elmstead']) {
+    await press(page, 'Try for us', /^3 Rory/, 'Sub');
+    await expect(button(page, /^7 Finn Walsh, needs \d+ more min/)).toBeVisible();
+    await press(page, /^1 Ellis/, /^2 Kofi/, /^7 Finn/, /^8 Noor/);
+    await expect(page.getByTestId('latest-play')).toContainText('2 subs');
+    await press(page, 'Clock', 'End match');
+    await press(page.getByRole('dialog', { name: 'End the match?' }), 'End match');
+
+    await press(page, 'Next game');
+    await field(page, 'Opponent').fill(opponent);
+    await press(page, 'Open the game', 'Start');
+    await expect(page.getByRole('heading', { name: `U18 v ${opponent}` })).toBeVisible();
+    await expectScore(page, 0, 0);
+  }
+});
+
+test('a coach answers “Same try?” on Home, and enters a walkover with no signal', async ({
+  club,
+  phoneOf,
+}) => {
+  const kickOff = Date.now() - 600_000;
+  const played = await addTestMatch(club, { start: kickOff });
+  const colleague = await club.addCoach('Jo Marsh');
+  for (const [index, coach] of [club.admin, colleague].entries()) {
+    const payload = {
+      id: randomUUID(),
+      matchId: played.id,
+      type: 'try',
+      side: 'us',
+      atSec: 0,
+      deviceId: coach.userId,
+      seenIds: [],
+    };
+    club.services.now = () => kickOff + index * 180_000;
+    await club.run(coach, writing({ table: 'matchActions', op: 'insert', payload }));
+  }
+  club.services.now = () => Date.now();
+  const unplayed = await addTestMatch(club, { opponent: 'Fenwick', start: kickOff - 86_400_000 });
+
+  const page = await phoneOf(club.admin);
+  await expect(page.getByRole('img', { name: 'U18 10' })).toBeVisible();
+  await press(page, 'Answer', 'Count once');
+  await expect(page.getByRole('img', { name: 'U18 5' })).toBeVisible();
+  await expect(page.getByText('Same try?')).toHaveCount(0);
+
+  await page.goto(`/match/${unplayed.id}`);
+  await goOffline(page);
+  await press(page, 'More', 'Team sheet', /^Match format/);
+  await field(page, 'Players a side').fill('7');
+  await press(page, 'Save', 'Done');
+  await expect(badge(page)).toContainText('Match details queued');
+  await press(page, 'More', 'Enter the result');
+  await field(page, 'Our points').fill('28');
+  await field(page, 'Their points').fill('0');
+  await page.getByRole('switch', { name: /^Walkover/ }).tap();
+  await press(page, 'Save result');
+  await expectScore(page, 28, 0);
 });

@@ -8,29 +8,60 @@ export interface ModelTap {
   deviceId: string;
   targetActionId?: string;
   twinIds?: string[];
+  /** The latest tap that its phone held from each other phone. */
+  seenIds?: string[];
   playerOffId?: string;
   playerOnId?: string;
 }
 
 const POINTS: Record<string, number> = { try: 5, penalty: 3, dropGoal: 3, penaltyTry: 7 };
 const TWINS_WITHIN_MS = 30_000;
+const UNSEEN_WITHIN_MS = 120_000;
+
+type ModelEvent = [ModelTap, ...ModelTap[]];
+
+const gap = (a: ModelTap, b: ModelTap): number => Math.abs(a.at - b.at);
 
 /** Like taps from different phones, close together, are one event. Undone taps join last. */
 function eventsOf(taps: ModelTap[], isUndone: (tap: ModelTap) => boolean): ModelTap[][] {
-  const events: [ModelTap, ...ModelTap[]][] = [];
-  for (const tap of [...taps.filter((each) => !isUndone(each)), ...taps.filter(isUndone)]) {
-    const event = events.find(
-      (others) =>
-        (['type', 'side', 'playerOffId', 'playerOnId'] as const).every(
-          (field) => others[0][field] === tap[field],
-        ) &&
-        Math.abs(others[0].at - tap.at) <= TWINS_WITHIN_MS &&
-        others.every(({ deviceId }) => deviceId !== tap.deviceId),
+  const wasSeen = (a: ModelTap, b: ModelTap): boolean => {
+    const [first, second] = a.at < b.at ? [a, b] : [b, a];
+    const held = taps.filter(({ id }) => second.seenIds?.includes(id));
+    return held.some(({ deviceId, at }) => deviceId === first.deviceId && at >= first.at);
+  };
+  const isLike = ([first]: ModelEvent, tap: ModelTap): boolean =>
+    (['type', 'side', 'playerOffId', 'playerOnId'] as const).every(
+      (key) => first[key] === tap[key],
     );
-    if (event) event.push(tap);
-    else events.push([tap]);
+  const hasPhone = (event: ModelEvent, tap: ModelTap): boolean =>
+    event.some(({ deviceId }) => deviceId === tap.deviceId);
+  const canJoin = (event: ModelEvent, tap: ModelTap): boolean =>
+    isLike(event, tap) &&
+    !hasPhone(event, tap) &&
+    gap(event[0], tap) <= (wasSeen(event[0], tap) ? TWINS_WITHIN_MS : UNSEEN_WITHIN_MS);
+
+  const events: ModelEvent[] = [];
+  const join = (tap: ModelTap): unknown =>
+    events.find((event) => canJoin(event, tap))?.push(tap) ?? events.push([tap]);
+  taps.filter((tap) => !isUndone(tap)).forEach(join);
+
+  // A second tap then goes to the nearest event that will have it, without passing its own phone's.
+  for (const event of events.toReversed()) {
+    for (const tap of event.slice(1)) {
+      const later = events.slice(events.indexOf(event) + 1).filter((other) => isLike(other, tap));
+      const own = later.findIndex((other) => hasPhone(other, tap));
+      const open = later.slice(0, own < 0 ? undefined : own).filter((other) => canJoin(other, tap));
+      const [nearest] = [event, ...open].sort((a, b) => gap(a[0], tap) - gap(b[0], tap));
+      if (nearest !== event) nearest?.push(...event.splice(event.indexOf(tap), 1));
+    }
   }
-  return events;
+  taps.filter(isUndone).forEach(join);
+
+  const place = (event: ModelTap[]): number =>
+    taps.findIndex((tap) => event.includes(tap) && !isUndone(tap));
+  return events
+    .map((event) => taps.filter((tap) => event.includes(tap)))
+    .sort((a, b) => place(a) - place(b));
 }
 
 export function modelMatch(

@@ -1,22 +1,31 @@
-import { cardTypes, scoreTypes, sides } from '@gainline/shared/match/scoring';
+import { isKickAfterTry } from '@gainline/shared/match/action';
+import { cardTypes, kickTypes, scoreTypes, sides } from '@gainline/shared/match/scoring';
 import { shirtSchema } from '@gainline/shared/match/team-sheet';
 import { z } from 'zod';
 
 const when = { minute: z.number().min(0).max(900), side: z.enum(sides) };
+const shirt = shirtSchema.nullish();
 
 const eventSchema = z.discriminatedUnion('type', [
-  z.object({ ...when, type: z.enum(scoreTypes) }),
-  z.object({ ...when, type: z.enum(cardTypes), shirt: shirtSchema.nullish() }),
+  z.object({ ...when, type: z.enum([...scoreTypes, ...cardTypes]), shirt }),
+  z.object({ ...when, type: z.literal('missedKick'), kick: z.enum(kickTypes), shirt }),
   z.object({ ...when, type: z.literal('sub'), off: shirtSchema, on: shirtSchema }),
 ]);
 export type RecordedEvent = z.infer<typeof eventSchema>;
 
-const resultSchema = z.object({ us: z.int(), them: z.int(), lineup: z.array(z.int()) });
+const resultSchema = z.object({
+  us: z.int(),
+  them: z.int(),
+  lineup: z.array(z.int()),
+  players: z.record(z.string(), z.object({ minutes: z.number(), points: z.int() })),
+});
 export type Result = z.infer<typeof resultSchema>;
 
 const matchSchema = z.object({
   id: z.union([z.string(), z.number()]),
   starters: z.array(shirtSchema),
+  /** The minute at which the match ends. */
+  length: when.minute.nullish(),
   events: z.array(eventSchema),
   expected: resultSchema.partial().nullish(),
 });
@@ -39,7 +48,7 @@ export function shirtsIn({ starters, events }: RecordedMatch): number[] {
 }
 
 /**
- * The events in the order of play, and the try that each conversion belongs to. Sources keep no
+ * The events in the order of play, and the try that each conversion, made or missed, belongs to. Sources keep no
  * order within a minute, so a conversion can be listed just before its try.
  */
 export function inOrderOfPlay(recorded: readonly RecordedEvent[]): {
@@ -48,16 +57,18 @@ export function inOrderOfPlay(recorded: readonly RecordedEvent[]): {
 } {
   const events = recorded.toSorted((a, b) => a.minute - b.minute);
   const tryOf = new Map<RecordedEvent, RecordedEvent>();
-  for (const conversion of events.filter(({ type }) => type === 'conversion')) {
+  for (const conversion of events.filter(isKickAfterTry)) {
     const index = events.indexOf(conversion);
     const taken = new Set(tryOf.values());
     const isFree = (event: RecordedEvent): boolean =>
       event.type === 'try' && event.side === conversion.side && !taken.has(event);
     const earlier = events.slice(0, index).findLast(isFree);
     const later = events.slice(index).find((e) => e.minute === conversion.minute && isFree(e));
-    const itsTry = earlier ?? later;
+    // An earlier try whose kick was never recorded is no match for one of this very minute.
+    const itsTry = earlier && (!later || conversion.minute - earlier.minute <= 3) ? earlier : later;
     if (itsTry) tryOf.set(conversion, itsTry);
-    if (later && !earlier) events.splice(events.indexOf(later), 0, ...events.splice(index, 1));
+    if (later && itsTry === later)
+      events.splice(events.indexOf(later), 0, ...events.splice(index, 1));
   }
   return { events, tryOf };
 }

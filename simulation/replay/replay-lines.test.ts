@@ -16,14 +16,15 @@ async function replay(...lines) {
 test('an awkward match comes out as it was played', async () => {
   const { failed, results, notes } = await replay(
     line([
-      event(0, 'conversion'),
-      event(0, 'try'),
+      event(0, 'conversion', { shirt: 1 }),
+      event(0, 'try', { shirt: 2 }),
       event(9, 'try'),
       event(9, 'conversion'),
       event(9, 'try'),
       event(11, 'conversion'),
       event(20, 'try'),
       event(24, 'conversion'),
+      event(26, 'missedKick', { kick: 'penalty', shirt: 1 }),
       event(30, 'redCard', { shirt: 2 }),
       event(31, 'yellowCard', { shirt: 40 }),
       event(40, 'try', { side: 'them' }),
@@ -34,7 +35,13 @@ test('an awkward match comes out as it was played', async () => {
       event(104, 'penaltyTry', { side: 'them' }),
     ]),
   );
-  expect(results).toEqual([{ id: 'm', us: 28, them: 14, lineup: [1, 17] }]);
+  const players = {
+    1: { minutes: 104, points: 2 },
+    2: { minutes: 30, points: 5 },
+    16: { minutes: 0, points: 0 },
+    17: { minutes: 54, points: 0 },
+  };
+  expect(results).toEqual([{ id: 'm', us: 28, them: 14, lineup: [1, 17], players }]);
   expect(notes).toEqual(['1 matches, 0 failed, 1 conversions added from the timeline']);
   expect(failed).toBe(0);
 });
@@ -44,7 +51,12 @@ test('bad lines and missed results are named, and stop no other line', async () 
     '{"id": ',
     '',
     line([event(5, 'scrum')]),
-    line([event(5, 'try')], { us: 7, them: 0, lineup: [2, 1] }),
+    line([event(5, 'try')], {
+      us: 7,
+      them: 0,
+      lineup: [2, 1],
+      players: { 1: { minutes: 79, points: 0 }, 2: { minutes: 78, points: 0 } },
+    }),
     line([event(5, 'sub', { off: 9, on: 20 })]),
   );
   expect([failed, results.length]).toEqual([3, 2]);
@@ -52,6 +64,7 @@ test('bad lines and missed results are named, and stop no other line', async () 
     expect.stringContaining('Line 1: cannot be replayed'),
     expect.stringMatching(/^Line 3: .*events\[0\]\.type/s),
     'Line 4: expected us 7 but got 5',
+    expect.stringContaining('Line 4: expected shirt 2'),
     expect.stringContaining('Line 5: the app refused the sub at minute 5'),
   ]);
 });

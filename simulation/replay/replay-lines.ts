@@ -21,9 +21,22 @@ function rollFor({ id }: RecordedMatch): Roll {
 
 function misses({ expected }: RecordedMatch, result: Result): string[] {
   const wanted = { ...expected, lineup: expected?.lineup?.toSorted((a, b) => a - b) };
-  return (['us', 'them', 'lineup'] as const)
+  const missed = (['us', 'them', 'lineup'] as const)
     .filter((key) => wanted[key] !== undefined && String(wanted[key]) !== String(result[key]))
     .map((key) => `expected ${key} ${wanted[key]} but got ${result[key]}`);
+  return wanted.players ? [...missed, ...playerMisses(wanted.players, result.players)] : missed;
+}
+
+/** Records give whole minutes, so a player's may be one out. */
+function playerMisses(expected: Result['players'], got: Result['players']): string[] {
+  const none = { minutes: 0, points: 0 };
+  return Object.keys({ ...expected, ...got }).flatMap((shirt) => {
+    const [wanted = none, own = none] = [expected[shirt], got[shirt]];
+    const isRight = wanted.points === own.points && Math.abs(wanted.minutes - own.minutes) <= 1;
+    return isRight
+      ? []
+      : `expected shirt ${shirt} ${JSON.stringify(wanted)} but got ${JSON.stringify(own)}`;
+  });
 }
 
 /** Replays each line that is not blank, and returns how many failed. A bad one stops no other. */

@@ -1,29 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { TestClub } from '@gainline/api/testing/test-club';
-import {
-  recordCard,
-  recordClock,
-  recordScore,
-  recordSub,
-} from '@gainline/shared/match/live-commands';
-import { awaitsConversion, matchStateOf, openConversion } from '@gainline/shared/match/match-state';
-import { byStamp } from '@gainline/shared/match/plays';
+import { matchStateOf, type MatchState } from '@gainline/shared/match/match-state';
+import { playerLines } from '@gainline/shared/match/player-lines';
 import { saveTeamSheet } from '@gainline/shared/match/setup-commands';
-import { shirtOf } from '@gainline/shared/match/team-sheet';
-import { entriesByTap } from '@gainline/shared/match/timeline';
-import { addConversion } from '@gainline/shared/match/timeline-commands';
-import { writing, type Command, type Write } from '@gainline/shared/protocol/command';
+import { writing, type Write } from '@gainline/shared/protocol/command';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
-import {
-  inOrderOfPlay,
-  shirtsIn,
-  type RecordedEvent,
-  type RecordedMatch,
-  type Result,
-} from './recorded-match';
+import { inOrderOfPlay, shirtsIn, type RecordedMatch, type Result } from './recorded-match';
+import { ReplayCoach } from './replay-coach';
 import { ReplayPhone } from './replay-phone';
-import { scheduleOf, type Roll, type Step } from './schedule';
+import { scheduleOf, type Roll } from './schedule';
 
 const HOUR = 3_600_000;
 
@@ -43,13 +29,6 @@ export class MatchReplay {
   private readonly matchId = randomUUID();
   private readonly playerIds: Map<number, string>;
   private readonly play: ReturnType<typeof inOrderOfPlay>;
-  /** The action with which each phone recorded each try. */
-  private readonly tryIds = [
-    new Map<RecordedEvent, string>(),
-    new Map<RecordedEvent, string>(),
-  ] as const;
-  private readonly refused: string[] = [];
-  private fromTimeline = 0;
 
   constructor(
     private readonly club: TestClub,
@@ -64,15 +43,18 @@ export class MatchReplay {
     const { clock } = this.club;
     const kickOff = clock.time + HOUR;
     const phones = await this.prepare(kickOff);
-    for (const step of scheduleOf(this.play.events, this.play.tryOf, this.roll)) {
+    const { matchId, playerIds, play, recorded, roll } = this;
+    const coaches = phones.map((phone) => new ReplayCoach(phone, matchId, playerIds, play.tryOf));
+    for (const step of scheduleOf(play, recorded.length, roll)) {
       clock.time = kickOff + step.at;
-      await this.take(step, phones[step.phone]);
+      await coaches[step.phone]?.take(step);
     }
     for (const phone of [...phones, phones[0]]) {
       phone.signal = 'good';
       await phone.engine.sync();
     }
-    return this.compare(phones);
+    const { refused = [], fromTimeline = 0 } = coaches[0] ?? {};
+    return { ...(await this.compare(phones)), refused, fromTimeline };
   }
 
   private async prepare(start: number): Promise<[ReplayPhone, ReplayPhone]> {
@@ -112,82 +94,38 @@ export class MatchReplay {
     return [first, await newPhone()];
   }
 
-  private async take(step: Step, phone: ReplayPhone): Promise<void> {
-    if ('signal' in step) return void (phone.signal = step.signal);
-    if ('chore' in step) return step.chore === 'sync' ? phone.engine.sync() : phone.restart();
-    if ('clock' in step)
-      return void (await phone.engine.record(recordClock(this.matchId, step.clock)));
-
-    const event = step.record;
-    const command = this.commandFor(event, phone, step.phone);
-    const saved = command && (await phone.engine.record(command));
-    if (saved && !saved.saved && step.phone === 0) {
-      this.refused.push(`${event.type} at minute ${event.minute}: ${saved.message}`);
-    }
-    if (event.type === 'try') {
-      const taps = phone.engine.rows.where('matchActions', 'matchId', this.matchId);
-      const own = taps.filter((tap) => tap.deviceId === phone.deviceId).sort(byStamp);
-      this.tryIds[step.phone].set(event, own.at(-1)?.id ?? '');
-    }
-  }
-
-  /** What the coach would tap. The opponents' subs are not theirs to record. */
-  private commandFor(event: RecordedEvent, phone: ReplayPhone, index: 0 | 1): Command | undefined {
+  private async compare(
+    phones: ReplayPhone[],
+  ): Promise<Pick<Replayed, 'result' | 'disagreements'>> {
     const { matchId } = this;
-    const ours = event.side === 'us';
-    const inShirt = (shirt: number): string => this.playerIds.get(shirt) ?? '';
-    switch (event.type) {
-      case 'sub':
-        return ours ? recordSub(matchId, inShirt(event.off), inShirt(event.on)) : undefined;
-      case 'yellowCard':
-      case 'redCard':
-        return recordCard(
-          matchId,
-          event.type,
-          event.side,
-          ours && event.shirt ? inShirt(event.shirt) : undefined,
-        );
-      case 'conversion':
-        return this.conversionFor(event, phone, index);
-      default:
-        return recordScore(matchId, event.type, event.side);
-    }
-  }
-
-  private conversionFor(
-    event: RecordedEvent,
-    { engine }: ReplayPhone,
-    index: 0 | 1,
-  ): Command | undefined {
-    const button = recordScore(this.matchId, 'conversion', event.side);
-    const state = matchStateOf(engine.rows, this.matchId);
-    const itsTry = this.play.tryOf.get(event);
-    const tryId = itsTry && this.tryIds[index].get(itsTry);
-    if (!state || !tryId || openConversion(state, event.side, engine.now())) return button;
-
-    const entry = entriesByTap(state.timeline).get(tryId);
-    if (index === 1 || !entry || !awaitsConversion(entry)) return undefined;
-    this.fromTimeline += 1;
-    return addConversion(this.matchId, tryId);
-  }
-
-  private async compare(phones: ReplayPhone[]): Promise<Replayed> {
-    const { matchId, refused, fromTimeline } = this;
     const state = await this.club.read((rows) => matchStateOf(rows, matchId));
     if (!state) throw new Error('The match never reached the server.');
 
     const disagreements = phones.flatMap(({ engine }, index) => {
       const { pending, notices } = engine.status;
-      const same = isDeepStrictEqual(matchStateOf(engine.rows, matchId), state);
+      const same = isDeepStrictEqual(unsigned(matchStateOf(engine.rows, matchId)), unsigned(state));
       return [
         ...(same ? [] : ['shows a different match from the server']),
         ...(pending > 0 ? [`still has ${pending} taps queued`] : []),
         ...notices.map(({ message }) => `had a tap refused by the server: ${message}`),
       ].map((what) => `phone ${index + 1} ${what}`);
     });
-    const lineup = state.lineup
-      .flatMap((id) => shirtOf(state.sheet, id) ?? [])
-      .sort((a, b) => a - b);
-    return { result: { ...state.score, lineup }, disagreements, refused, fromTimeline };
+    return { result: resultOf(state), disagreements };
   }
+}
+
+/** Rows are signed on their way to a phone. */
+function unsigned(state: MatchState | undefined): unknown {
+  return JSON.parse(
+    JSON.stringify(state ?? null, (key, value) => (key === 'signature' ? undefined : value)),
+  );
+}
+
+function resultOf(state: MatchState): Result {
+  const lines = playerLines(state, state.lastActionAt);
+  const players = lines
+    .filter(({ appeared, points }) => appeared || points > 0)
+    .map(({ shirt, minutes, points }) => [shirt, { minutes, points }]);
+  const lineup = lines.flatMap(({ shirt, inLineup }) => (inLineup && shirt) || []);
+  return { ...state.score, lineup, players: Object.fromEntries(players) };
 }

@@ -21,6 +21,7 @@ export const colors = {
   dangerTint: '#FDE8E8',
   warning: '#7C3A08',
   warningTint: '#FEF3C7',
+  yellowCard: '#FACC15',
 
   backdrop: 'rgba(12, 16, 22, 0.5)',
 } as const;

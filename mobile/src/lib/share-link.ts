@@ -5,3 +5,8 @@ export async function shareLink(title: string, url: string): Promise<'shared' | 
   await Share.share({ title, message: `${title}: ${url}` });
   return 'shared';
 }
+
+export async function shareText(message: string): Promise<'shared' | 'copied'> {
+  await Share.share({ message });
+  return 'shared';
+}

@@ -1,12 +1,20 @@
-/** Most desktop browsers have no share sheet. There the link is copied instead. */
-export async function shareLink(title: string, url: string): Promise<'shared' | 'copied'> {
+/** Most desktop browsers have no share sheet. There `copy` goes to the clipboard instead. */
+async function share(data: ShareData, copy: string): Promise<'shared' | 'copied'> {
   if (!navigator.share) {
-    await navigator.clipboard.writeText(url);
+    await navigator.clipboard.writeText(copy);
     return 'copied';
   }
-  await navigator.share({ title, url }).catch((error: DOMException) => {
+  await navigator.share(data).catch((error: DOMException) => {
     const dismissed = error.name === 'AbortError';
     if (!dismissed) throw error;
   });
   return 'shared';
+}
+
+export function shareLink(title: string, url: string): Promise<'shared' | 'copied'> {
+  return share({ title, url }, url);
+}
+
+export function shareText(text: string): Promise<'shared' | 'copied'> {
+  return share({ text }, text);
 }

@@ -4,6 +4,7 @@ import { applyAwaitedEdits, journalLastingEdits } from './backup/lasting-edits';
 import { handOverEvaluations } from './evaluation/hand-over';
 import { resendRevealedScores } from './evaluation/reveal';
 import type { Reaction } from './ledger/ledger';
+import { claimSlugs } from './live/live-links';
 import { notifyCoaches } from './notifications/reactions';
 import { reactForPlayers } from './pathway/reactions';
 import { keepFormerPlayersNames } from './people/former-players';
@@ -15,6 +16,7 @@ export const reactions: Reaction[] = [
   keepFormerPlayersNames,
   handOverEvaluations,
   resendRevealedScores,
+  claimSlugs,
   notifyCoaches,
   reactForPlayers,
   journalLastingEdits,

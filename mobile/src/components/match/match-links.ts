@@ -1,5 +1,12 @@
 import { router } from 'expo-router';
 
-export function openMatchPage(matchId: string, page: 'timeline' | 'team-sheet' | 'summary'): void {
-  router.navigate(`/match/${matchId}/${page}`);
+const pages = {
+  'team-sheet': 'team-sheet',
+  summary: 'summary',
+  'line-up': 'summary?tab=line-up',
+  timeline: 'timeline',
+} as const;
+
+export function openMatchPage(matchId: string, page: keyof typeof pages): void {
+  router.navigate(`/match/${matchId}/${pages[page]}`);
 }

@@ -2,10 +2,11 @@ import { clockText, displaySeconds } from '@gainline/shared/match/clock';
 import { shirtOf } from '@gainline/shared/match/team-sheet';
 import type { TimelineEntry } from '@gainline/shared/match/timeline';
 import { playName } from '@gainline/shared/match/wording';
+import { playerName as nameOf } from '@gainline/shared/people/squad';
 import type { MatchDay } from '@/hooks/match/use-match-day';
 
-export function playerName({ players }: MatchDay, playerId: string): string {
-  return players.find((player) => player.id === playerId)?.name ?? 'Former player';
+export function playerName({ rows }: MatchDay, playerId: string): string {
+  return nameOf(rows, playerId) ?? 'Former player';
 }
 
 /** "7 Ellis Morgan". */
@@ -25,12 +26,22 @@ export function sideName(day: MatchDay, side: 'us' | 'them'): string {
   return side === 'us' ? 'Us' : day.match.opponent;
 }
 
+/** "No. 7", "No. 20 for No. 7" or "No. 7 off". It is empty where the play names nobody. */
+export function playersText(day: MatchDay, entry: TimelineEntry, label = shirtLabel): string {
+  const { type, playerOffId, playerOnId } = entry.action;
+  if (type !== 'sub') return entry.playerId ? label(day, entry.playerId) : '';
+  const [on, off] = [playerOnId, playerOffId].map((id) => id && label(day, id));
+  if (on && off) return `${on} for ${off}`;
+  return on ? `${on} on` : `${off} off`;
+}
+
 /** "Try · Us", "Yellow card · No. 7" or "Sub · No. 20 for No. 7". */
 export function playTitle(day: MatchDay, entry: TimelineEntry, label = shirtLabel): string {
-  const { type, side, playerOffId, playerOnId } = entry.action;
-  if (type === 'clock') return playName(entry);
-  const named = [playerOnId, playerOffId].flatMap((id) => (id ? label(day, id) : []));
-  return `${playName(entry)} · ${named.join(' for ') || sideName(day, side)}`;
+  const { type, side, result } = entry.action;
+  const name = playName(day.state, entry);
+  if (result) return `${name} · ${result.us}–${result.them}`;
+  if (type === 'clock') return name;
+  return `${name} · ${playersText(day, entry, label) || sideName(day, side)}`;
 }
 
 export function playTime(entry: TimelineEntry): string {
@@ -40,4 +51,8 @@ export function playTime(entry: TimelineEntry): string {
 /** Rounded up, so that it reaches 0:00 as the time runs out. */
 export function countdownText(leftMs: number): string {
   return clockText(Math.ceil(leftMs / 1000));
+}
+
+export function needsText(minutes: number): string {
+  return `needs ${minutes} more min`;
 }

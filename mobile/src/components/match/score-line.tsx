@@ -15,7 +15,13 @@ export function ScoreLine({ day: { team, match, state } }: MatchProps): ReactEle
   );
   return (
     <VStack>
-      <PhaseLabel clock={state.clock} prefix="Live" />
+      {state.result?.walkover ? (
+        <Text variant="overline" align="center">
+          Walkover
+        </Text>
+      ) : (
+        <PhaseLabel clock={state.clock} prefix="Live" />
+      )}
       <HStack>
         {name(team.name)}
         <ScoreTile score={state.score} side="us" name={team.name} size="lg" />

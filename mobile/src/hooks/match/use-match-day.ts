@@ -1,24 +1,26 @@
 import type { Match } from '@gainline/shared/match/match';
 import { matchStateOf, type MatchState } from '@gainline/shared/match/match-state';
-import type { Player } from '@gainline/shared/people/player';
 import type { Team } from '@gainline/shared/people/team';
-import type { User } from '@gainline/shared/people/user';
-import { useFromEngine } from '../store/use-engine';
-import { useAllRows, useRow, useRowsWhere } from '../store/use-rows';
+import type { RowReader } from '@gainline/shared/protocol/rows';
+import type { CalendarEvent } from '@gainline/shared/schedule/event';
+import { useRows } from '../store/use-rows';
 
 export interface MatchDay {
   match: Match;
+  event: CalendarEvent;
   team: Team;
   state: MatchState;
-  players: readonly Player[];
-  coaches: readonly User[];
+  /** For names, the squad and the day's other games. */
+  rows: RowReader;
+}
+
+export function matchDayOf(rows: RowReader, matchId: string): MatchDay | undefined {
+  const [match, event] = [rows.get('matches', matchId), rows.get('events', matchId)];
+  const team = event && rows.get('teams', event.teamId);
+  const state = matchStateOf(rows, matchId);
+  return match && event && team && state && { match, event, team, state, rows };
 }
 
 export function useMatchDay(matchId: string): MatchDay | undefined {
-  const match = useRow('matches', matchId);
-  const team = useRow('teams', useRow('events', matchId)?.teamId);
-  const state = useFromEngine(({ rows }) => matchStateOf(rows, matchId));
-  const players = useRowsWhere('players', 'teamId', team?.id ?? '');
-  const coaches = useAllRows('users');
-  return match && team && state && { match, team, state, players, coaches };
+  return matchDayOf(useRows(), matchId);
 }

@@ -1,10 +1,17 @@
 import { useEffect, useRef } from 'react';
 import { emitToServer } from '@/lib/socket';
 import { useEngine, useFromEngine } from '../store/use-engine';
-import { useSyncStatus } from '../store/use-sync-status';
+import { useSyncStatus, useWaitingWork } from '../store/use-sync-status';
 
-/** This match's unsent actions. As each one syncs, the match's room is told of it. */
-export function useQueuedActions(matchId: string): { count: number; offline: boolean } {
+interface Queue {
+  count: number;
+  /** The fixture itself or its team sheet has not reached the server. */
+  matchUnsent: boolean;
+  offline: boolean;
+}
+
+/** This match's unsent work. As each action syncs, the match's room is told of it. */
+export function useQueuedActions(matchId: string): Queue {
   const { rows } = useEngine();
   const offline = useSyncStatus(
     ({ connection }) => !['online', 'unknown'].includes(connection.state),
@@ -18,6 +25,9 @@ export function useQueuedActions(matchId: string): { count: number; offline: boo
       .map(({ payload }) => payload.id)
       .join(),
   );
+  const matchUnsent = useWaitingWork().some(({ entries }) =>
+    entries.some(({ payload }) => payload.id === matchId),
+  );
 
   const before = useRef(queued);
   useEffect(() => {
@@ -29,5 +39,5 @@ export function useQueuedActions(matchId: string): { count: number; offline: boo
     before.current = queued;
   }, [queued, rows, matchId]);
 
-  return { count: queued ? queued.split(',').length : 0, offline };
+  return { count: queued ? queued.split(',').length : 0, matchUnsent, offline };
 }

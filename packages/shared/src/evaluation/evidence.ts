@@ -1,5 +1,5 @@
 import { matchStateOf } from '../match/match-state';
-import { minutesPlayed } from '../match/minutes';
+import { playerLines } from '../match/player-lines';
 import { sealsOf, type DatedSeal } from '../progress/record';
 import type { RowReader } from '../protocol/rows';
 import type { Observation } from './observation';
@@ -41,7 +41,7 @@ export function recentMinutes(rows: RowReader, playerId: string): RecentMatch[] 
     .flatMap((match) => {
       const state = matchStateOf(rows, match.id);
       if (!state || state.status === 'scheduled') return [];
-      const own = minutesPlayed(state, state.lastActionAt).find((it) => it.playerId === playerId);
+      const own = playerLines(state, state.lastActionAt).find((it) => it.playerId === playerId);
       return own ? { ...match, minutes: own.minutes } : [];
     });
 }

@@ -1,14 +1,17 @@
-import type { MatchFormat } from '../people/team';
 import type { RowReader } from '../protocol/rows';
-import { clockBeforeKickOff, readClock, type Clock } from './clock';
-import { followLineup, type Personnel, type Suspension } from './lineup';
+import type { EnteredResult, MatchAction } from './action';
+import type { Clock, Phase } from './clock';
+import { findDoubts, type Doubt } from './doubts';
+import type { MatchFormat } from './format';
+import { followLineup, type Personnel } from './lineup';
+import { Log } from './log';
 import { formatOf, type Match } from './match';
-import type { MatchAction } from './match-action';
-import { playsOf } from './plays';
-import type { Score, Side } from './scoring';
-import { tallyScore } from './tally';
+import { timePeriods, type TimedPeriod } from './playing-time';
+import type { Score } from './scoring';
+import { enteredResult, tallyScore } from './tally';
 import { startersOf, type TeamSheet } from './team-sheet';
-import { timePlays, type TimelineEntry } from './timeline';
+import { Timekeeper } from './timekeeper';
+import { buildTimeline, type TimelineEntry } from './timeline';
 
 export type MatchStatus = 'scheduled' | 'live' | 'halftime' | 'finished';
 
@@ -19,34 +22,53 @@ export interface MatchLog {
 }
 
 /** All that follows from a log. Whatever moves with the clock is read from it with a time. */
-export interface MatchState extends Personnel {
-  sheet: TeamSheet;
-  format: MatchFormat;
+export interface MatchState extends MatchLog, Personnel {
   score: Score;
+  /** Set where a coach entered the result in place of recording the match. */
+  result: EnteredResult | undefined;
   status: MatchStatus;
   clock: Clock;
-  /** Every state that the clock has been in since kick-off. */
-  clockHistory: Clock[];
+  periods: TimedPeriod[];
   /** Earliest first, with what does not count. */
   timeline: TimelineEntry[];
+  doubts: Doubt[];
   /** The latest stamp in the log, or 0. */
   lastActionAt: number;
 }
 
+const statuses: Record<Phase, MatchStatus> = {
+  scheduled: 'scheduled',
+  running: 'live',
+  paused: 'live',
+  break: 'halftime',
+  finished: 'finished',
+};
+
 /** The same actions give the same match, in any order and with any repeats. */
 export function foldMatch({ sheet, format, actions }: MatchLog): MatchState {
-  const { timeline, clockHistory } = timePlays(playsOf(actions), format.halfMinutes);
-  const clock = clockHistory[clockHistory.length - 1] ?? clockBeforeKickOff;
+  const log = new Log(actions);
+  const keeper = new Timekeeper(log, format);
+  const timeline = buildTimeline(log, keeper, format);
+  const tallied = tallyScore(timeline);
+  const entered = enteredResult(timeline);
+  if (entered) keeper.finish(entered.at);
+
+  const { clock } = keeper;
+  const periods = timePeriods(keeper.periods, timeline, clock, format);
+  const result = entered?.action.result;
   return {
     sheet,
     format,
-    score: tallyScore(timeline),
-    ...followLineup(timeline, startersOf(sheet), format.sinBinMinutes),
-    status: clock.phase === 'running' || clock.phase === 'paused' ? 'live' : clock.phase,
+    actions: log.actions,
+    score: result ? { us: result.us, them: result.them } : tallied,
+    result,
+    ...followLineup(timeline, startersOf(sheet), { format, periods }),
+    status: statuses[clock.phase],
     clock,
-    clockHistory,
+    periods,
     timeline,
-    lastActionAt: actions.reduce((latest, action) => Math.max(latest, action.createdAt), 0),
+    doubts: findDoubts(timeline, log),
+    lastActionAt: log.actions[log.actions.length - 1]?.createdAt ?? 0,
   };
 }
 
@@ -63,40 +85,4 @@ export function matchStateOf(rows: RowReader, matchId: string): MatchState | und
   const state = foldMatch({ sheet: match.sheet, format, actions });
   lastFolds.set(match, { actions, state });
   return state;
-}
-
-const CONVERSION_WINDOW_MS = 120_000;
-
-/** The try that the side's conversion button would convert now, and the playing time left. */
-export function openConversion(
-  state: MatchState,
-  side: Side,
-  now: number,
-): { entry: TimelineEntry; leftMs: number } | undefined {
-  const entry = state.timeline.filter((e) => e.action.side === side && awaitsConversion(e)).pop();
-  if (!entry) return undefined;
-  const leftMs = entry.playedMs + CONVERSION_WINDOW_MS - readClock(state.clock, now).playedMs;
-  return leftMs >= 0 ? { entry, leftMs } : undefined;
-}
-
-export function awaitsConversion(entry: TimelineEntry): boolean {
-  return entry.action.type === 'try' && !entry.fault && !entry.converted;
-}
-
-/** The yellow cards still being served, each with the playing time left. */
-export function sinBin(state: MatchState, now: number): (Suspension & { leftMs: number })[] {
-  if (state.status === 'finished') return [];
-  const { playedMs } = readClock(state.clock, now);
-  return state.cards
-    .filter((card) => card.type === 'yellowCard' && !state.sentOff.includes(card.playerId ?? ''))
-    .map((card) => ({ ...card, leftMs: card.toMs - playedMs }))
-    .filter((card) => card.leftMs > 0);
-}
-
-/** What Match Command's Undo takes back: the latest tap that counts. */
-export function latestPlay(state: MatchState): TimelineEntry | undefined {
-  return state.timeline
-    .filter((entry) => !entry.fault)
-    .sort((a, b) => a.action.createdAt - b.action.createdAt)
-    .pop();
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { playerName } from '../people/squad';
-import { defaultMatchFormat, matchFormatSchema, type MatchFormat } from '../people/team';
 import { id, instant, requiredText } from '../protocol/fields';
 import { byField, byItem, whole } from '../protocol/merge';
 import { apply } from '../protocol/outcome';
 import type { RowReader } from '../protocol/rows';
 import { rule, type Table } from '../protocol/table';
 import { words } from '../protocol/wording';
+import { defaultMatchFormat, matchFormatSchema, type MatchFormat } from './format';
 import { teamSheetSchema, withDistinctShirts, type SheetPlace } from './team-sheet';
 
 export const opponentSchema = requiredText(60, 'Enter the opponent.');
@@ -64,7 +64,7 @@ function withoutPlayer(match: Match, erasedId: string, rows: RowReader): Match {
 
 export const matches = {
   row: matchSchema,
-  version: 2,
+  version: 3,
   references: {
     eventId: { table: 'events', onErase: 'cascade' },
     sheet: { table: 'players', item: 'playerId', onErase: withoutPlayer },

@@ -1,7 +1,12 @@
 import { entryOf } from '../collections/group-by';
-import { targetsOf, type MatchAction, type Tap } from './match-action';
+import type { MatchAction, Tap } from './action';
+import { byStamp, isAdded, isLegacy, type Log } from './log';
+import { isCard } from './scoring';
 
-export const TWIN_WINDOW_MS = 30_000;
+/** Like taps from two phones this close are one event. */
+const SAME_WITHIN_MS = 30_000;
+/** And this close, if the later phone had not seen the other's. */
+export const UNSEEN_WITHIN_MS = 120_000;
 
 /** One thing that happened on the pitch, however many phones recorded it. */
 export interface Play {
@@ -11,59 +16,127 @@ export interface Play {
   undone: MatchAction[];
 }
 
-export function byStamp(a: MatchAction, b: MatchAction): number {
-  return a.createdAt - b.createdAt || (a.id < b.id ? -1 : Number(a.id > b.id));
-}
-
 export function tapsOf(play: Play): MatchAction[] {
   return [...play.standing, ...play.undone];
 }
 
-/** Equal for taps of the same kind, for the same side and players. */
-export function likenessOf(tap: Pick<Tap, 'type' | 'side' | 'playerOffId' | 'playerOnId'>): string {
-  return `${tap.type}/${tap.side}/${tap.playerOffId}/${tap.playerOnId}`;
+/** Equal for taps of the same kind for the same side, and for subs of the same players. */
+export function likenessOf(
+  tap: Pick<Tap, 'type' | 'side' | 'kick' | 'playerOffId' | 'playerOnId'>,
+): string {
+  const detail = tap.type === 'sub' ? `${tap.playerOffId}/${tap.playerOnId}` : tap.kick;
+  return `${tap.type}/${tap.side}/${detail}`;
 }
 
-function canJoin(play: Play, tap: MatchAction): boolean {
-  return (
-    Math.abs(tap.createdAt - play.action.createdAt) <= TWIN_WINDOW_MS &&
-    tapsOf(play).every((other) => other.deviceId !== tap.deviceId)
-  );
+/** Coaches can disagree on a scorer, but cards for two players are two cards. */
+export function couldBeOne(a: MatchAction, b: MatchAction, log: Log): boolean {
+  if (a.deviceId === b.deviceId) return false;
+  if (!isCard(a.type)) return true;
+  const [first, second] = [log.playerOf([a]), log.playerOf([b])];
+  return first === second || ((!first || !second) && !(isLegacy(a) && isLegacy(b)));
+}
+
+/** Pairs the taps of one likeness. Each group's first tap is the one that the others must be near. */
+class Pairing {
+  readonly groups: [MatchAction, ...MatchAction[]][] = [];
+
+  constructor(
+    private readonly log: Log,
+    private readonly timeOf: (tap: MatchAction) => number,
+  ) {}
+
+  /** Joining the earliest group that will have it leaves the fewest taps over. */
+  add(tap: MatchAction): void {
+    const group = this.groups.find((each) => this.accepts(each, tap));
+    if (group) group.push(tap);
+    else this.groups.push([tap]);
+  }
+
+  /** Where a phone missed one of two events, moves its tap on to the one that it fits better. */
+  refine(): void {
+    const { groups } = this;
+    for (let index = groups.length - 2; index >= 0; index--) {
+      for (const tap of groups[index]?.slice(1) ?? []) {
+        if (!isLegacy(tap)) this.moveOn(tap, index);
+      }
+    }
+  }
+
+  /** Joins the groups that a coach has said are one event. */
+  joinAsTold(): void {
+    const byAnswer = new Map<MatchAction, MatchAction[]>();
+    for (const group of [...this.groups]) {
+      const answers = group.flatMap((tap) => this.log.countingOf(tap) ?? []);
+      const joins = answers.filter(({ type }) => type === 'countOnce');
+      const earlier = joins.map((answer) => byAnswer.get(answer)).find(Boolean);
+      earlier?.push(...group);
+      if (earlier) this.groups.splice(this.groups.indexOf(group), 1);
+      for (const answer of joins) byAnswer.set(answer, earlier ?? group);
+    }
+  }
+
+  private moveOn(tap: MatchAction, index: number): void {
+    const [home, ...later] = this.groups.slice(index);
+    if (!home) return;
+    let best = home;
+    for (const group of later) {
+      const passesOwnTap = group.some(({ deviceId }) => deviceId === tap.deviceId);
+      if (passesOwnTap || this.timeOf(group[0]) - this.timeOf(tap) > UNSEEN_WITHIN_MS) break;
+      const fitsBetter = this.distance(group[0], tap) < this.distance(best[0], tap);
+      if (fitsBetter && this.accepts(group, tap)) best = group;
+    }
+    if (best !== home) best.push(...home.splice(home.indexOf(tap), 1));
+  }
+
+  /** Naming the same player counts for more than any gap in time. */
+  private distance(a: MatchAction, b: MatchAction): number {
+    const [first, second] = [this.log.playerOf([a]), this.log.playerOf([b])];
+    const naming = first && second ? (first === second ? -1 : 1) : 0;
+    return naming * 2 * UNSEEN_WITHIN_MS + Math.abs(this.timeOf(a) - this.timeOf(b));
+  }
+
+  private accepts(group: [MatchAction, ...MatchAction[]], tap: MatchAction): boolean {
+    const { log } = this;
+    const [first] = group;
+    const gap = Math.abs(this.timeOf(tap) - this.timeOf(first));
+    if (gap > UNSEEN_WITHIN_MS) return false;
+
+    const isApart = (each: MatchAction): boolean => log.countingOf(each)?.type === 'countBoth';
+    if (isApart(tap) || (isApart(first) && !log.stands(tap))) return false;
+    const isOld = isLegacy(tap) && isLegacy(first);
+    if (isOld && (isAdded(tap) || isAdded(first))) return false;
+    const isNear = gap <= SAME_WITHIN_MS || !log.hadSeen(first, tap);
+    return isNear && group.every((other) => couldBeOne(other, tap, log));
+  }
 }
 
 /**
- * Takes like taps from different phones as one play, and applies undo and "count both".
+ * Takes like taps from different phones as one play. `timeOf` gives when each happened.
  *
- * Standing taps are matched first. Otherwise a coach who tapped, undid and tapped again would have
- * the colleague's tap matched with the undone one, and the score would count twice.
+ * Standing taps are paired first. Otherwise a coach who tapped, undid and tapped again would have
+ * the colleague's tap paired with the undone one, and the score would count twice.
  */
-export function playsOf(actions: readonly MatchAction[]): Play[] {
-  const log = [...new Map(actions.map((action) => [action.id, action])).values()].sort(byStamp);
-  const namedBy = (type: Tap['type']): Set<string> =>
-    new Set(log.filter((action) => action.type === type).flatMap(targetsOf));
-  const undone = namedBy('undo');
-  const apart = namedBy('countBoth');
-  const taps = log.filter(({ type }) => type !== 'undo' && type !== 'countBoth');
+export function pairTaps(
+  taps: readonly MatchAction[],
+  log: Log,
+  timeOf: (tap: MatchAction) => number,
+): Play[] {
+  const inOrder = (a: MatchAction, b: MatchAction): number =>
+    timeOf(a) - timeOf(b) || byStamp(a, b);
+  const alike = new Map<string, MatchAction[]>();
+  for (const tap of [...taps].sort(inOrder)) entryOf(alike, likenessOf(tap), () => []).push(tap);
 
-  const plays: Play[] = [];
-  const livePlays = new Map<string, Play[]>();
-
-  function place(tap: MatchAction, list: 'standing' | 'undone'): void {
-    // Whether a clock tap repeats another depends on the clock, so the timeline decides that.
-    const canHaveTwin = !tap.half && tap.type !== 'clock';
-    const like = canHaveTwin ? entryOf(livePlays, likenessOf(tap), () => []) : [];
-    const accepts = (play: Play): boolean =>
-      canJoin(play, tap) && (list === 'standing' || !apart.has(play.action.id));
-    let play = apart.has(tap.id) ? undefined : like.find(accepts);
-    if (!play) {
-      play = { action: tap, standing: [], undone: [] };
-      like.push(play);
-      plays.push(play);
-    }
-    play[list].push(tap);
-  }
-
-  for (const tap of taps) if (!undone.has(tap.id)) place(tap, 'standing');
-  for (const tap of taps) if (undone.has(tap.id)) place(tap, 'undone');
-  return plays.sort((a, b) => byStamp(a.action, b.action));
+  return [...alike.values()].flatMap((like) => {
+    const pairing = new Pairing(log, timeOf);
+    for (const tap of like) if (log.stands(tap)) pairing.add(tap);
+    pairing.refine();
+    for (const tap of like) if (!log.stands(tap)) pairing.add(tap);
+    pairing.joinAsTold();
+    return pairing.groups.map((group) => {
+      group.sort(inOrder);
+      const standing = group.filter((tap) => log.stands(tap));
+      const undone = group.filter((tap) => !log.stands(tap));
+      return { action: standing[0] ?? group[0], standing, undone };
+    });
+  });
 }

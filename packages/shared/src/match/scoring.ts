@@ -5,6 +5,9 @@ export type Score = Record<Side, number>;
 export const scoreTypes = ['try', 'conversion', 'penalty', 'dropGoal', 'penaltyTry'] as const;
 export type ScoreType = (typeof scoreTypes)[number];
 
+export const kickTypes = ['conversion', 'penalty', 'dropGoal'] as const;
+export type KickType = (typeof kickTypes)[number];
+
 export const cardTypes = ['yellowCard', 'redCard'] as const;
 export type CardType = (typeof cardTypes)[number];
 
@@ -22,4 +25,8 @@ export function isScore(type: string): type is ScoreType {
 
 export function isCard(type: string): type is CardType {
   return type === 'yellowCard' || type === 'redCard';
+}
+
+export function isKick(type: string): type is KickType {
+  return (kickTypes as readonly string[]).includes(type);
 }

@@ -1,9 +1,15 @@
-import type { MatchFormat } from '../people/team';
+import { playerName, teamIdsOf } from '../people/squad';
 import { Refusal, type Command, type TapContext, type Write } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
-import { formatOf, type Match } from './match';
-import { NO_SUCH_MATCH } from './tap';
-import { shirtOf, startersOf, withPlayer, type SheetPlace, type TeamSheet } from './team-sheet';
+import { isOn } from '../schedule/team-events';
+import { clockText, displaySeconds } from './clock';
+import type { MatchFormat } from './format';
+import { foldMatch, type MatchState } from './match-state';
+import { playersInRecord } from './player-lines';
+import { bestSlot, slotsOf, type Slot } from './positions';
+import { stateIn } from './tap';
+import { freeShirt, shirtOf, startersOf, type SheetPlace, type TeamSheet } from './team-sheet';
+import { entriesByTap } from './timeline';
 
 /** Made on the phone from a random uuid, so the link works before any sync. */
 function newSlug({ newId }: Pick<TapContext, 'newId'>): string {
@@ -20,27 +26,41 @@ export function newMatchWrite(
   return { table: 'matches', op: 'insert', payload };
 }
 
-function matchIn(rows: RowReader, matchId: string): Match {
-  const match = rows.get('matches', matchId);
-  if (!match) throw new Refusal(NO_SUCH_MATCH);
-  return match;
+/** What has been recorded must still be possible with the new sheet. */
+function checkAgainstRecord(rows: RowReader, state: MatchState, sheet: TeamSheet): void {
+  const nameOf = (playerId?: string): string => playerName(rows, playerId) ?? 'That player';
+  for (const playerId of playersInRecord(state)) {
+    if (shirtOf(state.sheet, playerId) && !shirtOf(sheet, playerId)) {
+      throw new Refusal(
+        `${nameOf(playerId)} is in this match’s timeline, so must stay on the sheet. Undo their subs, scores and cards first.`,
+      );
+    }
+  }
+  const after = entriesByTap(foldMatch({ ...state, sheet }).timeline);
+  const broken = state.timeline.find(({ action, fault }) => !fault && after.get(action.id)?.fault);
+  if (broken) {
+    const time = clockText(displaySeconds(broken));
+    throw new Refusal(
+      `That would make the sub at ${time} impossible. Undo it in the timeline first.`,
+    );
+  }
 }
 
 function editingSheet(
   matchId: string,
-  edit: (sheet: TeamSheet, format: MatchFormat) => TeamSheet,
+  edit: (sheet: TeamSheet, slots: Slot[], format: MatchFormat, rows: RowReader) => TeamSheet,
 ): Command {
   return ({ rows }) => {
-    const match = matchIn(rows, matchId);
-    const format = formatOf(rows, match);
-    const sheet = [...edit(match.sheet, format)];
-    if (sheet.length === match.sheet.length && sheet.every((p, i) => p === match.sheet[i]))
+    const state = stateIn({ rows }, matchId);
+    const { sheet: old, format } = state;
+    const sheet = [...edit(old, slotsOf(old, format.playersASide), format, rows)];
+    if (sheet.length === old.length && sheet.every((place, index) => place === old[index]))
       return [];
     // A sheet picked before the format shrank can be over the limit, and must stay editable.
-    const starters = startersOf(sheet).length;
-    if (starters > Math.max(format.playersASide, startersOf(match.sheet).length)) {
+    if (startersOf(sheet).length > Math.max(format.playersASide, startersOf(old).length)) {
       throw new Refusal(`Only ${format.playersASide} players can start this match.`);
     }
+    checkAgainstRecord(rows, state, sheet);
     return [[{ table: 'matches', op: 'update', payload: { id: matchId, sheet } }]];
   };
 }
@@ -49,25 +69,58 @@ export function saveTeamSheet(matchId: string, sheet: TeamSheet): Command {
   return editingSheet(matchId, () => sheet);
 }
 
+const without = (sheet: TeamSheet, playerId: string): SheetPlace[] =>
+  sheet.filter((place) => place.playerId !== playerId);
+
+function starter(playerId: string, slot: number, shirt: number): SheetPlace {
+  return { playerId, shirt, starts: true, ...(shirt !== slot && slot <= 15 && { slot }) };
+}
+
 export type SheetRole = 'starter' | 'bench' | 'out';
 
+/** A starter gets the free slot that suits their position, and its shirt. */
 export function pickPlayer(matchId: string, playerId: string, role: SheetRole): Command {
-  return editingSheet(matchId, (sheet, format) => {
-    if (role === 'out') return sheet.filter((place) => place.playerId !== playerId);
+  return editingSheet(matchId, (sheet, slots, { playersASide }, rows) => {
+    const others = without(sheet, playerId);
     const starts = role === 'starter';
-    const picked = sheet.some((place) => place.playerId === playerId && place.starts === starts);
-    return picked ? sheet : withPlayer(sheet, playerId, starts, format);
+    if (role === 'out') return others;
+    if (sheet.some((place) => place.playerId === playerId && place.starts === starts)) return sheet;
+    if (!starts)
+      return [...others, { playerId, shirt: freeShirt(others, playersASide + 1), starts }];
+    const slot =
+      bestSlot(slots, rows.get('players', playerId)?.position)?.number ?? slots.length + 1;
+    return [...others, starter(playerId, slot, freeShirt(others, slot))];
   });
 }
 
-/** Whoever has that shirt takes this player's old one. */
+/** Whoever had the slot takes this player's old place, or is left out if they had none. */
+export function fillSlot(matchId: string, number: number, playerId: string): Command {
+  return editingSheet(matchId, (sheet, slots) => {
+    const holder = slots[number - 1]?.place;
+    if (holder?.playerId === playerId) return sheet;
+    const own = sheet.find((place) => place.playerId === playerId);
+    const others = sheet.filter((place) => place !== holder && place !== own);
+    const swapped = holder && own ? [{ ...own, playerId: holder.playerId }] : [];
+    return [
+      ...others,
+      ...swapped,
+      starter(playerId, number, holder?.shirt ?? freeShirt(others, number)),
+    ];
+  });
+}
+
+/** Whoever has that shirt takes this player's old one. Both keep their positions. */
 export function changeShirt(matchId: string, playerId: string, shirt: number): Command {
-  return editingSheet(matchId, (sheet) => {
+  return editingSheet(matchId, (sheet, slots) => {
     const old = shirtOf(sheet, playerId);
     if (old === undefined) throw new Refusal('That player is not on the team sheet.');
+    const wearing = (place: SheetPlace, number: number): SheetPlace => {
+      const slot = slots.find((each) => each.place === place);
+      return slot ? starter(place.playerId, slot.number, number) : { ...place, shirt: number };
+    };
     return sheet.map((place) => {
-      if (place.playerId === playerId) return { ...place, shirt };
-      return place.shirt === shirt ? { ...place, shirt: old } : place;
+      if (place.playerId === playerId) return wearing(place, shirt);
+      return place.shirt === shirt ? wearing(place, old) : place;
     });
   });
 }
@@ -81,22 +134,29 @@ export function lastTeamSheet(
   if (!event) return undefined;
   const last = rows
     .where('events', 'teamId', event.teamId)
-    .filter((other) => other.start < event.start && !other.cancelled)
+    .filter((other) => other.start < event.start && isOn(rows, other))
     .sort((a, b) => b.start - a.start)
     .map((other) => rows.get('matches', other.id))
     .find((match) => match?.sheet.length);
-  const isInSquad = ({ playerId }: SheetPlace): boolean =>
-    rows.get('players', playerId)?.archived === false;
+  const isInSquad = ({ playerId }: SheetPlace): boolean => {
+    const player = rows.get('players', playerId);
+    return player?.archived === false && teamIdsOf(player).includes(event.teamId);
+  };
   return last && { opponent: last.opponent, sheet: last.sheet.filter(isInSquad) };
 }
 
-/** Before its first action a match follows its team, so this sets the team's. Later, its own. */
-export function setMatchFormat(matchId: string, format: MatchFormat): Command {
+/** It changes this match alone, unless it is also to be what the team's other fixtures start from. */
+export function setMatchFormat(
+  matchId: string,
+  format: MatchFormat,
+  { asTeamDefault = false } = {},
+): Command {
   return ({ rows }) => {
     const teamId = rows.get('events', matchId)?.teamId;
-    return matchIn(rows, matchId).format || !teamId
-      ? [[{ table: 'matches', op: 'update', payload: { id: matchId, format } }]]
-      : [[{ table: 'teams', op: 'update', payload: { id: teamId, format } }]];
+    const writes: Write[] = [{ table: 'matches', op: 'update', payload: { id: matchId, format } }];
+    if (asTeamDefault && teamId)
+      writes.push({ table: 'teams', op: 'update', payload: { id: teamId, format } });
+    return [writes];
   };
 }
 

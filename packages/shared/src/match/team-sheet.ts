@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { MatchFormat } from '../people/team';
 import { id } from '../protocol/fields';
 
 export const MAX_SHEET_PLAYERS = 60;
@@ -7,7 +6,13 @@ export const MAX_SHEET_PLAYERS = 60;
 const SHIRT_RANGE = 'Enter a shirt number from 1 to 99.';
 export const shirtSchema = z.int(SHIRT_RANGE).min(1, SHIRT_RANGE).max(99, SHIRT_RANGE);
 
-const placeSchema = z.object({ playerId: id, shirt: shirtSchema, starts: z.boolean() });
+const placeSchema = z.object({
+  playerId: id,
+  shirt: shirtSchema,
+  starts: z.boolean(),
+  /** A starter's place in the side, where that is not their shirt number. */
+  slot: z.int().min(1).max(15).optional(),
+});
 export type SheetPlace = z.infer<typeof placeSchema>;
 
 const allDiffer = (values: unknown[]): boolean => new Set(values).size === values.length;
@@ -33,18 +38,11 @@ export function shirtOf(sheet: TeamSheet, playerId: string | undefined): number 
   return sheet.find((place) => place.playerId === playerId)?.shirt;
 }
 
-/** Adds a player in the lowest free shirt. The bench is numbered on from the starters. */
-export function withPlayer(
-  sheet: TeamSheet,
-  playerId: string,
-  starts: boolean,
-  format: MatchFormat,
-): SheetPlace[] {
-  const others = sheet.filter((place) => place.playerId !== playerId);
-  const taken = new Set(others.map((place) => place.shirt));
-  let shirt = starts ? 1 : format.playersASide + 1;
-  while (taken.has(shirt)) shirt += 1;
-  return [...others, { playerId, shirt, starts }];
+/** The lowest shirt from `first` on that nobody wears. */
+export function freeShirt(sheet: TeamSheet, first: number): number {
+  let shirt = first;
+  while (sheet.some((place) => place.shirt === shirt)) shirt = (shirt % 99) + 1;
+  return shirt;
 }
 
 /** Two offline coaches can give out one shirt. Whoever got it second takes the next that is free. */

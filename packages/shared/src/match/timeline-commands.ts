@@ -1,19 +1,19 @@
 import { Refusal, type Command } from '../protocol/command';
-import { clockText, displaySeconds, instantShowing, readClock, type Half } from './clock';
+import { canNamePlayer, isKickAfterTry, type ActionType, type MatchAction } from './action';
+import { clockText, displaySeconds } from './clock';
+import { clockTimeProblem, type MatchTime } from './clock-commands';
+import { awaitsConversion } from './countdowns';
+import { gamesOfDay, headInjuredIn } from './festival';
+import { periodLengthMs, periodStartMs } from './format';
 import { followLineup } from './lineup';
-import { checkedIncident, type Incident } from './live-commands';
-import { awaitsConversion, type MatchState } from './match-state';
-import { likenessOf } from './plays';
+import { checkedIncident, checkSelected, type Incident } from './live-commands';
+import { foldMatch, type MatchState } from './match-state';
+import { elapsedAt } from './period';
+import { likenessOf, UNSEEN_WITHIN_MS } from './plays';
 import { tapping, type TapFields } from './tap';
 import { startersOf } from './team-sheet';
-import { entriesByTap, type TimelineEntry } from './timeline';
-import { halfNames } from './wording';
-
-/** A time on the match clock, in a named half. */
-export interface MatchTime {
-  half: Half;
-  atSec: number;
-}
+import { entriesByTap, momentShowing, type TimelineEntry } from './timeline';
+import { periodName } from './wording';
 
 function entryWith(state: MatchState, actionId: string): TimelineEntry {
   const entry = entriesByTap(state.timeline).get(actionId);
@@ -21,24 +21,42 @@ function entryWith(state: MatchState, actionId: string): TimelineEntry {
   return entry;
 }
 
-function undoOf({ standing }: TimelineEntry): TapFields | undefined {
-  const [first, ...twins] = standing;
-  if (!first) return undefined;
-  const twinIds = twins.map((twin) => twin.id);
-  const undo = { type: 'undo', side: first.side, targetActionId: first.id } as const;
-  return twinIds.length > 0 ? { ...undo, twinIds } : undo;
+function amendment(type: ActionType, ids: readonly string[]): TapFields | undefined {
+  const [targetActionId, ...twinIds] = ids;
+  if (!targetActionId) return undefined;
+  return { type, side: 'us', targetActionId, ...(twinIds.length > 0 && { twinIds }) };
 }
 
-/** Undoes the play that this action recorded: every tap of it that this phone can see. */
-export function undoPlay(matchId: string, actionId: string): Command {
-  return tapping(matchId, ({ state }) => undoOf(entryWith(state, actionId)));
-}
+const idsOf = (taps: readonly MatchAction[]): string[] => taps.map(({ id }) => id);
 
-/** For a button that moves on to the play before, which a double tap would undo as well. */
-export function undoLatestPlay(matchId: string, actionId: string): Command {
-  return tapping(matchId, ({ state, justTapped }) =>
-    justTapped?.type === 'undo' ? undefined : undoOf(entryWith(state, actionId)),
+/** What Match Command's Undo takes back: the latest tap that counts, which can be several subs. */
+export function latestPlays({ timeline }: MatchState): TimelineEntry[] {
+  const counting = timeline.filter((entry) => !entry.fault);
+  const last = [...counting].sort((a, b) => a.action.createdAt - b.action.createdAt).pop();
+  if (last?.action.type !== 'sub') return last ? [last] : [];
+  const { createdAt, deviceId } = last.action;
+  return counting.filter(
+    ({ action }) => action.createdAt === createdAt && action.deviceId === deviceId,
   );
+}
+
+/** Undoes the plays that these actions recorded: every tap of each that this phone can see. */
+export function undoPlay(matchId: string, ...actionIds: string[]): Command {
+  return tapping(matchId, ({ state }) =>
+    actionIds.flatMap((id) => amendment('undo', idsOf(entryWith(state, id).standing)) ?? []),
+  );
+}
+
+export function redoPlay(matchId: string, actionId: string): Command {
+  return tapping(matchId, ({ state }) => {
+    const { standing, undoIds } = entryWith(state, actionId);
+    return standing.length > 0 ? undefined : amendment('redo', undoIds);
+  });
+}
+
+/** The match as it would be with that play undone. */
+export function stateWithout(state: MatchState, { standing }: TimelineEntry): MatchState {
+  return foldMatch({ ...state, actions: state.actions.filter((tap) => !standing.includes(tap)) });
 }
 
 /** The same sub cannot happen twice, and a repeated clock tap changes nothing. */
@@ -46,78 +64,118 @@ export function canCountBoth({ action, standing }: TimelineEntry): boolean {
   return standing.length > 1 && action.type !== 'sub' && action.type !== 'clock';
 }
 
-/** Makes the last of the taps that were taken as one play count on its own. */
+/** The taps, and the kicks that followed them if they are tries. */
+function withTheirKicks({ actions }: MatchState, taps: readonly MatchAction[]): string[] {
+  const ids = idsOf(taps);
+  const kicks = actions.filter((a) => isKickAfterTry(a) && ids.includes(a.targetActionId ?? ''));
+  return [...ids, ...idsOf(kicks)];
+}
+
+/** Makes the last tap of a play count on its own, or answers that a doubted play is a second one. */
 export function countBoth(matchId: string, actionId: string): Command {
-  return tapping(matchId, ({ state, justTapped }) => {
+  return tapping(matchId, ({ state }) => {
     const entry = entryWith(state, actionId);
-    const last = entry.standing[entry.standing.length - 1];
-    if (!last || !canCountBoth(entry) || justTapped?.type === 'countBoth') return undefined;
-    return { type: 'countBoth', side: last.side, targetActionId: last.id };
+    const isDoubted = state.doubts.some(({ later, answered }) => later === entry && !answered);
+    if (!(isDoubted || canCountBoth(entry))) return undefined;
+    if (isDoubted) return amendment('countBoth', [entry.action.id]);
+    return amendment('countBoth', withTheirKicks(state, entry.standing.slice(-1)));
   });
 }
 
-/** Adds a conversion to its try, at the try's time. */
-export function addConversion(matchId: string, tryId: string): Command {
-  return tapping(matchId, ({ state, justTapped }) => {
-    if (justTapped?.type === 'conversion' && justTapped.targetActionId === tryId) return undefined;
+/** Takes a doubted play as the same event as the one before it. */
+export function countOnce(matchId: string, actionId: string): Command {
+  return tapping(matchId, ({ state }) => {
+    const entry = entryWith(state, actionId);
+    const doubt = state.doubts.find(({ later }) => later === entry);
+    const taps = doubt ? [...doubt.earlier.standing, ...entry.standing] : [];
+    return amendment('countOnce', withTheirKicks(state, taps));
+  });
+}
+
+/** Sets who scored, kicked or was carded. With no player it takes the name off. */
+export function namePlayer(matchId: string, actionId: string, playerId?: string): Command {
+  return tapping(matchId, ({ state }) => {
+    const entry = entryWith(state, actionId);
+    if (!canNamePlayer(entry.action)) throw new Refusal('This has no player to name.');
+    checkSelected(state, playerId);
+    if (entry.playerId === playerId) return undefined;
+    return { type: 'namePlayer', side: 'us', targetActionId: actionId, playerId };
+  });
+}
+
+/** Adds a conversion, or a miss, to its try, at the try's time. */
+export function addConversion(
+  matchId: string,
+  tryId: string,
+  { missed = false, playerId }: { missed?: boolean; playerId?: string } = {},
+): Command {
+  return tapping(matchId, ({ state }) => {
     const entry = entryWith(state, tryId);
     if (!awaitsConversion(entry)) {
-      throw new Refusal('Only a try that stands and has no conversion can be converted.');
+      throw new Refusal('Only a try that stands and has had no kick can be converted.');
     }
-    const { half, action } = entry;
-    const atSec = displaySeconds(entry);
-    return { type: 'conversion', side: action.side, targetActionId: tryId, half, atSec };
+    checkSelected(state, playerId);
+    const kick = missed
+      ? ({ type: 'missedKick', kick: 'conversion' } as const)
+      : ({ type: 'conversion' } as const);
+    const time = { period: entry.period, atSec: displaySeconds(entry) };
+    return { ...kick, ...time, side: entry.action.side, targetActionId: tryId, playerId };
   });
 }
 
 /** Why nothing can be added at this time, if that is so. */
 export function missedTimeProblem(
-  { clock, clockHistory }: MatchState,
-  { half, atSec }: MatchTime,
+  state: MatchState,
+  time: MatchTime,
   now: number,
 ): string | undefined {
-  const states = clockHistory.filter((past) => past.half === half && past.phase === 'running');
-  if (states.length === 0) return `The ${halfNames[half]} has not started.`;
-  const earliest = Math.min(...states.map(displaySeconds));
-  if (atSec < earliest) return `The ${halfNames[half]} started at ${clockText(earliest)}.`;
-  const inPlay = clock.half === half && (clock.phase === 'running' || clock.phase === 'paused');
-  const shown = displaySeconds(readClock(clock, now));
-  return inPlay && atSec > shown ? `The clock has only reached ${clockText(shown)}.` : undefined;
+  const { format } = state;
+  const period = state.periods[time.period - 1];
+  const problem = clockTimeProblem(state, time);
+  if (problem || !period) return problem;
+  const isOver = period.to < Infinity;
+  const ranMs = elapsedAt(period, now);
+  const lastMs = isOver ? Math.max(ranMs, periodLengthMs(format, time.period)) : ranMs;
+  const [ran = 0, last = 0] = [ranMs, lastMs].map((ms) =>
+    displaySeconds({ displayMs: periodStartMs(format, time.period) + ms }),
+  );
+  if (time.atSec <= last) return undefined;
+  return isOver
+    ? `The ${periodName(time.period, format.periods)} ended at ${clockText(ran)}.`
+    : `The clock has only reached ${clockText(ran)}.`;
 }
-
-/** The lineup as it stood at that time. */
-export function pitchAt(
-  state: MatchState,
-  { half, atSec }: MatchTime,
-): ReturnType<typeof followLineup> {
-  const at = instantShowing(state.clockHistory, half, atSec * 1000) ?? Infinity;
-  const before = state.timeline.filter((entry) => entry.at <= at && !entry.fault);
-  return followLineup(before, startersOf(state.sheet), state.format.sinBinMinutes);
-}
-
-const CLOSE_BY_SECONDS = 120;
 
 /** A play that may be the very one that the coach is about to add. */
 export function likePlayNear(
   state: MatchState,
   incident: Incident,
-  { half, atSec }: MatchTime,
+  { period, atSec }: MatchTime,
 ): TimelineEntry | undefined {
   return state.timeline.find(
     (entry) =>
       !entry.fault &&
-      entry.half === half &&
+      entry.period === period &&
       likenessOf(entry.action) === likenessOf(incident) &&
-      Math.abs(displaySeconds(entry) - atSec) <= CLOSE_BY_SECONDS,
+      Math.abs(entry.displayMs - atSec * 1000) <= UNSEEN_WITHIN_MS,
   );
 }
 
 export function addMissed(matchId: string, incident: Incident, time: MatchTime): Command {
-  return tapping(matchId, ({ state, now, justTapped }) => {
-    const sameTime = justTapped?.half === time.half && justTapped.atSec === time.atSec;
-    if (sameTime && likenessOf(justTapped) === likenessOf(incident)) return undefined;
+  return tapping(matchId, ({ rows, state, now }) => {
     const problem = missedTimeProblem(state, time, now);
     if (problem) throw new Refusal(problem);
-    return { ...checkedIncident(incident, state.sheet, pitchAt(state, time)), ...time };
+
+    const { at } = momentShowing(state, time, now);
+    const before = state.timeline.filter((entry) => entry.at <= at && !entry.fault);
+    const pitch = {
+      ...followLineup(
+        before.map((entry) => ({ ...entry })),
+        startersOf(state.sheet),
+        state,
+      ),
+      playersASide: state.format.playersASide,
+      headInjured: headInjuredIn(gamesOfDay(rows, matchId), at),
+    };
+    return { ...checkedIncident(incident, state, pitch), ...time };
   });
 }

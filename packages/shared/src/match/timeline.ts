@@ -1,102 +1,146 @@
-import {
-  changesClock,
-  clockAfter,
-  clockBeforeKickOff,
-  instantShowing,
-  momentAt,
-  readClock,
-  type Clock,
-  type Moment,
-} from './clock';
-import { byStamp, tapsOf, TWIN_WINDOW_MS, type Play } from './plays';
-import { isScore, type Score } from './scoring';
-import type { SubFault } from './substitution';
+import { isIncident, isKickAfterTry, type MatchAction } from './action';
+import { periodStartMs, type MatchFormat } from './format';
+import { byStamp, isAdded, type Log } from './log';
+import { elapsedAt, instantOf, type Period } from './period';
+import { pairTaps, tapsOf, UNSEEN_WITHIN_MS, type Play } from './plays';
+import type { Score } from './scoring';
+import type { SubFault, SubReason } from './substitution';
+import type { Timekeeper } from './timekeeper';
 
 /** Why a play is in the timeline but does not count. */
 export type Fault =
-  SubFault | 'undone' | 'tryUndone' | 'alreadyConverted' | 'alreadySentOff' | 'noEffect';
+  | SubFault
+  | 'undone'
+  | 'tryUndone'
+  | 'alreadyConverted'
+  | 'alreadySentOff'
+  | 'noEffect'
+  | 'replaced'
+  | 'hasScores';
 
-export interface TimelineEntry extends Play, Moment {
+/** A place in the match. */
+export interface Moment {
   /** When it happened: the tap's stamp or, for an added action, the instant it was put at. */
   at: number;
+  period: number;
+  /** Playing time since the period's kick-off. */
+  elapsedMs: number;
+}
+
+export interface TimelineEntry extends Play, Moment {
+  displayMs: number;
+  /** Who scored, kicked or was carded. */
+  playerId?: string;
+  reason?: SubReason;
   fault?: Fault;
-  /** On a try whose conversion counts. */
-  converted?: true;
+  /** The undos that a redo would take back. */
+  undoIds: string[];
+  /** On a try that has had its kick. */
+  conversion?: 'made' | 'missed';
   /** On a score that counts. */
   scoreAfter?: Score;
-}
-
-function entryAt(play: Play, at: number, moment: Moment): TimelineEntry {
-  return { ...play, ...moment, at, ...(play.standing.length === 0 && { fault: 'undone' }) };
-}
-
-function repeats({ action }: Play, earlier: Play): boolean {
-  return (
-    action.clockKind === earlier.action.clockKind &&
-    action.createdAt - earlier.action.createdAt <= TWIN_WINDOW_MS
-  );
-}
-
-/** Runs the clock through the live taps, and reads each one's time from it. */
-function timeLivePlays(
-  plays: readonly Play[],
-  halfMinutes: number,
-): { entries: TimelineEntry[]; history: Clock[] } {
-  const entries: TimelineEntry[] = [];
-  const history: Clock[] = [];
-  let clock = clockBeforeKickOff;
-  let lastChange: TimelineEntry | undefined;
-
-  for (const play of plays) {
-    const { type, clockKind, createdAt: stamp, atSec } = play.action;
-    const stands = play.standing.length > 0;
-    const kind = isScore(type) ? 'start' : clockKind;
-    const changes = stands && kind !== undefined && changesClock(clock, kind);
-    if (changes) history.push((clock = clockAfter(clock, { kind, stamp, atSec }, halfMinutes)));
-
-    const entry = entryAt(play, stamp, readClock(clock, stamp));
-    if (clockKind && changes) lastChange = entry;
-    else if (clockKind && stands) {
-      if (lastChange && repeats(play, lastChange)) {
-        lastChange.standing = [...lastChange.standing, play.action];
-        continue;
-      }
-      entry.fault = 'noEffect';
-    }
-    entries.push(entry);
-  }
-  return { entries, history };
 }
 
 export function entriesByTap(entries: readonly TimelineEntry[]): Map<string, TimelineEntry> {
   return new Map(entries.flatMap((entry) => tapsOf(entry).map((tap) => [tap.id, entry] as const)));
 }
 
-function timeAddedPlay(play: Play, history: readonly Clock[]): TimelineEntry {
-  const { half = 1, atSec, createdAt } = play.action;
-  const displayMs = atSec * 1000;
-  const at = Math.min(instantShowing(history, half, displayMs) ?? createdAt, createdAt);
-  return entryAt(play, at, { half, displayMs, playedMs: momentAt(history, at).playedMs });
+function momentAt(periods: readonly Period[], at: number): Moment {
+  const period = Math.max(1, periods.filter(({ from }) => from <= at).length);
+  const played = periods[period - 1];
+  return { at, period, elapsedMs: played && at >= played.from ? elapsedAt(played, at) : 0 };
 }
 
-/** Gives each play its time and its place in the match. Which of them count is decided later. */
-export function timePlays(
-  plays: readonly Play[],
-  halfMinutes: number,
-): { timeline: TimelineEntry[]; clockHistory: Clock[] } {
-  const live = plays.filter((play) => !play.action.half);
-  const { entries, history } = timeLivePlays(live, halfMinutes);
-  const added = plays.filter((play) => play.action.half).map((p) => timeAddedPlay(p, history));
-  const timeline = [...entries, ...added];
+/** Where that time on the clock falls. One that was never played moves to the nearest that was. */
+export function momentShowing(
+  { periods, format }: { periods: readonly Period[]; format: MatchFormat },
+  time: { period: number; atSec: number },
+  now: number,
+): Moment {
+  const played = periods[time.period - 1];
+  if (!played) return momentAt(periods, now);
+  const named = Math.max(0, time.atSec * 1000 - periodStartMs(format, time.period));
+  const elapsedMs = Math.min(named, elapsedAt(played, now));
+  return { at: Math.min(instantOf(played, elapsedMs), now), period: time.period, elapsedMs };
+}
 
-  const byTap = entriesByTap(timeline);
-  for (const entry of added) {
-    const itsTry = byTap.get(entry.action.targetActionId ?? '');
-    if (!itsTry) continue;
-    const { at, half, playedMs, displayMs } = itsTry;
-    Object.assign(entry, { at, half, playedMs, displayMs });
+/** A kick-off or a final whistle stays at the edge of its period, wherever repairs move that. */
+function clockMoment(tap: MatchAction, periods: readonly Period[]): Moment {
+  const { id, clockKind, period: named, createdAt } = tap;
+  for (const [index, played] of periods.entries()) {
+    const period = index + 1;
+    if (played.openedBy === id || (clockKind === 'setStart' && named === period)) {
+      return { at: played.from, period, elapsedMs: 0 };
+    }
+    const setsEnd = clockKind === 'setEnd' && named === period && played.to < Infinity;
+    if (played.closedBy === id || setsEnd) {
+      return { at: played.to, period, elapsedMs: elapsedAt(played, played.to) };
+    }
+  }
+  return momentAt(periods, createdAt);
+}
+
+/** A clock tap that only repeats another phone's joins it, so that one Undo takes back both. */
+function clockPlays(log: Log, idle: ReadonlySet<string>): Play[] {
+  const plays: Play[] = [];
+  let lastChange: Play | undefined;
+  for (const tap of log.taps.filter(({ type }) => !isIncident(type))) {
+    const stands = log.stands(tap);
+    const earlier = stands ? idle.has(tap.id) && lastChange : plays[plays.length - 1];
+    const repeats =
+      earlier &&
+      tap.clockKind &&
+      earlier.action.clockKind === tap.clockKind &&
+      earlier.action.deviceId !== tap.deviceId &&
+      tap.createdAt - earlier.action.createdAt <= UNSEEN_WITHIN_MS;
+    const play = repeats ? earlier : { action: tap, standing: [], undone: [] };
+    (stands ? play.standing : play.undone).push(tap);
+    if (repeats) continue;
+    plays.push(play);
+    if (stands && !idle.has(tap.id)) lastChange = play;
+  }
+  return plays;
+}
+
+const gravestFirst: SubReason[] = ['head', 'injury', 'blood'];
+
+/** Gives each play its place in the match. Which of them count is decided later. */
+export function buildTimeline(log: Log, keeper: Timekeeper, format: MatchFormat): TimelineEntry[] {
+  const { periods, idle } = keeper;
+  const moments = new Map<string, Moment>();
+  function place(tap: MatchAction): Moment {
+    const { type, half = 1, period = half, atSec, createdAt, targetActionId = '' } = tap;
+    if (type === 'clock') return clockMoment(tap, periods);
+    if (!isAdded(tap)) return momentAt(periods, createdAt);
+    const itsTry = isKickAfterTry(tap) && moments.get(targetActionId);
+    return itsTry || momentShowing({ periods, format }, { period, atSec }, createdAt);
+  }
+  const momentOf = (tap: MatchAction): Moment => moments.get(tap.id) ?? place(tap);
+  for (const tap of log.taps) moments.set(tap.id, place(tap));
+
+  function entryFor(play: Play): TimelineEntry {
+    const { action, standing, undone } = play;
+    const moment = momentOf(action);
+    const taps = standing.length > 0 ? standing : undone;
+    return {
+      ...play,
+      ...moment,
+      displayMs: periodStartMs(format, moment.period) + moment.elapsedMs,
+      playerId: log.playerOf(taps),
+      reason: gravestFirst.find((reason) => taps.some((tap) => tap.reason === reason)),
+      fault: standing.length === 0 ? 'undone' : idle.has(action.id) ? 'noEffect' : undefined,
+      undoIds: [...new Set(undone.flatMap((tap) => log.undosOf(tap)))],
+    };
   }
 
-  timeline.sort((a, b) => a.at - b.at || byStamp(a.action, b.action));
-  return { timeline, clockHistory: history };
+  const incidents = log.taps.filter(({ type }) => isIncident(type));
+  return [...pairTaps(incidents, log, (tap) => momentOf(tap).at), ...clockPlays(log, idle)]
+    .map(entryFor)
+    .sort(
+      (a, b) =>
+        a.period - b.period ||
+        a.elapsedMs - b.elapsedMs ||
+        a.at - b.at ||
+        byStamp(a.action, b.action),
+    );
 }

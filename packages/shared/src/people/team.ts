@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { matchFormatSchema } from '../match/format';
 import { id, requiredText } from '../protocol/fields';
 import { byField } from '../protocol/merge';
 import { apply } from '../protocol/outcome';
@@ -7,23 +8,7 @@ import type { Row } from '../protocol/rows';
 import { rule, type Table } from '../protocol/table';
 import { words } from '../protocol/wording';
 
-function between(min: number, max: number): z.ZodInt {
-  const message = `Enter a whole number from ${min} to ${max}.`;
-  return z.int(message).min(min, message).max(max, message);
-}
-
-export const matchFormatSchema = z.object({
-  playersASide: between(4, 15),
-  halfMinutes: between(1, 60),
-  sinBinMinutes: between(1, 20),
-});
-export type MatchFormat = z.infer<typeof matchFormatSchema>;
-
-export const defaultMatchFormat: MatchFormat = {
-  playersASide: 15,
-  halfMinutes: 40,
-  sinBinMinutes: 10,
-};
+export { defaultMatchFormat } from '../match/format';
 
 export const teamSchema = z.object({
   id,
@@ -35,7 +20,7 @@ export type Team = z.infer<typeof teamSchema>;
 
 export const teams = {
   row: teamSchema,
-  version: 2,
+  version: 3,
   references: { coachIds: { table: 'users', onErase: 'keep' } },
   scope: { coach: 'coachIds', program: true },
   merge: [byField('name', 'format')],

@@ -101,7 +101,7 @@ test('two starts make one clock, and two undos take a penalty off once', async (
   await syncAll(alex, jo);
 
   expect(await day.stored()).toEqual({ points: 5, actions: 6 });
-  expect(day.on(alex).clockHistory).toHaveLength(1);
+  expect(day.on(alex).periods).toHaveLength(1);
 });
 
 test('a try uploaded after another phone ended the match counts', async () => {

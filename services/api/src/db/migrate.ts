@@ -12,6 +12,7 @@ import { addTablePolicies } from './migrations/0010-table-policies';
 import { addEventDetails } from './migrations/0011-event-details';
 import { addEvidence } from './migrations/0012-evidence';
 import { createLibraryDrills } from './migrations/0013-library-drills';
+import { addMatchRecord } from './migrations/0014-match-record';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { indexReferences } from './reference-indexes';
@@ -32,6 +33,7 @@ const migrations: Migration[] = [
   addEventDetails,
   addEvidence,
   createLibraryDrills,
+  addMatchRecord,
 ];
 
 const MIGRATION_LOCK = 1823;

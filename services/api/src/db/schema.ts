@@ -49,6 +49,8 @@ export type Schema = { [Name in TableName]: Synced<Name> } & {
   absentRows: { programId: string; tableName: TableName; id: string; code: RefusalCode };
   /** Journalled edits to rows that a restored backup lacked, for when a phone hands them back. */
   awaitedEdits: { programId: string; id: string; part: string; edit: string };
+  /** Every slug that a match has had. */
+  liveLinks: { slug: string; programId: string; matchId: string };
   accounts: { userId: string; programId: string; email: string; passwordHash: string | null };
   signIns: {
     tokenHash: string;

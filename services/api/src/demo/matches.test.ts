@@ -13,7 +13,9 @@ test('the demo has a played season and one match in its second half, and all of 
   const states = await new Workspace(services.db, demo.programId).read((rows) =>
     rows.all('matches').map(({ id }) => matchStateOf(rows, id)),
   );
-  expect(states.filter(({ status }) => status === 'live')).toMatchObject([{ clock: { half: 2 } }]);
+  expect(states.filter(({ status }) => status === 'live')).toMatchObject([
+    { clock: { period: 2 } },
+  ]);
   expect(states.filter(({ status }) => status === 'finished')).toHaveLength(36);
   expect(states.flatMap(({ timeline }) => timeline).filter(({ fault }) => fault)).toEqual([]);
 });

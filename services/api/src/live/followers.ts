@@ -2,7 +2,8 @@ import type { Namespace, Server, Socket } from 'socket.io';
 import type { Commit } from '../ledger/ledger';
 import { Workspace } from '../ledger/workspace';
 import type { Services } from '../services';
-import { findLink, readReport, type LiveLink } from './live-links';
+import { findLink, type LiveLink } from './live-links';
+import type { Reports } from './reports';
 
 const matchRoom = (programId: string, matchId: string): string => `${programId}/${matchId}`;
 
@@ -17,6 +18,7 @@ export class Followers {
 
   constructor(
     private readonly services: Services,
+    private readonly reports: Reports,
     io: Server,
   ) {
     this.sockets = io.of('/live');
@@ -79,7 +81,7 @@ export class Followers {
     const slug = await workspace.read((rows) => rows.get('matches', matchId)?.liveSlug);
     if (!slug) return;
     const link = { programId, matchId, slug };
-    const report = await readReport(this.services, link);
+    const report = await this.reports.read(link);
     if (typeof report === 'object') this.sockets.local.to(roomOf(link)).emit('report', report);
     else this.dismiss(link);
   }
@@ -89,7 +91,7 @@ export class Followers {
     // Joined before reading, so that no commit falls between the two.
     if (link && socket.connected)
       await socket.join([roomOf(link), matchRoom(link.programId, link.matchId)]);
-    const report = link && (await readReport(this.services, link));
+    const report = link && (await this.reports.read(link));
     if (typeof report === 'object') socket.emit('report', report);
     else socket.disconnect();
   }

@@ -1,23 +1,29 @@
 import { clockText, displaySeconds, type Clock } from '@gainline/shared/match/clock';
+import { linkExpiresAt } from '@gainline/shared/match/live-link';
 import { matchStateOf } from '@gainline/shared/match/match-state';
-import type { Score } from '@gainline/shared/match/scoring';
+import type { Score, Side } from '@gainline/shared/match/scoring';
 import { shirtOf } from '@gainline/shared/match/team-sheet';
-import { phaseName } from '@gainline/shared/match/wording';
+import { phaseName, tapName } from '@gainline/shared/match/wording';
 import { isAdult } from '@gainline/shared/people/age';
 import { programOf } from '@gainline/shared/people/program';
+import { teamIdsOf } from '@gainline/shared/people/squad';
 import type { RowReader } from '@gainline/shared/protocol/rows';
+import { isOn } from '@gainline/shared/schedule/team-events';
 
-const LINGER_MS = 24 * 3_600_000;
+const timeOf = (displayMs: number): string => clockText(displaySeconds({ displayMs }));
 
-/** All that the public learns of a match. It holds no ids, and no name of anyone under 18. */
+/** All that the public learns of a match. It holds no id, scorer, injury or name of anyone under 18. */
 export interface LiveView {
+  club: string;
   team: string;
   opponent: string;
   score: Score;
   status: 'scheduled' | 'live' | 'halftime' | 'finished' | 'cancelled';
   statusText: string;
-  clock: Pick<Clock, 'displayMs' | 'since'> & { running: boolean };
-  subs: { time: string; off: string; on: string }[];
+  /** Null where the match was not timed. */
+  clock: (Pick<Clock, 'displayMs' | 'since'> & { running: boolean }) | null;
+  scores: { time: string; name: string; side: Side; score: Score }[];
+  subs: { time: string; off: string | null; on: string | null }[];
   kickOff: number;
   lastHeardAt: number | null;
   expiresAt: number;
@@ -27,36 +33,47 @@ export function liveViewOf(rows: RowReader, matchId: string, now: number): LiveV
   const match = rows.get('matches', matchId);
   const event = rows.get('events', matchId);
   const state = matchStateOf(rows, matchId);
-  const timeZone = programOf(rows)?.timeZone;
+  const program = programOf(rows);
   const team = event && rows.get('teams', event.teamId);
-  if (!match || !event || !state || !team || !timeZone) return undefined;
+  if (!match || !event || !state || !team || !program) return undefined;
 
-  const publicName = (playerId: string): string => {
+  const publicName = (playerId: string | undefined): string | null => {
+    if (!playerId) return null;
     const shirt = shirtOf(state.sheet, playerId);
     const number = shirt ? `No. ${shirt}` : 'A player';
     const player = rows.get('players', playerId);
-    const named = shirt && player?.teamId === team.id && isAdult(player.dob, timeZone, now);
+    const named =
+      shirt &&
+      player &&
+      teamIdsOf(player).includes(team.id) &&
+      isAdult(player.dob, program.timeZone, now);
     return named ? `${number} ${player.name}` : number;
   };
 
   const { clock, status, lastActionAt } = state;
-  const cancelled = event.cancelled && status === 'scheduled';
-  const over = status === 'finished' ? clock.since : Math.max(event.end, lastActionAt);
+  const cancelled = !isOn(rows, event) && status === 'scheduled';
+  const counting = state.timeline.filter(({ fault }) => !fault);
+  const { displayMs, since, phase } = clock;
   return {
+    club: program.name,
     team: team.name,
     opponent: match.opponent,
     score: state.score,
     status: cancelled ? 'cancelled' : status,
-    statusText: cancelled ? 'Cancelled' : phaseName(clock),
-    clock: { running: clock.phase === 'running', displayMs: clock.displayMs, since: clock.since },
-    subs: state.timeline.flatMap((entry) => {
-      const { playerOffId, playerOnId } = entry.action;
-      if (entry.fault || !playerOffId || !playerOnId) return [];
-      const time = clockText(displaySeconds(entry));
-      return { time, off: publicName(playerOffId), on: publicName(playerOnId) };
-    }),
+    statusText: cancelled ? 'Cancelled' : state.result?.walkover ? 'Walkover' : phaseName(clock),
+    clock: state.periods.length > 0 ? { running: phase === 'running', displayMs, since } : null,
+    scores: counting.flatMap(({ action, scoreAfter, displayMs }) =>
+      scoreAfter
+        ? { time: timeOf(displayMs), name: tapName(action), side: action.side, score: scoreAfter }
+        : [],
+    ),
+    subs: counting.flatMap(({ action: { type, playerOffId, playerOnId }, displayMs }) =>
+      type === 'sub'
+        ? { time: timeOf(displayMs), off: publicName(playerOffId), on: publicName(playerOnId) }
+        : [],
+    ),
     kickOff: event.start,
     lastHeardAt: lastActionAt || null,
-    expiresAt: over + LINGER_MS,
+    expiresAt: linkExpiresAt(state, event),
   };
 }

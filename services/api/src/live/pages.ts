@@ -1,9 +1,9 @@
-import type { LiveReport } from './live-links';
+import type { LiveReport } from './reports';
 
 const escaped = (text: string): string =>
   text.replaceAll(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
-function page(title: string, body: string): string {
+function page(title: string, header: string, body: string): string {
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -12,16 +12,9 @@ function page(title: string, body: string): string {
 <title>${escaped(title)}</title>
 <link rel="icon" href="data:,">
 <link rel="stylesheet" href="/live/assets/page.css">
-<header class="display">Gainline</header>
+<header class="display">${escaped(header)}</header>
 ${body}
 </html>`;
-}
-
-function noticePage(title: string, message: string): string {
-  return page(
-    title,
-    `<main><section><h1 class="display">${title}</h1><p>${message}</p></section></main>`,
-  );
 }
 
 export const closedLinks = {
@@ -34,19 +27,24 @@ export const closedLinks = {
     status: 404,
     title: 'This link is not live',
     message:
-      'The coach may have replaced it, or their phone has not found signal since they made it. Try again shortly, or ask them for the link.',
+      'The coach may have replaced it, or their phone has not found signal since they made it. This page opens the match by itself as soon as the link works.',
   },
 };
 
 export function closedPage(reason: keyof typeof closedLinks): string {
-  return noticePage(closedLinks[reason].title, closedLinks[reason].message);
+  const { title, message } = closedLinks[reason];
+  const notice = `<main><section><h1 class="display">${title}</h1><p>${message}</p></section></main>`;
+  const script =
+    reason === 'notFound' ? '<script type="module" src="/live/assets/wait.js"></script>' : '';
+  return page(title, 'Gainline', notice + script);
 }
 
 /** Holds the score for a first look. Its script draws the rest from `data-report`, and follows. */
 export function matchPage(report: LiveReport): string {
-  const { team, opponent, score, statusText } = report;
+  const { club, team, opponent, score, statusText } = report;
   return page(
     `${team} v ${opponent}`,
+    club,
     `<main data-report="${escaped(JSON.stringify(report))}">
 <section>
 <h1 id="title" class="display">${escaped(`${team} v ${opponent}`)}</h1>
@@ -59,6 +57,7 @@ export function matchPage(report: LiveReport): string {
 <p id="heard"></p>
 <p id="dropped" role="status" hidden>Connection lost. Reconnecting…</p>
 </section>
+<section id="scores" hidden><h2 class="display">Scores</h2><ol></ol></section>
 <section id="subs" hidden><h2 class="display">Subs</h2><ol></ol></section>
 </main>
 <script type="module" src="/live/assets/page.js"></script>`,

@@ -1,28 +1,44 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { extname } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { Problem } from '../http/problem';
 import type { Routes } from '../http/routes';
 import { Followers } from './followers';
-import { findLink, readReport, type LiveReport } from './live-links';
+import { findLink } from './live-links';
 import { closedLinks, closedPage, matchPage } from './pages';
+import { Reports, type LiveReport } from './reports';
 
-const clientPackage = createRequire(import.meta.url).resolve('socket.io-client/package.json');
+const packageFile = (name: string, path: string): URL =>
+  new URL(path, pathToFileURL(createRequire(import.meta.url).resolve(`${name}/package.json`)));
 
 /** The npm package ships the folder live-page at this same path. */
 const assets = {
   'page.css': new URL('live-page/page.css', import.meta.url),
   'page.js': new URL('live-page/page.js', import.meta.url),
-  'socket.io.js': new URL('dist/socket.io.esm.min.js', pathToFileURL(clientPackage)),
+  'wait.js': new URL('live-page/wait.js', import.meta.url),
+  'socket.io.js': packageFile('socket.io-client', 'dist/socket.io.esm.min.js'),
+  'display.woff2': packageFile(
+    '@fontsource/barlow-condensed',
+    'files/barlow-condensed-latin-700-italic.woff2',
+  ),
+  'text.woff2': packageFile('@fontsource/work-sans', 'files/work-sans-latin-400-normal.woff2'),
+};
+
+const assetTypes: Record<string, string> = {
+  '.css': 'text/css; charset=utf-8',
+  '.js': 'text/javascript; charset=utf-8',
+  '.woff2': 'font/woff2',
 };
 
 const params = z.object({ slug: z.string() });
 const nudgeSchema = z.object({ liveSlug: z.string() });
 
 export const liveRoutes: Routes = (app, services, io) => {
-  const followers = new Followers(services, io);
+  const reports = new Reports(services);
+  const followers = new Followers(services, reports, io);
   services.commitListeners.add((commit) => followers.hear(commit));
 
   io.on('connection', (socket) => {
@@ -40,7 +56,7 @@ export const liveRoutes: Routes = (app, services, io) => {
   ): Promise<LiveReport | keyof typeof closedLinks> {
     reply.headers({ 'x-robots-tag': 'noindex, nofollow', 'cache-control': 'no-store' });
     const link = await findLink(services, slug);
-    return (link && (await readReport(services, link))) ?? 'notFound';
+    return (link && (await reports.read(link))) ?? 'notFound';
   }
 
   app.get('/live/:slug', { schema: { hide: true, params } }, async (request, reply) => {
@@ -65,9 +81,9 @@ export const liveRoutes: Routes = (app, services, io) => {
   );
 
   for (const [name, file] of Object.entries(assets)) {
-    const type = name.endsWith('.css') ? 'text/css' : 'text/javascript';
+    const type = assetTypes[extname(name)] ?? '';
     app.get(`/live/assets/${name}`, { schema: { hide: true } }, (_, reply) => {
-      reply.type(`${type}; charset=utf-8`).header('cache-control', 'public, max-age=300');
+      reply.type(type).header('cache-control', 'public, max-age=300');
       return readFile(file);
     });
   }

@@ -1,5 +1,5 @@
 import { matchStateOf } from '@gainline/shared/match/match-state';
-import { minutesPlayed } from '@gainline/shared/match/minutes';
+import { playerLines } from '@gainline/shared/match/player-lines';
 import type { PathwayMatch } from '@gainline/shared/pathway/pathway';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import type { Workspace } from '../ledger/workspace';
@@ -28,13 +28,13 @@ export function appearanceIn(
   const state = matchStateOf(rows, matchId);
   if (!match || !event || !state || state.status === 'scheduled') return undefined;
   // Read at the last tap, so that minutes do not run on in a match that nobody ended.
-  const own = minutesPlayed(state, state.lastActionAt).find((each) => each.playerId === playerId);
+  const own = playerLines(state, state.lastActionAt).find((each) => each.playerId === playerId);
   return {
     id: matchId,
     opponent: match.opponent,
     start: event.start,
     finished: state.status === 'finished',
     score: state.score,
-    played: own ? { shirt: own.shirt, starts: own.starts, minutes: own.minutes } : null,
+    played: own?.shirt ? { shirt: own.shirt, starts: own.starts, minutes: own.minutes } : null,
   };
 }

@@ -75,11 +75,17 @@ describe.for(readdirSync(releases).filter((name) => /^\d/.test(name)))(
     test('opens whole on the server, with its passwords and sign-ins', async () => {
       const { club, recorded, playerToken } = await upgrade(version);
 
+      // A format has gained fields, and keeps those that it had.
+      const filledIn = (row) => ({
+        ...row,
+        format: row.format && expect.stringContaining(row.format.slice(1, -1)),
+      });
+      const teams = recorded.teams.map(filledIn);
       const matches = recorded.matches.map(({ sheetUpdatedAt, ...match }) => ({
-        ...match,
+        ...filledIn(match),
         ...(sheetUpdatedAt && { revisions: expect.stringContaining(`"at":${sheetUpdatedAt}`) }),
       }));
-      expect(await recordsIn(club.database)).toMatchObject({ ...recorded, matches });
+      expect(await recordsIn(club.database)).toMatchObject({ ...recorded, teams, matches });
       for (const table of Object.keys(recorded)) {
         const rows = await club.read((rows) => rows.all(table));
         expect(schemaOf(table).array().min(1).parse(rows)).toEqual(rows);

@@ -1,5 +1,4 @@
 import { recordCard } from '@gainline/shared/match/live-commands';
-import { minutesPlayed } from '@gainline/shared/match/minutes';
 import type { CardType, Side } from '@gainline/shared/match/scoring';
 import { actionNames } from '@gainline/shared/match/wording';
 import type { ReactElement } from 'react';
@@ -10,27 +9,14 @@ import { useMatchNow } from '@/hooks/match/use-match-now';
 import { useTap } from '@/hooks/match/use-tap';
 import type { PanelProps } from './panel';
 import { ShirtGrid } from './shirt-grid';
+import { shirtsOf } from './shirts';
 
 export function CardSheet({ day, type, onClose }: PanelProps & { type: CardType }): ReactElement {
   const tap = useTap();
   const now = useMatchNow(day.state.clock);
-  const players = minutesPlayed(day.state, now);
+  const { lineup, bench } = shirtsOf(day, now);
   const show = (side: Side, playerId?: string) =>
     tap(recordCard(day.match.id, type, side, playerId), onClose);
-
-  const grid = (title: string, inLineup: boolean) => {
-    const listed = players.filter((player) => player.inLineup === inLineup);
-    if (listed.length === 0) return null;
-    return (
-      <ShirtGrid
-        day={day}
-        now={now}
-        title={title}
-        players={listed}
-        onPick={(id) => show('us', id)}
-      />
-    );
-  };
 
   return (
     <Sheet large title={`${actionNames[type]} for whom?`} onClose={onClose}>
@@ -50,8 +36,8 @@ export function CardSheet({ day, type, onClose }: PanelProps & { type: CardType 
           onPress={() => show('them')}
         />
       </HStack>
-      {grid('In the lineup', true)}
-      {grid('On the bench', false)}
+      <ShirtGrid day={day} title="In the lineup" shirts={lineup} onPick={(id) => show('us', id)} />
+      <ShirtGrid day={day} title="On the bench" shirts={bench} onPick={(id) => show('us', id)} />
     </Sheet>
   );
 }

@@ -1,16 +1,24 @@
-import { changesClock } from '@gainline/shared/match/clock';
+import {
+  canBreakForExtraTime,
+  changesClock,
+  playExtraTime,
+} from '@gainline/shared/match/clock-commands';
 import { recordClock } from '@gainline/shared/match/live-commands';
+import { breakName } from '@gainline/shared/match/wording';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { VStack } from '@/components/ui/layout';
+import { HStack, VStack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { useTap } from '@/hooks/match/use-tap';
 import type { PanelProps } from './panel';
 
+const option = { size: 'large', variant: 'quiet' } as const;
+
 export function ClockSheet({ day: { match, state }, onOpen, onClose }: PanelProps): ReactElement {
   const tap = useTap();
-  const running = state.clock.phase === 'running';
+  const { phase, period, periodCount } = state.clock;
+  const running = phase === 'running';
   return (
     <Sheet large title="Clock" onClose={onClose}>
       <VStack>
@@ -20,26 +28,51 @@ export function ClockSheet({ day: { match, state }, onOpen, onClose }: PanelProp
           label={running ? 'Pause' : 'Resume'}
           onPress={() => tap(recordClock(match.id, running ? 'pause' : 'resume'), onClose)}
         />
-        {changesClock(state.clock, 'halfTime') && (
+        {changesClock(state, 'halfTime') && (
           <Button
-            size="large"
-            variant="quiet"
+            {...option}
             icon="hourglass-outline"
-            label="Half time"
+            label={breakName(period, periodCount)}
             onPress={() => tap(recordClock(match.id, 'halfTime'), onClose)}
           />
         )}
         <EndMatchButton onOpen={onOpen} />
-        {/* Last, where a double tap on Clock lands, because it changes nothing by itself. */}
-        <Button
-          size="large"
-          variant="quiet"
-          icon="create-outline"
-          label="Correct the clock"
-          onPress={() => onOpen('correct')}
-        />
+        {canBreakForExtraTime(state) && (
+          <Button
+            {...option}
+            icon="hourglass-outline"
+            label={period > periodCount ? 'End this period' : 'Go to extra time'}
+            onPress={() => tap(playExtraTime(match.id), onClose)}
+          />
+        )}
+        {changesClock(state, 'reset') && (
+          <Button
+            {...option}
+            icon="play-skip-back"
+            label="Back to not started"
+            onPress={() => onOpen('reset')}
+          />
+        )}
+        <HStack align="stretch">
+          <Button {...option} grow label="Correct the clock" onPress={() => onOpen('correct')} />
+          <Button {...option} grow label="Fix a period" onPress={() => onOpen('repair')} />
+        </HStack>
       </VStack>
     </Sheet>
+  );
+}
+
+export function ResetClockSheet({ day: { match }, onClose }: PanelProps): ReactElement {
+  const tap = useTap();
+  return (
+    <ConfirmSheet
+      large
+      title="Back to not started?"
+      message="The clock returns to 0:00 and waits for the real kick-off."
+      confirmLabel="Reset clock"
+      onConfirm={() => tap(recordClock(match.id, 'reset'), onClose)}
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { clockText, displaySeconds, readClock } from '@gainline/shared/match/clock';
-import { correctClock } from '@gainline/shared/match/live-commands';
+import { correctClock } from '@gainline/shared/match/clock-commands';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -27,7 +27,7 @@ export function CorrectClockSheet({ day: { match, state }, onClose }: PanelProps
     >
       <ClockTimeFields field={form.field} />
       <Text variant="caption">
-        This sets what the clock shows. Minutes played and sin-bin countdowns stay as they are.
+        Enter the referee’s time. Minutes played and sin bins follow it.
       </Text>
     </Sheet>
   );

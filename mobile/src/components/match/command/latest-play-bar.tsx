@@ -1,9 +1,11 @@
-import { latestPlay, openConversion } from '@gainline/shared/match/match-state';
+import { openConversion } from '@gainline/shared/match/countdowns';
+import { recordMiss } from '@gainline/shared/match/live-commands';
+import { openQuestions } from '@gainline/shared/match/questions';
 import { startersOf } from '@gainline/shared/match/team-sheet';
 import type { TimelineEntry } from '@gainline/shared/match/timeline';
-import { undoLatestPlay } from '@gainline/shared/match/timeline-commands';
-import { halfNames } from '@gainline/shared/match/wording';
-import type { ReactElement, ReactNode } from 'react';
+import { latestPlays, undoPlay } from '@gainline/shared/match/timeline-commands';
+import { periodTitle } from '@gainline/shared/match/wording';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { HStack, VStack } from '@/components/ui/layout';
@@ -11,16 +13,29 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/metrics';
 import { useMatchNow } from '@/hooks/match/use-match-now';
+import type { Naming } from '@/hooks/match/use-naming';
 import { useTap } from '@/hooks/match/use-tap';
 import { openMatchPage } from '../match-links';
-import type { MatchProps } from '../match-route';
 import { countdownText, playTime, playTitle } from '../play-words';
+import { questionTitle } from '../questions/question-words';
+import { UndoClockSheet } from '../timeline/undo-clock-sheet';
+import type { PanelProps } from './panel';
+import { namingQuestion } from './scorer-grid';
 
-/** The last thing recorded, with Undo. Until there is one, the team sheet. */
-export function LatestPlayBar({ day }: MatchProps): ReactElement {
-  const tap = useTap();
+const control = { size: 'large', variant: 'quiet', stacked: true } as const;
+
+interface Props extends Omit<PanelProps, 'onClose'> {
+  naming: Naming | undefined;
+}
+
+/** The last thing recorded, with Undo and whatever it leaves to settle. Before that, the team sheet. */
+export function LatestPlayBar({ day, naming, onOpen }: Props): ReactElement {
   const { state, match } = day;
-  const latest = latestPlay(state);
+  const tap = useTap();
+  const now = useMatchNow(state.clock);
+  const [undoing, setUndoing] = useState<TimelineEntry>();
+  const plays = naming ? [naming.entry] : latestPlays(state);
+  const [latest] = plays;
 
   if (!latest) {
     const starters = startersOf(state.sheet).length;
@@ -42,41 +57,94 @@ export function LatestPlayBar({ day }: MatchProps): ReactElement {
     );
   }
 
-  const title = playTitle(day, latest);
-  return (
-    <Bar title={title} caption={<PlayCaption day={day} entry={latest} />}>
+  const title = plays.length > 1 ? `${plays.length} subs` : playTitle(day, latest);
+  const undo = () =>
+    latest.action.type === 'clock'
+      ? setUndoing(latest)
+      : tap(undoPlay(match.id, ...plays.map(({ action }) => action.id)));
+  const bar = (words: Omit<BarProps, 'children'>, offer?: ReactNode) => (
+    <Bar {...words}>
+      {offer}
       <Button
-        size="large"
-        variant="quiet"
+        {...control}
         icon="arrow-undo"
         label="Undo"
         spokenLabel={`Undo ${title}`}
-        onPress={() => tap(undoLatestPlay(match.id, latest.action.id))}
+        onPress={undo}
       />
+      {undoing && (
+        <UndoClockSheet day={day} entry={undoing} onClose={() => setUndoing(undefined)} />
+      )}
     </Bar>
+  );
+
+  if (naming) {
+    return bar(
+      { title: namingQuestion(latest), caption: title },
+      <Button {...control} icon="close" label="Skip" onPress={naming.skip} />,
+    );
+  }
+  const [question] = openQuestions(state, now);
+  if (question) {
+    return bar(
+      { title: questionTitle(day, question), asks: true },
+      <Button
+        {...control}
+        variant="primary"
+        icon="hand-left-outline"
+        label="Answer"
+        onPress={() => onOpen('question')}
+      />,
+    );
+  }
+  const { side } = latest.action;
+  const open = openConversion(state, side, now);
+  if (open?.entry !== latest) {
+    return bar({
+      title,
+      caption: `${playTime(latest)} · ${periodTitle(latest.period, state.format.periods)}`,
+    });
+  }
+  return bar(
+    { title, caption: `Conversion open ${countdownText(open.leftMs)}` },
+    side === 'us' && (
+      <Button
+        {...control}
+        icon="close-circle-outline"
+        label="Missed"
+        spokenLabel="Missed conversion"
+        onPress={() => tap(recordMiss(match.id, 'conversion', side))}
+      />
+    ),
   );
 }
 
-function PlayCaption({ day: { state }, entry }: MatchProps & { entry: TimelineEntry }): string {
-  const now = useMatchNow(state.clock);
-  const open = state.status !== 'finished' && openConversion(state, entry.action.side, now);
-  return open && open.entry === entry
-    ? `Conversion open for ${countdownText(open.leftMs)}`
-    : `${playTime(entry)} · ${halfNames[entry.half]}`;
+interface BarProps {
+  title: string;
+  caption?: string;
+  asks?: boolean;
+  children: ReactNode;
 }
 
-function Bar(props: { title: string; caption: ReactNode; children: ReactNode }): ReactElement {
+function Bar({ title, caption, asks, children }: BarProps): ReactElement {
   return (
-    <HStack style={styles.bar} testID="latest-play">
+    <HStack gap="xs" style={[styles.bar, asks && styles.asks]} testID="latest-play">
       <VStack grow gap="xxs">
-        <Text variant="strong" numberOfLines={1} aria-live="polite">
-          {props.title}
+        <Text
+          variant="strong"
+          color={asks ? 'warning' : 'text'}
+          numberOfLines={caption ? 1 : 2}
+          aria-live="polite"
+        >
+          {title}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
-          {props.caption}
-        </Text>
+        {caption && (
+          <Text variant="caption" numberOfLines={1}>
+            {caption}
+          </Text>
+        )}
       </VStack>
-      {props.children}
+      {children}
     </HStack>
   );
 }
@@ -89,4 +157,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },
+  asks: { backgroundColor: colors.warningTint },
 });

@@ -1,3 +1,4 @@
+import { linkExpiresAt } from '@gainline/shared/match/live-link';
 import { replaceLiveLink } from '@gainline/shared/match/setup-commands';
 import * as Linking from 'expo-linking';
 import { useState, type ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useLiveLink } from '@/hooks/match/use-live-link';
+import { useMatchNow } from '@/hooks/match/use-match-now';
 import { useTap } from '@/hooks/match/use-tap';
 import { shareLink } from '@/lib/share-link';
 import type { PanelProps } from './panel';
@@ -17,10 +19,20 @@ import type { PanelProps } from './panel';
 const QR_SIZE = 184;
 const action = { grow: true, stacked: true, size: 'large' } as const;
 
-export function LiveLinkSheet({ day: { match, team }, onClose }: PanelProps): ReactElement {
+export function LiveLinkSheet({ day, onClose }: PanelProps): ReactElement {
+  const { match, event, team, state } = day;
   const tap = useTap();
+  const now = useMatchNow(state.clock);
   const { url, unsent } = useLiveLink(match);
   const [replacing, setReplacing] = useState(false);
+
+  if (now >= linkExpiresAt(state, event)) {
+    return (
+      <Sheet large title="The live link has expired" onClose={onClose}>
+        <Text color="secondary">It worked until 24 hours after the match.</Text>
+      </Sheet>
+    );
+  }
 
   if (replacing) {
     return (
@@ -78,8 +90,8 @@ export function LiveLinkSheet({ day: { match, team }, onClose }: PanelProps): Re
         <Banner tone="warning" message="This link goes live when this phone next syncs." />
       )}
       <Text variant="caption" align="center">
-        Anyone with the link sees the score, clock and subs until 24 hours after the match.
-        Under-18s appear by shirt number only.
+        Anyone with the link sees the scores, clock and subs until 24 hours after the match. It
+        names no scorer, and under-18s appear by shirt number only.
       </Text>
     </Sheet>
   );

@@ -4,14 +4,14 @@ import { useQueuedActions } from '@/hooks/match/use-queued-actions';
 
 /** Always one line high, so that the scoring buttons never move under a thumb. */
 export function QueueBadge({ matchId }: { matchId: string }): ReactElement {
-  const { count, offline } = useQueuedActions(matchId);
-  if (count > 0) {
+  const { count, matchUnsent, offline } = useQueuedActions(matchId);
+  if (count > 0 || matchUnsent) {
     return (
       <Badge
         testID="queue-badge"
         tone={offline ? 'warning' : 'neutral'}
         icon={offline ? 'cloud-offline-outline' : 'cloud-upload-outline'}
-        label={`${count} queued · saved on this phone`}
+        label={`${count || 'Match details'} queued · saved on this phone`}
       />
     );
   }

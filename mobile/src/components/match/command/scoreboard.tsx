@@ -1,19 +1,19 @@
 import { clockText, displaySeconds, readClock } from '@gainline/shared/match/clock';
-import { sinBin } from '@gainline/shared/match/match-state';
 import type { Side } from '@gainline/shared/match/scoring';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge } from '@/components/ui/badge';
 import { HStack, VStack } from '@/components/ui/layout';
 import { Box } from '@/components/ui/primitives';
+import { filled } from '@/components/ui/style-for';
 import { Text } from '@/components/ui/text';
-import { colors } from '@/constants/colors';
-import { space } from '@/constants/metrics';
+import { colors, tones } from '@/constants/colors';
+import { radius, space } from '@/constants/metrics';
 import { useMatchNow } from '@/hooks/match/use-match-now';
 import type { MatchProps } from '../match-route';
 import { PhaseLabel } from '../phase-label';
-import { countdownText, shirtLabel, sideName } from '../play-words';
+import { sideName } from '../play-words';
 import { ScoreTile } from '../score-tile';
+import { absencesOf } from './absences';
 import { QueueBadge } from './queue-badge';
 
 export function Scoreboard({ day, compact }: MatchProps & { compact: boolean }): ReactElement {
@@ -49,27 +49,24 @@ function MatchClock({ day }: MatchProps): ReactElement {
   const { state } = day;
   const now = useMatchNow(state.clock);
   const time = clockText(displaySeconds(readClock(state.clock, now)));
-  const binned = sinBin(state, now);
-  const redCards = state.cards.filter((card) => card.type === 'redCard');
-  const who = ({ playerId, side }: (typeof redCards)[number]) => {
-    if (playerId) return shirtLabel(day, playerId);
-    return side === 'us' ? 'Ours' : 'Theirs';
-  };
+  const [first, ...others] = absencesOf(day, now);
   return (
     <VStack grow gap="xxs" align="center">
       <Text variant="clock" role="timer" testID="match-clock">
         {time}
       </Text>
       <PhaseLabel clock={state.clock} />
-      {binned.map((card) => (
-        <Badge
-          key={card.id}
-          tone="warning"
-          label={`${who(card)} · ${countdownText(card.leftMs)}`}
-        />
-      ))}
-      {redCards.length > 0 && (
-        <Badge tone="danger" label={`Red: ${redCards.map(who).join(', ')}`} />
+      {/* One line however many are off, so that the buttons below never move. */}
+      {first && (
+        <Text
+          variant="small"
+          color={tones[first.tone].ink}
+          numberOfLines={1}
+          testID="absence"
+          style={[styles.absence, filled(tones[first.tone].fill)]}
+        >
+          {others.length > 0 ? `${first.short} +${others.length}` : first.short}
+        </Text>
       )}
     </VStack>
   );
@@ -85,5 +82,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   compact: { gap: space.xs, paddingVertical: space.xs },
+  absence: {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
   side: { width: '30%', maxWidth: 160 },
 });

@@ -1,5 +1,5 @@
 import { recordScore } from '@gainline/shared/match/live-commands';
-import { openConversion } from '@gainline/shared/match/match-state';
+import { openConversion } from '@gainline/shared/match/countdowns';
 import { points, sides, type ScoreType, type Side } from '@gainline/shared/match/scoring';
 import { actionNames } from '@gainline/shared/match/wording';
 import type { ReactElement } from 'react';
@@ -13,23 +13,50 @@ import { useMatchNow } from '@/hooks/match/use-match-now';
 import { useTap } from '@/hooks/match/use-tap';
 import type { MatchProps } from '../match-route';
 
-const types = ['try', 'conversion', 'penalty', 'dropGoal'] as const;
+/** What each side has in each row. Folded, Try and Conversion keep their rows. */
+const layouts: Record<string, ScoreType[][]> = {
+  full: [['try'], ['conversion'], ['penalty'], ['dropGoal']],
+  folded: [
+    ['try', 'penalty'],
+    ['conversion', 'dropGoal'],
+  ],
+  noKicks: [['try']],
+};
 
-export function ScoringButtons({ day, gap }: MatchProps & { gap: SpaceName }): ReactElement {
-  const now = useMatchNow(day.state.clock);
+const shortNames: Partial<Record<ScoreType, string>> = {
+  conversion: 'Conv',
+  penalty: 'Pen',
+  dropGoal: 'Drop',
+};
+
+interface Props extends MatchProps {
+  gap: SpaceName;
+  /** Takes half the height, to leave room for the shirts. */
+  folded: boolean;
+}
+
+export function ScoringButtons({ day, gap, folded }: Props): ReactElement {
+  const { state, match } = day;
+  const now = useMatchNow(state.clock);
+  const rows = layouts[!state.format.kicks ? 'noKicks' : folded ? 'folded' : 'full'] ?? [];
   return (
     <VStack gap={gap} style={styles.grid}>
-      {types.map((type) => (
-        <HStack key={type} gap="ms" align="stretch" style={styles.grid}>
+      {rows.map((types) => (
+        <HStack key={types[0]} gap="ms" align="stretch" style={styles.grid}>
           {sides.map((side) => (
-            <ScoreButton
-              key={side}
-              matchId={day.match.id}
-              opponent={day.match.opponent}
-              type={type}
-              side={side}
-              disabled={type === 'conversion' && !openConversion(day.state, side, now)}
-            />
+            <HStack key={side} grow gap="xs" align="stretch">
+              {types.map((type) => (
+                <ScoreButton
+                  key={type}
+                  matchId={match.id}
+                  opponent={match.opponent}
+                  type={type}
+                  side={side}
+                  narrow={types.length > 1}
+                  disabled={type === 'conversion' && !openConversion(state, side, now)}
+                />
+              ))}
+            </HStack>
           ))}
         </HStack>
       ))}
@@ -42,12 +69,13 @@ interface ButtonProps {
   opponent: string;
   type: ScoreType;
   side: Side;
+  narrow?: boolean;
   disabled?: boolean;
   onSaved?: () => void;
 }
 
 export function ScoreButton(props: ButtonProps): ReactElement {
-  const { matchId, opponent, type, side, disabled, onSaved } = props;
+  const { matchId, opponent, type, side, narrow, disabled, onSaved } = props;
   const tap = useTap();
   const ink = disabled ? 'muted' : 'inverse';
   return (
@@ -56,10 +84,10 @@ export function ScoreButton(props: ButtonProps): ReactElement {
       testID={`${type}-${side}`}
       disabled={disabled}
       onPress={() => tap(recordScore(matchId, type, side), onSaved)}
-      style={[styles.button, disabled ? styles.idle : styles[side]]}
+      style={[styles.button, narrow && styles.narrow, disabled ? styles.idle : styles[side]]}
     >
-      <Text variant="title" color={ink} style={styles.name}>
-        {actionNames[type]}
+      <Text variant="title" color={ink} style={!narrow && styles.name}>
+        {(narrow && shortNames[type]) || actionNames[type]}
       </Text>
       <Text variant="strong" color={ink} maxFontSizeMultiplier={1.3}>
         +{points[type]}
@@ -78,6 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.ms,
     borderRadius: radius.md,
   },
+  narrow: { flexDirection: 'column', justifyContent: 'center', paddingHorizontal: 0 },
   name: { flex: 1 },
   us: { backgroundColor: colors.brand },
   them: { backgroundColor: colors.secondary },

@@ -1,82 +1,79 @@
-import { sinBin } from '@gainline/shared/match/match-state';
-import type { PlayingTime } from '@gainline/shared/match/minutes';
+import type { PlayerLine } from '@gainline/shared/match/player-lines';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { HStack, VStack } from '@/components/ui/layout';
+import { StyleSheet } from 'react-native';
+import { VStack } from '@/components/ui/layout';
+import { Box, Touchable } from '@/components/ui/primitives';
+import { filled } from '@/components/ui/style-for';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/primitives';
-import { colors } from '@/constants/colors';
+import { tones, type Tone } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import type { MatchProps } from '../match-route';
 import { playerName } from '../play-words';
 
+export interface Shirt extends Pick<PlayerLine, 'playerId' | 'shirt'> {
+  /** A few words under the name. */
+  note?: string;
+  tone?: Tone;
+  chosen?: boolean;
+}
+
 interface Props extends MatchProps {
   title: string;
-  players: readonly PlayingTime[];
-  now: number;
-  chosenId?: string;
+  shirts: readonly Shirt[];
+  /** Five across with no heading, so that a whole side fits under the scoring buttons. */
+  dense?: boolean;
   onPick: (playerId: string) => void;
 }
 
-const cardMarks = {
-  red: { words: 'Sent off', ink: 'danger' },
-  yellow: { words: 'Sin bin', ink: 'warning' },
-} as const;
-
-/** Players as large shirt buttons, each with their minutes or their card. */
-export function ShirtGrid({ day, title, players, now, chosenId, onPick }: Props): ReactElement {
-  const binned = sinBin(day.state, now).map((card) => card.playerId);
-  const cardOf = (playerId: string) => {
-    if (day.state.sentOff.includes(playerId)) return 'red';
-    return binned.includes(playerId) ? 'yellow' : undefined;
-  };
+/** Players as large shirt buttons. */
+export function ShirtGrid({ day, title, shirts, dense, onPick }: Props): ReactElement | null {
+  if (shirts.length === 0) return null;
   return (
     <VStack gap="xs" role="group" aria-label={title}>
-      <Text variant="overline" heading={3}>
-        {title}
-      </Text>
-      <View style={styles.grid}>
-        {players.map(({ playerId, shirt, minutes, underHalf }) => {
+      {!dense && (
+        <Text variant="overline" heading={3}>
+          {title}
+        </Text>
+      )}
+      <Box style={[styles.grid, dense && styles.denseGrid]}>
+        {shirts.map(({ playerId, shirt, note, tone = 'neutral', chosen }) => {
           const name = playerName(day, playerId);
-          const card = cardOf(playerId);
-          const mark = card && cardMarks[card];
-          const chosen = playerId === chosenId;
-          const ink = chosen ? 'inverse' : (mark?.ink ?? 'secondary');
-          const spoken = [`${minutes} minutes`, underHalf && 'under half the match', mark?.words];
+          const ink = chosen ? 'inverse' : 'text';
           return (
-            <View key={playerId} style={styles.cell}>
+            <Box key={playerId} style={dense ? styles.fifth : styles.quarter}>
               <Touchable
-                aria-label={[`${shirt} ${name}`, ...spoken].filter(Boolean).join(', ')}
+                aria-label={[`${shirt ?? ''} ${name}`, note].filter(Boolean).join(', ')}
                 aria-pressed={chosen}
                 accessibilityState={{ selected: chosen }}
                 onPress={() => onPick(playerId)}
-                style={[styles.shirt, card && styles[card], chosen && styles.chosen]}
+                style={[styles.shirt, filled(chosen ? 'dark' : tones[tone].fill)]}
               >
-                <Text variant="numeral" color={chosen ? 'inverse' : 'text'}>
-                  {shirt}
+                <Text variant="numeral" color={ink}>
+                  {shirt ?? '–'}
                 </Text>
-                <Text variant="small" color={chosen ? 'inverse' : 'text'} numberOfLines={1}>
+                <Text variant="small" color={ink} numberOfLines={1} style={styles.name}>
                   {name.split(' ').pop()}
                 </Text>
-                <HStack gap="xxs">
-                  {underHalf && !mark && <Icon name="contrast" size={13} color={ink} />}
-                  <Text variant="small" color={ink}>
-                    {mark?.words ?? `${minutes} min`}
+                {note && (
+                  <Text variant="small" align="center" color={chosen ? 'inverse' : tones[tone].ink}>
+                    {note}
                   </Text>
-                </HStack>
+                )}
               </Touchable>
-            </View>
+            </Box>
           );
         })}
-      </View>
+      </Box>
     </VStack>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xxs },
-  cell: { width: '25%', padding: space.xxs },
+  // Reaches into the gutter, so that five are still full size on the narrowest phone.
+  denseGrid: { marginHorizontal: -space.sm },
+  quarter: { width: '25%', padding: space.xxs },
+  fifth: { width: '20%', padding: space.xxs },
   shirt: {
     flexGrow: 1,
     alignItems: 'center',
@@ -84,9 +81,6 @@ const styles = StyleSheet.create({
     minHeight: target.large,
     padding: space.xxs,
     borderRadius: radius.sm,
-    backgroundColor: colors.quiet,
   },
-  yellow: { backgroundColor: colors.warningTint },
-  red: { backgroundColor: colors.dangerTint },
-  chosen: { backgroundColor: colors.dark },
+  name: { maxWidth: '100%' },
 });

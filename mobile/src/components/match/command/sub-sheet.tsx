@@ -1,9 +1,10 @@
-import { recordSub } from '@gainline/shared/match/live-commands';
-import { minutesPlayed } from '@gainline/shared/match/minutes';
+import { cardAgainstSub } from '@gainline/shared/match/countdowns';
+import { recordSubs } from '@gainline/shared/match/live-commands';
+import { subReasons, type Sub, type SubReason } from '@gainline/shared/match/substitution';
+import { reasonNames } from '@gainline/shared/match/wording';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { HStack } from '@/components/ui/layout';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
@@ -12,53 +13,122 @@ import { useTap } from '@/hooks/match/use-tap';
 import { openMatchPage } from '../match-links';
 import { shirtLabel } from '../play-words';
 import type { PanelProps } from './panel';
-import { ShirtGrid } from './shirt-grid';
+import { ShirtGrid, type Shirt } from './shirt-grid';
+import { shirtsOf } from './shirts';
 
-/** Both lists stay in place, so a double tap on the player coming off cannot bring anyone on. */
+const tool = { stacked: true, grow: true, size: 'large' } as const;
+
+/** Tap everyone who comes off, then who replaces each. The last replacement records them all. */
 export function SubSheet({ day, onClose }: PanelProps): ReactElement {
   const { match, state } = day;
   const tap = useTap();
   const now = useMatchNow(state.clock);
-  const [offId, setOffId] = useState<string>();
-  const players = minutesPlayed(state, now);
-  const onPitch = players.filter((player) => player.inLineup);
-  const bench = players.filter((player) => !player.inLineup);
+  const [subs, setSubs] = useState<Sub[]>([]);
+  const [questioned, setQuestioned] = useState<Sub[]>();
+  const { lineup, bench } = shirtsOf(day, now);
 
-  if (onPitch.length === 0 || bench.length === 0) {
+  if (state.sheet.length === 0) {
     const pickTeam = () => {
       onClose();
       openMatchPage(match.id, 'team-sheet');
     };
     return (
       <Sheet large title="Sub" onClose={onClose}>
-        <Text color="secondary">A sub needs starters and a bench on the team sheet.</Text>
+        <Text color="secondary">A sub needs players on the team sheet.</Text>
         <Button size="large" icon="shirt-outline" label="Open the team sheet" onPress={pickTeam} />
       </Sheet>
     );
   }
 
-  const bringOn = (onId: string) => {
-    if (offId) return tap(recordSub(match.id, offId, onId), onClose);
-    const notOn = `${shirtLabel(day, onId)} is not in the lineup.`;
-    showToast(`${notOn} Tap the player coming off first.`, 'warning');
+  const cardIn = (all: Sub[]) =>
+    all.flatMap(
+      (sub) =>
+        (sub.playerOnId && sub.playerOffId && cardAgainstSub(state, sub.playerOffId, now)) || [],
+    )[0];
+  const save = (all: Sub[]) => tap(recordSubs(match.id, all), onClose);
+  const finish = (all: Sub[]) => (cardIn(all) ? setQuestioned(all) : save(all));
+
+  const card = questioned && cardIn(questioned);
+  if (questioned && card?.playerId) {
+    return (
+      <ConfirmSheet
+        large
+        title={`Replace ${shirtLabel(day, card.playerId)}?`}
+        message={`They ${card.sendsOff ? 'were sent off' : 'are in the sin bin'}, so the side should be playing short. Only the front-row law and some competitions allow a replacement.`}
+        confirmLabel="Replace"
+        onConfirm={() => save(questioned)}
+        onClose={() => setQuestioned(undefined)}
+      />
+    );
+  }
+
+  const waiting = subs.find((sub) => !sub.playerOnId);
+  const last = subs[subs.length - 1];
+  const change = (which: Sub, fields: Sub) =>
+    subs.map((sub) => (sub === which ? { ...sub, ...fields } : sub));
+  const subOf = (id: string) => subs.find((sub) => sub.playerOffId === id || sub.playerOnId === id);
+
+  const takeOff = (playerOffId: string) => {
+    const own = subOf(playerOffId);
+    setSubs(own ? subs.filter((sub) => sub !== own) : [...subs, { playerOffId }]);
+  };
+  const bringOn = (playerOnId: string) => {
+    const own = subOf(playerOnId);
+    if (own) return setSubs(change(own, { playerOnId: undefined }));
+    if (waiting) {
+      const all = change(waiting, { playerOnId });
+      return all.every((sub) => sub.playerOnId) ? finish(all) : setSubs(all);
+    }
+    if (lineup.length < state.format.playersASide) return finish([...subs, { playerOnId }]);
+    showToast(
+      `${shirtLabel(day, playerOnId)} is not in the lineup. Tap the player coming off first.`,
+      'warning',
+    );
+  };
+  const giveReason = (reason: SubReason) =>
+    last && setSubs(change(last, { reason: last.reason === reason ? undefined : reason }));
+
+  const marked = (shirt: Shirt): Shirt => {
+    const own = subOf(shirt.playerId);
+    if (!own?.playerOffId) return shirt;
+    const isOff = own.playerOffId === shirt.playerId;
+    const note = isOff
+      ? own.reason && reasonNames[own.reason]
+      : `for ${shirtLabel(day, own.playerOffId)}`;
+    return { ...shirt, chosen: true, note: note ?? shirt.note };
   };
 
-  const title = offId ? `Who replaces ${shirtLabel(day, offId)}?` : 'Who comes off?';
+  const title = waiting?.playerOffId
+    ? `Who replaces ${shirtLabel(day, waiting.playerOffId)}?`
+    : 'Who comes off?';
   return (
-    <Sheet large title={title} onClose={onClose}>
-      <ShirtGrid
-        day={day}
-        now={now}
-        title="In the lineup"
-        players={onPitch}
-        chosenId={offId}
-        onPick={setOffId}
-      />
-      <ShirtGrid day={day} now={now} title="On the bench" players={bench} onPick={bringOn} />
-      <HStack gap="xs">
-        <Icon name="contrast" size={14} />
-        <Text variant="caption">Under half the match ({state.format.halfMinutes} min)</Text>
-      </HStack>
+    <Sheet
+      large
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          {subReasons.map((reason) => (
+            <Button
+              {...tool}
+              key={reason}
+              variant={last?.reason === reason ? 'danger' : 'outline'}
+              label={reason === 'head' ? 'Head' : reasonNames[reason]}
+              disabled={!last}
+              onPress={() => giveReason(reason)}
+            />
+          ))}
+          <Button
+            {...tool}
+            label={last && !waiting ? 'Save' : 'Nobody on'}
+            disabled={!last}
+            onPress={() => finish(subs)}
+          />
+        </>
+      }
+    >
+      <ShirtGrid day={day} title="In the lineup" shirts={lineup.map(marked)} onPick={takeOff} />
+      <ShirtGrid day={day} title="On the bench" shirts={bench.map(marked)} onPick={bringOn} />
     </Sheet>
   );
 }

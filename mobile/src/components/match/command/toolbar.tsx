@@ -1,4 +1,5 @@
 import { recordClock } from '@gainline/shared/match/live-commands';
+import { periodTitle } from '@gainline/shared/match/wording';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
@@ -9,16 +10,15 @@ import type { PanelProps } from './panel';
 
 const tool = { stacked: true, grow: true, size: 'large', variant: 'outline' } as const;
 
-/** Starting either half is one tap. Everything else about the clock is on its sheet. */
-const halfStarters = {
-  scheduled: { label: 'Start', kind: 'start' },
-  halftime: { label: '2nd half', kind: 'resume' },
-} as const;
-
+/** Starting any period is one tap. Everything else about the clock is on its sheet. */
 export function Toolbar({ day, onOpen }: Omit<PanelProps, 'onClose'>): ReactElement {
   const tap = useTap();
   const { status, clock } = day.state;
-  const starter = (status === 'scheduled' || status === 'halftime') && halfStarters[status];
+  const starters = {
+    scheduled: { label: 'Start', kind: 'start' },
+    halftime: { label: periodTitle(clock.period + 1, clock.periodCount), kind: 'resume' },
+  } as const;
+  const starter = (status === 'scheduled' || status === 'halftime') && starters[status];
   const clockIcon: IconName = clock.phase === 'paused' ? 'play' : 'pause';
   const over = status === 'finished';
   return (

@@ -1,60 +1,60 @@
-import { minutesPlayed, type PlayingTime } from '@gainline/shared/match/minutes';
-import { actionNames, resultText } from '@gainline/shared/match/wording';
-import type { ReactElement } from 'react';
-import { CardList } from '@/components/ui/card-list';
-import { Row } from '@/components/ui/row';
+import { format } from 'date-fns/format';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { dotted } from '@/components/ui/dotted';
+import { Pills } from '@/components/ui/pills';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState } from '@/components/ui/states';
-import { Tile } from '@/components/ui/tile';
-import { useMatchNow } from '@/hooks/match/use-match-now';
-import { openMatchPage } from '../match-links';
+import { Text } from '@/components/ui/text';
+import { useScreenAwake } from '@/lib/keep-awake';
 import type { MatchProps } from '../match-route';
-import { playerName } from '../play-words';
 import { ScoreLine } from '../score-line';
-import { ScoreBreakdown } from './score-breakdown';
+import { TimelineTab } from '../timeline/timeline-tab';
+import { LineUpTab } from './line-up-tab';
+import { OverviewTab } from './overview-tab';
 
-export function MatchSummary({ day }: MatchProps): ReactElement {
-  const { state, match } = day;
-  const now = useMatchNow(state.clock);
-  const over = state.status === 'finished';
-  const players = minutesPlayed(state, now);
+const tabs = [
+  { value: 'overview', label: 'Overview' },
+  { value: 'line-up', label: 'Line-up' },
+  { value: 'timeline', label: 'Timeline' },
+] as const;
 
-  const notesOn = ({ playerId, starts, underHalf }: PlayingTime): string =>
-    [
-      starts ? 'Started' : 'Bench',
-      ...state.cards.filter((card) => card.playerId === playerId).map((c) => actionNames[c.type]),
-      ...(underHalf ? ['Under half the match'] : []),
-    ].join(' · ');
-
+/** A match's one page. The address can name the tab that it opens on. */
+export function MatchSummary({ day, opensOn }: MatchProps & { opensOn?: string }): ReactElement {
+  const { event, state } = day;
+  const asked = useLocalSearchParams<{ tab?: string }>().tab ?? opensOn;
+  const [tab, setTab] = useState(tabs.find(({ value }) => value === asked)?.value ?? 'overview');
   return (
-    <Screen title="Match summary" body="list" pinned={<ScoreLine day={day} />}>
-      <CardList
-        title="Minutes played"
-        items={players}
-        keyOf={(player) => player.playerId}
-        header={<ScoreBreakdown day={day} title={over ? resultText(state.score) : 'So far'} />}
-        renderItem={(player) => (
-          <Row
-            testID="minutes-row"
-            leading={<Tile size="sm" value={player.shirt} />}
-            title={playerName(day, player.playerId)}
-            caption={notesOn(player)}
-            captionColor={player.underHalf ? 'warning' : undefined}
-            value={`${player.minutes} min`}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon="shirt-outline"
-            title="No minutes yet"
-            message="Minutes played come from the team sheet, which you can fill in even after the match."
-            action={{
-              label: 'Pick the team',
-              onPress: () => openMatchPage(match.id, 'team-sheet'),
-            }}
-          />
-        }
-      />
+    <Screen
+      title="Match"
+      body={tab === 'overview' ? 'scroll' : 'list'}
+      right={{
+        icon: 'calendar-outline',
+        label: 'Fixture details',
+        onPress: () => router.navigate(`/event/${event.id}`),
+      }}
+      pinned={
+        <>
+          <ScoreLine day={day} />
+          <Text variant="caption" align="center">
+            {dotted(format(event.start, 'EEE d MMM yyyy'), event.location)}
+          </Text>
+          <Pills label="Match" options={tabs} value={tab} onChange={setTab} />
+        </>
+      }
+    >
+      {(state.status === 'live' || state.status === 'halftime') && <Awake />}
+      {tab === 'overview' && <OverviewTab day={day} />}
+      {tab === 'line-up' && <LineUpTab day={day} />}
+      {tab === 'timeline' && <TimelineTab day={day} />}
     </Screen>
   );
+}
+
+export function MatchTimeline({ day }: MatchProps): ReactElement {
+  return <MatchSummary day={day} opensOn="timeline" />;
+}
+
+function Awake(): null {
+  useScreenAwake();
+  return null;
 }

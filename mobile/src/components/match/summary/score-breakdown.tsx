@@ -30,6 +30,13 @@ export function ScoreBreakdown({ day, title }: MatchProps & { title: string }): 
     })
     .filter(({ type, us, them }) => type === 'try' || us + them > 0);
 
+  if (day.state.result) {
+    return (
+      <Card title={title}>
+        <Text color="secondary">The result was entered afterwards, with no record of play.</Text>
+      </Card>
+    );
+  }
   return (
     <Card title={title}>
       {lines.map(({ type, us, them }) => (

@@ -1,16 +1,15 @@
-import { saveTeamSheet } from '@gainline/shared/match/setup-commands';
+import { lastTeamSheet, saveTeamSheet } from '@gainline/shared/match/setup-commands';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { useLastTeamSheet } from '@/hooks/match/use-last-team-sheet';
 import { useTap } from '@/hooks/match/use-tap';
 import type { MatchProps } from '../match-route';
 
 /** One tap on an empty sheet. Over players already picked, it asks first. */
 export function CopyLastSheet(props: MatchProps & { onCopied: () => void }): ReactElement | null {
-  const { match, state } = props.day;
+  const { rows, match, state } = props.day;
   const tap = useTap('success');
-  const last = useLastTeamSheet(match.id);
+  const last = lastTeamSheet(rows, match.id);
   const [asking, setAsking] = useState(false);
   if (!last) return null;
 

@@ -18,7 +18,7 @@ interface Props extends MatchProps {
 export function SelectionLine({ day, playerId, place, onNumber }: Props): ReactElement {
   const tap = useTap('select');
   const name = playerName(day, playerId);
-  const position = day.players.find((player) => player.id === playerId)?.position;
+  const position = day.rows.get('players', playerId)?.position;
 
   const toggle = (role: SheetRole, label: string) => {
     const chosen = place?.starts === (role === 'starter');

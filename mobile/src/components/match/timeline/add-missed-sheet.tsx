@@ -1,10 +1,13 @@
-import { isCard, sides } from '@gainline/shared/match/scoring';
+import { canNamePlayer } from '@gainline/shared/match/action';
+import { playerLines } from '@gainline/shared/match/player-lines';
+import { isKick, sides } from '@gainline/shared/match/scoring';
+import { subReasons } from '@gainline/shared/match/substitution';
 import {
   addMissed,
   likePlayNear,
   missedTimeProblem,
 } from '@gainline/shared/match/timeline-commands';
-import { actionNames, halfNames } from '@gainline/shared/match/wording';
+import { actionNames, reasonNames } from '@gainline/shared/match/wording';
 import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/ui/choice-field';
 import { FormSheet } from '@/components/ui/form-sheet';
@@ -14,8 +17,14 @@ import { useMatchNow } from '@/hooks/match/use-match-now';
 import { useTap } from '@/hooks/match/use-tap';
 import { ClockTimeFields } from '../clock-time-fields';
 import type { MatchProps } from '../match-route';
+import { PeriodChips } from '../period-chips';
 import { playerLabel, playTime, playTitle, sideName } from '../play-words';
 import { missedSchema, missedTypes, type MissedFields } from './missed-form';
+
+const reasons = [
+  { value: '' as const, label: 'None' },
+  ...subReasons.map((value) => ({ value, label: reasonNames[value] })),
+];
 
 export function AddMissedSheet({
   day,
@@ -27,21 +36,28 @@ export function AddMissedSheet({
   const blank: MissedFields = {
     type: 'try',
     side: 'us',
-    half: state.clock.half,
+    period: state.clock.period,
     minutes: '',
     seconds: '',
-    playerOffId: '',
+    playerId: '',
     playerOnId: '',
+    reason: '',
   };
   const form = useForm(missedSchema, blank);
   const { type, side } = form.values;
 
   const draft = missedSchema.safeParse(form.values).data;
   const like = draft && likePlayNear(state, draft.incident, draft.time);
-  const players = [...state.sheet]
-    .sort((a, b) => a.shirt - b.shirt)
-    .map(({ playerId }) => ({ value: playerId, label: playerLabel(day, playerId) }));
-  const types = missedTypes.filter((each) => each !== 'sub' || players.length > 0);
+  const playersOr = (label: string) => [
+    { value: '', label },
+    ...playerLines(state, 0).map(({ playerId }) => ({
+      value: playerId,
+      label: playerLabel(day, playerId),
+    })),
+  ];
+  const types = missedTypes.filter((each) =>
+    each === 'sub' ? state.sheet.length > 0 : state.format.kicks || !isKick(each),
+  );
 
   const save = form.submit(({ incident, time }) => {
     const problem = missedTimeProblem(state, time, now);
@@ -70,20 +86,21 @@ export function AddMissedSheet({
           {...form.field('side')}
         />
       )}
-      {isCard(type) && side === 'us' && players.length > 0 && (
-        <ChoiceField label="Player" options={players} {...form.field('playerOffId')} />
+      {canNamePlayer({ type, side }) && state.sheet.length > 0 && (
+        <ChoiceField label="Player" options={playersOr('Not known')} {...form.field('playerId')} />
       )}
       {type === 'sub' && (
         <>
-          <ChoiceField label="Came off" options={players} {...form.field('playerOffId')} />
-          <ChoiceField label="Came on" options={players} {...form.field('playerOnId')} />
+          <ChoiceField label="Came off" options={playersOr('Nobody')} {...form.field('playerId')} />
+          <ChoiceField
+            label="Came on"
+            options={playersOr('Nobody')}
+            {...form.field('playerOnId')}
+          />
+          <RadioChips label="Reason" options={reasons} {...form.field('reason')} />
         </>
       )}
-      <RadioChips
-        label="Half"
-        options={([1, 2] as const).map((value) => ({ value, label: halfNames[value] }))}
-        {...form.field('half')}
-      />
+      <PeriodChips state={state} {...form.field('period')} />
       <ClockTimeFields field={form.field} />
     </FormSheet>
   );

@@ -1,106 +1,156 @@
-import type { MatchAction } from '@gainline/shared/match/match-action';
-import { awaitsConversion } from '@gainline/shared/match/match-state';
+import type { ActionType } from '@gainline/shared/match/action';
+import { isCard, isScore } from '@gainline/shared/match/scoring';
 import type { TimelineEntry } from '@gainline/shared/match/timeline';
-import {
-  addConversion,
-  canCountBoth,
-  countBoth,
-  undoPlay,
-} from '@gainline/shared/match/timeline-commands';
-import { faultReasons } from '@gainline/shared/match/wording';
+import { playName, reasonNames } from '@gainline/shared/match/wording';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { HStack, VStack } from '@/components/ui/layout';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { VStack } from '@/components/ui/layout';
+import { Box, Touchable } from '@/components/ui/primitives';
+import { filled } from '@/components/ui/style-for';
 import { Text } from '@/components/ui/text';
-import { space, target } from '@/constants/metrics';
-import type { MatchDay } from '@/hooks/match/use-match-day';
-import { useTap } from '@/hooks/match/use-tap';
+import { colors } from '@/constants/colors';
+import { radius, space, target } from '@/constants/metrics';
 import type { MatchProps } from '../match-route';
-import { playerLabel, playTime, playTitle } from '../play-words';
+import { playerLabel, playersText, playTime, playTitle } from '../play-words';
 
-function authorsOf({ coaches }: MatchDay, taps: readonly MatchAction[]): string {
-  const names = taps.map((tap) => coaches.find(({ id }) => id === tap.coachId)?.name ?? 'a coach');
-  return [...new Set(names)].join(' and ');
-}
+const icons: Partial<Record<ActionType, IconName>> = {
+  try: 'american-football-outline',
+  penaltyTry: 'american-football-outline',
+  conversion: 'checkmark',
+  penalty: 'flag',
+  dropGoal: 'arrow-up',
+  missedKick: 'close',
+  sub: 'swap-vertical',
+};
 
-function provenance(day: MatchDay, { action, standing, undone }: TimelineEntry): string {
-  const recorded = `${action.half ? 'Added' : 'Recorded'} by`;
-  if (standing.length === 0) return `${recorded} ${authorsOf(day, undone)}`;
-  const by = `${recorded} ${authorsOf(day, standing)}`;
-  if (undone.length > 0) {
-    return `${by}. The tap by ${authorsOf(day, undone)} was undone, but this one stands.`;
-  }
-  return standing.length > 1 ? `${by} on ${standing.length} phones, counted once` : by;
-}
-
-export function PlayLine({ day, entry }: MatchProps & { entry: TimelineEntry }): ReactElement {
-  const tap = useTap();
-  const matchId = day.match.id;
-  const { action, fault, scoreAfter } = entry;
-  const title = playTitle(day, entry, playerLabel);
-  const which = `${title} at ${playTime(entry)}`;
-  const offer = { size: 'small', variant: 'quiet', style: styles.offer } as const;
-
+function PlayMark({ action: { type, side }, fault }: TimelineEntry): ReactElement {
+  const scored = isScore(type) && !fault;
   return (
-    <HStack align="flex-start" testID="play" style={styles.line}>
-      <Text variant="value" color="secondary" style={styles.time}>
-        {playTime(entry)}
-      </Text>
-      <VStack grow gap="xxs">
-        <Text variant="strong" color={fault ? 'muted' : 'text'} style={fault && styles.struck}>
-          {title}
+    <Box style={[styles.disc, filled(!scored ? 'quiet' : side === 'us' ? 'brand' : 'secondary')]}>
+      {isCard(type) ? (
+        <Box style={[styles.card, filled(type === 'redCard' ? 'danger' : 'yellowCard')]} />
+      ) : (
+        <Icon name={icons[type] ?? 'ellipse'} size={18} color={scored ? 'inverse' : 'secondary'} />
+      )}
+    </Box>
+  );
+}
+
+interface Props extends MatchProps {
+  entry: TimelineEntry;
+  onPress: () => void;
+}
+
+/** Ours on the left and theirs on the right, with the time and the running score opposite. */
+export function PlayLine({ day, entry, onPress }: Props): ReactElement {
+  const { action, fault, scoreAfter, standing, reason } = entry;
+  const score = scoreAfter && `${scoreAfter.us}–${scoreAfter.them}`;
+  const isSecondYellow =
+    action.type === 'yellowCard' && day.state.cards.some((c) => c.id === action.id && c.sendsOff);
+  const warning = fault && (fault === 'undone' ? 'Undone' : 'Does not count');
+  const notes = [
+    reason && reasonNames[reason],
+    isSecondYellow && 'Second yellow: sent off',
+    standing.length > 1 && action.type !== 'clock' && `${standing.length} phones, counted once`,
+  ].filter(Boolean);
+  const frame = {
+    testID: 'play',
+    'aria-label': [
+      `${playTitle(day, entry, playerLabel)} at ${playTime(entry)}`,
+      score,
+      ...notes,
+      warning,
+    ]
+      .filter(Boolean)
+      .join(', '),
+    onPress,
+  };
+
+  if (action.type === 'clock' || action.type === 'result') {
+    return (
+      <Touchable {...frame} style={[styles.line, styles.centred]}>
+        <Icon
+          name={action.result ? 'trophy-outline' : 'stopwatch-outline'}
+          size={16}
+          color="muted"
+        />
+        <Text variant="caption" style={[styles.shrinks, fault && styles.struck]}>
+          {action.result ? playTitle(day, entry) : `${playTitle(day, entry)} · ${playTime(entry)}`}
         </Text>
-        {fault && (
+        {warning && (
           <Text variant="label" color="warning">
-            Does not count. {faultReasons[fault]}
+            {warning}
           </Text>
         )}
-        <Text variant="caption">{provenance(day, entry)}</Text>
-        <HStack wrap gap="xs">
-          {awaitsConversion(entry) && (
-            <Button
-              {...offer}
-              label="Add conversion"
-              spokenLabel={`Add conversion to ${which}`}
-              onPress={() => tap(addConversion(matchId, action.id))}
-            />
-          )}
-          {canCountBoth(entry) && (
-            <Button
-              {...offer}
-              label="Count both"
-              spokenLabel={`Count both: ${which}`}
-              onPress={() => tap(countBoth(matchId, action.id))}
-            />
-          )}
-        </HStack>
-      </VStack>
-      {scoreAfter && (
-        <Text variant="value">
-          {scoreAfter.us}–{scoreAfter.them}
+      </Touchable>
+    );
+  }
+
+  const isOurs = action.side === 'us';
+  const [near, far] = isOurs ? (['right', 'left'] as const) : (['left', 'right'] as const);
+  const captions = [playersText(day, entry, playerLabel), ...notes].filter(Boolean);
+  return (
+    <Touchable {...frame} style={[styles.line, !isOurs && styles.mirrored]}>
+      <VStack grow gap="xxs">
+        <Text
+          variant="strong"
+          align={near}
+          color={fault ? 'muted' : 'text'}
+          style={fault && styles.struck}
+        >
+          {playName(day.state, entry)}
         </Text>
-      )}
-      {fault !== 'undone' && (
-        <VStack style={styles.undo}>
-          <IconButton
-            filled
-            icon="arrow-undo"
-            iconSize={20}
-            label={`Undo ${which}`}
-            onPress={() => tap(undoPlay(matchId, action.id))}
-          />
-        </VStack>
-      )}
-    </HStack>
+        {captions.length > 0 && (
+          <Text variant="caption" align={near}>
+            {captions.join(' · ')}
+          </Text>
+        )}
+        {warning && (
+          <Text variant="label" color="warning" align={near}>
+            {warning}
+          </Text>
+        )}
+      </VStack>
+      <PlayMark {...entry} />
+      <VStack grow gap="xxs">
+        {score && (
+          <Text variant="value" align={far}>
+            {score}
+          </Text>
+        )}
+        <Text variant="caption" align={far}>
+          {playTime(entry)}
+        </Text>
+      </VStack>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { paddingVertical: space.ms },
-  time: { minWidth: target.min },
-  offer: { marginTop: space.xs },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: target.min,
+    paddingVertical: space.sm,
+  },
+  mirrored: { flexDirection: 'row-reverse' },
+  centred: { justifyContent: 'center' },
+  shrinks: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
-  undo: { marginRight: -space.xs },
+  disc: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  card: {
+    width: 13,
+    height: 18,
+    borderRadius: space.xxs,
+    borderWidth: 1,
+    borderColor: colors.warning,
+  },
 });

@@ -1,11 +1,11 @@
-import { defaultMatchFormat } from '../../people/team';
 import { Refusal, type Command } from '../../protocol/command';
 import { decide } from '../../protocol/decide';
 import { derivedId } from '../../protocol/derived-id';
 import type { Outcome } from '../../protocol/outcome';
 import { RowSet } from '../../protocol/row-set';
 import type { Entry } from '../../protocol/sync';
-import type { MatchAction } from '../match-action';
+import type { MatchAction } from '../action';
+import { defaultMatchFormat } from '../format';
 import { matchStateOf, type MatchState } from '../match-state';
 import { newMatchWrite, saveTeamSheet } from '../setup-commands';
 

@@ -1,3 +1,15 @@
+@font-face {
+  font-family: 'Barlow Condensed';
+  font-style: italic;
+  font-weight: 700;
+  font-display: swap;
+  src: url(display.woff2);
+}
+@font-face {
+  font-family: 'Work Sans';
+  font-display: swap;
+  src: url(text.woff2);
+}
 * {
   box-sizing: border-box;
   margin: 0;
@@ -6,15 +18,14 @@ body {
   background: #f4f6f9;
   color: #000;
   font:
-    1rem/1.4 system-ui,
+    1rem/1.4 'Work Sans',
+    system-ui,
     sans-serif;
   overflow-wrap: anywhere;
 }
 .display,
 li b {
-  font-family:
-    'Barlow Condensed', 'Avenir Next Condensed', 'Roboto Condensed', sans-serif-condensed,
-    'Arial Narrow', sans-serif;
+  font-family: 'Barlow Condensed', 'Arial Narrow', sans-serif;
   font-style: italic;
   font-weight: 700;
   text-transform: uppercase;
@@ -57,10 +68,6 @@ h2 {
 [data-status='halftime'] #status {
   color: #991b1b;
 }
-[data-status='scheduled'] #clock,
-[data-status='cancelled'] #clock {
-  display: none;
-}
 .board {
   display: grid;
   grid-template-columns: 1fr 1fr;
@@ -77,7 +84,6 @@ h2 {
   border-radius: 12px;
   background: #e9edf2;
   font-size: 4.25rem;
-  font-style: normal;
   transform: skewX(-8deg);
 }
 .board .leads {
@@ -100,7 +106,8 @@ ol {
 }
 li {
   display: flex;
-  gap: 16px;
+  align-items: center;
+  gap: 8px;
   padding: 12px 0;
   border-top: 1px solid #e3e8ef;
   color: #000;
@@ -108,6 +115,22 @@ li {
 }
 li b {
   flex: none;
-  min-width: 3em;
+  min-width: 2.6em;
+  font-size: 1.125rem;
   color: #4a4f57;
+}
+li span {
+  flex: 1;
+}
+li .us,
+li .them {
+  padding-left: 12px;
+  border-left: 4px solid #1d6423;
+}
+li .them {
+  border-color: #c3cad4;
+}
+li .running {
+  color: #000;
+  text-align: right;
 }

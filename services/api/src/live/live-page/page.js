@@ -6,8 +6,8 @@ let report;
 let offset = 0;
 let version = 0;
 
-function element(tag, text) {
-  return Object.assign(document.createElement(tag), { textContent: text });
+function element(tag, text, className = '') {
+  return Object.assign(document.createElement(tag), { textContent: text, className });
 }
 
 function setText(id, text) {
@@ -30,10 +30,28 @@ function heardText(now) {
 function tick() {
   const now = Date.now() + offset;
   if (now >= report.expiresAt) return leave();
+  setText('heard', heardText(now));
+  byId('clock').hidden = !report.clock;
+  if (!report.clock) return;
   const { running, displayMs, since } = report.clock;
   const seconds = Math.floor((displayMs + (running ? Math.max(0, now - since) : 0)) / 1000);
   setText('clock', `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`);
-  setText('heard', heardText(now));
+}
+
+function subText({ on, off }) {
+  if (on && off) return `${on} on for ${off}`;
+  return on ? `${on} on` : `${off} off`;
+}
+
+/** The latest first. */
+function showList(id, items, cellsOf) {
+  const lines = items.map((item) => {
+    const line = element('li', '');
+    line.append(...cellsOf(item));
+    return line;
+  });
+  byId(id).hidden = lines.length === 0;
+  byId(id).lastElementChild.replaceChildren(...lines.reverse());
 }
 
 function show(next) {
@@ -42,7 +60,7 @@ function show(next) {
   version = next.version;
   offset = next.now - Date.now();
 
-  const { team, opponent, score, status, subs } = report;
+  const { team, opponent, score, status, scores, subs } = report;
   document.title = `${team} ${score.us}–${score.them} ${opponent}`;
   document.body.dataset.status = status;
   const texts = { title: `${team} v ${opponent}`, status: report.statusText, team, opponent };
@@ -50,15 +68,12 @@ function show(next) {
   byId('us').classList.toggle('leads', score.us > score.them);
   byId('them').classList.toggle('leads', score.them > score.us);
 
-  const lines = subs.map(({ time, on, off }) => {
-    const line = element('li', '');
-    line.append(element('b', time), element('span', `${on} on for ${off}`));
-    return line;
-  });
-  byId('subs').hidden = lines.length === 0;
-  byId('subs')
-    .querySelector('ol')
-    .replaceChildren(...lines.reverse());
+  showList('scores', scores, ({ time, name, side, score: after }) => [
+    element('b', time),
+    element('span', `${name} · ${side === 'us' ? team : opponent}`, side),
+    element('b', `${after.us}–${after.them}`, 'running'),
+  ]);
+  showList('subs', subs, (sub) => [element('b', sub.time), element('span', subText(sub))]);
   tick();
 }
 
