@@ -65,10 +65,9 @@ function visibleTo(userId: string, table: TableName, rows: RowReader): readonly 
     if (score.coachId === userId) return score;
     const window = rows.get('windows', score.windowId);
     if (!window || !(score.submission ?? score.setAside)) return [];
-    const { status, leadCoachId, submittedBy, revealedTo } = window;
-    const hasClosed = status !== 'open' && status !== 'cancelled';
-    const readers = [...revealedTo, ...(hasClosed ? [leadCoachId, ...submittedBy] : [])];
-    return readers.includes(userId) ? { ...score, draft: null, revisions: undefined } : [];
+    return window.revealedTo.includes(userId)
+      ? { ...score, draft: null, revisions: undefined }
+      : [];
   });
 }
 

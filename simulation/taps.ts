@@ -103,8 +103,11 @@ const evaluate: Choice = (tap) => {
   if (!window || dice.chance(0.05)) return openWindow(tap);
 
   const { id } = window;
-  const takesScores = statusAt(window, stamp) === 'open';
-  if (takesScores && dice.chance(0.75)) return score(window, tap);
+  const isInTime = statusAt(window, stamp) === 'open';
+  if (dice.chance(isInTime ? 0.75 : 0.15)) return score(window, tap);
+  if (!isInTime && dice.chance(0.15)) {
+    return writing({ table: 'windows', op: 'update', payload: { id, change: 'reveal' } });
+  }
   if (window.leadCoachId !== userId) {
     const takeOver = writing({
       table: 'windows',
@@ -116,7 +119,7 @@ const evaluate: Choice = (tap) => {
   if (isSealed(window)) {
     return writing({ table: 'seals', op: 'update', payload: { id, published: true } });
   }
-  if (!takesScores && window.submittedBy.length > 0) return seal(window, tap);
+  if (!isInTime && window.submittedBy.length > 0) return seal(window, tap);
   const payload = dice.pick([
     { id, change: 'close' },
     { id, change: 'close' },
