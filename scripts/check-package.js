@@ -105,6 +105,7 @@ async function checkDemo(server, [, email, password]) {
 
 const source = process.argv[2] ?? pack();
 writeFileSync(join(folder, 'package.json'), '{}');
+npm(folder, 'pkg', 'set', 'allowScripts.better-sqlite3=true', '--json');
 npm(folder, 'install', '--no-audit', '--no-fund', source);
 npm(folder, 'exec', '--no', '--', 'gainline', '--help');
 await whileRunning('serve', /set-up\?token=(\S+)\n/, checkServe);
