@@ -83,13 +83,13 @@ async function checkServe(server, [, token]) {
 }
 
 /** Pages this short come as plain lists, which need no unpacking. */
-async function pullUntilMatch(server, userId, token, cursor = null) {
-  const pull = { protocol: 2, userId, stamp: 0, epoch: null, cursor, pageSize: 50 };
+async function pullUntilMatch(server, caller, token, cursor = null) {
+  const pull = { ...caller, stamp: 0, epoch: null, cursor, pageSize: 50 };
   const nothingSent = { unsent: [], groups: [] };
   const reply = await post(`${server}/api/sync`, { ...pull, ...nothingSent }, token);
   if (reply.rows.matches) return reply.rows.matches[0];
   assert.ok(reply.remaining > 0, 'The demo has no match.');
-  return pullUntilMatch(server, userId, token, reply.cursor);
+  return pullUntilMatch(server, caller, token, reply.cursor);
 }
 
 async function checkDemo(server, [, email, password]) {
@@ -98,8 +98,9 @@ async function checkDemo(server, [, email, password]) {
     password,
     client: 'phone',
   });
-  await (await request(`${server}/api/openapi.json`)).json();
-  const { liveSlug } = await pullUntilMatch(server, userId, token);
+  const { info } = await (await request(`${server}/api/openapi.json`)).json();
+  const caller = { protocol: Number(info.version), userId };
+  const { liveSlug } = await pullUntilMatch(server, caller, token);
   await checkPage(`${server}/live/${liveSlug}`);
 }
 
