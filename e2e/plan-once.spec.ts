@@ -41,6 +41,10 @@ test('six weeks come from one plan in under 30 taps, and its drills reach anothe
   await tap(page.getByRole('checkbox', { name: 'All 5' }));
   await expectAccessible(page);
   await tap(button(page, 'Copy to 5 trainings'));
+  await button(page, 'Undo').tap();
+  await button(page, 'Use for later trainings').tap();
+  await page.getByRole('checkbox', { name: 'All 5' }).tap();
+  await button(page, 'Copy to 5 trainings').tap();
   await goOnline(page);
 
   const planned = () =>
@@ -74,5 +78,5 @@ test('six weeks come from one plan in under 30 taps, and its drills reach anothe
   await button(other, 'Save session').tap();
   await expect(button(other, 'Saved')).toBeVisible();
   await other.goto(`/event/${second}`);
-  await expect(other.getByText('Evasion')).toBeVisible();
+  await expect(other.getByText('Evasion', { exact: true })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { lastResult, nextFixture } from '@gainline/shared/agenda/fixtures';
 import { resultText } from '@gainline/shared/match/wording';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { dayOf, timeOf } from '@gainline/shared/schedule/local-time';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { meetText, nearDayText, placeText } from '@/components/calendar/event-wording';
 import { openEvent } from '@/components/calendar/open-event';
 import { Card } from '@/components/ui/card';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function FixtureCards({ now, shownIds }: Props): ReactElement {
-  const rows = useRows();
+  const rows = useDeferredValue(useRows());
   const [next, last] = [nextFixture(rows, now, shownIds), lastResult(rows)];
   return (
     <>
@@ -36,7 +36,7 @@ function FixtureCard(props: { title: string; event: CalendarEvent; today: string
     <Card title={title}>
       <Rows>
         <Row
-          icon={result ? 'trophy-outline' : 'shield-outline'}
+          icon={result ? 'american-football-outline' : 'shield-outline'}
           title={event.title}
           caption={dotted(
             nearDayText(dayOf(event.start), today),

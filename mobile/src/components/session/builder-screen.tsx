@@ -2,7 +2,7 @@ import { counted } from '@gainline/shared/agenda/when';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { minutesIn } from '@gainline/shared/schedule/local-time';
 import { plannedMinutes } from '@gainline/shared/schedule/plan';
-import { copyPlan, unplannedAfter } from '@gainline/shared/schedule/reuse';
+import { clearPlans, copyPlan, unplannedAfter } from '@gainline/shared/schedule/reuse';
 import type { Plan } from '@gainline/shared/schedule/session';
 import { useState, type ReactElement } from 'react';
 import { hoursText } from '@/components/calendar/event-wording';
@@ -66,8 +66,10 @@ function Builder({ event }: { event: CalendarEvent }): ReactElement {
   };
   const copyTo = async (trainings: CalendarEvent[]) => {
     close();
-    if (!(await record(copyPlan(event, trainings)))) return;
-    showToast(`Copied to ${counted(trainings.length, 'training')}`, 'success');
+    if (!(await record(copyPlan(event, draft, trainings)))) return;
+    showToast(`Copied to ${counted(trainings.length, 'training')}`, 'success', () =>
+      record(clearPlans(trainings)),
+    );
   };
 
   return (

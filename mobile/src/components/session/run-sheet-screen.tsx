@@ -200,7 +200,8 @@ function Controls({ place, setRun }: ControlsProps): ReactElement {
         {...control}
         variant="outline"
         icon="timer-outline"
-        label="+1 minute"
+        label="+1 min"
+        spokenLabel="+1 minute"
         onPress={change((now) => withExtraMinute(run, drill, now))}
       />
       <Button

@@ -2,9 +2,9 @@ import { isInPlay } from '@gainline/shared/agenda/fixtures';
 import type { Command } from '@gainline/shared/protocol/command';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { moveEventToDay, moveEventToStart } from '@gainline/shared/schedule/event-commands';
-import { timeOf } from '@gainline/shared/schedule/local-time';
+import { dayOf, timeOf } from '@gainline/shared/schedule/local-time';
 import { useState, type ReactNode } from 'react';
-import { dayText } from '@/components/calendar/event-wording';
+import { dayText, nearDayText } from '@/components/calendar/event-wording';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { showToast } from '@/components/ui/toast';
 import { haptic } from '@/lib/haptics';
@@ -25,7 +25,7 @@ export function useMoveEvent(): {
   move: (event: CalendarEvent, day: string) => Promise<void>;
   question: ReactNode;
 } {
-  const { rows } = useEngine();
+  const engine = useEngine();
   const record = useRecord();
   const [asked, setAsked] = useState<{ event: CalendarEvent; day: string }>();
 
@@ -33,13 +33,13 @@ export function useMoveEvent(): {
     setAsked(undefined);
     if (!(await record(moveEventToDay(event, day)))) return;
     haptic('success');
-    const news = `Moved to ${dayText(day)}, ${timeOf(event.start)}`;
+    const news = `Moved to ${nearDayText(day, dayOf(engine.now()))}, ${timeOf(event.start)}`;
     showToast(news, 'success', () => record(moveBack(event)));
   };
 
   return {
     move: async (event, day) =>
-      isInPlay(rows, event) ? setAsked({ event, day }) : moveNow(event, day),
+      isInPlay(engine.rows, event) ? setAsked({ event, day }) : moveNow(event, day),
     question: asked && (
       <ConfirmSheet
         title="Move a match in play?"

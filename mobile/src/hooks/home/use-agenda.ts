@@ -1,5 +1,6 @@
 import { agendaOf } from '@gainline/shared/agenda/agenda';
 import type { AgendaItem } from '@gainline/shared/agenda/agenda-item';
+import { useDeferredValue } from 'react';
 import { useEngine } from '../store/use-engine';
 import { useRows } from '../store/use-rows';
 import { useServerNow } from '../store/use-server-now';
@@ -10,6 +11,7 @@ const TICK_MS = 15_000;
 export function useAgenda(): { items: AgendaItem[]; now: number } {
   const { userId } = useEngine();
   const now = useServerNow(TICK_MS);
-  const rows = useRows();
+  // Home stays mounted under Match Command, whose taps must not wait for it.
+  const rows = useDeferredValue(useRows());
   return { items: agendaOf(rows, userId, now), now };
 }

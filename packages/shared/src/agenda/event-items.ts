@@ -17,15 +17,6 @@ function timing({ type, start }: CalendarEvent, now: number): string {
   return `${type === 'match' ? 'Kicks off' : 'Starts'} in ${timeLeft(start, now)}`;
 }
 
-function rowOf({
-  id,
-  type,
-  title,
-  start,
-}: CalendarEvent): Pick<AgendaItem, 'refId' | 'title' | 'dueAt' | 'path'> {
-  return { refId: id, title, dueAt: start, path: `/${screens[type]}/${id}` };
-}
-
 function reasonFor(rows: RowReader, event: CalendarEvent, userId: string, now: number): string {
   const { id, teamId, title, location } = event;
   const team = teamsCoachedBy(rows, userId).length > 1 && rows.get('teams', teamId)?.name;
@@ -43,16 +34,24 @@ function reasonFor(rows: RowReader, event: CalendarEvent, userId: string, now: n
 /** Matches in play, whatever their dates, and what is still to come today or within three hours. */
 export function eventItems(rows: RowReader, userId: string, now: number): AgendaItem[] {
   const midnight = endOfDay(now).getTime();
-  return rows.all('events').flatMap((event): AgendaItem[] => {
-    const { type, start, end } = event;
-    if (isInPlay(rows, event)) {
-      const priority = priorities.liveMatch;
-      return [{ ...rowOf(event), type: 'liveMatch', priority, reason: 'Live now' }];
-    }
-    const isSoon = type !== 'event' && start <= now + SOON_MS;
-    const isDue = end > now && (isSoon || start <= midnight);
-    if (!isDue || !isOn(rows, event) || statusOf(rows, event) === 'finished') return [];
-    const priority = isSoon ? priorities.startingSoon : priorities.today;
-    return [{ ...rowOf(event), type, priority, reason: reasonFor(rows, event, userId, now) }];
-  });
+  const isSoon = ({ type, start }: CalendarEvent): boolean =>
+    type !== 'event' && start <= now + SOON_MS;
+  const isDue = (event: CalendarEvent): boolean =>
+    event.end > now &&
+    (event.start <= midnight || isSoon(event)) &&
+    isOn(rows, event) &&
+    statusOf(rows, event) !== 'finished';
+
+  return rows
+    .all('events')
+    .filter((event) => isDue(event) || isInPlay(rows, event))
+    .map((event): AgendaItem => {
+      const { id, type, title, start } = event;
+      const row = { refId: id, title, dueAt: start, path: `/${screens[type]}/${id}` };
+      if (isInPlay(rows, event)) {
+        return { ...row, type: 'liveMatch', priority: priorities.liveMatch, reason: 'Live now' };
+      }
+      const priority = isSoon(event) ? priorities.startingSoon : priorities.today;
+      return { ...row, type, priority, reason: reasonFor(rows, event, userId, now) };
+    });
 }

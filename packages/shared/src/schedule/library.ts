@@ -9,11 +9,16 @@ import type { Block, Drill, Session } from './session';
 
 const RECENT_SESSIONS = 60;
 
-/** The latest saved first. */
-export function recentSessions(rows: RowReader): Session[] {
-  return [...rows.all('sessions')]
-    .sort((a, b) => b.updatedAt - a.updatedAt)
-    .slice(0, RECENT_SESSIONS);
+const recents = new WeakMap<readonly Session[], readonly Session[]>();
+
+/** The latest saved first. They are picked once for each change, so that no tap sorts old seasons. */
+export function recentSessions(rows: RowReader): readonly Session[] {
+  const all = rows.all('sessions');
+  const recent =
+    recents.get(all) ??
+    [...all].sort((a, b) => b.updatedAt - a.updatedAt).slice(0, RECENT_SESSIONS);
+  recents.set(all, recent);
+  return recent;
 }
 
 /** The program's drills by name, with any that only the coach's own recent plans hold. */

@@ -1,4 +1,4 @@
-import { inOneTap, type Command } from '../protocol/command';
+import type { Command } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
 import type { CalendarEvent } from './event';
 import { recentSessions } from './library';
@@ -28,7 +28,10 @@ export function plansToCopy(rows: RowReader, to: CalendarEvent): PlanToCopy[] {
     const { eventId, title, blocks } = session;
     const from = rows.get('events', eventId);
     if (!from || eventId === to.id || drillsOf(blocks).length === 0) continue;
-    const key = JSON.stringify([title, blocks]);
+    const key = JSON.stringify([
+      title,
+      drillsOf(blocks).map(({ name, minutes }) => [name, minutes]),
+    ]);
     if (!distinct.has(key)) distinct.set(key, { from, title, plan: planFor(to, from, session) });
   }
   const isOwn = ({ from }: PlanToCopy): number => Number(from.teamId === to.teamId);
@@ -44,18 +47,26 @@ export function unplannedAfter(rows: RowReader, { teamId, start }: CalendarEvent
     .slice(0, MOST_TARGETS);
 }
 
-/** Gives each training its own copy of the saved plan. */
-export function copyPlan(from: CalendarEvent, trainings: readonly CalendarEvent[]): Command {
-  return (context) => {
-    const session = context.rows.get('sessions', from.id);
-    if (!session) return [];
-    const copies = trainings.map((to) =>
-      saveSession(
-        to.id,
-        planFor(to, from, session),
-        context.rows.get('sessions', to.id)?.updatedAt ?? 0,
-      ),
-    );
-    return inOneTap(copies)(context);
-  };
+function planEach(
+  trainings: readonly CalendarEvent[],
+  planOf: (to: CalendarEvent) => Plan,
+): Command {
+  return (context) =>
+    trainings.flatMap((to) => {
+      const basedOn = context.rows.get('sessions', to.id)?.updatedAt ?? 0;
+      return saveSession(to.id, planOf(to), basedOn)(context);
+    });
+}
+
+/** Gives each training its own copy of the plan. */
+export function copyPlan(
+  from: CalendarEvent,
+  plan: Plan,
+  trainings: readonly CalendarEvent[],
+): Command {
+  return planEach(trainings, (to) => planFor(to, from, plan));
+}
+
+export function clearPlans(trainings: readonly CalendarEvent[]): Command {
+  return planEach(trainings, ({ title }) => ({ title, blocks: [] }));
 }
