@@ -12,22 +12,20 @@ const NOT_HERE = 'This is not on this device yet. Sync and try again.';
 
 /** Turns a command into one stored tap. Commands run in turn, each seeing all before it. */
 export class Recorder {
-  private last: Promise<unknown>;
+  private last: Promise<unknown> = Promise.resolve();
   private inHand = 0;
 
   constructor(
     private readonly replica: Replica,
     private readonly author: { userId: string; deviceId: string; newId(): string },
-    ready: Promise<unknown>,
-  ) {
-    this.last = ready;
-  }
+    private readonly historyLoaded: Promise<unknown>,
+  ) {}
 
   get busy(): boolean {
     return this.inHand > 0;
   }
 
-  /** The stamp is taken now, because the command may wait for earlier taps or for history. */
+  /** The stamp is taken now, because the command may wait for earlier taps. */
   record(command: Command, stamp = this.replica.stamps.next()): Promise<Recorded> {
     const run = (): Promise<Recorded> => this.run(command, stamp).finally(() => this.inHand--);
     this.inHand++;
@@ -37,20 +35,29 @@ export class Recorder {
   }
 
   private async run(command: Command, stamp: number): Promise<Recorded> {
-    let groups: Entries[];
-    try {
-      groups = this.prepare(command, stamp);
-    } catch (error) {
-      if (error instanceof Refusal) return { saved: false, message: error.message };
-      throw error;
+    let prepared = this.tryToPrepare(command, stamp);
+    // A tap acts on the rows that its screen showed. Only one that came to nothing waits for more.
+    if (prepared instanceof Refusal || prepared.length === 0) {
+      await this.historyLoaded;
+      prepared = this.tryToPrepare(command, stamp);
     }
-    const [first, ...rest] = groups;
+    if (prepared instanceof Refusal) return { saved: false, message: prepared.message };
+    const [first, ...rest] = prepared;
     if (!first) return { saved: true, changed: false };
 
     const stored = await this.store([first, ...rest]);
     if (!stored) return { saved: false, message: NOT_SAVED };
     for (const { entries } of stored) this.replica.view.play(entries);
     return { saved: true, changed: true };
+  }
+
+  private tryToPrepare(command: Command, stamp: number): Entries[] | Refusal {
+    try {
+      return this.prepare(command, stamp);
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
   }
 
   private prepare(command: Command, stamp: number): Entries[] {

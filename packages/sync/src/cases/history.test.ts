@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cancelWindows } from '@gainline/shared/evaluation/window-commands';
 import { recordScore } from '@gainline/shared/match/live-commands';
+import { matchStateOf } from '@gainline/shared/match/match-state';
 import { writing } from '@gainline/shared/protocol/command';
 import { moveEventBy } from '@gainline/shared/schedule/event-commands';
 import { expect, test } from 'vitest';
@@ -179,4 +180,28 @@ test('taps that wait for history to be read keep the times at which they were ma
   await Promise.all(taps);
 
   expect(alex.engine.waiting().map(({ entries }) => entries[0].stamp)).toEqual(times);
+});
+
+test("a try in today's match is saved while earlier seasons are still being read", async () => {
+  const day = await MatchDay.open();
+  const { alex, club } = day;
+  await day.score(alex, 'try');
+  await alex.sync();
+  day.wait(2 * MONTH);
+  const today = randomUUID();
+  await alex.tap(addEvent(club, today, 'match'));
+  await alex.sync();
+  let finishReading;
+  const reading = new Promise((resolve) => (finishReading = resolve));
+  alex.storage.before = (call, keys) =>
+    call === 'get' && keys.some((key) => key.includes(day.matchId)) ? reading : undefined;
+  await alex.restart();
+
+  await alex.tap(recordScore(today, 'try', 'us'));
+
+  expect(alex.engine.status).toMatchObject({ pending: 1, historyLoaded: false });
+  finishReading();
+  await alex.sync();
+  expect(alex.engine.status.pending).toBe(0);
+  expect([matchStateOf(alex.rows, today).score.us, day.on(alex).score.us]).toEqual([5, 5]);
 });
