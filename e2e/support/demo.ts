@@ -3,6 +3,7 @@ import { addDemoMatches } from '@gainline/api/demo/matches';
 import { addDemoPathway } from '@gainline/api/demo/pathway';
 import { demoAdmin, foundDemoClub } from '@gainline/api/demo/people';
 import { addDemoSchedule } from '@gainline/api/demo/schedule';
+import { addDemoSquad } from '@gainline/api/demo/squad';
 import { Workspace } from '@gainline/api/ledger/workspace';
 import type { TestClub, TestCoach } from '@gainline/api/testing/test-club';
 import type { RowReader } from '@gainline/shared/protocol/rows';
@@ -37,7 +38,13 @@ export type Demo = ReturnType<typeof samplesOf> & { admin: TestCoach };
 /** Adds the demo club to the server, and picks out one of each thing that has a screen. */
 export async function addDemoClub({ services }: TestClub): Promise<Demo> {
   const demo = await foundDemoClub(services, '');
-  for (const add of [addDemoSchedule, addDemoMatches, addDemoEvaluations, addDemoPathway])
+  for (const add of [
+    addDemoSchedule,
+    addDemoMatches,
+    addDemoEvaluations,
+    addDemoPathway,
+    addDemoSquad,
+  ])
     await add(demo);
   const { programId, adminId: userId } = demo;
   const samples = await new Workspace(services.db, programId).read(samplesOf);

@@ -10,6 +10,7 @@ import {
 } from '@gainline/shared/admin/program-overview';
 import { squadImportedSchema, type SquadImport } from '@gainline/shared/imports/squad';
 import { issuedLinkSchema, type IssuedLink } from '@gainline/shared/people/account';
+import type { NewSeason, SeasonChange } from '@gainline/shared/season/new-season';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { saveFile } from '@/lib/files';
 import { currentDevice } from '@/lib/session';
@@ -60,6 +61,16 @@ export const useRemoveAccount = (): Change<string> =>
 export const useChangeTeam = (): Change<TeamChange & { id: string }> =>
   useChange(queryKey, ({ id, ...body }) => ({
     path: `/api/admin/teams/${id}`,
+    method: 'PATCH',
+    body,
+  }));
+
+export const useStartSeason = (): Change<NewSeason> =>
+  useChange(queryKey, (body) => ({ path: '/api/admin/seasons', body }));
+
+export const useCorrectSeason = (): Change<SeasonChange & { id: string }> =>
+  useChange(queryKey, ({ id, ...body }) => ({
+    path: `/api/admin/seasons/${id}`,
     method: 'PATCH',
     body,
   }));

@@ -1,6 +1,11 @@
 import { newsSince, pathToNews } from '@gainline/shared/pathway/news';
 import { NOT_SHARED, pathwaySchema, type Pathway } from '@gainline/shared/pathway/pathway';
-import type { GoalProposal, NewRequest, NewTake } from '@gainline/shared/pathway/player-writes';
+import type {
+  Answer,
+  GoalProposal,
+  NewRequest,
+  NewTake,
+} from '@gainline/shared/pathway/player-writes';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { clearAlerts, showAlert } from '@/lib/local-notifications';
 import { signOut } from '@/lib/session';
@@ -52,6 +57,9 @@ export const useProposeGoal = (): Change<GoalProposal> =>
 
 export const useAskForEvaluation = (): Change<NewRequest> =>
   useChange(queryKey, (body) => ({ path: '/api/pathway/requests', body }));
+
+export const useAnswer = (): Change<Answer> =>
+  useChange(queryKey, (body) => ({ path: '/api/pathway/answers', body }));
 
 export const useMarkRead = (): Change<string[]> =>
   useChange(queryKey, (ids) => ({ path: '/api/pathway/read', body: { ids } }));

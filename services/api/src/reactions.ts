@@ -8,6 +8,7 @@ import { claimSlugs } from './live/live-links';
 import { notifyCoaches } from './notifications/reactions';
 import { reactForPlayers } from './pathway/reactions';
 import { keepFormerPlayersNames } from './people/former-players';
+import { warnOfBreaches } from './welfare/warn-of-breaches';
 
 /** What follows every write, in order. Each sees the changes of those before it. */
 export const reactions: Reaction[] = [
@@ -18,6 +19,7 @@ export const reactions: Reaction[] = [
   resendRevealedScores,
   claimSlugs,
   notifyCoaches,
+  warnOfBreaches,
   reactForPlayers,
   journalLastingEdits,
   saveJournal,

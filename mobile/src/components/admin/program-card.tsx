@@ -9,6 +9,7 @@ import { Row, Rows } from '@/components/ui/row';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
 import { useAllRows } from '@/hooks/store/use-rows';
+import { ColourRow, StandDownRow } from './program-choices';
 
 export function ProgramCard(): ReactElement | null {
   const [program] = useAllRows('programs');
@@ -23,6 +24,8 @@ export function ProgramCard(): ReactElement | null {
           caption={`${program.name} · ${program.timeZone}`}
           onPress={() => open(program)}
         />
+        <ColourRow program={program} />
+        <StandDownRow program={program} />
       </Rows>
       {opened && <ProgramSheet opened={opened} onClose={() => open(undefined)} />}
     </Card>

@@ -6,12 +6,14 @@ import { Card } from '@/components/ui/card';
 import { Row, Rows } from '@/components/ui/row';
 import { useAttempt } from '@/components/ui/use-form';
 import { ProgramCard } from './program-card';
+import { SeasonsCard } from './seasons-card';
 
 export function ProgramTab(): ReactElement {
   const download = useAttempt();
   return (
     <>
       <ProgramCard />
+      <SeasonsCard />
       <Card title="The Standard">
         <Rows>
           <Row

@@ -7,7 +7,9 @@ import {
 import { counted } from '@gainline/shared/agenda/when';
 import { useState, type ReactElement } from 'react';
 import { useChangeTeam } from '@/api/admin';
+import { Shield } from '@/components/identity/emblems';
 import { Card } from '@/components/ui/card';
+import { ToggleRow } from '@/components/ui/check-row';
 import { choicesOf } from '@/components/ui/choice';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { CheckChips } from '@/components/ui/pills';
@@ -33,9 +35,9 @@ export function TeamsTab({ program }: { program: ProgramOverview }): ReactElemen
         {teams.map((team) => (
           <Row
             key={team.id}
-            icon="people-outline"
+            leading={<Shield name={team.name} />}
             title={team.name}
-            caption={captionOf(team)}
+            caption={team.archived ? 'Archived' : captionOf(team)}
             onPress={() => edit(team)}
           />
         ))}
@@ -54,11 +56,13 @@ interface FormProps {
 function TeamForm({ team, accounts, onClose }: FormProps): ReactElement {
   const changeTeam = useChangeTeam();
   const coachIds = team.coachIds.filter((id) => accounts.some((account) => account.id === id));
-  const form = useForm(teamDetailsSchema, { name: team.name, coachIds });
+  const { archived = false } = team;
+  const form = useForm(teamDetailsSchema, { name: team.name, coachIds, archived });
   const submit = form.submit((edited) =>
     changeTeam({
       id: team.id,
       name: edited.name === team.name ? undefined : edited.name,
+      archived: edited.archived === archived ? undefined : edited.archived,
       add: edited.coachIds.filter((id) => !coachIds.includes(id)),
       remove: coachIds.filter((id) => !edited.coachIds.includes(id)),
     }).then(onClose),
@@ -78,6 +82,13 @@ function TeamForm({ team, accounts, onClose }: FormProps): ReactElement {
         options={choicesOf(accounts)}
         {...form.field('coachIds')}
       />
+      {team.name !== '' && (
+        <ToggleRow
+          title="Archived"
+          caption="It keeps its past seasons, and takes no new players or events."
+          {...form.field('archived')}
+        />
+      )}
     </FormSheet>
   );
 }

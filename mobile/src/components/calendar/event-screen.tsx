@@ -4,6 +4,7 @@ import { drillsOf } from '@gainline/shared/schedule/plan';
 import { hasRecord, isDeleted } from '@gainline/shared/schedule/team-events';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { RegisterCard } from '@/components/register/register-card';
 import { EquipmentCard } from '@/components/session/plan-advice';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -83,6 +84,7 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
           <Text>{event.notes}</Text>
         </Card>
       ) : null}
+      {(recorded || !(event.cancelled || deleted)) && <RegisterCard event={event} />}
       {event.type === 'match' && <FixtureCard event={event} />}
       {event.type === 'training' && <PlanCard event={event} />}
       <EquipmentCard blocks={rows.get('sessions', event.id)?.blocks ?? []} />

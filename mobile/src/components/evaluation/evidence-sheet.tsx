@@ -1,8 +1,10 @@
 import { observationsOf, recentMinutes, sealBefore } from '@gainline/shared/evaluation/evidence';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
+import { notationOf } from '@gainline/shared/fitness/notation';
+import { joinedResultsOf, seriesOf } from '@gainline/shared/fitness/test-series';
 import { playerName } from '@gainline/shared/notifications/subject';
 import { goalsWorkedOn } from '@gainline/shared/progress/goals';
-import { testSeriesOf } from '@gainline/shared/progress/test-series';
+import { attendanceOf, percentOf } from '@gainline/shared/register/attendance';
 import type { Pillar } from '@gainline/shared/standard/pillar';
 import { useState, type ReactElement } from 'react';
 import { dateInBrief } from '@/components/progress/dates';
@@ -40,9 +42,15 @@ export function EvidenceSheet({ window, pillar, onClose }: Props): ReactElement 
   const goals = goalsWorkedOn(rows, playerId, since).filter(
     ({ pillarKey }) => (pillarKey ?? pillar.key) === pillar.key,
   );
-  const tests = testSeriesOf(rows.where('testResults', 'playerId', playerId))
+  const tests = seriesOf(joinedResultsOf(rows, playerId))
     .slice(0, RECENT_TESTS)
-    .flatMap(({ results }) => results.slice(0, 1));
+    .flatMap(({ results: [latest], ...test }) => (latest ? { ...test, ...latest } : []));
+  const attendance = attendanceOf(rows, playerId, ({ start }) => start > since);
+  const registers = {
+    id: 'attendance',
+    text: `Here for ${attendance.attended} of ${attendance.of}`,
+    aside: `${percentOf(attendance)}%`,
+  };
 
   return (
     <Sheet
@@ -64,6 +72,10 @@ export function EvidenceSheet({ window, pillar, onClose }: Props): ReactElement 
         }))}
       />
       <Facts
+        title={last ? `Attendance since ${day(since)}` : 'Attendance'}
+        facts={attendance.of > 0 ? [registers] : []}
+      />
+      <Facts
         title="Recent minutes"
         facts={recentMinutes(rows, playerId).map(({ id, opponent, start, minutes }) => ({
           id,
@@ -76,7 +88,7 @@ export function EvidenceSheet({ window, pillar, onClose }: Props): ReactElement 
         facts={tests.map(({ id, name, date, value, unit }) => ({
           id,
           text: dotted(name, day(date)),
-          aside: `${value} ${unit}`,
+          aside: notationOf({ name, unit }).show(value),
         }))}
       />
       {lastBand &&

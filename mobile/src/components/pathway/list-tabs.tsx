@@ -1,17 +1,26 @@
 import { groupBy } from '@gainline/shared/collections/group-by';
+import { testKey } from '@gainline/shared/fitness/fitness-test';
+import { seriesOf } from '@gainline/shared/fitness/test-series';
 import { resultWord } from '@gainline/shared/match/wording';
 import type { Pathway, PathwayMatch } from '@gainline/shared/pathway/pathway';
 import { format } from 'date-fns/format';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useAnswer } from '@/api/pathway';
 import { eventKinds, meetText, placeText } from '@/components/calendar/event-wording';
+import { SeriesCard } from '@/components/fitness/series-card';
+import { dateInFull } from '@/components/progress/dates';
+import { InOrOut } from '@/components/register/in-or-out';
 import { Badge } from '@/components/ui/badge';
 import { CardList } from '@/components/ui/card-list';
 import { dotted } from '@/components/ui/dotted';
 import { HStack } from '@/components/ui/layout';
+import { PillBody } from '@/components/ui/pill-body';
+import { useRefreshControl } from '@/components/ui/refresh-control';
 import { Row } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
 import { Tile } from '@/components/ui/tile';
-import { dateInFull } from '@/components/progress/dates';
+import { StatusBanner } from '@/components/welfare/status-banner';
+import { showNotSaved } from '@/hooks/store/use-record';
 
 interface Props {
   pathway: Pathway;
@@ -23,16 +32,18 @@ interface SectionsProps<Item> extends Pick<Props, 'onRefresh'> {
   titleOf: (item: Item) => string;
   rowOf: (item: Item) => ComponentProps<typeof Row>;
   empty: ComponentProps<typeof EmptyState>;
+  header?: ReactNode;
 }
 
 /** A card for each title, in the order that the titles first come. */
 function Sections<Item extends { id: string }>(props: SectionsProps<Item>): ReactElement {
-  const { items, titleOf, rowOf, empty, onRefresh } = props;
+  const { items, titleOf, rowOf, empty, header, onRefresh } = props;
   return (
     <CardList
       items={[...groupBy(items, titleOf).values()].flat()}
       keyOf={({ id }) => id}
       sectionOf={titleOf}
+      header={header}
       renderItem={(item) => <Row {...rowOf(item)} />}
       empty={<EmptyState {...empty} />}
       onRefresh={onRefresh}
@@ -43,22 +54,37 @@ function Sections<Item extends { id: string }>(props: SectionsProps<Item>): Reac
 const monthOf = ({ start }: { start: number }): string => format(start, 'MMMM yyyy');
 
 export function ScheduleTab({ pathway, onRefresh }: Props): ReactElement {
+  const answer = useAnswer();
+  const banners = pathway.welfare.map((record) => (
+    <StatusBanner key={record.kind + record.startedOn} record={record} earliest={record.earliest} />
+  ));
   return (
     <Sections
       onRefresh={onRefresh}
+      header={banners.length > 0 && banners}
       items={pathway.schedule}
       titleOf={monthOf}
       rowOf={({ type, title, start, cancelled, ...event }) => ({
         icon: eventKinds[type].icon,
         title,
         caption: dotted(
-          format(start, 'EEE d MMM'),
+          format(start, 'EEE d MMM, HH:mm'),
           placeText(event),
           meetText({ ...event, start }),
         ),
         ...(cancelled
           ? { trailing: <Badge tone="danger" label="Cancelled" /> }
-          : { value: format(start, 'HH:mm') }),
+          : {
+              action: (
+                <InOrOut
+                  label={`${title}, ${format(start, 'd MMM')}`}
+                  value={event.available}
+                  onChange={(available) =>
+                    answer({ eventId: event.id, available }).catch(showNotSaved)
+                  }
+                />
+              ),
+            }),
       })}
       empty={{
         icon: 'calendar-outline',
@@ -139,17 +165,19 @@ export function MatchesTab({ pathway, onRefresh }: Props): ReactElement {
 }
 
 export function TestsTab({ pathway, onRefresh }: Props): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh);
   return (
-    <Sections
-      onRefresh={onRefresh}
-      items={pathway.tests}
-      titleOf={({ name }) => name}
-      rowOf={({ value, unit, date }) => ({ title: `${value} ${unit}`, caption: dateInFull(date) })}
-      empty={{
-        icon: 'speedometer-outline',
-        title: 'No test results yet',
-        message: 'Sprint times, lifts and other results appear here when your coach records them.',
-      }}
-    />
+    <PillBody refreshControl={refreshControl}>
+      {seriesOf(pathway.tests).map((series) => (
+        <SeriesCard key={testKey(series)} series={series} />
+      ))}
+      {pathway.tests.length === 0 && (
+        <EmptyState
+          icon="speedometer-outline"
+          title="No test results yet"
+          message="Sprint times, lifts and other results appear here when your coach records them."
+        />
+      )}
+    </PillBody>
   );
 }

@@ -14,7 +14,9 @@ import { useAllRows } from '@/hooks/store/use-rows';
 
 export function OtherTeamsCard({ player }: { player: Player }): ReactElement | null {
   const others = useAllRows('teams')
-    .filter(({ id }) => id !== player.teamId)
+    .filter(
+      ({ id, archived }) => id !== player.teamId && (!archived || player.alsoPlaysFor.includes(id)),
+    )
     .sort(byName);
   const isHomeCoach = useMyTeams().some(({ id }) => id === player.teamId);
   const [choosing, setChoosing] = useState(false);

@@ -6,6 +6,7 @@ import { sealsOf } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FirstSyncCard } from '@/components/home/first-sync-card';
+import { Shirt } from '@/components/identity/emblems';
 import { AverageTile } from '@/components/progress/average-tile';
 import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
@@ -15,6 +16,7 @@ import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
+import { StatusBadge } from '@/components/welfare/status-badge';
 import { useMyTeams } from '@/hooks/players/use-my-teams';
 import { useToday } from '@/hooks/players/use-today';
 import { useEngine, useFromEngine } from '@/hooks/store/use-engine';
@@ -25,6 +27,8 @@ import { PlayerSheet } from './player-sheet';
 
 const ALL = 'all';
 const ARCHIVED = 'archived';
+
+const tool = { grow: true, stacked: true, variant: 'outline' } as const;
 
 export function PlayersScreen(): ReactElement {
   const engine = useEngine();
@@ -53,7 +57,8 @@ export function PlayersScreen(): ReactElement {
   const activeTitle = counted(active.length, 'player');
 
   const add = { label: 'Add player', icon: 'add', onPress: () => setAdding(true) } as const;
-  const openGrid = () => router.push(`/players/grid?team=${team?.id ?? ''}`);
+  const open = (pathname: '/players/grid' | '/players/season' | '/testing') => () =>
+    router.push({ pathname, params: { team: team?.id ?? '' } });
 
   return (
     <Screen
@@ -83,14 +88,24 @@ export function PlayersScreen(): ReactElement {
           !searching && (
             <HStack>
               <Button
-                grow
-                size="small"
-                variant="outline"
+                {...tool}
                 icon="grid-outline"
                 label="Squad grid"
-                onPress={openGrid}
+                onPress={open('/players/grid')}
               />
-              <Button grow size="small" {...add} />
+              <Button
+                {...tool}
+                icon="trophy-outline"
+                label="Season"
+                onPress={open('/players/season')}
+              />
+              <Button
+                {...tool}
+                icon="stopwatch-outline"
+                label="Testing"
+                onPress={open('/testing')}
+              />
+              <Button {...tool} {...add} variant="primary" />
             </HStack>
           )
         }
@@ -130,8 +145,10 @@ function ListedPlayer({ player, today }: { player: Player; today: string }): Rea
   const [latest] = sealsOf(useRows(), player.id);
   return (
     <Row
+      leading={<Shirt name={player.name} />}
       title={player.name}
       caption={identityLine(player, team, today)}
+      badge={<StatusBadge playerId={player.id} day={today} />}
       trailing={<AverageTile seal={latest} />}
       onPress={() => router.push(`/players/${player.id}`)}
     />

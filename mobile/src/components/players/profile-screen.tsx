@@ -1,10 +1,13 @@
 import type { Player } from '@gainline/shared/people/player';
 import { setArchived } from '@gainline/shared/people/player-commands';
 import { sealsOf } from '@gainline/shared/progress/record';
+import { statusOn } from '@gainline/shared/welfare/status';
+import { welfareLabels } from '@gainline/shared/welfare/welfare-record';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FirstSyncCard } from '@/components/home/first-sync-card';
+import { Shirt } from '@/components/identity/emblems';
 import { AverageTile } from '@/components/progress/average-tile';
 import { dateInBrief } from '@/components/progress/dates';
 import { Banner } from '@/components/ui/banner';
@@ -13,41 +16,47 @@ import { Icon } from '@/components/ui/icon';
 import { HStack } from '@/components/ui/layout';
 import { PillBody } from '@/components/ui/pill-body';
 import { Pills } from '@/components/ui/pills';
+import { Touchable } from '@/components/ui/primitives';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/primitives';
+import { welfareTones } from '@/components/welfare/status-badge';
 import { space } from '@/constants/metrics';
 import { useToday } from '@/hooks/players/use-today';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
+import { useFromEngine } from '@/hooks/store/use-engine';
 import { useMayArrive } from '@/hooks/store/use-may-arrive';
 import { useRecord } from '@/hooks/store/use-record';
 import { useRow, useRows } from '@/hooks/store/use-rows';
-import { useFromEngine } from '@/hooks/store/use-engine';
 import { holdsEverything } from '@/lib/first-sync';
 import { DetailsTab } from './details-tab';
 import { GoalsTab } from './goals-tab';
 import { HistoryTab } from './history-tab';
 import { identityLine } from './identity-line';
 import { PlayerName } from './player-name';
-import { PlayerSheet } from './player-sheet';
 import { ProgressTab } from './progress-tab';
+import { SeasonTab } from './season-tab';
 import { TestsTab } from './tests-tab';
 
 const tabs = [
   { value: 'progress', label: 'Progress', Body: ProgressTab },
   { value: 'history', label: 'History', Body: HistoryTab },
+  { value: 'season', label: 'Season', Body: SeasonTab },
   { value: 'goals', label: 'Goals', Body: GoalsTab },
   { value: 'tests', label: 'Tests', Body: TestsTab },
-  { value: 'details', label: 'Details', Body: DetailsTab },
 ] as const;
+
+/** Opened from the header or the name, since a sixth pill would not fit a phone. */
+const details = { value: 'details', Body: DetailsTab } as const;
+
+const show = (tab: string): void => router.setParams({ tab });
 
 export function ProfileScreen({ playerId, tab }: { playerId: string; tab?: string }): ReactElement {
   const player = useRow('players', playerId);
   const record = useRecord();
   const isComplete = useFromEngine(holdsEverything);
-  const [editing, setEditing] = useState(false);
-  const { value, Body } = tabs.find((each) => each.value === tab) ?? tabs[0];
+  const status = statusOn(useRows(), playerId, useToday())?.kind;
+  const { value, Body } = [...tabs, details].find((each) => each.value === tab) ?? tabs[0];
 
   if (!player) {
     return (
@@ -71,16 +80,15 @@ export function ProfileScreen({ playerId, tab }: { playerId: string; tab?: strin
       title={player.name}
       wordmark
       body="list"
-      right={{ icon: 'create-outline', label: 'Edit player', onPress: () => setEditing(true) }}
+      right={{
+        icon: 'create-outline',
+        label: 'Details and sharing',
+        onPress: () => show('details'),
+      }}
       pinned={
         <>
           <Identity player={player} />
-          <Pills
-            label="Profile"
-            options={tabs}
-            value={value}
-            onChange={(chosen) => router.setParams({ tab: chosen })}
-          />
+          <Pills snug label="Profile" options={tabs} value={value} onChange={show} />
         </>
       }
     >
@@ -92,9 +100,15 @@ export function ProfileScreen({ playerId, tab }: { playerId: string; tab?: strin
             action={{ label: 'Bring back', onPress: () => record(setArchived(player.id, false)) }}
           />
         )}
+        {status && value !== 'season' && (
+          <Banner
+            tone={welfareTones[status]}
+            message={welfareLabels[status]}
+            action={{ label: 'See dates', onPress: () => show('season') }}
+          />
+        )}
         <Body player={player} />
       </PillBody>
-      {editing && <PlayerSheet player={player} onClose={() => setEditing(false)} />}
     </Screen>
   );
 }
@@ -113,13 +127,14 @@ function Identity({ player }: { player: Player }): ReactElement {
   return (
     <Touchable
       accessibilityHint="Shows details and sharing"
-      onPress={() => router.setParams({ tab: 'details' })}
+      onPress={() => show('details')}
       style={styles.block}
     >
       <Text variant="caption" align="center" numberOfLines={1}>
         {identityLine(player, team, today)}
       </Text>
       <HStack gap="ms" style={styles.fit}>
+        <Shirt name={player.name} />
         <PlayerName name={player.name} />
         {latest && <AverageTile seal={latest} />}
       </HStack>

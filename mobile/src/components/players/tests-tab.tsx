@@ -1,51 +1,36 @@
+import { testKey } from '@gainline/shared/fitness/fitness-test';
+import { joinedResultsOf, seriesOf } from '@gainline/shared/fitness/test-series';
 import type { Player } from '@gainline/shared/people/player';
-import { signedChange } from '@gainline/shared/progress/standing';
-import { testSeriesOf } from '@gainline/shared/progress/test-series';
 import { useState, type ReactElement } from 'react';
-import { dateInFull } from '@/components/progress/dates';
+import { ResultSheet, type ResultSheetStart } from '@/components/fitness/result-sheet';
+import { SeriesCard } from '@/components/fitness/series-card';
 import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Row, Rows } from '@/components/ui/row';
 import { EmptyState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
-import { useRowsWhere } from '@/hooks/store/use-rows';
-import { TestSheet, type TestSheetStart } from './test-sheet';
+import { useRows } from '@/hooks/store/use-rows';
 
 export function TestsTab({ player }: { player: Player }): ReactElement {
-  const series = testSeriesOf(useRowsWhere('testResults', 'playerId', player.id));
-  const [sheet, setSheet] = useState<TestSheetStart>();
+  const rows = useRows();
+  const tests = seriesOf(joinedResultsOf(rows, player.id));
+  const [sheet, setSheet] = useState<ResultSheetStart>();
   const add = { label: 'Add test result', icon: 'add', onPress: () => setSheet({}) } as const;
 
   return (
     <>
-      {series.map(({ key, name, unit, results }) => (
-        <Card
-          key={key}
-          title={name}
+      {tests.map((test) => (
+        <SeriesCard
+          key={testKey(test)}
+          series={test}
+          onOpen={(id) => setSheet({ test, result: rows.get('testResults', id) })}
           action={{
             label: 'Add',
             icon: 'add',
-            spokenLabel: `Add a result for ${name}`,
-            onPress: () => setSheet({ test: { name, unit } }),
+            spokenLabel: `Add a result for ${test.name}`,
+            onPress: () => setSheet({ test }),
           }}
-        >
-          <Rows>
-            {results.map(({ change, ...result }) => (
-              <Row
-                key={result.id}
-                title={`${result.value} ${unit}`}
-                caption={dateInFull(result.date)}
-                trailing={
-                  change ? <Text variant="caption">{`${signedChange(change)} ${unit}`}</Text> : null
-                }
-                onPress={() => setSheet({ result })}
-              />
-            ))}
-          </Rows>
-        </Card>
+        />
       ))}
-      {series.length > 0 ? (
+      {tests.length > 0 ? (
         <Button variant="outline" {...add} />
       ) : (
         <OnceLoaded>
@@ -57,7 +42,7 @@ export function TestsTab({ player }: { player: Player }): ReactElement {
           />
         </OnceLoaded>
       )}
-      {sheet && <TestSheet playerId={player.id} {...sheet} onClose={() => setSheet(undefined)} />}
+      {sheet && <ResultSheet playerId={player.id} {...sheet} onClose={() => setSheet(undefined)} />}
     </>
   );
 }

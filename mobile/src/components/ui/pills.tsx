@@ -16,6 +16,8 @@ interface PillsProps<Value> {
   options: readonly (Choice<Value> & { done?: boolean })[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sets them smaller and closer, so that five fit a small phone. */
+  snug?: boolean;
 }
 
 /** A strip of tabs that scrolls under the page's gutters and keeps the chosen one in view. */
@@ -24,6 +26,7 @@ export function Pills<Value extends string | number>({
   options,
   value,
   onChange,
+  snug,
 }: PillsProps<Value>): ReactElement {
   const strip = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
@@ -44,11 +47,13 @@ export function Pills<Value extends string | number>({
       keyboardShouldPersistTaps="handled"
       onLayout={keepInView}
       style={styles.scroller}
+      contentContainerStyle={snug && styles.spread}
     >
-      <Box role="tablist" aria-label={label} style={styles.strip}>
+      <Box role="tablist" aria-label={label} style={[styles.strip, snug && styles.snugStrip]}>
         {options.map((option) => (
           <View
             key={option.value}
+            style={snug && styles.spread}
             onLayout={({ nativeEvent: { layout } }) => {
               offsets.current.set(option.value, layout.x);
               if (option.value === value) keepInView();
@@ -61,6 +66,7 @@ export function Pills<Value extends string | number>({
               label={option.label}
               chosen={option.value === value}
               ticked={option.done}
+              snug={snug}
               onPress={() => onChange(option.value)}
             />
           </View>
@@ -146,13 +152,14 @@ interface PillProps extends Omit<TouchableProps, 'style'> {
   label: string;
   chosen: boolean;
   ticked?: boolean;
+  snug?: boolean;
 }
 
-function Pill({ label, chosen, ticked, ...rest }: PillProps): ReactElement {
+function Pill({ label, chosen, ticked, snug, ...rest }: PillProps): ReactElement {
   const ink = chosen ? 'inverse' : 'secondary';
   return (
-    <Touchable {...rest} style={[styles.pill, chosen && styles.chosen]}>
-      <Text color={ink} style={styles.label}>
+    <Touchable {...rest} style={[styles.pill, snug && styles.snugPill, chosen && styles.chosen]}>
+      <Text color={ink} style={[styles.label, snug && styles.snugLabel]}>
         {label}
       </Text>
       {ticked && <Icon name="checkmark" size={16} color={ink} />}
@@ -176,6 +183,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.quiet,
   },
+  spread: { flexGrow: 1 },
+  snugStrip: { flexGrow: 1, gap: space.xs },
+  snugPill: { paddingHorizontal: space.xs },
+  snugLabel: { fontSize: 14 },
   chosen: { backgroundColor: colors.secondary },
   label: { flexShrink: 1, fontFamily: fonts.medium, fontSize: 15 },
 });

@@ -11,6 +11,8 @@ interface RowContent {
   title: string;
   caption?: string;
   captionColor?: ColorName;
+  /** Drawn under the caption. */
+  badge?: ReactNode;
   icon?: IconName;
   iconColor?: ColorName;
   /** Drawn in place of the icon disc. */
@@ -67,6 +69,7 @@ export function RowBody({
   title,
   caption,
   captionColor,
+  badge,
   icon,
   iconColor = 'brand',
   leading,
@@ -88,6 +91,7 @@ export function RowBody({
             {caption}
           </Text>
         ) : null}
+        {badge}
       </Box>
       {value ? (
         <Text variant="value" color="secondary">

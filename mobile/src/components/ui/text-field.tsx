@@ -29,6 +29,8 @@ interface Props extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeT
   /** Counts characters against this. Unlike `maxLength`, it never cuts pasted text short. */
   limit?: number;
   disabled?: boolean;
+  /** Draws the box alone, for a row that shows the label and error itself. */
+  bare?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -41,6 +43,7 @@ export function TextField({
   kind = 'text',
   limit,
   disabled,
+  bare,
   ref,
   ...input
 }: Props): ReactElement {
@@ -48,28 +51,32 @@ export function TextField({
   useImperativeHandle(ref, () => inputRef.current as TextInput);
   const autoFocus = useAutoFocus(inputRef, input.autoFocus);
   const counter = limit === undefined ? undefined : `${input.value.length} / ${limit}`;
+  const box = (
+    <TextInput
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      aria-disabled={disabled}
+      accessibilityHint={error ?? hint}
+      readOnly={disabled}
+      placeholderTextColor={colors.muted}
+      onChangeText={onChange}
+      {...kinds[kind]}
+      {...input}
+      ref={inputRef}
+      autoFocus={autoFocus}
+      style={[
+        inputStyles.box,
+        inputStyles.text,
+        input.multiline && styles.multiline,
+        Boolean(error) && inputStyles.invalid,
+        disabled && inputStyles.disabled,
+      ]}
+    />
+  );
+  if (bare) return box;
   return (
     <Field label={label} error={error} hint={hint} grow={grow} counter={counter}>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        aria-disabled={disabled}
-        accessibilityHint={error ?? hint}
-        readOnly={disabled}
-        placeholderTextColor={colors.muted}
-        onChangeText={onChange}
-        {...kinds[kind]}
-        {...input}
-        ref={inputRef}
-        autoFocus={autoFocus}
-        style={[
-          inputStyles.box,
-          inputStyles.text,
-          input.multiline && styles.multiline,
-          Boolean(error) && inputStyles.invalid,
-          disabled && inputStyles.disabled,
-        ]}
-      />
+      {box}
     </Field>
   );
 }

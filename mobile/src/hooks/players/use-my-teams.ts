@@ -3,9 +3,9 @@ import type { Team } from '@gainline/shared/people/team';
 import { useMe } from '../store/use-me';
 import { useAllRows } from '../store/use-rows';
 
-export function useMyTeams(): Team[] {
+export function useMyTeams({ archivedToo = false } = {}): Team[] {
   const { id } = useMe();
   return useAllRows('teams')
-    .filter(({ coachIds }) => coachIds.includes(id))
+    .filter(({ coachIds, archived }) => coachIds.includes(id) && (archivedToo || !archived))
     .sort(byName);
 }

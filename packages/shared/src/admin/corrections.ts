@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { setupSchema } from '../people/account';
+import { programSchema } from '../people/program';
 
 export const accountDetailsSchema = setupSchema.pick({ name: true, email: true });
 
@@ -11,5 +12,7 @@ export const programDetailsSchema = setupSchema
 export const accountChangeSchema = accountDetailsSchema.partial();
 export type AccountChange = z.infer<typeof accountChangeSchema>;
 
-export const programChangeSchema = programDetailsSchema.partial();
+export const programChangeSchema = programDetailsSchema
+  .extend(programSchema.pick({ colour: true, standDownDays: true }).shape)
+  .partial();
 export type ProgramChange = z.infer<typeof programChangeSchema>;

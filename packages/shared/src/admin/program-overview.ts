@@ -10,7 +10,7 @@ const accountSchema = userSchema.omit({ removed: true }).extend({
   hasPassword: z.boolean(),
 });
 
-export const teamDetailsSchema = teamSchema.pick({ name: true, coachIds: true });
+export const teamDetailsSchema = teamSchema.pick({ name: true, coachIds: true, archived: true });
 
 /** Only what the admin changed, so that it undoes nothing of another's. */
 export const teamChangeSchema = z
@@ -18,6 +18,7 @@ export const teamChangeSchema = z
     name: teamSchema.shape.name,
     add: teamSchema.shape.coachIds,
     remove: teamSchema.shape.coachIds,
+    archived: z.boolean(),
   })
   .partial()
   .strict();

@@ -2,6 +2,8 @@ import { Refusal, type Command, type Write } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
 import { createEvent } from '../schedule/event-commands';
 import { MINUTE_MS } from '../schedule/local-time';
+import { matchDayOf } from '../welfare/selection';
+import { statusOn } from '../welfare/status';
 import { gamesOfDay, headInjuredIn, type Game } from './festival';
 import { NO_SUCH_MATCH, stateIn } from './tap';
 
@@ -17,7 +19,10 @@ function squadWrite(rows: RowReader, matchId: string, nextId: string): Write {
   const { sheet, format } = stateIn({ rows }, matchId);
   const games = gamesOfDay(rows, matchId);
   const out = [...headInjuredIn(games), ...games.flatMap(({ state }) => state.sentOff)];
-  const fit = sheet.filter(({ playerId }) => !out.includes(playerId));
+  const day = matchDayOf(rows, matchId);
+  const fit = sheet.filter(
+    ({ playerId }) => !out.includes(playerId) && !statusOn(rows, playerId, day),
+  );
   const payload = { id: nextId, sheet: fit, format: rows.get('matches', nextId)?.format ?? format };
   return { table: 'matches', op: 'update', payload };
 }

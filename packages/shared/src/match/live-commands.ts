@@ -1,4 +1,5 @@
 import { Refusal, type Command } from '../protocol/command';
+import { checkMayComeOn } from '../welfare/selection';
 import type { EnteredResult } from './action';
 import { changesClock, clockTap, type ClockButton } from './clock-commands';
 import { openConversion } from './countdowns';
@@ -92,7 +93,7 @@ export function recordCard(
 
 /** Changes made at one stoppage. No player may be in two of them, so their order does not matter. */
 export function recordSubs(matchId: string, subs: readonly Sub[]): Command {
-  return tapping(matchId, ({ rows, state }) => {
+  return tapping(matchId, ({ rows, state, now }) => {
     const incidents = subs.map((sub): Incident => ({ ...sub, type: 'sub', side: 'us' }));
     const named = subs.flatMap((sub) => [sub.playerOffId ?? [], sub.playerOnId ?? []].flat());
     if (new Set(named).size < named.length) throw new Refusal('A player is in two of these subs.');
@@ -100,7 +101,9 @@ export function recordSubs(matchId: string, subs: readonly Sub[]): Command {
     const joining = subs.filter((sub) => !sub.playerOffId).length;
     const playersASide = state.format.playersASide - Math.max(0, joining - 1);
     const pitch = { ...state, playersASide, headInjured: headInjuredIn(gamesOfDay(rows, matchId)) };
-    return incidents.map((incident) => checkedIncident(incident, state, pitch));
+    const taps = incidents.map((incident) => checkedIncident(incident, state, pitch));
+    for (const { playerOnId } of subs) if (playerOnId) checkMayComeOn(rows, playerOnId, now);
+    return taps;
   });
 }
 

@@ -5,6 +5,7 @@ import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
 import type { RowReader } from '../protocol/rows';
 import { rule, type Authorship, type RuleContext, type Table } from '../protocol/table';
 import { words, type WorkInWords } from '../protocol/wording';
+import { welfareAfter } from '../welfare/after-sub';
 import {
   isWellFormed,
   matchActionSchema,
@@ -45,7 +46,8 @@ function checkSub(tap: NewTap): Outcome | undefined {
   return fault && refuse('invalid', subFaults[fault]);
 }
 
-function append(row: MatchAction, { rows }: RuleContext): Outcome {
+function append(row: MatchAction, context: RuleContext): Outcome {
+  const { rows } = context;
   if (!isWellFormed(row)) return refuse('invalid', 'This is not a complete match action.');
   const match = rows.get('matches', row.matchId);
   if (!match) return waitFor('matches', row.matchId);
@@ -58,11 +60,12 @@ function append(row: MatchAction, { rows }: RuleContext): Outcome {
   if (rows.where('matchActions', 'matchId', match.id).length >= MAX_ACTIONS_IN_MATCH) {
     return refuse('invalid', `A match holds at most ${MAX_ACTIONS_IN_MATCH} actions.`);
   }
-  if (match.format) return apply({ table: 'matchActions', row });
+  const welfare = welfareAfter(row, context);
+  if (match.format) return apply({ table: 'matchActions', row }, ...welfare);
 
   // From here on, a change to the team's format must not rewrite this match's clock or minutes.
   const pinned = { ...match, format: formatOf(rows, match) };
-  return apply({ table: 'matches', row: pinned }, { table: 'matchActions', row });
+  return apply({ table: 'matches', row: pinned }, { table: 'matchActions', row }, ...welfare);
 }
 
 /** Takes over a freshly parsed tap. Copying it again would be a tenth of a backlog's cost. */

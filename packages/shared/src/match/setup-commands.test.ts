@@ -77,7 +77,11 @@ it('offers the last match’s sheet, without players who have left', () => {
     const player = newPlayer({ ...details, id: shirt(number), teamId });
     phone.rows.set('players', player.id, { ...player, archived: number === 2 });
   }
-  expect(lastTeamSheet(phone.rows, next)).toEqual({ opponent: 'Oakmere', sheet: [place(1, 1)] });
+  expect(lastTeamSheet(phone.rows, next)).toEqual({
+    opponent: 'Oakmere',
+    sheet: [place(1, 1)],
+    leftOut: [],
+  });
   expect(lastTeamSheet(phone.rows, matchId)).toBeUndefined();
 });
 

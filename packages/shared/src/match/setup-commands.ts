@@ -2,6 +2,9 @@ import { playerName, teamIdsOf } from '../people/squad';
 import { Refusal, type Command, type TapContext, type Write } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
 import { isOn } from '../schedule/team-events';
+import { checkMayBePicked, matchDayOf } from '../welfare/selection';
+import { statusOn } from '../welfare/status';
+import type { WelfareRecord } from '../welfare/welfare-record';
 import { clockText, displaySeconds } from './clock';
 import type { MatchFormat } from './format';
 import { foldMatch, type MatchState } from './match-state';
@@ -59,6 +62,9 @@ function editingSheet(
     // A sheet picked before the format shrank can be over the limit, and must stay editable.
     if (startersOf(sheet).length > Math.max(format.playersASide, startersOf(old).length)) {
       throw new Refusal(`Only ${format.playersASide} players can start this match.`);
+    }
+    for (const { playerId } of sheet) {
+      if (!shirtOf(old, playerId)) checkMayBePicked(rows, matchId, playerId);
     }
     checkAgainstRecord(rows, state, sheet);
     return [[{ table: 'matches', op: 'update', payload: { id: matchId, sheet } }]];
@@ -125,11 +131,11 @@ export function changeShirt(matchId: string, playerId: string, shirt: number): C
   });
 }
 
-/** The sheet of the team's latest earlier match that has one, less the players who have left. */
+/** The sheet of the team's latest earlier match that has one, less those who have left or are unavailable. */
 export function lastTeamSheet(
   rows: RowReader,
   matchId: string,
-): { opponent: string; sheet: SheetPlace[] } | undefined {
+): { opponent: string; sheet: SheetPlace[]; leftOut: WelfareRecord[] } | undefined {
   const event = rows.get('events', matchId);
   if (!event) return undefined;
   const last = rows
@@ -142,7 +148,11 @@ export function lastTeamSheet(
     const player = rows.get('players', playerId);
     return player?.archived === false && teamIdsOf(player).includes(event.teamId);
   };
-  return last && { opponent: last.opponent, sheet: last.sheet.filter(isInSquad) };
+  const day = matchDayOf(rows, matchId);
+  const places = last?.sheet.filter(isInSquad) ?? [];
+  const leftOut = places.flatMap(({ playerId }) => statusOn(rows, playerId, day) ?? []);
+  const sheet = places.filter(({ playerId }) => !statusOn(rows, playerId, day));
+  return last && { opponent: last.opponent, sheet, leftOut };
 }
 
 /** It changes this match alone, unless it is also to be what the team's other fixtures start from. */

@@ -29,6 +29,8 @@ const kinds = {
   roundScoreSetAside: aRound,
   request: aPlayersGoals,
   goalProposed: aPlayersGoals,
+  checkTeamSheet: { topic: 'players', pathTo: (id) => `/match/${id}/team-sheet` },
+  checkPlayer: { topic: 'players', pathTo: (id) => `/players/${id}?tab=season` },
   take: { ...aWindow, topic: 'players' },
   matchStarting: { topic: 'schedule', reminds: true, pathTo: (id) => `/match/${id}` },
   sessionStarting: { ...aSession, reminds: true },

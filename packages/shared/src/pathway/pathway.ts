@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { bandLevel, byKey } from '../evaluation/score-sheet';
+import { directionSchema } from '../fitness/fitness-test';
+import { testResultSchema } from '../fitness/test-result';
 import { notificationSchema } from '../notifications/notification';
-import { id, instant } from '../protocol/fields';
+import { day, id, instant } from '../protocol/fields';
 import { pillarSchema } from '../standard/pillar';
+import { welfareDetailsSchema } from '../welfare/welfare-record';
 import { evaluationRequestSchema } from './evaluation-request';
 import { goalSchema } from './goal';
 import { playerTakeSchema } from './player-take';
 import { takeReplySchema } from './take-reply';
-import { testResultSchema } from './test-result';
 
 const remark = { id: true, text: true, createdAt: true } as const;
 
@@ -37,6 +39,12 @@ const eventSchema = z.object({
   venue: z.enum(['home', 'away']).nullable(),
   meetMinutes: z.int().nullable(),
   cancelled: z.boolean(),
+  /** The player's own In or Out. */
+  available: z.boolean().nullable(),
+});
+
+const statusSchema = welfareDetailsSchema.extend({
+  earliest: z.object({ nonContact: day, contact: day, play: day }),
 });
 
 const matchSchema = z.object({
@@ -60,6 +68,8 @@ export const pathwaySchema = z.object({
   standards: z.array(z.object({ version: z.int(), pillars: z.array(pillarSchema) })),
   evaluations: z.array(evaluationSchema),
   schedule: z.array(eventSchema),
+  /** What keeps the player out today. */
+  welfare: z.array(statusSchema).default([]),
   matches: z.array(matchSchema),
   goals: z.array(
     goalSchema.pick({ id: true, text: true, dueDate: true, status: true, proposedBy: true }),
@@ -68,7 +78,9 @@ export const pathwaySchema = z.object({
     evaluationRequestSchema.pick({ id: true, note: true, status: true, createdAt: true }),
   ),
   tests: z.array(
-    testResultSchema.pick({ id: true, name: true, value: true, unit: true, date: true }),
+    testResultSchema
+      .pick({ id: true, name: true, value: true, unit: true, date: true })
+      .extend({ better: directionSchema }),
   ),
   notifications: z.array(
     notificationSchema.pick({

@@ -14,3 +14,7 @@ export type GoalProposal = z.infer<typeof goalProposalSchema>;
 
 export const newRequestSchema = evaluationRequestSchema.pick({ id: true, note: true });
 export type NewRequest = z.infer<typeof newRequestSchema>;
+
+/** Null takes an answer back. */
+export const answerSchema = z.object({ eventId: z.uuid(), available: z.boolean().nullable() });
+export type Answer = z.infer<typeof answerSchema>;

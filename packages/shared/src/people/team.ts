@@ -15,12 +15,13 @@ export const teamSchema = z.object({
   name: requiredText(60, 'Enter the name of the team.'),
   coachIds: z.array(id).max(250),
   format: matchFormatSchema,
+  archived: z.boolean().optional(),
 });
 export type Team = z.infer<typeof teamSchema>;
 
 export const teams = {
   row: teamSchema,
-  version: 3,
+  version: 4,
   references: { coachIds: { table: 'users', onErase: 'keep' } },
   scope: { coach: 'coachIds', program: true },
   merge: [byField('name', 'format')],

@@ -1,5 +1,4 @@
 import type { Goal, GoalDetails } from '../pathway/goal';
-import type { TestDetails, TestResult } from '../pathway/test-result';
 import { changedFields } from '../protocol/changed-fields';
 import { writing, type Command } from '../protocol/command';
 
@@ -21,23 +20,6 @@ export function setGoalStatus(id: string, status: Exclude<Goal['status'], 'propo
 
 export function setGoalsRemoved(ids: readonly string[], removed: boolean): Command {
   return () => ids.map((id) => [{ table: 'goals', op: 'update', payload: { id, removed } }]);
-}
-
-export function addTestResult(playerId: string, details: TestDetails): Command {
-  return ({ newId }) => [
-    [{ table: 'testResults', op: 'insert', payload: { ...details, id: newId(), playerId } }],
-  ];
-}
-
-export function editTestResult(opened: TestResult, edited: TestDetails): Command {
-  const changes = changedFields(opened, edited);
-  if (!changes) return () => [];
-  return writing({
-    table: 'testResults',
-    op: 'update',
-    payload: { ...changes, id: opened.id },
-    opened,
-  });
 }
 
 export function declineRequest(id: string): Command {

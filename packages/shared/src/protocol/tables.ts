@@ -5,6 +5,8 @@ import { observations } from '../evaluation/observation';
 import { seals } from '../evaluation/seal';
 import { staffScores } from '../evaluation/staff-score';
 import { windows } from '../evaluation/window';
+import { fitnessTests } from '../fitness/fitness-test';
+import { testResults } from '../fitness/test-result';
 import { matches } from '../match/match';
 import { matchActions } from '../match/match-action';
 import { notifications } from '../notifications/notification';
@@ -12,16 +14,18 @@ import { requests } from '../pathway/evaluation-request';
 import { goals } from '../pathway/goal';
 import { takes } from '../pathway/player-take';
 import { replies } from '../pathway/take-reply';
-import { testResults } from '../pathway/test-result';
 import { formerPlayers } from '../people/former-player';
 import { players } from '../people/player';
 import { programs } from '../people/program';
 import { teams } from '../people/team';
 import { users } from '../people/user';
+import { registers } from '../register/register';
 import { events } from '../schedule/event';
 import { libraryDrills } from '../schedule/library-drill';
 import { sessions } from '../schedule/session';
+import { seasons } from '../season/season';
 import { standards } from '../standard/standard';
+import { welfareRecords } from '../welfare/welfare-record';
 import { MOST_PARTS, revisionSchema } from './revision';
 import type { Row, RowTypes, TableName } from './rows';
 import type { Table } from './table';
@@ -34,6 +38,7 @@ export const tables = {
   standards,
   players,
   formerPlayers,
+  welfareRecords,
   events,
   matches,
   requests,
@@ -42,6 +47,9 @@ export const tables = {
   testResults,
   notifications,
   sessions,
+  seasons,
+  fitnessTests,
+  registers,
   libraryDrills,
   seals,
   takes,

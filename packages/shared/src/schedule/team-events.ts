@@ -3,7 +3,8 @@ import type { CalendarEvent } from './event';
 
 /** Whether something happened at the event that deleting it would hide. */
 export function hasRecord(rows: RowReader, { id }: Pick<CalendarEvent, 'id'>): boolean {
-  return rows.where('matchActions', 'matchId', id).length > 0;
+  const { roll = [], marks = [] } = rows.get('registers', id) ?? {};
+  return roll.length + marks.length + rows.where('matchActions', 'matchId', id).length > 0;
 }
 
 /** A deleted event comes back by itself if a colleague's offline phone recorded something at it. */

@@ -13,12 +13,14 @@ import { config, done, nothing, params, writeAsAdmin } from './admin-write';
 import { correctionRoutes } from './correction-routes';
 import { dataRoutes } from './data-routes';
 import { readOverview } from './overview';
+import { seasonRoutes } from './seasons';
 import { standardRoutes } from './standard-routes';
 import { movePlayers, saveTeam, setAlsoPlaysFor } from './teams';
 
 export const adminRoutes: Routes = async (app, services, io) => {
   for (const addRoutes of [
     staffRoutes,
+    seasonRoutes,
     correctionRoutes,
     dataRoutes,
     rosterRoutes,

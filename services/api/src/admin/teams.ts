@@ -2,6 +2,7 @@ import type { AlsoPlaysFor, Move, TeamChange } from '@gainline/shared/admin/prog
 import { isUnderWay } from '@gainline/shared/evaluation/window';
 import { otherTeamIds, type Player } from '@gainline/shared/people/player';
 import { defaultMatchFormat, teamSchema, type Team } from '@gainline/shared/people/team';
+import { activeSquadOf } from '@gainline/shared/register/attendance';
 import { noteInJournal } from '../backup/journal';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
@@ -20,7 +21,7 @@ export async function saveTeam(tx: Transaction, id: string, change: TeamChange):
     users: rows.all('users'),
   }));
   const before = teams.find((team) => team.id === id);
-  const { name = before?.name, add = [], remove = [] } = change;
+  const { name = before?.name, archived = before?.archived, add = [], remove = [] } = change;
   if (!name) throw notFound('This team');
   if (teams.some((team) => team.id !== id && team.name.toLowerCase() === name.toLowerCase())) {
     throw new Problem(409, 'nameTaken', 'Another team has this name.');
@@ -28,12 +29,21 @@ export async function saveTeam(tx: Transaction, id: string, change: TeamChange):
   if (!add.every((coachId) => users.some((user) => user.id === coachId && !user.removed))) {
     throw notFound('One of these coaches');
   }
+  if (
+    change.archived &&
+    (await tx.read((rows) => activeSquadOf(rows, id))).some((it) => it.teamId === id)
+  ) {
+    throw new Problem(409, 'invalid', `Move or archive the players of ${name} first.`);
+  }
   const staff = before?.coachIds ?? [];
   const coachIds = [...new Set([...staff, ...add])].filter((coachId) => !remove.includes(coachId));
   if (!teamSchema.shape.coachIds.safeParse(coachIds).success) {
     throw new Problem(409, 'limitReached', `${name} cannot take more coaches.`);
   }
-  tx.put({ table: 'teams', row: { format: defaultMatchFormat, ...before, id, name, coachIds } });
+  tx.put({
+    table: 'teams',
+    row: { format: defaultMatchFormat, ...before, id, name, coachIds, archived },
+  });
   for (const { id: userId } of users) {
     const joined = coachIds.includes(userId);
     if (joined === staff.includes(userId)) continue;

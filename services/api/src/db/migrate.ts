@@ -13,6 +13,7 @@ import { addEventDetails } from './migrations/0011-event-details';
 import { addEvidence } from './migrations/0012-evidence';
 import { createLibraryDrills } from './migrations/0013-library-drills';
 import { addMatchRecord } from './migrations/0014-match-record';
+import { addSquadSeason } from './migrations/0015-squad-season';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { indexReferences } from './reference-indexes';
@@ -34,6 +35,7 @@ const migrations: Migration[] = [
   addEvidence,
   createLibraryDrills,
   addMatchRecord,
+  addSquadSeason,
 ];
 
 const MIGRATION_LOCK = 1823;

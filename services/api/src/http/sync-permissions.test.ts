@@ -17,7 +17,15 @@ beforeAll(async () => {
 afterAll(() => guarded.club.close());
 
 /** Every coach of a program reads these. The other tables belong to a team or a person. */
-const programWide = ['programs', 'users', 'teams', 'standards'];
+const programWide = [
+  'programs',
+  'users',
+  'teams',
+  'standards',
+  'seasons',
+  'fitnessTests',
+  'libraryDrills',
+];
 
 /** Every way of writing the guarded row, a row beside it, or the row moved to the writer's team. */
 function writesTo(row: object, ownTeamId: string) {

@@ -1,5 +1,6 @@
 import { squadOf } from '@gainline/shared/people/squad';
 import type { RowReader } from '@gainline/shared/protocol/rows';
+import { answerOf } from '@gainline/shared/register/attendance';
 import type { Server } from 'socket.io';
 import { findSignIn } from '../accounts/sign-ins';
 import { socketTokenOf } from '../accounts/token-carriers';
@@ -22,6 +23,11 @@ export function nudge(io: Server, programId: string, playerIds: string[]): void 
 function playerToTell(change: Change): string[] {
   const { table, before, after } = change;
   if (table === 'players') return before ? [after.id] : [];
+  if (table === 'registers') {
+    return [...(before?.answers ?? []), ...after.answers]
+      .map(({ playerId }) => playerId)
+      .filter((playerId) => answerOf(before, playerId) !== answerOf(after, playerId));
+  }
   if (table === 'notifications') {
     return after.recipientId === after.aboutPlayerId ? [after.recipientId] : [];
   }

@@ -1,12 +1,17 @@
 import {
   playerLimits,
+  type Answer,
   type GoalProposal,
   type NewRequest,
   type NewTake,
 } from '@gainline/shared/pathway/player-writes';
 import { programDay } from '@gainline/shared/people/player';
+import { teamIdsOf } from '@gainline/shared/people/squad';
 import { dueDateProblem } from '@gainline/shared/progress/goals';
 import { tableRow, type Row, type RowReader } from '@gainline/shared/protocol/rows';
+import { answerOf, withAnswer } from '@gainline/shared/register/attendance';
+import { emptyRegister } from '@gainline/shared/register/register';
+import { isOn } from '@gainline/shared/schedule/team-events';
 import { millisecondsInDay } from 'date-fns/constants';
 import { notFound, Problem } from '../http/problem';
 import type { Transaction } from '../ledger/transaction';
@@ -91,6 +96,25 @@ export function askForEvaluation(
         'You have already asked. You can ask again once your coach has answered.',
       ),
   );
+}
+
+export async function answer(
+  tx: Transaction,
+  playerId: string,
+  { eventId, available }: Answer,
+): Promise<void> {
+  const register = await tx.read((rows) => {
+    const teamIds = teamIdsOf(requireShared(rows, playerId, tx.now));
+    const event = rows.get('events', eventId);
+    if (!event || !teamIds.includes(event.teamId)) throw notFound('This event');
+    if (!isOn(rows, event) || event.end <= tx.now) {
+      throw new Problem(409, 'outOfDate', 'This is over, or has been called off.');
+    }
+    return rows.get('registers', eventId) ?? emptyRegister(eventId);
+  });
+  if ((answerOf(register, playerId) ?? null) === available) return;
+  const answers = withAnswer(register, playerId, available);
+  tx.put({ table: 'registers', row: { ...register, answers } });
 }
 
 export async function markRead(tx: Transaction, playerId: string, ids: string[]): Promise<void> {

@@ -1,17 +1,22 @@
 import { coachName } from '@gainline/shared/evaluation/staff-names';
+import { joinedResultsOf } from '@gainline/shared/fitness/test-series';
 import {
   pathwaySchema,
   type Pathway,
   type PathwayEvaluation,
 } from '@gainline/shared/pathway/pathway';
 import { repliesTo } from '@gainline/shared/pathway/take-reply';
+import { programDay } from '@gainline/shared/people/player';
 import { programOf } from '@gainline/shared/people/program';
 import { teamIdsOf } from '@gainline/shared/people/squad';
 import { goalsOf } from '@gainline/shared/progress/goals';
 import { sealsOf } from '@gainline/shared/progress/record';
 import type { Row, RowReader } from '@gainline/shared/protocol/rows';
+import { answerOf } from '@gainline/shared/register/attendance';
 import { eventsOf } from '@gainline/shared/schedule/team-events';
 import { standardOf } from '@gainline/shared/standard/standard';
+import { earliestDates } from '@gainline/shared/welfare/stand-down';
+import { recordsInForce } from '@gainline/shared/welfare/status';
 import type { SignIn } from '../accounts/sign-ins';
 import { decodeRow } from '../db/row-codec';
 import { Workspace } from '../ledger/workspace';
@@ -95,15 +100,21 @@ export async function readPathway(services: Services, signIn: SignIn): Promise<P
       schedule: events
         .filter(({ end }) => end > now)
         .sort((a, b) => a.start - b.start)
-        .slice(0, LIST_LIMIT),
+        .slice(0, LIST_LIMIT)
+        .map((event) => ({
+          ...event,
+          available: answerOf(rows.get('registers', event.id), player.id) ?? null,
+        })),
+      welfare: recordsInForce(rows, player.id, programDay(rows, now)).map((record) => ({
+        ...record,
+        earliest: earliestDates(rows, record.startedOn),
+      })),
       matches: newestFirst([...fixtures], ({ start }) => start)
         .flatMap(({ id }) => appearanceIn(rows, id, player.id) ?? [])
         .slice(0, LIST_LIMIT),
       goals: goalsOf(rows, player.id),
       requests: newestFirst(rows.where('requests', 'playerId', player.id), createdAt),
-      tests: newestFirst(rows.where('testResults', 'playerId', player.id), ({ date }) =>
-        Date.parse(date),
-      ),
+      tests: joinedResultsOf(rows, player.id),
       notifications,
     };
   });

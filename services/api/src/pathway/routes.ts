@@ -1,5 +1,6 @@
 import { pathwaySchema } from '@gainline/shared/pathway/pathway';
 import {
+  answerSchema,
   goalProposalSchema,
   newRequestSchema,
   newTakeSchema,
@@ -11,7 +12,7 @@ import type { Routes } from '../http/routes';
 import { write } from '../ledger/ledger';
 import type { Transaction } from '../ledger/transaction';
 import { nudgePlayers } from './nudges';
-import { addTake, askForEvaluation, markRead, proposeGoal } from './player-writes';
+import { addTake, answer, askForEvaluation, markRead, proposeGoal } from './player-writes';
 import { LIST_LIMIT, readPathway } from './read-pathway';
 import { playerSignInRoutes } from './sign-in-routes';
 
@@ -47,6 +48,7 @@ export const pathwayRoutes: Routes = async (app, services, io) => {
   accept('takes', 'Comment on one of your published evaluations', newTakeSchema, addTake);
   accept('goals', 'Propose a goal', goalProposalSchema, proposeGoal);
   accept('requests', 'Ask for an evaluation', newRequestSchema, askForEvaluation);
+  accept('answers', 'Say whether you can come to an event', answerSchema, answer);
   accept(
     'read',
     'Mark your notifications as read',

@@ -24,6 +24,14 @@ test('a coach is sent the same rows when theirs is one team among many', async (
 
   const { rows } = await TestPhone.of(club, await club.addCoach('Jo Marsh', [otherTeamId]));
   const held = tableNames.filter((table) => rows.all(table).length > 0);
-  expect(held).toEqual(['programs', 'users', 'teams', 'standards', 'libraryDrills']);
+  expect(held).toEqual([
+    'programs',
+    'users',
+    'teams',
+    'standards',
+    'seasons',
+    'fitnessTests',
+    'libraryDrills',
+  ]);
   expect(rows.all('teams')).toHaveLength(12);
 });

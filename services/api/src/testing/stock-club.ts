@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { addObservation } from '@gainline/shared/evaluation/observation-commands';
+import { defineTest } from '@gainline/shared/fitness/test-commands';
 import { recordScore } from '@gainline/shared/match/live-commands';
 import { pickPlayer } from '@gainline/shared/match/setup-commands';
 import { replyToTake } from '@gainline/shared/pathway/reply-commands';
 import { formerPlayer } from '@gainline/shared/people/former-player';
 import { writing } from '@gainline/shared/protocol/command';
+import { answerFor, markAllHere, markPlayer } from '@gainline/shared/register/register-commands';
 import { createEvent } from '@gainline/shared/schedule/event-commands';
 import { fileDrills } from '@gainline/shared/schedule/library';
+import { recordWelfare } from '@gainline/shared/welfare/welfare-commands';
 import { write } from '../ledger/ledger';
 import { addSharedPlayer, publish } from '../pathway/testing/pathway-club';
 import { addAsks, addSeal } from './player-record';
@@ -56,6 +59,11 @@ export async function stockClub(club: TestClub): Promise<Stock> {
     }),
     pickPlayer(matchId, player.id, 'starter'),
     recordScore(matchId, 'try', 'us'),
+    markAllHere(matchId),
+    markPlayer(matchId, player.id, true),
+    answerFor(matchId, player.id, true),
+    recordWelfare(player.id, { kind: 'injured', startedOn: sprint.date, until: null }),
+    defineTest({ ...sprint, better: 'lower' }),
     createEvent({ ...training, type: 'training', location: null }),
     fileDrills(eventId, [
       {
@@ -80,6 +88,10 @@ export async function stockClub(club: TestClub): Promise<Stock> {
   await club.run(admin, writing({ table: 'sessions', op: 'insert', payload: plan, opened: null }));
   await write(club.services, club.programId, async (tx) =>
     tx.put({ table: 'formerPlayers', row: formerPlayer(club.teamId, player.id, 'Noor Haddad') }),
+  );
+  const season = { id: randomUUID(), name: '2026/27', startsAt: 0, teamNames: [] };
+  await write(club.services, club.programId, async (tx) =>
+    tx.put({ table: 'seasons', row: season }),
   );
   return { player, sealId, matchId };
 }

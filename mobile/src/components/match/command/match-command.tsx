@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/ui/screen';
+import { MatchPrompts } from '@/components/welfare/match-prompts';
 import { space } from '@/constants/metrics';
 import { useNaming } from '@/hooks/match/use-naming';
 import { useScreenAwake } from '@/lib/keep-awake';
@@ -43,6 +44,7 @@ export function MatchCommand({ day }: MatchProps): ReactElement {
     >
       <Scoreboard day={day} compact={compact} />
       <ScrollView contentContainerStyle={[styles.controls, compact && styles.compact]}>
+        <MatchPrompts touchline day={day} />
         {day.state.status === 'finished' ? (
           !naming && <FullTimePanel day={day} />
         ) : (

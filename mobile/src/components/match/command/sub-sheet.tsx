@@ -11,7 +11,7 @@ import { showToast } from '@/components/ui/toast';
 import { useMatchNow } from '@/hooks/match/use-match-now';
 import { useTap } from '@/hooks/match/use-tap';
 import { openMatchPage } from '../match-links';
-import { shirtLabel } from '../play-words';
+import { playerName, shirtLabel } from '../play-words';
 import type { PanelProps } from './panel';
 import { ShirtGrid, type Shirt } from './shirt-grid';
 import { shirtsOf } from './shirts';
@@ -45,7 +45,14 @@ export function SubSheet({ day, onClose }: PanelProps): ReactElement {
       (sub) =>
         (sub.playerOnId && sub.playerOffId && cardAgainstSub(state, sub.playerOffId, now)) || [],
     )[0];
-  const save = (all: Sub[]) => tap(recordSubs(match.id, all), onClose);
+  const save = (all: Sub[]) =>
+    tap(recordSubs(match.id, all), () => {
+      onClose();
+      const news = all.flatMap(({ playerOffId, reason }) =>
+        playerOffId && reason === 'head' ? `${playerName(day, playerOffId)} is stood down.` : [],
+      );
+      if (news.length > 0) showToast(`${news.join(' ')} Their profile has the dates.`, 'warning');
+    });
   const finish = (all: Sub[]) => (cardIn(all) ? setQuestioned(all) : save(all));
 
   const card = questioned && cardIn(questioned);

@@ -7,6 +7,7 @@ import { dotted } from '@/components/ui/dotted';
 import { Row, Rows } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
+import { MatchPrompts } from '@/components/welfare/match-prompts';
 import { useServerNow } from '@/hooks/store/use-server-now';
 import { openMatchPage } from '../match-links';
 import type { MatchProps } from '../match-route';
@@ -64,6 +65,7 @@ export function OverviewTab({ day }: MatchProps): ReactElement {
   const title = state.status === 'finished' ? resultText(state.score) : 'So far';
   return (
     <>
+      <MatchPrompts day={day} />
       <QuestionBanner day={day} now={now} />
       {state.status !== 'scheduled' && <ScoreBreakdown day={day} title={title} />}
       <Scorers day={day} />

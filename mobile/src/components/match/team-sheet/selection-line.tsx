@@ -5,6 +5,8 @@ import { Button } from '@/components/ui/button';
 import { HStack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Tile } from '@/components/ui/tile';
+import { SelectionBadges } from '@/components/welfare/selection-badges';
+import type { AskThenPick } from '@/components/welfare/use-pick';
 import { useTap } from '@/hooks/match/use-tap';
 import type { MatchProps } from '../match-route';
 import { playerName } from '../play-words';
@@ -13,9 +15,16 @@ interface Props extends MatchProps {
   playerId: string;
   place: SheetPlace | undefined;
   onNumber: (place: SheetPlace) => void;
+  askThenPick: AskThenPick;
 }
 
-export function SelectionLine({ day, playerId, place, onNumber }: Props): ReactElement {
+export function SelectionLine({
+  day,
+  playerId,
+  place,
+  onNumber,
+  askThenPick,
+}: Props): ReactElement {
   const tap = useTap('select');
   const name = playerName(day, playerId);
   const position = day.rows.get('players', playerId)?.position;
@@ -28,7 +37,11 @@ export function SelectionLine({ day, playerId, place, onNumber }: Props): ReactE
         variant={chosen ? 'primary' : 'quiet'}
         label={label}
         spokenLabel={chosen ? `${label}: ${name} is picked. Leave out` : `${label} ${name}`}
-        onPress={() => tap(pickPlayer(day.match.id, playerId, chosen ? 'out' : role))}
+        onPress={() =>
+          askThenPick(playerId, () =>
+            tap(pickPlayer(day.match.id, playerId, chosen ? 'out' : role)),
+          )
+        }
       />
     );
   };
@@ -40,6 +53,7 @@ export function SelectionLine({ day, playerId, place, onNumber }: Props): ReactE
       }
       title={name}
       caption={position ?? undefined}
+      badge={<SelectionBadges matchId={day.match.id} playerId={playerId} />}
       chevron={false}
       onPress={place && (() => onNumber(place))}
       spokenLabel={place && `${place.shirt} ${name}. Change shirt number`}

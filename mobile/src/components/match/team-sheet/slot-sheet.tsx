@@ -8,6 +8,8 @@ import { dotted } from '@/components/ui/dotted';
 import { Row, Rows } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { SelectionBadges } from '@/components/welfare/selection-badges';
+import { usePick } from '@/components/welfare/use-pick';
 import { useTap } from '@/hooks/match/use-tap';
 import type { MatchProps } from '../match-route';
 import { playerName } from '../play-words';
@@ -28,9 +30,11 @@ interface Props extends MatchProps {
 export function SlotSheet({ day, squad, number, onSlot, onShirt }: Props): ReactElement | null {
   const { match, state } = day;
   const tap = useTap('select');
+  const [askThenPick, question] = usePick(day);
   const slots = slotsOf(state.sheet, state.format.playersASide);
   const slot = slots[number - 1];
   if (!slot) return null;
+  if (question) return question;
 
   const { place } = slot;
   const next = place ? undefined : slots.slice(number).find((other) => !other.place);
@@ -76,8 +80,13 @@ export function SlotSheet({ day, squad, number, onSlot, onShirt }: Props): React
                 own && (own.starts ? `starts as No. ${own.shirt}` : 'on the bench'),
               )}
               captionColor={rank(player) > 0 ? 'brand' : undefined}
+              badge={<SelectionBadges matchId={match.id} playerId={player.id} />}
               chevron={false}
-              onPress={() => tap(fillSlot(match.id, number, player.id), () => onSlot(next?.number))}
+              onPress={() =>
+                askThenPick(player.id, () =>
+                  tap(fillSlot(match.id, number, player.id), () => onSlot(next?.number)),
+                )
+              }
             />
           );
         })}

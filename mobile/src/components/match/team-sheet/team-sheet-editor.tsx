@@ -16,6 +16,9 @@ import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
 import { useGoBack } from '@/components/ui/use-go-back';
+import { MatchPrompts } from '@/components/welfare/match-prompts';
+import { SelectionBadges } from '@/components/welfare/selection-badges';
+import { usePick } from '@/components/welfare/use-pick';
 import type { MatchProps } from '../match-route';
 import { playerName } from '../play-words';
 import { CopyLastSheet } from './copy-last-sheet';
@@ -41,6 +44,7 @@ export function TeamSheetEditor({ day }: MatchProps): ReactElement {
   const [slotNumber, setSlotNumber] = useState<number>();
   const [numbering, setNumbering] = useState<SheetPlace>();
   const [open, setOpen] = useState<'format' | 'share'>();
+  const [askThenPick, question] = usePick(day);
 
   const places = new Map(sheet.map((place) => [place.playerId, place]));
   const starters = startersOf(sheet).length;
@@ -65,6 +69,7 @@ export function TeamSheetEditor({ day }: MatchProps): ReactElement {
         leading={<Tile size="xs" value={place?.shirt ?? number} tone={place ? 'dark' : 'quiet'} />}
         title={name ?? slotName(slot)}
         caption={name ? slot.position : 'Tap to pick'}
+        badge={place && <SelectionBadges matchId={day.match.id} playerId={place.playerId} />}
         spokenLabel={`${number} ${slotName(slot)}: ${name ?? 'pick a player'}`}
         onPress={() => setSlotNumber(number)}
       />
@@ -114,6 +119,7 @@ export function TeamSheetEditor({ day }: MatchProps): ReactElement {
         }
         header={
           <>
+            <MatchPrompts day={day} />
             {status !== 'scheduled' && (
               <Banner message="This is who started the match. Record a change during play as a sub." />
             )}
@@ -143,6 +149,7 @@ export function TeamSheetEditor({ day }: MatchProps): ReactElement {
               playerId={item.playerId}
               place={places.get(item.playerId)}
               onNumber={changeShirt}
+              askThenPick={askThenPick}
             />
           ) : (
             slotRow(item)
@@ -158,6 +165,7 @@ export function TeamSheetEditor({ day }: MatchProps): ReactElement {
           onShirt={changeShirt}
         />
       )}
+      {question}
       {numbering && (
         <ShirtSheet day={day} place={numbering} onClose={() => setNumbering(undefined)} />
       )}

@@ -1,0 +1,1 @@
+export { TeamSeasonScreen as default } from '@/components/season/team-season-screen';

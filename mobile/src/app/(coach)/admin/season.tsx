@@ -1,0 +1,1 @@
+export { NewSeasonScreen as default } from '@/components/admin/new-season-screen';

@@ -1,0 +1,1 @@
+export { TestingScreen as default } from '@/components/fitness/testing-screen';
