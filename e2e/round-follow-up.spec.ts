@@ -144,6 +144,12 @@ test('a round of 25 goes from notes to goals and printed reports, whatever befal
   await alex.exposeFunction('countTap', () => taps++);
   await alex.evaluate("addEventListener('pointerdown', () => countTap(), true)");
   await press(alex, 'Publish 25', 'Publish', /^Make goals/, 'Add 25 goals', /^Print all reports/);
+  await expect(button(alex, 'Print or save as PDF')).toBeVisible();
+  const pdf = await alex.pdf({
+    path: test.info().outputPath('reports.pdf'),
+    preferCSSPageSize: true,
+  });
+  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(25);
   const printing = alex.evaluate(
     () => new Promise((done) => addEventListener('beforeprint', () => done(true))),
   );
@@ -153,11 +159,6 @@ test('a round of 25 goes from notes to goals and printed reports, whatever befal
   expect(taps).toBeLessThanOrEqual(10);
   test.info().annotations.push({ type: 'taps after the seal', description: String(taps) });
 
-  const pdf = await alex.pdf({
-    path: test.info().outputPath('reports.pdf'),
-    preferCSSPageSize: true,
-  });
-  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(25);
   await alex.emulateMedia({ media: 'print' });
   const report = alex.getByRole('article').nth(1);
   for (const text of [
