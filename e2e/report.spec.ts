@@ -1,5 +1,6 @@
 import { addSeal } from '@gainline/api/testing/player-record';
 import { COMMENT_LIMIT } from '@gainline/shared/evaluation/score-sheet';
+import { addGoal } from '@gainline/shared/progress/development-commands';
 import { defaultPillars } from '@gainline/shared/standard/default-standard';
 import {
   MAX_DESCRIPTOR_LENGTH,
@@ -110,6 +111,9 @@ test('a report with every text at its limit is one page', async ({ club, phoneOf
   );
   const id = await club.addPlayer(prose(80), { position: prose(40) });
   await addSeal(club, id, [1, 1, 1, 1, 1, 1]);
+  for (const length of [396, 397, 398, 399, 399]) {
+    await club.run(club.admin, addGoal(id, { text: prose(length), dueDate: '2099-01-01' }));
+  }
   const sealId = await addSeal(club, id, [4, 3, 2, 4, 3, 2], {
     summary: prose(COMMENT_LIMIT),
     subAttributes,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { submitting, termsFor } from '@gainline/api/testing/evaluation-steps';
 import { addSeal } from '@gainline/api/testing/player-record';
+import { addMatch } from '@gainline/api/testing/stock-club';
 import { idsOf, windowsOfRound } from '@gainline/shared/evaluation/round';
 import { editDraft } from '@gainline/shared/evaluation/score-commands';
 import { COMMENT_LIMIT } from '@gainline/shared/evaluation/score-sheet';
@@ -45,8 +46,9 @@ test('a round of 25 goes from notes to goals and printed reports, whatever befal
 
   await test.step('a note made offline is to hand while scoring, and the last band is not', async () => {
     await goOffline(amir);
-    await button(amir, 'Add note').tap();
-    await amir.getByRole('radio', { name: 'Skills' }).tap();
+    await press(amir, 'Add note');
+    await press(amir.getByRole('dialog'), 'Skills');
+    await expect(field(amir, 'What you saw')).toBeFocused();
     await amir.keyboard.type('Low and square\n');
     await expect(button(amir, 'Remove note: Low and square')).toBeVisible();
 
@@ -216,4 +218,20 @@ test('a round that was opened twice is copied across and cancelled, and its scor
   await expect
     .poll(() => club.read((rows) => windowsOfRound(rows, id)[0]?.submittedBy))
     .toEqual([club.admin.userId]);
+});
+
+test('a note from Match Command is a player, a pillar and a line, and can be undone', async ({
+  club,
+  phoneOf,
+}) => {
+  const playerId = await club.addPlayer('Ana Silva');
+  const page = await phoneOf(club.admin, `/match/${await addMatch(club)}`);
+  const notes = () => club.read((rows) => rows.all('observations'));
+  await press(page, 'More', 'Note on a player', 'Ana Silva', 'Mindset');
+  await field(page, 'What you saw').fill('First to the restart');
+  await expectAccessible(page);
+  await press(page, 'Save note');
+  await expect.poll(notes).toMatchObject([{ playerId, pillarKey: 'mindset', removed: false }]);
+  await page.getByTestId('toast').getByRole('button', { name: 'Undo' }).tap();
+  await expect.poll(notes).toMatchObject([{ removed: true }]);
 });

@@ -1,7 +1,7 @@
 import { counted } from '@gainline/shared/agenda/when';
 import { publishEvaluations } from '@gainline/shared/evaluation/seal-commands';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { showToast } from '@/components/ui/toast';
@@ -11,9 +11,10 @@ import { useRows } from '@/hooks/store/use-rows';
 interface Props {
   windows: readonly EvaluationWindow[];
   onClose: () => void;
+  children?: ReactNode;
 }
 
-export function PublishSheet({ windows, onClose }: Props): ReactElement {
+export function PublishSheet({ windows, onClose, children }: Props): ReactElement {
   const rows = useRows();
   const record = useRecord();
   const many = windows.length > 1;
@@ -39,6 +40,7 @@ export function PublishSheet({ windows, onClose }: Props): ReactElement {
           message="That takes an adult whose pathway is shared. Give them the printed report."
         />
       )}
+      {children}
     </ConfirmSheet>
   );
 }

@@ -155,7 +155,14 @@ export function RoundByPlayer(round: RoundProps): ReactElement {
       {sealing && (
         <RoundSealSheet seen={sealing} entries={entries} onClose={() => setSealing(undefined)} />
       )}
-      {publishing && <PublishSheet windows={publishable} onClose={() => setPublishing(false)} />}
+      {publishing && (
+        <PublishSheet windows={publishable} onClose={() => setPublishing(false)}>
+          <LeftOut
+            windows={except(windows, publishable).filter(({ status }) => status !== 'published')}
+            why={(window) => (isSealed(window) ? 'Led by a colleague' : 'Not sealed yet')}
+          />
+        </PublishSheet>
+      )}
     </ManagedScreen>
   );
 }

@@ -76,7 +76,7 @@ export function RoundGoalsScreen({ roundId }: { roundId: string }): ReactElement
     <Screen
       title="Make goals"
       body="list"
-      pinned={<Identity caption="Each player's next step, on the pillar that needs it most" />}
+      pinned={<Identity caption="The next step on each player's weakest pillar" />}
       bottomBar={
         <VStack grow>
           {problem && <Banner tone="danger" message={problem} />}

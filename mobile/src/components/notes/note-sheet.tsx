@@ -9,14 +9,13 @@ import {
 import type { Player } from '@gainline/shared/people/player';
 import { byName } from '@gainline/shared/people/player-search';
 import { squadOf } from '@gainline/shared/people/squad';
+import type { Pillar } from '@gainline/shared/standard/pillar';
 import { currentStandard } from '@gainline/shared/standard/standard';
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
-import { z } from 'zod';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { FormSheet } from '@/components/ui/form-sheet';
-import { HStack, VStack } from '@/components/ui/layout';
-import { RadioChips } from '@/components/ui/pills';
+import { HStack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -26,93 +25,108 @@ import { useRecord, useSave } from '@/hooks/store/use-record';
 import { useRows } from '@/hooks/store/use-rows';
 import { newId } from '@/lib/ids';
 
-const schema = observationDetailsSchema.extend({
-  pillarKey: z.string().min(1, 'Choose a pillar.'),
-});
+const textSchema = observationDetailsSchema.pick({ text: true });
 
-/** Player, pillar and a line of text, from the touchline. `firstIds` head the list of players. */
-export function TeamNoteSheet(props: {
-  teamId: string;
-  firstIds?: readonly string[];
-  onClose: () => void;
-}): ReactElement {
-  const { teamId, firstIds = [], onClose } = props;
-  const squad = squadOf(useRows(), teamId).filter(({ archived }) => !archived);
-  const [player, setPlayer] = useState<Player>();
-  if (player) return <NoteSheet player={player} onClose={onClose} />;
+type Props = { onClose: () => void } & (
+  | { player: Player }
+  /** The coach picks one of the team's players first. `firstIds` head the list. */
+  | { teamId: string; firstIds?: readonly string[] }
+);
 
-  const rank = ({ id }: Player): number => (firstIds.includes(id) ? 0 : 1);
-  return (
-    <Sheet large title="Note on whom?" onClose={onClose}>
-      {squad.length === 0 && <Text color="secondary">This team has no players yet.</Text>}
-      <HStack wrap align="stretch">
-        {squad
-          .sort((a, b) => rank(a) - rank(b) || byName(a, b))
-          .map((each) => (
-            <Button
-              key={each.id}
-              size="large"
-              variant="quiet"
-              label={each.name}
-              onPress={() => setPlayer(each)}
-              style={styles.player}
-            />
-          ))}
-      </HStack>
-    </Sheet>
-  );
-}
-
-export function NoteSheet({
-  player,
-  onClose,
-}: {
-  player: Player;
-  onClose: () => void;
-}): ReactElement {
-  const pillars = currentStandard(useRows())?.pillars ?? [];
+/** Player, pillar and a line of text, a step at a time and at touchline size. */
+export function NoteSheet({ onClose, ...about }: Props): ReactElement {
+  const rows = useRows();
   const save = useSave();
   const record = useRecord();
-  const input = useRef<TextInput>(null);
-  const form = useForm(schema, { playerId: player.id, pillarKey: '', text: '' });
-  const pillar = form.field('pillarKey');
+  const [player, setPlayer] = useState('player' in about ? about.player : undefined);
+  const [pillar, setPillar] = useState<Pillar>();
+  const form = useForm(textSchema, { text: '' });
+  const sheet = { large: true, dirty: form.dirty, onClose };
 
-  const submit = form.submit(async (details) => {
+  if (!player) {
+    const squad = 'teamId' in about ? squadOf(rows, about.teamId) : [];
+    const rank = ({ id }: Player) => ('teamId' in about && about.firstIds?.includes(id) ? 0 : 1);
+    const players = squad
+      .filter(({ archived }) => !archived)
+      .sort((a, b) => rank(a) - rank(b) || byName(a, b));
+    return (
+      <Sheet {...sheet} title="Note on a player">
+        {players.length === 0 && <Text color="secondary">This team has no players yet.</Text>}
+        <Choices choices={players} onPick={setPlayer} />
+      </Sheet>
+    );
+  }
+  if (!pillar) {
+    return (
+      <Sheet {...sheet} title={`Note on ${player.name}`}>
+        <Choices choices={currentStandard(rows)?.pillars ?? []} onPick={setPillar} />
+        {'teamId' in about && (
+          <Button
+            size="large"
+            variant="link"
+            label="Another player"
+            onPress={() => setPlayer(undefined)}
+          />
+        )}
+      </Sheet>
+    );
+  }
+
+  const submit = form.submit(async ({ text }) => {
     const id = newId();
-    await save(addObservation({ ...details, id }));
+    await save(addObservation({ id, playerId: player.id, pillarKey: pillar.key, text }));
     onClose();
     showToast(`Noted for ${player.name}`, 'success', () => record(setObservationRemoved(id, true)));
   });
   return (
-    <FormSheet
-      title={`Note on ${player.name}`}
-      saveLabel="Save note"
-      form={{ ...form, dirty: form.values.text !== '' }}
-      onSave={submit}
-      onClose={onClose}
+    <Sheet
+      {...sheet}
+      title={`${player.name}: ${pillar.name}`}
+      footer={
+        <>
+          <Button
+            grow
+            size="large"
+            variant="quiet"
+            label="Change pillar"
+            onPress={() => setPillar(undefined)}
+          />
+          <Button grow size="large" label="Save note" busy={form.busy} onPress={submit} />
+        </>
+      }
     >
-      <VStack gap="md">
-        <RadioChips
-          {...pillar}
-          label="Pillar"
-          options={pillars.map(({ key, name }) => ({ value: key, label: name }))}
-          onChange={(key) => {
-            pillar.onChange(key);
-            input.current?.focus();
-          }}
-        />
-        <TextField
-          ref={input}
-          label="What you saw"
-          hint="No other coach sees it. It shows when you score this player."
-          limit={OBSERVATION_LIMIT}
-          enterKeyHint="done"
-          onSubmitEditing={submit}
-          {...form.field('text')}
-        />
-      </VStack>
-    </FormSheet>
+      {form.error ? <Banner tone="danger" message={form.error} /> : null}
+      <TextField
+        autoFocus
+        label="What you saw"
+        hint="Yours alone, unless an admin exports the player's data."
+        limit={OBSERVATION_LIMIT}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+        {...form.field('text')}
+      />
+    </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ player: { flexGrow: 1, flexBasis: '45%' } });
+function Choices<Item extends { name: string }>(props: {
+  choices: readonly Item[];
+  onPick: (item: Item) => void;
+}): ReactElement {
+  return (
+    <HStack wrap align="stretch">
+      {props.choices.map((item, index) => (
+        <Button
+          key={index}
+          size="large"
+          variant="quiet"
+          label={item.name}
+          onPress={() => props.onPick(item)}
+          style={styles.choice}
+        />
+      ))}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1, flexBasis: '45%' } });

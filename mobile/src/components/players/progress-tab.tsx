@@ -28,32 +28,30 @@ export function ProgressTab({ player }: { player: Player }): ReactElement {
           <NextStepCard {...progress}>
             <MakeGoalButton progress={progress} />
           </NextStepCard>
-          <UnderWay player={player} />
-          <NotesCard player={player} />
-          <BelowTheFold>
-            <BandsCard title="Current bands" {...progress} />
-            <Button
-              variant="outline"
-              icon="print-outline"
-              label="One-page report"
-              onPress={() => router.push(`/report/${progress.seal.id}`)}
-            />
-          </BelowTheFold>
         </>
       ) : (
-        <>
-          <OnceLoaded>
-            <Card>
-              <EmptyState
-                icon="analytics-outline"
-                title="No sealed evaluation yet"
-                message="Their bands, radar and next step appear here once an evaluation is sealed."
-              />
-            </Card>
-          </OnceLoaded>
-          <UnderWay player={player} />
-          <NotesCard player={player} />
-        </>
+        <OnceLoaded>
+          <Card>
+            <EmptyState
+              icon="analytics-outline"
+              title="No sealed evaluation yet"
+              message="Their bands, radar and next step appear here once an evaluation is sealed."
+            />
+          </Card>
+        </OnceLoaded>
+      )}
+      <UnderWay player={player} />
+      <NotesCard player={player} />
+      {progress && (
+        <BelowTheFold>
+          <BandsCard title="Current bands" {...progress} />
+          <Button
+            variant="outline"
+            icon="print-outline"
+            label="One-page report"
+            onPress={() => router.push(`/report/${progress.seal.id}`)}
+          />
+        </BelowTheFold>
       )}
     </>
   );

@@ -11,7 +11,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MissingEvent } from '@/components/calendar/missing-event';
-import { TeamNoteSheet } from '@/components/notes/note-sheet';
+import { NoteSheet } from '@/components/notes/note-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -102,7 +102,7 @@ export function RunSheetScreen({ eventId }: { eventId: string }): ReactElement {
         label="Note on a player"
         onPress={() => setNoting(true)}
       />
-      {noting && <TeamNoteSheet teamId={event.teamId} onClose={() => setNoting(false)} />}
+      {noting && <NoteSheet teamId={event.teamId} onClose={() => setNoting(false)} />}
       <ConfirmSheet
         large
         visible={restarting}

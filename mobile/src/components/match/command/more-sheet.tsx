@@ -2,8 +2,9 @@ import { canBreakForExtraTime, playExtraTime } from '@gainline/shared/match/cloc
 import { recordMiss } from '@gainline/shared/match/live-commands';
 import { cardTypes, sides } from '@gainline/shared/match/scoring';
 import { actionNames, tapName } from '@gainline/shared/match/wording';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { NoteSheet } from '@/components/notes/note-sheet';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { HStack, VStack } from '@/components/ui/layout';
@@ -23,6 +24,7 @@ export function MoreSheet({ day, onOpen, onClose }: PanelProps): ReactElement {
   const { match, state } = day;
   const tap = useTap();
   const absences = absencesOf(day, useMatchNow(state.clock));
+  const [noting, setNoting] = useState(false);
   const isOver = state.status === 'finished';
   const leaveFor = (page: 'team-sheet' | 'line-up') => () => {
     onClose();
@@ -39,6 +41,7 @@ export function MoreSheet({ day, onOpen, onClose }: PanelProps): ReactElement {
     />
   );
 
+  if (noting) return <NoteSheet teamId={day.team.id} firstIds={state.lineup} onClose={onClose} />;
   return (
     <Sheet large title="More" onClose={onClose}>
       {!isOver && absences.length > 0 && (
@@ -77,6 +80,7 @@ export function MoreSheet({ day, onOpen, onClose }: PanelProps): ReactElement {
               tap(recordMiss(match.id, kick, 'us'), onClose),
             ),
           )}
+        {option('Note on a player', () => setNoting(true))}
         {option('Team sheet', leaveFor('team-sheet'))}
         {option('Minutes played', leaveFor('line-up'))}
         {state.status !== 'live' &&
