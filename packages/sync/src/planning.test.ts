@@ -93,7 +93,12 @@ test('of two unseen changes the later stands, and the coach who lost is told', a
   await phone.sync();
 
   expect(seen()).toMatchObject({ start: instantAt('2027-01-14', '18:30') });
-  expect(phone.rows.all('notifications')).toMatchObject([{ kind: 'editReplaced' }]);
+  expect(
+    phone.rows
+      .all('notifications')
+      .map(({ kind }) => kind)
+      .sort(),
+  ).toEqual(['editReplaced', 'eventChanged']);
 });
 
 test('two coaches who plan one training end with one session', async () => {

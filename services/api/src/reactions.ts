@@ -5,6 +5,7 @@ import { handOverEvaluations } from './evaluation/hand-over';
 import { resendRevealedScores } from './evaluation/reveal';
 import type { Reaction } from './ledger/ledger';
 import { claimSlugs } from './live/live-links';
+import { announceEventChanges } from './notifications/event-changes';
 import { notifyCoaches } from './notifications/reactions';
 import { reactForPlayers } from './pathway/reactions';
 import { keepFormerPlayersNames } from './people/former-players';
@@ -19,6 +20,7 @@ export const reactions: Reaction[] = [
   resendRevealedScores,
   claimSlugs,
   notifyCoaches,
+  announceEventChanges,
   warnOfBreaches,
   reactForPlayers,
   journalLastingEdits,

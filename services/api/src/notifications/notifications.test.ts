@@ -187,10 +187,11 @@ test('matches and sessions are announced an hour ahead, under the id that a phon
   const { schedule } = planAlerts({ rows, userId: jo.userId, now, muted: [], canSchedule: true });
 
   await pass(4 * HOUR - 1);
-  expect(await heardBy(jo)).toEqual([]);
+  expect(await titlesFor(jo)).toEqual(['Called off on Sat 9 Jan, 15:00 is cancelled']);
   await pass(1);
   await pass(60_000);
   expect(await heardBy(jo)).toMatchObject([
+    { kind: 'eventChanged' },
     { id: schedule[0].id, title: 'U18 v Oakmere kicks off within the hour' },
   ]);
 });
@@ -211,8 +212,9 @@ test('a coach hears when an edit that never saw theirs replaces it, and not othe
   await club.run(alex, editEvent(seenByBoth, { location: 'Gym' }));
   await pass(1000);
   await club.run(alex, saveSession(seenByBoth.id, { title: 'Mauls', blocks: [] }, 0));
-  expect(await titlesFor(jo)).toEqual([
+  expect((await titlesFor(jo)).sort()).toEqual([
     'Event, Training. A later edit by Alex Reid replaced yours.',
     'Session plan, Rucks. A later edit by Alex Reid replaced yours.',
+    'Training on Sat 9 Jan, 15:00 has moved to Gym',
   ]);
 });
