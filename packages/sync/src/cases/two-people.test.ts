@@ -206,3 +206,26 @@ test('refused match actions keep their times when they are resent', async () => 
   expect(times()).toEqual(tapped);
   expect(await day.stored()).toMatchObject({ points: 8 });
 });
+
+test('whole rows that version 0.2.0 left unsent change only what their coach changed', async () => {
+  const { day, id, alex, jo } = await eventDay('match');
+  await day.tap(alex, pickPlayer(id, day.shirts[7], 'starter'));
+  await day.tap(alex, cancelEvent(alex.rows.get('events', id)));
+  await alex.sync();
+  const { title, start, end, updatedAt: basedOn } = jo.rows.get('events', id);
+  const sheet = [{ playerId: day.shirts[20], shirt: 1, starts: true }];
+  const groups = [
+    ['matches', { id, sheet }],
+    ['events', { id, title, start, end, location: 'Gym', cancelled: false, basedOn }],
+  ].map(([table, payload]) => [
+    { id: randomUUID(), table, op: 'update', stamp: jo.engine.now() + 1, payload },
+  ]);
+  const key = `gainline/test/${jo.coach.userId}/outbox/1-old`;
+  jo.storage.values.set(key, JSON.stringify({ groups, failuresBefore: 0 }));
+
+  await jo.restart();
+  await syncAll(jo, alex);
+
+  expect(alex.rows.get('matches', id).sheet).toHaveLength(2);
+  expect(alex.rows.get('events', id)).toMatchObject({ cancelled: true, location: 'Gym' });
+});
