@@ -22,6 +22,7 @@ import { users } from '../people/user';
 import { registers } from '../register/register';
 import { events } from '../schedule/event';
 import { libraryDrills } from '../schedule/library-drill';
+import { feeds } from '../schedule/feed';
 import { sessions } from '../schedule/session';
 import { seasons } from '../season/season';
 import { standards } from '../standard/standard';
@@ -57,6 +58,7 @@ export const tables = {
   observations,
   staffScores,
   matchActions,
+  feeds,
   conflicts,
 } satisfies { [Name in TableName]: Table<RowTypes[Name]> };
 

@@ -14,6 +14,7 @@ import { addEvidence } from './migrations/0012-evidence';
 import { createLibraryDrills } from './migrations/0013-library-drills';
 import { addMatchRecord } from './migrations/0014-match-record';
 import { addSquadSeason } from './migrations/0015-squad-season';
+import { createFeeds } from './migrations/0016-feeds';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { indexReferences } from './reference-indexes';
@@ -36,6 +37,7 @@ const migrations: Migration[] = [
   createLibraryDrills,
   addMatchRecord,
   addSquadSeason,
+  createFeeds,
 ];
 
 const MIGRATION_LOCK = 1823;

@@ -10,6 +10,7 @@ import { answerFor, markAllHere, markPlayer } from '@gainline/shared/register/re
 import { createEvent } from '@gainline/shared/schedule/event-commands';
 import { fileDrills } from '@gainline/shared/schedule/library';
 import { recordWelfare } from '@gainline/shared/welfare/welfare-commands';
+import { newFeedLink } from '@gainline/shared/schedule/feed';
 import { write } from '../ledger/ledger';
 import { addSharedPlayer, publish } from '../pathway/testing/pathway-club';
 import { addAsks, addSeal } from './player-record';
@@ -58,6 +59,7 @@ export async function stockClub(club: TestClub): Promise<Stock> {
       text: 'Noor saw the gap.',
     }),
     pickPlayer(matchId, player.id, 'starter'),
+    newFeedLink(club.teamId),
     recordScore(matchId, 'try', 'us'),
     markAllHere(matchId),
     markPlayer(matchId, player.id, true),
