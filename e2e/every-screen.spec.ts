@@ -111,6 +111,13 @@ const coachTours: Record<string, (demo: Demo) => Visit[]> = {
     [`/evaluation/${closed.id}`, /final band/, 'Close', 'Seal evaluation'],
     [`/evaluation/${sealId}`, /^Reply/],
   ],
+  squad: ({ registerId, stoodDownId, player }) => [
+    [`/register/${registerId}`, 'Availability'],
+    [`/players/${stoodDownId}?tab=season`, 'Update', 'Close', 'Set status'],
+    [`/players/season?team=${player.teamId}`, 'Results'],
+    [`/testing?team=${player.teamId}`, /^Yo-Yo/],
+    ['/admin/season'],
+  ],
   admin: () => [
     ['/admin', 'Issue account', 'Close', /^Jo Marsh/, 'Remove account'],
     ['/admin?tab=teams', 'Add team', 'Close', 'Program', /^Import squad/],

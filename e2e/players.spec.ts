@@ -65,7 +65,8 @@ test("an edit leaves alone a colleague's change that arrived while the form was 
   const id = await club.addPlayer('Tom Reily', { position: 'Wing' });
   const stored = () => club.read((rows) => rows.get('players', id));
   const page = await phoneOf(club.admin, `/players/${id}`);
-  await page.getByRole('button', { name: 'Edit player' }).tap();
+  await page.getByRole('button', { name: 'Details and sharing' }).tap();
+  await page.getByRole('button', { name: 'Edit details' }).tap();
   await page.getByLabel('Name', { exact: true }).fill('Tom Reilly');
 
   const tom = (await stored())!;
@@ -85,7 +86,7 @@ test('an archived player leaves the list, and can be found and brought back', as
   const page = await phoneOf(club.admin, '/players');
   const rory = page.getByRole('button', { name: /Rory Quinn/ });
   await rory.tap();
-  await page.getByRole('tab', { name: 'Details' }).tap();
+  await page.getByRole('button', { name: 'Details and sharing' }).tap();
   await page.getByRole('button', { name: 'Archive player' }).tap();
   await page.getByRole('button', { name: 'Archive', exact: true }).tap();
   await page.getByRole('button', { name: 'Back', exact: true }).tap();

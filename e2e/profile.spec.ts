@@ -152,7 +152,7 @@ test('test results are added, compared and corrected', async ({ club, phoneOf })
   await page.getByLabel('Unit').fill('s');
   await page.getByLabel('Date', { exact: true }).fill('2024-09-01');
   await save();
-  await expect(page.getByText('Enter a number, like 5.4.')).toBeVisible();
+  await expect(page.getByText('Enter seconds, like 5.4.')).toBeVisible();
   await result.fill('5,3');
   await save();
 

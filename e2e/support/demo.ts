@@ -29,6 +29,9 @@ function samplesOf(rows: RowReader) {
     request: rows.all('requests')[0]!,
     liveMatch: rows.get('matches', matchThatIs(false))!,
     playedMatchId: matchThatIs(true),
+    registerId: rows.all('registers').find(({ roll }) => roll.length > 0)!.id,
+    stoodDownId: rows.all('welfareRecords').find((it) => it.kind === 'stoodDown' && !it.clearedOn)!
+      .playerId,
     trainingId: rows.all('sessions')[0]!.eventId,
   };
 }
