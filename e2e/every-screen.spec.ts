@@ -59,7 +59,7 @@ const coachTours: Record<string, (demo: Demo) => Visit[]> = {
     ['/', /^Notifications/, 'Settings', 'Change password', 'Close', 'Sign out'],
     ['/calendar', 'Week', 'New event'],
     [`/event/${playedMatchId}`, 'Edit'],
-    [`/event/${trainingId}`, 'Pick a date', 'Cancel event', 'Close', 'Delete event'],
+    [`/event/${trainingId}`, 'Pick a date', 'Cancel event', 'Close', 'Edit'],
     [`/event/${trainingId}`, 'Edit session', /^Edit block/, 'Close', /^Edit drill/],
     [`/session/${trainingId}`, 'Copy a previous session', 'Close', 'Use for later trainings'],
     [`/run-sheet/${trainingId}`, 'Note on a player', 'Close', 'Start again'],

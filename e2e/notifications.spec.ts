@@ -1,5 +1,8 @@
+import { sendReminders } from '@gainline/api/notifications/reminders';
 import { openRound, proposeGoal } from './support/coach-week';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/labelled';
+import { addEvent } from './support/schedule';
 
 const bell = (page) => page.getByRole('button', { name: /^Notifications/ });
 const unread = (page) => page.getByRole('button', { name: /New$/ });
@@ -43,6 +46,29 @@ test('the list fills without permission, opens its targets and keeps what was re
   await expect(unread(page)).toHaveCount(0);
   await page.goto('/');
   await expect(bell(page)).toHaveAccessibleName('Notifications');
+});
+
+test('a cancellation replaces its reminder, and a goal that is answered counts as read', async ({
+  club,
+  phoneOf,
+}) => {
+  const tom = await club.addPlayer('Tom Reilly');
+  const page = await phoneOf(await club.addCoach('Jo Marsh'), '/notifications');
+  const id = await addEvent(club, { start: Date.now() + 30 * 60_000 });
+  await sendReminders(club.services, club.programId);
+  await proposeGoal(club, tom);
+  await expect(button(page, /starts within the hour/)).toBeVisible();
+  await expect(unread(page)).toHaveCount(2);
+
+  const colleague = await phoneOf(club.admin, `/event/${id}`);
+  await button(colleague, 'Cancel event').tap();
+  await button(colleague, 'Yes, cancel it').tap();
+  await expect(button(page, /U18 training on .* is cancelled/)).toBeVisible();
+  await expect(button(page, /starts within the hour/)).toHaveCount(0);
+
+  await colleague.goto(`/players/${tom}?tab=goals`);
+  await button(colleague, /^Accept/).tap();
+  await expect(unread(page)).toHaveText([/is cancelled/]);
 });
 
 test('an alert is raised for the topics left on, and a click on it opens its target', async ({
