@@ -1,6 +1,6 @@
 import { recoverySchema, signedInSchema, type Setup } from '@gainline/shared/people/account';
 import { z } from 'zod';
-import { beginSession, currentDevice, forgetLapsedCoach } from '@/lib/session';
+import { beginSession, currentDevice, forgetRemovedCoaches } from '@/lib/session';
 import { client } from '@/lib/token';
 import { ApiError } from './call-server';
 import { callApi } from './client';
@@ -24,7 +24,7 @@ export async function signIn({
     await signInThrough('/api/sign-in', credentials, server);
   } catch (error) {
     if (error instanceof ApiError && error.code === 'noProgram')
-      await forgetLapsedCoach(credentials.email);
+      await forgetRemovedCoaches().catch(() => {});
     throw error;
   }
 }

@@ -21,6 +21,8 @@ const deviceSchema = z.object({
   session: sessionSchema.nullable(),
   /** A coach whose sign-in the server ended. Their cache and outbox wait for them. */
   lapsed: coachSchema.nullable(),
+  /** The last coach's account was removed, and this many unsent changes were deleted with it. */
+  removed: z.object({ unsent: z.int() }).nullable().default(null),
   /** A browser signed out with no signal still holds its cookie, until the server can be told. */
   signOutOwed: z.boolean(),
 });
@@ -36,6 +38,7 @@ export async function readDevice(): Promise<Device> {
       server: defaultServer,
       session: null,
       lapsed: null,
+      removed: null,
       signOutOwed: false,
     }
   );

@@ -84,6 +84,30 @@ test('a sign-in that the server has ended leads back to signing in', async () =>
   });
 });
 
+test("a removed coach's data leaves the phone, and so does a lapsed one's when another signs in", async () => {
+  const keysOfJo = async () =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.includes(USER_ID));
+  const until = (isSo) =>
+    new Promise((resolve) => useSession.subscribe(({ device }) => isSo(device) && resolve(device)));
+  const lapse = async () => {
+    answerWith(401, { code: 'signedOut', message: 'Sign in again to carry on.' });
+    await Promise.all([until((device) => device.lapsed), syncOnce()]);
+  };
+  await AsyncStorage.setItem(`gainline/${encodeURIComponent(SERVER)}/${USER_ID}/cache/players`, '');
+
+  await lapse();
+  answerWith(200, { ...nothingNew, userIds: [] });
+  await beginSession(SERVER, { ...coach, userId: USER_ID.replace('3f', '4a') }, 'other-token');
+  expect((await keysOfJo()).join()).not.toContain('cache');
+
+  await beginSession(SERVER, coach, 'secret-token');
+  await lapse();
+  answerWith(200, { userIds: [USER_ID] });
+  const [device] = await Promise.all([until(({ removed }) => removed), reopenSession()]);
+  expect(device).toMatchObject({ lapsed: null, removed: { unsent: 0 } });
+  expect(await keysOfJo()).toEqual([]);
+});
+
 test('signing out tells the server and empties the keychain, even if that is slow to read', async () => {
   const read = Keychain.getGenericPassword.getMockImplementation();
   Keychain.getGenericPassword.mockImplementationOnce((options) =>

@@ -27,6 +27,7 @@ export function openSocket(server: string, { onConnect, onChange }: Listeners): 
     socket.on('connect', onConnect);
     // A socket that is turned away does not try again. A request finds out whether the sign-in ended.
     socket.on('connect_error', () => socket.active || onConnect());
+    socket.on('disconnect', (reason) => reason === 'io server disconnect' && onConnect());
     socket.on('changed', onChange);
     current = socket;
 

@@ -28,3 +28,5 @@ export async function keepToken(token: string | undefined): Promise<void> {
   if (token) await setGenericPassword('token', token, { service, accessible });
   else await resetGenericPassword({ service });
 }
+
+export const dropToken = (): Promise<void> => keepToken(undefined);

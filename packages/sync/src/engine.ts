@@ -1,5 +1,6 @@
 import type { Command, Write } from '@gainline/shared/protocol/command';
-import { Folder } from './folder';
+import { sameValue } from '@gainline/shared/protocol/same-value';
+import type { Folder } from './folder';
 import { Notes } from './notes';
 import type { Notice } from './notices';
 import type { WaitingWork } from './outbox';
@@ -9,13 +10,14 @@ import { Replica } from './replica';
 import { Scheduler, type RoundResult } from './scheduler';
 import { Sender, type Connection } from './sender';
 import { claimStore } from './store-format';
+import { Traces } from './traces';
 import type { LiveRows } from './track-reads';
+import { userFolder } from './user-folders';
 
 /** Lets the tap be painted before the outbox is packed. */
 const SEND_AFTER_TAP_MS = 60;
 
 export interface EngineOptions {
-  /** Storage is kept apart for each server and user. */
   server: string;
   userId: string;
   deviceId: string;
@@ -60,7 +62,7 @@ export class Engine {
 
   static async open(options: EngineOptions): Promise<Engine> {
     const { storage, server, userId } = options;
-    const root = new Folder(storage, `gainline/${encodeURIComponent(server)}/${userId}/`);
+    const root = userFolder(storage, server, userId);
     await claimStore(root);
     const engine = new Engine(options, root);
     await engine.recentLoaded;
@@ -73,9 +75,7 @@ export class Engine {
     this.replica = new Replica({ ...options, root, onChange });
     this.rows = this.replica.view.rows;
     this.notes = new Notes(root.folder('notes'), onChange);
-    const transport: Transport = (request, signal) =>
-      options.transport({ ...request, ...this.replica.stamps.report() }, signal);
-    this.sender = new Sender(this.replica, { ...options, transport });
+    this.sender = new Sender(this.replica, new Traces(this.notes, this.replica.notices), options);
     this.scheduler = new Scheduler(options.clock, () => this.round());
     this.recentLoaded = Promise.all([this.replica.loadRecent(), this.notes.load()]);
     this.allLoaded = this.recentLoaded.then(
@@ -189,7 +189,7 @@ export class Engine {
     const { outbox } = this.replica;
     if (outbox.unreadable > 0) await this.reloadOutbox().catch(() => {});
     const connection = await this.sender.round().catch((): Connection => ({ state: 'failing' }));
-    if (connection.state !== this.connection.state) this.connection = connection;
+    if (!sameValue(connection, this.connection)) this.connection = connection;
 
     const drained = outbox.groups.length === 0;
     const done = connection.state === 'online' && drained;

@@ -46,13 +46,27 @@ export class Notices {
   /** Stores a notice for whatever the server did not take. */
   async keep(judged: ReadonlyMap<Group, Verdict>, at: number): Promise<void> {
     for (const notice of noticesFor(judged, at)) {
-      await this.folder.write(notice.id, notice);
-      this.list = [...this.list.filter(({ id }) => id !== notice.id), notice];
+      await this.store(notice);
+    }
+  }
+
+  /** Takes the chosen groups out of every notice. One that is left with none goes. */
+  async dropWork(isChosen: (entries: Notice['entries']) => boolean): Promise<void> {
+    for (const notice of this.list) {
+      const groups = [notice.entries, ...notice.others];
+      if (!groups.some(isChosen)) continue;
+      const [entries, ...others] = groups.filter((group) => !isChosen(group));
+      await (entries ? this.store({ ...notice, entries, others }) : this.dismiss(notice.id));
     }
   }
 
   async dismiss(id: string): Promise<void> {
     await this.folder.remove([id]);
     this.list = this.list.filter((notice) => notice.id !== id);
+  }
+
+  private async store(notice: Notice): Promise<void> {
+    await this.folder.write(notice.id, notice);
+    this.list = [...this.list.filter(({ id }) => id !== notice.id), notice];
   }
 }

@@ -11,6 +11,7 @@ import { Batcher } from './batch';
 import type { Group } from './outbox';
 import type { Clock, Transport } from './ports';
 import type { Replica } from './replica';
+import type { Traces } from './traces';
 
 const DEADLINE_MS = 30_000;
 
@@ -35,6 +36,7 @@ export class Sender {
 
   constructor(
     private readonly replica: Replica,
+    private readonly traces: Traces,
     private readonly options: { userId: string; transport: Transport; clock: Clock },
   ) {}
 
@@ -69,6 +71,8 @@ export class Sender {
         const unjudged = this.judge(batch, reply);
         if (unjudged.length < batch.length) deferred.clear();
         else for (const group of unjudged) deferred.add(group);
+        // First, since the server does not say it again once the cursor has moved on.
+        await this.traces.forget(reply.erased ?? []);
         await this.absorbWithProgress(reply);
       }
       batch = this.nextBatch(deferred);
@@ -95,13 +99,14 @@ export class Sender {
     return {
       protocol: PROTOCOL_VERSION,
       userId: this.options.userId,
-      stamp: this.replica.stamps.peek(),
+      ...this.replica.stamps.report(),
       epoch: this.replica.epoch,
       head: this.replica.head,
       // A cursor means nothing apart from its epoch.
       cursor: this.replica.epoch === null ? null : this.replica.cache.cursor,
       pageSize: this.batcher.pageSize,
       unsent: withheldLanes(left.flatMap(({ entries }) => entries)),
+      mentioned: this.traces.ids(),
       groups: batch.map(({ entries }) => entries),
     };
   }

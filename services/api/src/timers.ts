@@ -1,4 +1,5 @@
 import { backUpDaily } from './backup/backups';
+import { emptyWriteAheadLog } from './db/write-ahead-log';
 import { closeDueWindows } from './evaluation/close-due-windows';
 import { allProgramIds } from './ledger/ledger-state';
 import { discardOldMail } from './mail/mailer';
@@ -31,7 +32,7 @@ async function backUpIfDue({ db, settings, now }: Services): Promise<void> {
 export function startTimers(services: Services): () => Promise<void> {
   let running = Promise.resolve();
   const timer = setInterval(() => {
-    for (const job of [runDueWork, backUpIfDue]) {
+    for (const job of [runDueWork, backUpIfDue, emptyWriteAheadLog]) {
       running = running.then(() => job(services)).catch(services.reportFault);
     }
   }, EVERY_MS);

@@ -1,4 +1,6 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { isMatchAtHand } from '@gainline/shared/match/at-hand';
+import type { Engine } from '@gainline/sync/engine';
+import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { CoachNotifier } from '@/components/notifications/notifier';
 import { SyncBanners } from '@/components/sync/sync-banners';
@@ -11,9 +13,19 @@ import { reopenSession, useSession } from '@/lib/session';
 
 const banners = <SyncBanners />;
 
+/** A sign-in that has lapsed must not stop a match being recorded, and opens nothing else. */
+function ifOnMatchAtHand(engine: Engine | undefined, path: string): Engine | undefined {
+  const matchId = /^\/match\/([^/]+)/.exec(path)?.[1];
+  return engine && matchId && isMatchAtHand(engine.rows, matchId, engine.now())
+    ? engine
+    : undefined;
+}
+
 /** Lets a signed-in coach through to their data, and sends anyone else where they belong. */
 export function CoachGate({ children }: { children: ReactNode }): ReactElement {
-  const { device, engine, failure } = useSession();
+  const { device, engine: signedIn, lapsedEngine, failure } = useSession();
+  const path = usePathname();
+  const engine = signedIn ?? ifOnMatchAtHand(lapsedEngine, path);
   useEffect(() => {
     if (engine) void protectStorage();
   }, [engine]);

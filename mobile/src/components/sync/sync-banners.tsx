@@ -6,12 +6,15 @@ import { useScreenChrome } from '@/components/ui/screen-chrome';
 import { useConflicts } from '@/hooks/store/use-conflicts';
 import { useAllRows } from '@/hooks/store/use-rows';
 import { useSyncStatus } from '@/hooks/store/use-sync-status';
+import { useSession } from '@/lib/session';
 
 /** Under every header. Only a refusal may move a screen on which the coach is tapping. */
 export function SyncBanners(): ReactElement {
   const { aboveTabBar } = useScreenChrome();
   const latest = useSyncStatus(({ notices }) => notices.at(-1));
   const isReplaced = useConflicts().length > 0;
+  const hasLapsed = useSession(({ lapsedEngine }) => lapsedEngine !== undefined);
+  if (hasLapsed) return <LapsedBanner />;
   return (
     <>
       {aboveTabBar && <StandingBanners />}
@@ -20,6 +23,19 @@ export function SyncBanners(): ReactElement {
       )}
       {latest && <ReviewBanner tone="danger" message={`Not accepted: ${latest.message}`} />}
     </>
+  );
+}
+
+function LapsedBanner(): ReactElement {
+  const next = usePathname();
+  const signIn = (): void => router.replace({ pathname: '/sign-in', params: { next } });
+  return (
+    <Banner
+      flush
+      tone="warning"
+      message="Signed out. Keep recording: it is saved on this device."
+      action={{ label: 'Sign in', onPress: signIn }}
+    />
   );
 }
 

@@ -51,3 +51,10 @@ export const signedInSchema = z.object({
   token: z.string().optional(),
 });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const MOST_COACHES_ON_DEVICE = 100;
+
+export const coachIdsSchema = z.object({ userIds: z.array(id).max(MOST_COACHES_ON_DEVICE) });
+
+/** A script cannot delete the sign-in cookie, so it sets this one. The server then ends that sign-in. */
+export const SIGNED_OUT_COOKIE = 'gainline-signed-out';

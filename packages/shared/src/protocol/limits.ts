@@ -5,6 +5,7 @@ export const syncLimits = {
   entries: 12_000,
   entriesInGroup: 200,
   partsInEntry: 400,
+  mentionedIds: 2_000,
   rowsInPage: 12_000,
   requestsPerMinute: 1_200,
   /** A device learns the server's time over the network, so its stamps may be a little ahead. */

@@ -57,6 +57,8 @@ export const syncRequestSchema = z.object({
   pageSize: z.int().min(1).max(syncLimits.rowsInPage),
   /** The lanes in which the device holds writes to a redacted table that it is not sending now. */
   unsent: z.array(id).max(syncLimits.entries),
+  /** Rows that the device's notes and notices name. The reply says which of them were erased. */
+  mentioned: z.array(id).max(syncLimits.mentionedIds).optional(),
   /** Checked one by one, so that a malformed entry refuses its own group and no other. */
   groups: z.array(z.array(z.looseObject({ id })).min(1).max(syncLimits.entriesInGroup)),
 });
@@ -91,6 +93,7 @@ export const syncReplySchema = z.object({
   verdicts: listOf(verdictSchema),
   /** Rows that were erased or are no longer the user's. All that hangs from them goes too. */
   removed: z.array(z.object({ table: z.string(), id })),
+  erased: z.array(id).optional(),
   /** By table. The device checks them one by one, so that an unreadable row harms only itself. */
   rows: z.record(z.string(), listOf(z.custom<object>((row) => row instanceof Object))),
   cursor: cursorSchema,

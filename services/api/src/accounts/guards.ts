@@ -2,8 +2,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Socket } from 'socket.io';
 import { Problem, signedOut } from '../http/problem';
 import type { Services } from '../services';
-import { findCoach, findSignIn, type Coach, type SignIn } from './sign-ins';
-import { socketTokenOf, tokenOf } from './token-carriers';
+import { endSignIn, findCoach, findSignIn, type Coach, type SignIn } from './sign-ins';
+import { givenUpTokenOf, socketTokenOf, tokenOf } from './token-carriers';
 
 type Access = 'anyone' | 'coach' | 'admin' | 'player';
 
@@ -38,6 +38,9 @@ export function guardRoutes(app: FastifyInstance, services: Services): void {
   });
 
   app.addHook('onRequest', async (request) => {
+    const givenUp = givenUpTokenOf(request);
+    if (givenUp) await endSignIn(services.db, givenUp);
+
     const { access = 'anyone' } = request.routeOptions.config;
     if (access === 'anyone') return;
     const signIn = await findSignIn(services, tokenOf(request));

@@ -1,5 +1,6 @@
 import {
   clientKind,
+  coachIdsSchema,
   credentialsSchema,
   linkToken,
   newPassword,
@@ -10,6 +11,7 @@ import {
 } from '@gainline/shared/people/account';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { inBatches } from '../db/batches';
 import type { Routes } from '../http/routes';
 import { write } from '../ledger/ledger';
 import {
@@ -138,6 +140,25 @@ export const accountRoutes: Routes = async (app, services, io) => {
         await replacePassword(tx, account.userId, passwordHash);
       });
       return signIn(reply, client, { ...account, passwordHash });
+    },
+  );
+
+  app.post(
+    '/api/removed-coaches',
+    {
+      config: { access: 'anyone', rateLimit },
+      schema: {
+        summary: 'Say which of these accounts were removed, so that a device can delete their data',
+        body: coachIdsSchema,
+        response: { 200: coachIdsSchema },
+      },
+    },
+    async ({ body }) => {
+      const removed = db.selectFrom('users').select('id').where('removed', '=', 1);
+      const users = await inBatches(body.userIds, (ids) =>
+        removed.where('id', 'in', ids).execute(),
+      );
+      return { userIds: users.map(({ id }) => id) };
     },
   );
 

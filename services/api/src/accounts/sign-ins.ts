@@ -1,3 +1,4 @@
+import { inBatches } from '../db/batches';
 import { prepared } from '../db/prepared';
 import type { Db, Schema } from '../db/schema';
 import type { Services } from '../services';
@@ -68,6 +69,20 @@ export async function findCoach(
   return signIn?.kind === 'coach'
     ? { userId: signIn.subjectId, programId: signIn.programId }
     : undefined;
+}
+
+/** Those of the tokens that no longer sign anybody in. */
+export async function endedAmong({ db, now }: Services, tokens: string[]): Promise<Set<string>> {
+  const live = await inBatches(tokens.map(hashOf), (hashes) =>
+    db
+      .selectFrom('signIns')
+      .select('tokenHash')
+      .where('tokenHash', 'in', hashes)
+      .where('expiresAt', '>', now())
+      .execute(),
+  );
+  const liveHashes = new Set(live.map(({ tokenHash }) => tokenHash));
+  return new Set(tokens.filter((token) => !liveHashes.has(hashOf(token))));
 }
 
 export async function endSignIn(db: Db, token: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ClientKind } from '@gainline/shared/people/account';
+import { SIGNED_OUT_COOKIE, type ClientKind } from '@gainline/shared/people/account';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Socket } from 'socket.io';
 import type { Services } from '../services';
@@ -10,7 +10,15 @@ export function tokenOf({
   headers,
   cookies,
 }: Pick<FastifyRequest, 'headers' | 'cookies'>): string | undefined {
-  return headers.authorization?.replace(/^Bearer /, '') ?? cookies[COOKIE];
+  return (
+    headers.authorization?.replace(/^Bearer /, '') ??
+    (cookies[SIGNED_OUT_COOKIE] ? undefined : cookies[COOKIE])
+  );
+}
+
+/** The token of a browser that has signed out, and may not have been able to say so. */
+export function givenUpTokenOf({ cookies }: FastifyRequest): string | undefined {
+  return cookies[SIGNED_OUT_COOKIE] && cookies[COOKIE];
 }
 
 export function socketTokenOf(app: FastifyInstance, { handshake }: Socket): string | undefined {
@@ -27,6 +35,7 @@ export function handOverToken(
   token: string,
 ): { token?: string } {
   if (client === 'phone') return { token };
+  reply.clearCookie(SIGNED_OUT_COOKIE, { path: '/' });
   reply.setCookie(COOKIE, token, {
     path: '/',
     httpOnly: true,

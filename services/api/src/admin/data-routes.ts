@@ -1,4 +1,5 @@
 import { coachOf } from '../accounts/guards';
+import { emptyWriteAheadLog } from '../db/write-ahead-log';
 import { notFound } from '../http/problem';
 import type { Routes } from '../http/routes';
 import { Workspace } from '../ledger/workspace';
@@ -50,6 +51,7 @@ export const dataRoutes: Routes = (app, services, io) => {
         if (!(await tx.read((rows) => rows.get('players', id)))) throw notFound('This player');
         await erasePlayer(tx, id);
       });
+      await emptyWriteAheadLog(services);
       nudge(io, coachOf(request).programId, [id]);
       return {};
     },

@@ -1,6 +1,9 @@
 import { entryOf } from '@gainline/shared/collections/group-by';
 import { refuse, type Outcome, type RefusalCode } from '@gainline/shared/protocol/outcome';
 import type { RowRef, TableName } from '@gainline/shared/protocol/rows';
+import { tableNames } from '@gainline/shared/protocol/tables';
+import { inBatches } from '../db/batches';
+import type { Db } from '../db/schema';
 import type { Transaction } from '../ledger/transaction';
 
 const erasedIds = new WeakMap<Transaction, Map<TableName, Promise<Set<string>>>>();
@@ -45,4 +48,18 @@ export const orphaned = refuse('orphaned', 'It builds on an earlier change that 
 export async function refuseIfAbsent(tx: Transaction, row: RowRef): Promise<Outcome | undefined> {
   const code = await whyAbsent(tx, row);
   return code && (code === 'erased' ? erased : orphaned);
+}
+
+export function erasedAmong(db: Db, programId: string, ids: string[]): Promise<string[]> {
+  return inBatches(ids, async (batch) => {
+    const rows = await db
+      .selectFrom('absentRows')
+      .select('id')
+      .where('programId', '=', programId)
+      .where('tableName', 'in', tableNames)
+      .where('id', 'in', batch)
+      .where('code', '=', 'erased')
+      .execute();
+    return rows.map(({ id }) => id);
+  });
 }

@@ -7,6 +7,7 @@ import {
   type SyncReply,
 } from '@gainline/shared/protocol/sync';
 import { z } from 'zod';
+import { dismissEndedSockets } from '../accounts/ended-sockets';
 import { coachOf, identifyCoachSocket } from '../accounts/guards';
 import { Problem } from '../http/problem';
 import type { Routes } from '../http/routes';
@@ -35,14 +36,14 @@ function requireOurProtocol(body: unknown): void {
 }
 
 const list = z.instanceof(Array).catch([]);
-const lists = z.object({ groups: list, unsent: list });
+const lists = z.object({ groups: list, unsent: list, mentioned: list });
 
 /** Checked before each item is, which for a million of them would take seconds. */
 function requireFewEnough(body: unknown): void {
-  const { groups = [], unsent = [] } = lists.safeParse(body).data ?? {};
+  const { groups = [], unsent = [], mentioned = [] } = lists.safeParse(body).data ?? {};
   const sizeOf = (group: unknown): number => (Array.isArray(group) && group.length) || 1;
   const entries = groups.reduce((sum: number, group) => sum + sizeOf(group), 0);
-  if (Math.max(entries, unsent.length) > syncLimits.entries) {
+  if (Math.max(entries, unsent.length, mentioned.length) > syncLimits.entries) {
     throw new Problem(413, 'tooLarge', `Send at most ${syncLimits.entries} entries at once.`);
   }
 }
@@ -77,6 +78,7 @@ export const syncRoutes: Routes = (app, services, io) => {
   );
 
   io.use(identifyCoachSocket(app, services));
+  dismissEndedSockets(app, services, io);
   io.on('connection', (socket) => void socket.join(userRoom(socket.data.coach.userId)));
 
   services.commitListeners.add(({ audience, counter, changes }) => {

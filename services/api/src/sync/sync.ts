@@ -12,6 +12,7 @@ import {
   type LedgerState,
 } from '../ledger/ledger-state';
 import type { Services } from '../services';
+import { erasedAmong } from './absent-rows';
 import { readGroups, type Group } from './groups';
 import { pull, usableCursor } from './pull';
 import { push } from './push';
@@ -109,5 +110,7 @@ export async function sync(
   const hasRows = Object.keys(pulled.rows).length > 0;
   const head = headOf(hasRows ? await readLedger(services.db, coach.programId) : ledger);
   const state = { ...stateOf(ledger, services.now()), clockSetBack, head, rolledBack: false };
-  return { ...state, verdicts, ...pulled };
+  const mentioned = !cursor || ledger.removalSeq > cursor.since ? request.mentioned : undefined;
+  const erased = mentioned && (await erasedAmong(services.db, coach.programId, mentioned));
+  return { ...state, verdicts, erased, ...pulled };
 }
