@@ -24,7 +24,7 @@ const club = {
 let counter = 0;
 
 /** Has the server answer every sync with these rows. */
-export function serve(rows) {
+export function serve(rows, more) {
   const cursor = { since: ++counter };
   globalThis.fetch = async () => ({
     status: 200,
@@ -34,6 +34,7 @@ export function serve(rows) {
       ...{ head: null, rolledBack: false, removed: [] },
       rows: { ...club, ...rows },
       cursor,
+      ...more,
     }),
   });
 }

@@ -79,10 +79,10 @@ export async function scheduleAlerts(
   postedSinceLaunch = true;
 }
 
-/** Takes these off the lock screen and the notification list, if they are there. */
-export async function dismissAlerts(ids: readonly string[]): Promise<void> {
+/** Takes the spent alerts off the lock screen and the notification list. */
+export async function dismissAlerts(isSpent: (id: string) => boolean): Promise<void> {
   for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
-    if (ids.includes(request.identifier))
+    if (isSpent(request.identifier))
       await Notifications.dismissNotificationAsync(request.identifier);
   }
 }

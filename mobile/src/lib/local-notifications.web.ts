@@ -36,8 +36,8 @@ export async function showAlert({ id, title, path }: LocalAlert): Promise<void> 
   };
 }
 
-export async function dismissAlerts(ids: readonly string[]): Promise<void> {
-  for (const alert of onShow) if (ids.includes(alert.tag)) alert.close();
+export async function dismissAlerts(isSpent: (id: string) => boolean): Promise<void> {
+  for (const alert of onShow) if (isSpent(alert.tag)) alert.close();
 }
 
 export async function clearAlerts(): Promise<void> {

@@ -211,3 +211,17 @@ test('an alert that launched the app opens its target once, and is marked read',
   expect(Linking.openURL.mock.calls).toEqual([[`gainline://evaluation/${windowId}`]]);
   await waitFor(() => expect(engine().rows.all('notifications')).toMatchObject([{ read: true }]));
 });
+
+test("an erased player's alert leaves the lock screen, however long it has been there", async () => {
+  await start();
+  const aboutNoor = record();
+  await arrive({ notifications: [aboutNoor] });
+  passTime(100 * HOUR);
+  await arrive({});
+  expect(shown()).toEqual(['Noor added a take']);
+
+  serve({}, { removed: [{ table: 'notifications', id: aboutNoor.id }] });
+  await engine().sync();
+  await refreshAlerts();
+  expect(shown()).toEqual([]);
+});

@@ -60,7 +60,10 @@ async function bringUpToDate(engine: Engine): Promise<void> {
 
   const deviceAhead = Date.now() - now;
   if (JSON.stringify(memory) !== JSON.stringify(remembered)) await notes.set(MEMORY_NOTE, memory);
-  await dismissAlerts(dismiss);
+  // An alert can stay on show for longer than it is remembered, and name an erased player.
+  const isKnown = (id: string): boolean =>
+    id in memory.dealtWith || !!rows.get('notifications', id);
+  await dismissAlerts((id) => dismiss.includes(id) || !isKnown(id));
   for (const alert of show) await showAlert(alert);
   const byDeviceClock = schedule.map((alert) => ({ ...alert, at: alert.at + deviceAhead }));
   await scheduleAlerts(byDeviceClock, due);

@@ -12,6 +12,7 @@ import { useForm } from '@/components/ui/use-form';
 import { readAwaitedCode } from '@/lib/awaited-code';
 import { serverAddressSchema, serverIsFixed } from '@/lib/server-address';
 import { useSession } from '@/lib/session';
+import { EndedSignIn } from './ended-sign-in';
 import { SignInFields } from './sign-in-fields';
 import { useOfferedServer } from './use-offered-server';
 import { VanishedStoreBanner } from './vanished-store-banner';
@@ -49,12 +50,7 @@ function SignInForm({ server, replaces }: ReturnType<typeof useOfferedServer>): 
       message="Use the account that your program gave you."
       error={form.error}
     >
-      {device?.lapsed && !form.error && (
-        <Banner
-          tone="warning"
-          message="Your sign-in has ended. Your work is safe on this device, and syncs when you sign in again."
-        />
-      )}
+      {!form.error && <EndedSignIn />}
       <VanishedStoreBanner />
       {replaces ? (
         <Banner

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { text } from '../protocol/fields';
-import type { Pillar } from '../standard/pillar';
+import { record, text } from '../protocol/fields';
+import { MAX_SUB_ATTRIBUTES, PILLAR_COUNT, type Pillar } from '../standard/pillar';
 
 export const NOT_OBSERVED = 'notObserved';
 
@@ -10,7 +10,7 @@ export const COMMENT_LIMIT = 2000;
 
 /** Something kept for each pillar or sub-attribute, by its key in the standard. */
 export function byKey<Value extends z.ZodType>(value: Value): z.ZodRecord<z.ZodString, Value> {
-  return z.record(z.string().max(40), value);
+  return record(z.string().max(40), value, PILLAR_COUNT * MAX_SUB_ATTRIBUTES);
 }
 
 /** One coach's view of one player. */

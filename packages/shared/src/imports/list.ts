@@ -53,7 +53,10 @@ export type QuestionId = z.infer<typeof questionId>;
 
 /** What the user has settled in the preview. Each list holds only what they changed. */
 const choicesSchema = z.object({
-  answers: z.partialRecord(questionId, cell).default({}),
+  answers: z
+    .partialRecord(questionId, cell)
+    .meta({ maxProperties: questionId.options.length })
+    .default({}),
   columns: z
     .array(z.object({ index: z.int().min(0).max(listLimits.columns), readAs }))
     .max(listLimits.columns)

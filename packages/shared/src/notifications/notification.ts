@@ -9,9 +9,9 @@ export const notificationSchema = z.object({
   /** A coach or a player. */
   recipientId: id,
   /** Text, not an enum, so that an app can list a kind that is newer than itself. */
-  kind: z.string(),
+  kind: z.string().max(40),
   refId: id,
-  title: z.string(),
+  title: z.string().max(2000),
   /** The player whom the title names. Erasing them erases this too. */
   aboutPlayerId: id.nullable(),
   read: z.boolean(),

@@ -76,7 +76,7 @@ function write(entry: Entry, context: RuleContext, current: Row | undefined): Ou
   const known = { ...partsOf(table, current), ...parts };
   const seen =
     entry.seen ?? partsWritten(entry, current, proposed).map((part) => ({ part, ids: [] }));
-  const edits = seen
+  const edits = [...new Map(seen.map((each) => [each.part, each])).values()]
     .filter(({ part }) => Object.hasOwn(known, part) || revisionOf(current, part))
     .map(({ part, ids }) => ({
       value: parts[part] ?? null,

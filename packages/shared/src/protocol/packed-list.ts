@@ -2,6 +2,7 @@
 // JSON to write, gzip and parse. Packing knows nothing of tables, and unpacking gives back just
 // what JSON would have, with keys in their order.
 import { entryOf } from '../collections/group-by';
+import { syncLimits } from './limits';
 
 const PACKED_FROM_ITEMS = 64;
 
@@ -117,6 +118,9 @@ const isListOf = (list: unknown, isItem: (item: unknown) => boolean): boolean =>
 
 const isIntegers = (list: unknown): boolean => isListOf(list, Number.isSafeInteger);
 
+const isShape = (list: unknown): boolean =>
+  isIntegers(list) && (list as number[]).length <= syncLimits.keysInObject;
+
 /** Stops at the first fault. A schema would describe every one, which can take seconds. */
 function isColumn(column: unknown): column is Column {
   if (!isObject(column)) return Array.isArray(column);
@@ -126,7 +130,7 @@ function isColumn(column: unknown): column is Column {
   return (
     isListOf(column.keys, isKey) &&
     isListOf(column.fields, isColumn) &&
-    isListOf(column.shapes, isIntegers) &&
+    isListOf(column.shapes, isShape) &&
     isIntegers(column.picks)
   );
 }

@@ -60,7 +60,9 @@ export const syncRequestSchema = z.object({
   /** Rows that the device's notes and notices name. The reply says which of them were erased. */
   mentioned: z.array(id).max(syncLimits.mentionedIds).optional(),
   /** Checked one by one, so that a malformed entry refuses its own group and no other. */
-  groups: z.array(z.array(z.looseObject({ id })).min(1).max(syncLimits.entriesInGroup)),
+  groups: z
+    .array(z.array(z.looseObject({ id })).min(1).max(syncLimits.entriesInGroup))
+    .max(syncLimits.entries),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 

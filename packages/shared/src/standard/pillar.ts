@@ -24,11 +24,15 @@ export const bandSchema = z.object({
   descriptor: requiredText(MAX_DESCRIPTOR_LENGTH, 'Describe what a coach sees at this band.'),
 });
 
+const FIVE_BANDS = 'There must be five bands, in order from 1 to 5.';
+const SIX_PILLARS = 'The Standard must have six pillars, in order from 1 to 6.';
+
 const bandsSchema = z
   .array(bandSchema)
+  .max(BAND_COUNT, FIVE_BANDS)
   .refine(
     (bands) => bands.length === BAND_COUNT && countsUpFromOne(bands.map(({ level }) => level)),
-    'There must be five bands, in order from 1 to 5.',
+    FIVE_BANDS,
   );
 
 export const subAttributeSchema = z.object({
@@ -56,10 +60,11 @@ export const pillarSchema = z
 /** Keys are unique across pillars and sub-attributes together, so a key alone names a rubric. */
 export const pillarsSchema = z
   .array(pillarSchema)
+  .max(PILLAR_COUNT, SIX_PILLARS)
   .refine(
     (pillars) =>
       pillars.length === PILLAR_COUNT && countsUpFromOne(pillars.map(({ order }) => order)),
-    'The Standard must have six pillars, in order from 1 to 6.',
+    SIX_PILLARS,
   )
   .superRefine((pillars, context) => {
     const taken = new Set<string>();

@@ -9,8 +9,10 @@ import { sameValue } from '@gainline/shared/protocol/same-value';
 import { readersOf } from '@gainline/shared/protocol/scope';
 import { endSignInsOf } from '../accounts/sign-ins';
 import { noteInJournal } from '../backup/journal';
+import { decodeRow } from '../db/row-codec';
 import type { Reaction } from '../ledger/ledger';
 import type { Transaction } from '../ledger/transaction';
+import { Workspace } from '../ledger/workspace';
 import { erasedFrom, markAbsent } from '../sync/absent-rows';
 import { newlyNamed } from '../sync/access';
 
@@ -43,7 +45,12 @@ export async function markErased(tx: Transaction, refs: RowRef[]): Promise<void>
 
 /** An erasure without its entry in the journal. Returns the rows that went. */
 export async function deletePlayer(tx: Transaction, playerId: string): Promise<RowRef[]> {
-  const going = await tx.read((rows) =>
+  await tx.flush();
+  // A row that cannot be read must go with the rest.
+  const everything = new Workspace(tx.db, tx.programId, (table, records) =>
+    records.map((record) => decodeRow(table, record)),
+  );
+  const going = await everything.read((rows) =>
     rowsOfPlayer(rows, playerId).map(({ table, row }) => ({
       ref: { table, id: row.id },
       readers: readersOf(rows, table, row),

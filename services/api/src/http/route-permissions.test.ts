@@ -45,6 +45,10 @@ const routes: Record<string, [Statuses, Aim?]> = {
   'POST /api/forgot-password': [[200, 200, 200, 429], sending({ email: 'who@example.org' })],
   'POST /api/check-link': [alike(410), sending({ token: 'guess' })],
   'GET /api/sign-in': [alike(200)],
+  'POST /api/removed-coaches': [
+    alike(200),
+    ({ club }) => ({ body: { userIds: [club.admin.userId] } }),
+  ],
   'POST /api/sign-out': [alike(200)],
   'POST /api/change-password': [
     forCoaches(401),

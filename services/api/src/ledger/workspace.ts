@@ -4,8 +4,8 @@ import type { Row, RowReader, RowRef, TableName, TableRow } from '@gainline/shar
 import type { Entry } from '@gainline/shared/protocol/sync';
 import { inBatches } from '../db/batches';
 import { prepared } from '../db/prepared';
-import { decodeRow, isJson } from '../db/row-codec';
-import { untyped, type Db } from '../db/schema';
+import { decodeRows, isJson } from '../db/row-codec';
+import { untyped, type AnyRecord, type Db } from '../db/schema';
 
 /** The coach's entry that led to a change. Changes that the server makes itself have none. */
 export interface Cause {
@@ -35,6 +35,18 @@ const selectHolding: typeof selectBy = (db, { programId, values }, table, column
     .where((is) => is.or(values.map((id) => is(column, 'like', `%${id}%`))))
     .execute();
 
+/** Each run follows references one step further. Code that needs more asks for rows one by one. */
+const MOST_RUNS = 32;
+
+function charactersIn(record: AnyRecord): number {
+  let sum = 0;
+  for (const column in record) {
+    const value = record[column];
+    if (typeof value === 'string') sum += value.length;
+  }
+  return sum;
+}
+
 /** Values of one column that have been, or must be, looked up. */
 class Lookups {
   readonly byTable = new Map<TableName, Map<string, Set<string>>>();
@@ -48,6 +60,8 @@ class Lookups {
 /** One program's rows, loaded on demand, with changes staged on top. */
 export class Workspace {
   readonly changes: Change[] = [];
+  /** The size of all that has been loaded. */
+  charactersRead = 0;
   protected readonly rows = new RowSet();
   private readonly loaded = new Lookups();
   private wanted = new Lookups();
@@ -68,6 +82,7 @@ export class Workspace {
   constructor(
     readonly db: Db,
     readonly programId: string,
+    private readonly decode: (table: TableName, records: AnyRecord[]) => Row[] = decodeRows,
   ) {}
 
   /**
@@ -75,13 +90,14 @@ export class Workspace {
    * for rows that are not loaded yet, its result is thrown away and it runs again with them.
    */
   async read<Result>(pure: (rows: RowReader) => Result): Promise<Result> {
-    for (;;) {
+    for (let run = 1; ; run++) {
       try {
         const result = pure(this.reader);
         if (this.wanted.byTable.size === 0) return result;
       } catch (error) {
         if (this.wanted.byTable.size === 0) throw error;
       }
+      if (run === MOST_RUNS) throw new Error(`Rows were still missing after ${run} runs.`);
       await this.loadWanted();
     }
   }
@@ -126,9 +142,9 @@ export class Workspace {
     const records = await inBatches(values, (batch) =>
       select(db, { programId, values: batch }, table, column),
     );
+    for (const record of records) this.charactersRead += charactersIn(record);
     const knownIds = this.loaded.of(table, 'id');
-    for (const record of records) {
-      const row = decodeRow(table, record);
+    for (const row of this.decode(table, records)) {
       if (!knownIds.has(row.id)) this.rows.set(table, row.id, row);
       knownIds.add(row.id);
     }

@@ -33,7 +33,7 @@ const assetTypes: Record<string, string> = {
   '.woff2': 'font/woff2',
 };
 
-const params = z.object({ slug: z.string() });
+const params = z.object({ slug: z.string().max(100) });
 const nudgeSchema = z.object({ liveSlug: z.string() });
 
 export const liveRoutes: Routes = (app, services, io) => {

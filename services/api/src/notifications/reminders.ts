@@ -5,7 +5,7 @@ import {
   type Reminder,
 } from '@gainline/shared/notifications/reminders';
 import { ownersOf } from '@gainline/shared/protocol/scope';
-import { decodeRow } from '../db/row-codec';
+import { decodeRows } from '../db/row-codec';
 import { write } from '../ledger/ledger';
 import { Workspace } from '../ledger/workspace';
 import type { Services } from '../services';
@@ -29,9 +29,8 @@ async function dueReminders(workspace: Workspace, now: number): Promise<Reminder
     .execute();
 
   return workspace.read((rows) => {
-    const events = starting.map((record) => decodeRow('events', record));
-    const windows = closing.map((record) => {
-      const window = decodeRow('windows', record);
+    const events = decodeRows('events', starting);
+    const windows = decodeRows('windows', closing).map((window) => {
       const staff = ownersOf(rows, 'windows', window) ?? [];
       return { ...window, raterIds: window.raterIds.filter((id) => staff.includes(id)) };
     });

@@ -18,7 +18,7 @@ import { standardOf } from '@gainline/shared/standard/standard';
 import { earliestDates } from '@gainline/shared/welfare/stand-down';
 import { recordsInForce } from '@gainline/shared/welfare/status';
 import type { SignIn } from '../accounts/sign-ins';
-import { decodeRow } from '../db/row-codec';
+import { decodeRows } from '../db/row-codec';
 import { Workspace } from '../ledger/workspace';
 import type { Services } from '../services';
 import { appearanceIn, matchesNaming } from './appearances';
@@ -70,7 +70,7 @@ async function notificationsOf(
     .orderBy('createdAt', 'desc')
     .limit(LIST_LIMIT)
     .execute();
-  return records.map((record) => decodeRow('notifications', record));
+  return decodeRows('notifications', records);
 }
 
 export async function readPathway(services: Services, signIn: SignIn): Promise<Pathway> {

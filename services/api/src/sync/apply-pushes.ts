@@ -1,11 +1,12 @@
+import { chunks } from '@gainline/shared/collections/chunks';
 import { laneOf } from '@gainline/shared/protocol/lane';
-import type { RowRef } from '@gainline/shared/protocol/rows';
 import { scopeRefsOf } from '@gainline/shared/protocol/scope';
-import type { Entry, Verdict } from '@gainline/shared/protocol/sync';
+import type { Verdict } from '@gainline/shared/protocol/sync';
 import type { Transaction } from '../ledger/transaction';
+import { forbid } from './access';
+import { startAllowance } from './allowance';
 import { applyGroup } from './apply-group';
 import type { Group } from './groups';
-import { judge } from './judge';
 import { Receipts } from './receipts';
 
 /** One device's groups, in order. */
@@ -27,24 +28,26 @@ export function defer({ ids, entries }: Group, waitingLanes: Set<string>): Verdi
   return ids.map((id) => ({ id, status: 'later' }));
 }
 
-/** Loads in a few queries what the rules would otherwise ask for row by row. */
+const PRELOADED_AT_ONCE = 100;
+
+/** Loads in a few queries what the rules would otherwise ask for row by row, as far as it fits. */
 async function preload(tx: Transaction, pushes: Push[]): Promise<void> {
-  const named: RowRef[] = [];
-  const oneOfEachParent = new Map<string, { userId: string; entry: Entry }>();
-  for (const { userId, groups } of pushes) {
-    for (const { entries } of groups) {
-      for (const entry of entries ?? []) {
-        named.push({ table: entry.table, id: entry.payload.id });
-        const parentId = scopeRefsOf(entry.table, entry.payload)[0]?.id;
-        if (parentId && !oneOfEachParent.has(parentId))
-          oneOfEachParent.set(parentId, { userId, entry });
-      }
-    }
+  const all = pushes.flatMap(({ userId, groups }) =>
+    groups.flatMap(({ entries }) => entries?.map((entry) => ({ userId, entry })) ?? []),
+  );
+  const parentIds = new Set<string | undefined>([undefined]);
+  const isSpent = startAllowance(tx);
+  for (const some of chunks(all, PRELOADED_AT_ONCE)) {
+    if (isSpent()) return;
+    await tx.preload(some.map(({ entry }) => ({ table: entry.table, id: entry.payload.id })));
+    const firstOfEachParent = some.filter(({ entry }) => {
+      const parentId = scopeRefsOf(entry.table, entry.payload)[0]?.id;
+      return !parentIds.has(parentId) && parentIds.add(parentId);
+    });
+    await tx.read((rows) => {
+      for (const { userId, entry } of firstOfEachParent) forbid(entry, userId, rows);
+    });
   }
-  await tx.preload(named);
-  await tx.read((rows) => {
-    for (const { userId, entry } of oneOfEachParent.values()) judge(entry, userId, rows, tx);
-  });
 }
 
 /** Stages the pushes and saves their receipts. Returns the verdicts of each. */
@@ -68,8 +71,15 @@ export async function applyPushes(tx: Transaction, pushes: Push[]): Promise<Verd
   const verdictsOfPushes: Verdict[][] = [];
   for (const push of pushes) {
     const verdicts: Verdict[] = [];
+    const isSpent = startAllowance(tx);
+    // Unless something is judged, the device would take the rest to be stuck.
+    let hasJudged = false;
     for (const group of push.groups) {
-      for (const verdict of await verdictsOn(push, group)) {
+      const isOver: boolean = hasJudged && isSpent();
+      for (const verdict of isOver
+        ? defer(group, push.waitingLanes)
+        : await verdictsOn(push, group)) {
+        hasJudged ||= verdict.status !== 'later';
         receipts.issue(push.userId, verdict);
         verdicts.push(verdict);
       }

@@ -1,3 +1,4 @@
+import { syncLimits } from '@gainline/shared/protocol/limits';
 import { entrySchema, type Entry, type SyncRequest } from '@gainline/shared/protocol/sync';
 import { z } from 'zod';
 import { correctionFor } from './stamps';
@@ -10,7 +11,17 @@ export interface Group {
   predictable: boolean;
 }
 
-const isEntry = (entry: unknown): entry is Entry => z.validate(entrySchema, entry);
+function valuesIn(value: unknown): number {
+  let sum = 1;
+  if (Array.isArray(value)) for (const item of value) sum += valuesIn(item);
+  else if (value instanceof Object)
+    for (const key in value) sum += valuesIn(value[key as keyof object]);
+  return sum;
+}
+
+/** A schema describes every fault in a list before it looks at its length, so size comes first. */
+const isEntry = (entry: unknown): entry is Entry =>
+  valuesIn(entry) <= syncLimits.valuesInEntry && z.validate(entrySchema, entry);
 
 export function readGroups(
   request: SyncRequest,

@@ -1,3 +1,4 @@
+import { syncLimits } from '@gainline/shared/protocol/limits';
 import type { Row, RowRef, TableName } from '@gainline/shared/protocol/rows';
 import type { Cursor, RowsByTable, SyncReply } from '@gainline/shared/protocol/sync';
 import type { Viewer } from '@gainline/shared/protocol/table';
@@ -5,7 +6,7 @@ import { tableNames, tableOf, tablesOfHome } from '@gainline/shared/protocol/tab
 import type { Coach } from '../accounts/sign-ins';
 import type { Database } from '../db/open-database';
 import { prepared } from '../db/prepared';
-import { decodeRow } from '../db/row-codec';
+import { bytesOf, decodeRows } from '../db/row-codec';
 import type { AnyRecord, Db } from '../db/schema';
 import type { CoachLedger, LedgerState } from '../ledger/ledger-state';
 import { Workspace } from '../ledger/workspace';
@@ -15,6 +16,9 @@ import { seqOf, visibleRows, type Query, type Start } from './visibility';
 
 /** A first page with this many rows ends after Home's tables, so Home need not wait. */
 const ENOUGH_FOR_HOME = 300;
+
+/** Spares an everyday pull a query for each table. */
+const TOO_FEW_TO_MEASURE = 8;
 
 export interface SeqRange {
   after: number;
@@ -48,14 +52,30 @@ function unreadRows(db: Db, unread: Unread, table: TableName, start: Start): Que
     .where((is) => is(seq, '<=', unread.after).or(seq, '>', unread.upTo));
 }
 
-const selectNewest = prepared(
-  (db, unread: Unread & { limit: number }, table: TableName, start: Start) =>
+function newestRows(
+  db: Db,
+  unread: Unread & { limit: number },
+  table: TableName,
+  start: Start,
+): Query {
+  return (
     unreadRows(db, unread, table, start)
-      .selectAll(table)
       .orderBy(`${table}.seq`, 'desc')
       // SQLite would plan the query anew for each bare value that it was given here.
       .limit(({ cast, val }) => cast<number>(val(unread.limit), 'integer'))
-      .$castTo<AnyRecord>(),
+  );
+}
+
+const selectNewest = prepared(
+  (db, unread: Unread & { limit: number }, table: TableName, start: Start) =>
+    newestRows(db, unread, table, start).selectAll(table).$castTo<AnyRecord>(),
+);
+
+const selectSizes = prepared(
+  (db, unread: Unread & { limit: number }, table: TableName, start: Start) =>
+    newestRows(db, unread, table, start)
+      .select(bytesOf(table).as('bytes'))
+      .$castTo<{ bytes: number }>(),
 );
 
 /** The device's cursor, or null where it must start afresh. */
@@ -89,7 +109,7 @@ async function rowsToSend(
   records: AnyRecord[],
 ): Promise<Row[]> {
   const { redact } = tableOf(table).scope;
-  const stored: Row[] = records.map((record) => decodeRow(table, record));
+  const stored: Row[] = decodeRows(table, records);
   const shown = redact
     ? await new Workspace(db, viewer.programId).read((rows) =>
         stored.flatMap((row) => redact(row, rows, viewer) ?? []),
@@ -147,17 +167,23 @@ export async function pull(database: Database, request: PullRequest): Promise<Pu
     return { ...pulled, cursor: { since, page: { ...page, left } }, remaining: left };
   };
 
+  let bytesLeft = syncLimits.bytesInPage;
+  /** Asks for sizes first, since the rows themselves might not fit in memory. */
+  const roomFor = async (table: TableName): Promise<number> => {
+    const limit = pageSize - taken;
+    if ((ledger.tableSeqs[table] ?? 0) - since <= TOO_FEW_TO_MEASURE) return limit;
+    const sizes = await selectSizes(db, { ...unread(table, first), limit }, table, start);
+    const last = sizes.findIndex(({ bytes }) => (bytesLeft -= bytes) <= 0);
+    return last < 0 ? limit : last + 1;
+  };
+
   for (const table of changedFrom(first.table)) {
     const homeIsReady = pulled.fresh && !tablesOfHome.includes(table) && taken >= ENOUGH_FOR_HOME;
-    if (homeIsReady || taken === pageSize) return endPageAt(table, null);
+    if (homeIsReady || taken === pageSize || bytesLeft <= 0) return endPageAt(table, null);
 
-    const room = pageSize - taken;
-    const records = await selectNewest(
-      db,
-      { ...unread(table, first), limit: room + 1 },
-      table,
-      start,
-    );
+    const room = await roomFor(table);
+    const wanted = { ...unread(table, first), limit: room + 1 };
+    const records = await selectNewest(db, wanted, table, start);
     const fitting = records.slice(0, room);
     if (fitting.length > 0) rows[table] = await rowsToSend(db, request, table, fitting);
     taken += fitting.length;

@@ -30,6 +30,18 @@ function withoutOutdated(conflict: Conflict, losses: Loss[]): Conflict {
   );
 }
 
+/** Every conflict on a row is read for the next one, so their number needs a bound. */
+const MOST_FOR_COACH_AND_ROW = 20;
+
+/** Once the coach has too many: the oldest that is settled, or else the oldest. */
+function placeToReuse(conflicts: Conflict[], coachId: string): Conflict | undefined {
+  const theirs = conflicts.filter((conflict) => conflict.coachId === coachId);
+  if (theirs.length < MOST_FOR_COACH_AND_ROW) return undefined;
+  return theirs.sort(
+    (a, b) => Number(isOpen(a)) - Number(isOpen(b)) || a.createdAt - b.createdAt,
+  )[0];
+}
+
 async function recordForRow(tx: Transaction, rowId: string, losses: Loss[]): Promise<void> {
   const earlier = await tx.read((rows) => rows.where('conflicts', 'rowId', rowId));
   const conflicts = earlier.map((conflict) => withoutOutdated(conflict, losses));
@@ -58,7 +70,9 @@ async function recordForRow(tx: Transaction, rowId: string, losses: Loss[]): Pro
     }
     const owner = await tx.read((rows) => ownerOf(rows, first));
     const about = { coachId, rowId, winnerId: first.to.by, createdAt: tx.now };
-    conflicts.push({ ...owner, ...about, id: tx.newId(), lost });
+    const replaced = placeToReuse(conflicts, coachId);
+    if (replaced) Object.assign(replaced, owner, about, { lost });
+    else conflicts.push({ ...owner, ...about, id: tx.newId(), lost });
   }
   conflicts.forEach((row, index) => {
     if (!sameValue(row, earlier[index])) tx.put({ table: 'conflicts', row });
