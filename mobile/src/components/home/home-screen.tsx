@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { LiveMatchCard } from '@/components/match/live-match-card';
+import { MatchQuestions } from '@/components/match/questions/match-questions';
 import { AlertsInvitation } from '@/components/notifications/alerts-invitation';
 import { HomeScreenCard } from '@/components/settings/home-screen-card';
 import { Card } from '@/components/ui/card';
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactElement {
       />
       {!isComplete && <FirstSyncCard />}
       {isComplete && items.length === 0 && <NothingToday />}
+      <MatchQuestions now={now} />
       <FixtureCards now={now} shownIds={items.map(({ refId }) => refId)} />
       {isComplete && !hasPlayers && <AddSquadCard />}
       {items.length > 0 && !declinedAlerts && (

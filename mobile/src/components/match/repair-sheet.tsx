@@ -34,6 +34,12 @@ const schema = typedTimeSchema.extend({
     .regex(/^\d{1,2}$/, 'Enter the minutes, from 0 to 99.'),
 });
 
+/** Play that was recorded well past a period's length belongs to the next one. */
+function likeliestRepair({ periods, format }: MatchState, period: number): Repair {
+  const playedOn = (periods[period - 1]?.vouchedMs ?? 0) > 1.25 * periodLengthMs(format, period);
+  return playedOn && periods.length < format.periods ? 'break' : 'end';
+}
+
 /** The likeliest answer, so that most repairs need no typing. */
 function suggested(
   state: MatchState,
@@ -56,11 +62,12 @@ export function RepairSheet({ day, onClose }: MatchProps & { onClose: () => void
   const record = useSave();
   const now = useMatchNow(state.clock);
   const first = state.periods.findIndex((each) => hasOverrun(each, now)) + 1 || state.clock.period;
+  const likeliest = likeliestRepair(state, first);
   const form = useForm(schema, {
     period: first,
-    repair: 'end' as Repair,
+    repair: likeliest,
     breakMinutes: '5',
-    ...suggested(state, first, 'end', now),
+    ...suggested(state, first, likeliest, now),
   });
   const { period, repair } = form.values;
   const choose = (nextPeriod: number, nextRepair: Repair) =>
@@ -100,7 +107,12 @@ export function RepairSheet({ day, onClose }: MatchProps & { onClose: () => void
         value={repair}
         onChange={(next) => choose(period, next)}
       />
-      <Text color="secondary">{repairs[repair].asks}</Text>
+      <Text color="secondary">
+        {repairs[repair].asks}
+        {repair === 'end' &&
+          state.periods[period - 1]?.to === Infinity &&
+          ' Saving stops the clock there.'}
+      </Text>
       <ClockTimeFields field={form.field} />
       {repair === 'break' && (
         <TextField

@@ -8,6 +8,10 @@ const SAME_WITHIN_MS = 30_000;
 /** And this close, if the later phone had not seen the other's. */
 export const UNSEEN_WITHIN_MS = 120_000;
 
+/** No real match comes near these. They keep the work on a freak log in step with its length. */
+const MAX_CANDIDATES = 30;
+const MAX_PHONES_IN_PLAY = 30;
+
 /** One thing that happened on the pitch, however many phones recorded it. */
 export interface Play {
   /** The earliest tap that stands or, if all were undone, the earliest. */
@@ -39,6 +43,8 @@ export function couldBeOne(a: MatchAction, b: MatchAction, log: Log): boolean {
 /** Pairs the taps of one likeness. Each group's first tap is the one that the others must be near. */
 class Pairing {
   readonly groups: [MatchAction, ...MatchAction[]][] = [];
+  /** When each group's first tap happened. */
+  private readonly times: number[] = [];
 
   constructor(
     private readonly log: Log,
@@ -47,9 +53,14 @@ class Pairing {
 
   /** Joining the earliest group that will have it leaves the fewest taps over. */
   add(tap: MatchAction): void {
-    const group = this.groups.find((each) => this.accepts(each, tap));
-    if (group) group.push(tap);
-    else this.groups.push([tap]);
+    const at = this.timeOf(tap);
+    const group = this.groups
+      .filter((_, index) => Math.abs((this.times[index] ?? 0) - at) <= UNSEEN_WITHIN_MS)
+      .slice(-MAX_CANDIDATES)
+      .find((each) => this.accepts(each, tap));
+    if (group) return void group.push(tap);
+    this.groups.push([tap]);
+    this.times.push(at);
   }
 
   /** Where a phone missed one of two events, moves its tap on to the one that it fits better. */
@@ -76,7 +87,7 @@ class Pairing {
   }
 
   private moveOn(tap: MatchAction, index: number): void {
-    const [home, ...later] = this.groups.slice(index);
+    const [home, ...later] = this.groups.slice(index, index + MAX_CANDIDATES);
     if (!home) return;
     let best = home;
     for (const group of later) {
@@ -99,7 +110,7 @@ class Pairing {
     const { log } = this;
     const [first] = group;
     const gap = Math.abs(this.timeOf(tap) - this.timeOf(first));
-    if (gap > UNSEEN_WITHIN_MS) return false;
+    if (gap > UNSEEN_WITHIN_MS || group.length >= MAX_PHONES_IN_PLAY) return false;
 
     const isApart = (each: MatchAction): boolean => log.countingOf(each)?.type === 'countBoth';
     if (isApart(tap) || (isApart(first) && !log.stands(tap))) return false;

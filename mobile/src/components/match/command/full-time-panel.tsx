@@ -31,7 +31,7 @@ export function FullTimePanel({ day }: MatchProps): ReactElement {
         />
         <NextGameButton day={day} now={now} />
       </HStack>
-      <ScoreBreakdown day={day} title={resultText(state.score)} />
+      {kicking.length === 0 && <ScoreBreakdown day={day} title={resultText(state.score)} />}
     </VStack>
   );
 }

@@ -4,6 +4,7 @@ import { ADULT_AGE, ageOn } from '@gainline/shared/people/age';
 import { dayOf } from '@gainline/shared/schedule/local-time';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { markup } from '@/components/report/markup';
 import { Button } from '@/components/ui/button';
 import { dotted } from '@/components/ui/dotted';
@@ -103,9 +104,12 @@ export function ShareTeamSheet({
       }
     >
       <Text variant="caption">Under-18s have their full names in print only.</Text>
-      <Text selectable testID="team-sheet-text">
-        {text}
-      </Text>
+      {/* A keyboard needs something to focus to scroll the sheet. */}
+      <View tabIndex={0}>
+        <Text selectable testID="team-sheet-text">
+          {text}
+        </Text>
+      </View>
     </Sheet>
   );
 }

@@ -89,7 +89,14 @@ export function PlayLine({ day, entry, onPress }: Props): ReactElement {
 
   const isOurs = action.side === 'us';
   const [near, far] = isOurs ? (['right', 'left'] as const) : (['left', 'right'] as const);
-  const captions = [playersText(day, entry, playerLabel), ...notes].filter(Boolean);
+  const players =
+    action.type === 'sub'
+      ? [
+          action.playerOnId && `On: ${playerLabel(day, action.playerOnId)}`,
+          action.playerOffId && `Off: ${playerLabel(day, action.playerOffId)}`,
+        ]
+      : [playersText(day, entry, playerLabel)];
+  const captions = [...players, ...notes].filter(Boolean);
   return (
     <Touchable {...frame} style={[styles.line, !isOurs && styles.mirrored]}>
       <VStack grow gap="xxs">
@@ -103,7 +110,7 @@ export function PlayLine({ day, entry, onPress }: Props): ReactElement {
         </Text>
         {captions.length > 0 && (
           <Text variant="caption" align={near}>
-            {captions.join(' · ')}
+            {captions.join('\n')}
           </Text>
         )}
         {warning && (
