@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { write } from '@gainline/api/ledger/ledger';
+import { runCommand } from '@gainline/api/sync/run-command';
 import { addTestMatch } from '@gainline/api/testing/test-match';
 import { formatPresets } from '@gainline/shared/match/format';
 import { recordCard, recordClock } from '@gainline/shared/match/live-commands';
@@ -264,15 +266,17 @@ test('a coach answers “Same try?” on Home, and enters a walkover with no sig
       deviceId: coach.userId,
       seenIds: [],
     };
-    club.services.now = () => kickOff + index * 180_000;
-    await club.run(coach, writing({ table: 'matchActions', op: 'insert', payload }));
+    const tapper = { userId: coach.userId, stamp: kickOff + index * 180_000, newId: randomUUID };
+    const command = writing({ table: 'matchActions', op: 'insert', payload });
+    await write(club.services, club.programId, (tx) => runCommand(tx, tapper, command));
   }
-  club.services.now = () => Date.now();
   const unplayed = await addTestMatch(club, { opponent: 'Fenwick', start: kickOff - 86_400_000 });
 
   const page = await phoneOf(club.admin);
   await expect(page.getByRole('img', { name: 'U18 10' })).toBeVisible();
-  await press(page, 'Answer', 'Count once');
+  await press(page, 'Answer');
+  await expectAccessible(page);
+  await press(page, 'Count once');
   await expect(page.getByRole('img', { name: 'U18 5' })).toBeVisible();
   await expect(page.getByText('Same try?')).toHaveCount(0);
 

@@ -9,6 +9,7 @@ import {
   recordSub,
 } from '@gainline/shared/match/live-commands';
 import type { MatchState } from '@gainline/shared/match/match-state';
+import { openQuestions } from '@gainline/shared/match/questions';
 import { stateIn } from '@gainline/shared/match/tap';
 import { entriesByTap } from '@gainline/shared/match/timeline';
 import { addConversion, namePlayer } from '@gainline/shared/match/timeline-commands';
@@ -41,6 +42,12 @@ export class ReplayCoach {
     if ('chore' in step) return step.chore === 'sync' ? phone.engine.sync() : phone.restart();
     if ('clock' in step) return phone.engine.record(recordClock(matchId, step.clock));
     if ('repair' in step) return phone.engine.record(this.repairing(step.repair));
+    if ('ifAsked' in step) {
+      const isAsked = openQuestions(this.state, phone.engine.now()).some(
+        ({ kind }) => kind === 'periodEnded',
+      );
+      return isAsked && phone.engine.record(setPeriodEnd(matchId, step.ifAsked));
+    }
     if (step.lateMs > REFLEX_MS && this.showsAlready(step.record, step.lateMs)) return undefined;
     return this.record(step.record, step.phone === 0);
   }

@@ -46,6 +46,13 @@ test('an awkward match comes out as it was played', async () => {
   expect(failed).toBe(0);
 });
 
+test('a match that runs long after its last event gives all its minutes', async () => {
+  const { results } = await replay(
+    JSON.stringify({ id: 'm', starters: [1], length: 93, events: [] }),
+  );
+  expect(results[0].players).toEqual({ 1: { minutes: 93, points: 0 } });
+});
+
 test('bad lines and missed results are named, and stop no other line', async () => {
   const { failed, results, notes } = await replay(
     '{"id": ',

@@ -9,7 +9,8 @@ export type Repair =
   | ({ kind: 'setEnd' } & MatchTime)
   | ({ kind: 'insertBreak'; breakSeconds: number } & MatchTime);
 
-type ClockStep = { clock: 'start' | 'halfTime' | 'resume' | 'end' } | { repair: Repair };
+type ClockStep =
+  { clock: 'start' | 'halfTime' | 'resume' | 'end' } | { repair: Repair } | { ifAsked: MatchTime };
 
 /** Something that one phone does, `at` milliseconds after kick-off. */
 export type Step = { at: number; phone: 0 | 1 } & (
@@ -51,7 +52,7 @@ function clockSteps({ restart, end }: Whistles, roll: Roll): Step[] {
     tap(at, { clock });
     tap(at + 5 * SECOND, { repair: { kind: 'correct', atSec: shownAt(at + 5 * SECOND) } });
   };
-  const late = (): number => roll(2, 15) * MINUTE + 40 * SECOND;
+  const late = (): number => Math.min(roll(2, 15) * MINUTE + 40 * SECOND, (end - restart) / 2);
   const forgets = (): boolean => roll(0, 2) === 0;
   const firstHalf = { period: 1, atSec: HALF_MS / SECOND };
 
@@ -81,6 +82,7 @@ function clockSteps({ restart, end }: Whistles, roll: Roll): Step[] {
     tap(noticed, { repair: { kind: 'correct', atSec } });
     tap(noticed + SECOND, { clock: 'end' });
   }
+  tap(noticed + MINUTE, { ifAsked: { period: 2, atSec } });
   return steps;
 }
 

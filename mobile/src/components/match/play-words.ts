@@ -16,6 +16,11 @@ export function playerLabel(day: MatchDay, playerId: string): string {
     .join('\u00a0');
 }
 
+/** "7 Morgan". */
+export function surnameLabel(day: MatchDay, playerId: string): string {
+  return playerLabel(day, playerId).replace(/\u00a0.* /, '\u00a0');
+}
+
 /** "No. 7", for where there is little room. */
 export function shirtLabel(day: MatchDay, playerId: string): string {
   const shirt = shirtOf(day.state.sheet, playerId);

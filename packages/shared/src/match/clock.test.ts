@@ -199,6 +199,13 @@ it('moves scores and sin bins with a correction', () => {
   expect(sinBin(stoppage.state, at(27))).toMatchObject([{ leftMs: 8 * 60_000 }]);
 });
 
+it('takes a rough correction from the spell that caused it, and moves no earlier play', () => {
+  const sub = recordSub(matchId, shirt(1), shirt(16));
+  const leftRunning = tapped([0, start], [30, sub], [41, ourTry], [60, correct(40)]);
+  const resumedLate = tapped([0, start], [5, sub], [10, pause], [15, resume], [16, correct(17)]);
+  expect([minutes(leftRunning, at(60)), minutes(resumedLate, at(16))]).toEqual([30, 6]);
+});
+
 it('counts a forgotten clock up to its last incident, and asks until a coach says when it ended', () => {
   const phone = tapped([0, start], [40, halfTime], [50, resume], [93, ourTry]);
   expect([minutes(phone, at(98)), questions(phone, at(98))]).toEqual([88, []]);

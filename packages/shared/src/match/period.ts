@@ -71,29 +71,35 @@ export function moveStart(period: Period, start: number, earliest: number): void
   period.from = from;
 }
 
+/** A coach's correction is rough, so a stoppage this much of it is taken to be its cause. */
+const CAUSE_SHARE = 0.5;
+
 /**
- * Puts playing time that the clock missed into the latest stoppage that can hold it, as when Resume
- * was tapped late. Returns false if there is none.
+ * Puts playing time that the clock missed into the latest stoppage that can explain it, as when Resume
+ * was tapped late. Returns what is left over.
  */
-export function fillStoppage({ runs }: Period, missedMs: number, now: number): boolean {
+export function fillStoppage({ runs }: Period, missedMs: number, now: number): number {
   for (let index = runs.length - 1; index >= 0; index--) {
     const [run, next] = [runs[index], runs[index + 1]];
-    if (!run || (next?.from ?? now) - run.to < missedMs) continue;
-    if (next) next.from -= missedMs;
-    else run.to += missedMs;
-    return true;
+    const filledMs = run ? Math.min(missedMs, (next?.from ?? now) - run.to) : 0;
+    if (!run || filledMs < missedMs * CAUSE_SHARE) continue;
+    if (next) next.from -= filledMs;
+    else run.to += filledMs;
+    return missedMs - filledMs;
   }
-  return false;
+  return missedMs;
 }
 
 /**
- * Takes out time that was not played: from the latest spell between `taps` that is long enough, since
+ * Takes out time that was not played: from the latest spell between `taps` that can explain it, since
  * nothing happens in a stoppage, or else from the end.
  */
 export function dropIdleTime(period: Period, excessMs: number, taps: number[], now: number): void {
   const marks = [0, ...[...taps, now].map((instant) => elapsedAt(period, instant))];
-  const spellEnds = marks.filter((ms, index) => ms - (marks[index - 1] ?? ms) >= excessMs);
-  const toMs = spellEnds.pop() ?? elapsedAt(period, now);
+  const spellEnds = marks.filter(
+    (ms, index) => ms - (marks[index - 1] ?? ms) >= excessMs * CAUSE_SHARE,
+  );
+  const toMs = Math.max(excessMs, spellEnds.pop() ?? elapsedAt(period, now));
   const fromLead = Math.max(0, Math.min(toMs, period.leadMs) - (toMs - excessMs));
   stopClock(period, instantOf(period, toMs - excessMs), instantOf(period, toMs));
   period.leadMs -= fromLead;

@@ -153,8 +153,9 @@ export class Timekeeper {
     if (elapsedMs < 0) return false;
     const missedMs = elapsedMs - elapsedAt(period, at);
     if (missedMs < 0) dropIdleTime(period, -missedMs, this.incidents.slice(-RECENT_INCIDENTS), at);
-    else if (!fillStoppage(period, missedMs, at)) {
-      this.setStart(this.periods.length, period, period.from - period.leadMs - missedMs);
+    else {
+      const earlyMs = fillStoppage(period, missedMs, at);
+      this.setStart(this.periods.length, period, period.from - period.leadMs - earlyMs);
     }
     period.correctedMs = elapsedMs;
     return true;

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/colors';
 import { radius, space, target } from '@/constants/metrics';
 import type { MatchProps } from '../match-route';
-import { playerLabel, playersText, playTime, playTitle } from '../play-words';
+import { playerLabel, playersText, playTime, playTitle, surnameLabel } from '../play-words';
 
 const icons: Partial<Record<ActionType, IconName>> = {
   try: 'american-football-outline',
@@ -92,8 +92,8 @@ export function PlayLine({ day, entry, onPress }: Props): ReactElement {
   const players =
     action.type === 'sub'
       ? [
-          action.playerOnId && `On: ${playerLabel(day, action.playerOnId)}`,
-          action.playerOffId && `Off: ${playerLabel(day, action.playerOffId)}`,
+          action.playerOnId && `On: ${surnameLabel(day, action.playerOnId)}`,
+          action.playerOffId && `Off: ${surnameLabel(day, action.playerOffId)}`,
         ]
       : [playersText(day, entry, playerLabel)];
   const captions = [...players, ...notes].filter(Boolean);
