@@ -27,6 +27,7 @@ const coachCases: Cases = {
   '(coach)/evaluation/new': [`/evaluation/new?playerId=${ids.player}`, /Noor Haddad|already/],
   '(coach)/event/[id]': [`/event/${ids.training}`, /Cancel event/],
   '(coach)/event/new': ['/event/new', /Save event/],
+  '(coach)/import-fixtures': ['/import-fixtures', /gainline.example.org\/import-fixtures/],
   '(coach)/match/[id]/index': [`/match/${ids.match}`, /Conversion/i],
   '(coach)/match/[id]/summary': [`/match/${ids.match}/summary`, /Oakmere/],
   '(coach)/match/[id]/team-sheet': [`/match/${ids.match}/team-sheet`, /Noor Haddad/],

@@ -43,7 +43,11 @@ function summarise({ player, known }: SquadRow): RowSummary | null {
 }
 
 export function ImportScreen(): ReactElement {
-  return <AdminPage title={TITLE}>{({ teams }) => <SquadImport teams={teams} />}</AdminPage>;
+  return (
+    <AdminPage title={TITLE}>
+      {({ teams }) => <SquadImport teams={teams.filter(({ archived }) => !archived)} />}
+    </AdminPage>
+  );
 }
 
 function SquadImport({ teams }: { teams: AdminTeam[] }): ReactElement {

@@ -6,6 +6,7 @@ import { allEvents, eventsOf } from '@gainline/shared/schedule/team-events';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
+import { CalendarLinks } from '@/components/fixtures/calendar-links';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -115,6 +116,7 @@ export function CalendarScreen(): ReactElement {
     >
       <DayBoard key={title} onDrop={drop}>
         <Page events={events} chosenDay={chosenDay} today={today} wide={wide} onChoose={turnTo} />
+        <CalendarLinks />
       </DayBoard>
       {moving && (
         <Sheet title="Move" onClose={closeMoves}>

@@ -1,13 +1,15 @@
 import { fieldLabels, type ListColumn, type ListField } from '@gainline/shared/imports/list';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choice-field';
 import { HStack, VStack } from '@/components/ui/layout';
+import { columnWidth } from '@/constants/metrics';
 
 /** Above this, the columns that are left out are folded away. */
 const FEW = 8;
 
-const cell = { flexBasis: 136, flexGrow: 1, maxWidth: 240 };
+const cells = { twoAcross: { width: '48%' }, fourAcross: { width: '24%' } } as const;
 
 interface Props {
   columns: ListColumn[];
@@ -19,6 +21,7 @@ interface Props {
 
 export function ColumnsCard({ columns, fields, unsettled, onChange }: Props): ReactElement {
   const [unfolded, setUnfolded] = useState(false);
+  const isWide = useWindowDimensions().width >= columnWidth.regular;
   const folds = columns.length > FEW && !unsettled;
   const options = [
     ...fields.map((value) => ({ value, label: fieldLabels[value] })),
@@ -31,10 +34,10 @@ export function ColumnsCard({ columns, fields, unsettled, onChange }: Props): Re
   };
   return (
     <Card title="What each column holds" action={folds ? toggle : undefined}>
-      <HStack wrap align="flex-end" gap="ms">
+      <HStack wrap align="flex-end">
         {columns.map(({ heading, sample, readAs }, index) =>
           (heading || sample) && !(folds && !unfolded && readAs === 'ignored') ? (
-            <VStack key={index} style={cell}>
+            <VStack key={index} style={isWide ? cells.fourAcross : cells.twoAcross}>
               <ChoiceField
                 label={heading || `Column ${index + 1}`}
                 hint={sample.length > 17 ? `${sample.slice(0, 15)}…` : sample || 'Empty'}

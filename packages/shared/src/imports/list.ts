@@ -30,12 +30,12 @@ export const fieldLabels = {
   duration: 'Duration',
   meet: 'Meet time',
   opponent: 'Opponent',
-  venue: 'Home or away',
+  venue: 'Home/away',
   homeTeam: 'Home team',
   awayTeam: 'Away team',
-  fixture: 'Both sides (A v B)',
+  fixture: 'Both sides',
   location: 'Location',
-  status: 'Status or result',
+  status: 'Status',
 } as const;
 export type ListField = keyof typeof fieldLabels;
 

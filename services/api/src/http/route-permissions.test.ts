@@ -20,6 +20,11 @@ const sending =
 const atPlayer: Aim = ({ player }) => ({ id: player.id });
 const atAdmin: Aim = ({ club }) => ({ id: club.admin.userId, body: { role: 'coach' } });
 
+const atFixtures: Aim = ({ club }) => ({
+  id: club.teamId,
+  body: { base64: btoa('Date,Opponent\n2027-03-21,Oakmere') },
+});
+
 const client = 'phone';
 const guess = {
   email: 'noor@example.org',
@@ -56,6 +61,12 @@ const routes: Record<string, [Statuses, Aim?]> = {
   ],
   'POST /api/sync': [forCoaches(401), ({ club }) => ({ body: syncRequest(club.admin.userId) })],
 
+  'POST /api/teams/{id}/fixtures/preview': [forCoaches(404), atFixtures],
+  'POST /api/teams/{id}/fixtures': [forCoaches(404), atFixtures],
+  'GET /api/feeds/{programId}/{teamId}/{slug}/calendar.ics': [
+    alike(404),
+    ({ club }) => ({ id: `${club.programId}/${club.teamId}/${'0'.repeat(32)}` }),
+  ],
   'POST /api/player/request-code': [alike(200), sending({ email: 'who@example.org' })],
   'POST /api/player/verify-code': [alike(401), sending({ ...guess, email: 'who@example.org' })],
   'POST /api/player/verify-dob': [alike(401), sending(guess)],
@@ -146,7 +157,7 @@ test.for(Object.entries(routes))(
     const replies = [];
     for (const outsider of outsiders) {
       replies.push(
-        await club.call(method, path.replace(/\{\w+\}/, id), await tokenOf(outsider), body),
+        await club.call(method, path.replace(/\{.+\}/, id), await tokenOf(outsider), body),
       );
     }
 

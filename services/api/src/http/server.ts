@@ -14,6 +14,7 @@ import {
 import { guardRoutes } from '../accounts/guards';
 import { accountRoutes } from '../accounts/routes';
 import { adminRoutes } from '../admin/routes';
+import { fixtureRoutes } from '../fixtures/routes';
 import { liveRoutes } from '../live/routes';
 import { pathwayRoutes } from '../pathway/routes';
 import type { Services } from '../services';
@@ -32,7 +33,7 @@ const BODY_BYTES = 256 * 1024;
 /** For each signed-in person, or else each address: a touchline of families may share one. */
 const REQUESTS_PER_MINUTE = 6000;
 
-const topics = [accountRoutes, syncRoutes, liveRoutes, pathwayRoutes, adminRoutes];
+const topics = [accountRoutes, syncRoutes, liveRoutes, pathwayRoutes, fixtureRoutes, adminRoutes];
 
 /** The API, the web version and the live page. It needs no port until `listen` is called. */
 export async function createServer(services: Services, webFolder?: string): Promise<App> {

@@ -39,7 +39,12 @@ function compare(roster: ListPreview<SquadRow>, rows: RowReader): SquadPreview {
     const teamName = (player && rows.get('teams', player.teamId)?.name) ?? '';
     if (player?.dob === dob) return { ...row, known: { teamName, archived: player.archived } };
 
-    if (team && !teams.has(nameKey(team))) {
+    const teamId = team && teams.get(nameKey(team));
+    if (teamId && rows.get('teams', teamId)?.archived) {
+      const problem = `${quote(team)} is archived. Bring it back under Teams, or name another.`;
+      return { ...row, player: null, problems: [problem] };
+    }
+    if (team && !teamId) {
       if (/[,;]/.test(team)) {
         const problem = `${quote(team)} is more than one team. Keep the player's home team.`;
         return { ...row, player: null, problems: [problem] };

@@ -1,0 +1,1 @@
+export { FixtureImportScreen as default } from '@/components/fixtures/fixture-import-screen';
