@@ -9,10 +9,12 @@ import { anyRow } from './any-write';
 import type { Club } from './club';
 import type { World } from './world';
 
+const founding: TableName[] = ['programs', 'users', 'teams', 'standards'];
+
 /** Tables that no phone can add to: a player's own words, and what the server keeps for a team. */
 const filledByServer = tableNames.filter((table) => {
   const { insert, scope } = tableOf(table);
-  return !insert && !scope.program && !scope.coach;
+  return !insert && !scope.coach && !founding.includes(table);
 });
 
 export function everything(rows: RowReader): RowReader {
@@ -73,8 +75,10 @@ export async function administer(tx: Transaction, world: World, club: Club): Pro
     return `a row of ${table} is renamed, and the Standard gets version ${version}`;
   }
   const table = dice.pick(filledByServer) as TableName;
-  const row = anyRow(table, { dice, rows, label: 'By the server', stamp: tx.now, userId: '' });
-  if (!isWhole(rows, table, row)) return 'nothing';
+  const whim = { dice, rows, label: 'By the server', stamp: tx.now, userId: '' };
+  const tries = Array.from({ length: 8 }, () => anyRow(table, whim));
+  const row = tries.find((each) => isWhole(rows, table, each));
+  if (!row) return 'nothing';
   tx.put(tableRow(table, row));
   return `${table} gets ${row.id}`;
 }

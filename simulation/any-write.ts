@@ -103,8 +103,8 @@ export function anyRow(table: TableName, whim: Whim): Row {
 
 /** Something that the table's rules might take, made from its declaration alone. */
 export function anyWrite(table: TableName, whim: Whim): Write | undefined {
-  const { dice, rows } = whim;
-  const { insert, update, merge, sharedIds } = tableOf(table);
+  const { dice, rows, userId } = whim;
+  const { insert, update, merge, idOf } = tableOf(table);
   const inventor = new Inventor(whim, table);
   const current = dice.pick(rows.all(table));
   if (update && current && !(insert && dice.chance(0.2))) {
@@ -114,8 +114,14 @@ export function anyWrite(table: TableName, whim: Whim): Write | undefined {
     return { table, op: 'update', payload: { ...rest, ...changes, id: current.id } } as Write;
   }
   if (!insert) return undefined;
-  const payload = inventor.fields(insert.payload);
-  const naming = linksFrom(table).map(({ field }) => field);
-  if (sharedIds && current) Object.assign(payload, pick(current, ['id', ...naming]));
+  const payload = inventor.fields(insert.payload, idOf && current);
+  // Where devices share a row, most inserts should meet one that is there.
+  const again = idOf && current && dice.chance(0.7);
+  const keys = Object.keys(payload).filter(
+    (key) => !merge.some(({ fields }) => fields.includes(key)),
+  );
+  if (again) Object.assign(payload, pick(current, keys));
+  if (idOf && insert.payload.safeParse(payload).success)
+    payload.id = idOf(payload as never, userId);
   return { table, op: 'insert', payload } as Write;
 }

@@ -9,6 +9,9 @@ import { write } from '@gainline/api/ledger/ledger';
 import { servicesOn } from '@gainline/api/services';
 import { readSettings } from '@gainline/api/settings';
 import { runCommand } from '@gainline/api/sync/run-command';
+import { sealingAsSeen, submitting } from '@gainline/api/testing/evaluation-steps';
+import { publishEvaluations } from '@gainline/shared/evaluation/seal-commands';
+import { closeWindows, openWindow } from '@gainline/shared/evaluation/window-commands';
 import { saveTeamSheet } from '@gainline/shared/match/setup-commands';
 import { addPlayer, setAlsoPlaysFor } from '@gainline/shared/people/player-commands';
 import { writing, type Command } from '@gainline/shared/protocol/command';
@@ -99,6 +102,10 @@ export async function foundClub(): Promise<Club> {
       teamIds: [teamId, otherTeamId],
     });
     await addAccount(tx, { ...account('cat'), id: cat, role: 'coach', teamIds: [otherTeamId] });
+    const [id, playerId = ''] = [newId(), playerIds[0]];
+    const terms = { closesAt: KICK_OFF, leadCoachId: ben, raterIds: [ben] };
+    const sealing = [submitting(id, [3]), closeWindows([id]), sealingAsSeen(id)];
+    commands.push(openWindow({ id, playerId, ...terms }), ...sealing, publishEvaluations([id]));
     const tapper = { userId: ben, stamp: tx.now, newId };
     for (const command of commands) await runCommand(tx, tapper, command);
   });

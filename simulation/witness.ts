@@ -57,6 +57,7 @@ export class Witness {
     for (const table of tableNames) {
       for (const row of stored.all(table)) this.rows.set(table, row.id, row);
     }
+    for (const window of stored.all('windows')) this.seeWindow(window);
   }
 
   /** The coach was told that these were not saved, so they must never show up. */

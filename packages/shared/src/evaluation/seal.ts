@@ -148,7 +148,7 @@ export const seals = {
             [...underTheirNames(rows, id, finalBands, overrideReasons), summary],
           ),
   },
-  sharedIds: true,
+  idOf: ({ id }: Seal) => id,
   history: { dateOf: (row) => row.sealedAt },
   insert: rule(sealRequestSchema, seal),
   update: rule(z.object({ id, published: z.literal(true) }), publish),

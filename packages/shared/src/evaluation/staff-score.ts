@@ -200,7 +200,7 @@ export const staffScores = {
     sheet: workingSheet(row),
     submitted: false,
   }),
-  sharedIds: true,
+  idOf: ({ windowId }: StaffScore, userId) => staffScoreId(windowId, userId),
   history: {
     dateOf: ({ draft, submission }) => Math.max(draft?.at ?? 0, submission?.at ?? 0),
     isUnfinished({ windowId }, rows) {

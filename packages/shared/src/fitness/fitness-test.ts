@@ -66,11 +66,9 @@ export const fitnessTests = {
     describe: ({ name, better }: FitnessTestRow) =>
       words(['Test', name], [better !== 'neither' && `Better when ${better}`]),
   },
-  sharedIds: true,
-  insert: rule(
-    rowSchema.refine((test) => test.id === fitnessTestId(test)),
-    (test, _, current: FitnessTestRow | undefined) =>
-      apply({ table: 'fitnessTests', row: { ...(current ?? test), better: test.better } }),
+  idOf: fitnessTestId,
+  insert: rule(rowSchema, (test, _, current: FitnessTestRow | undefined) =>
+    apply({ table: 'fitnessTests', row: { ...(current ?? test), better: test.better } }),
   ),
 } satisfies Table<FitnessTestRow>;
 

@@ -10,7 +10,7 @@ import type { RuleContext } from './table';
 import { readRow, schemaOf, tableOf } from './tables';
 
 function runRule(entry: Entry, context: RuleContext, current: Row | undefined): Outcome {
-  const { insert, update, sharedIds } = tableOf(entry.table);
+  const { insert, update, idOf } = tableOf(entry.table);
   if (entry.op === 'update' && update) {
     const { table, payload } = entry;
     return current ? update.run(payload, context, current) : waitFor(table, payload.id);
@@ -18,7 +18,11 @@ function runRule(entry: Entry, context: RuleContext, current: Row | undefined): 
   if (entry.op !== 'insert' || !insert) {
     return refuse('forbidden', 'This cannot be changed from the app.');
   }
-  return current && !sharedIds ? apply() : insert.run(entry.payload, context, current);
+  if (current && !idOf) return apply();
+  const outcome = insert.run(entry.payload, context, current);
+  if (outcome.status !== 'applied' || !idOf) return outcome;
+  const isItsId = idOf(entry.payload as never, context.userId) === entry.payload.id;
+  return isItsId ? outcome : refuse('invalid', 'This has another id than its content gives it.');
 }
 
 /** The entry's own row, among those that its rule changed. */
@@ -27,8 +31,8 @@ export function ownRowIn(changes: readonly TableRow[], { table, payload }: Entry
 }
 
 export function isMerged({ table, op }: Entry): boolean {
-  const { merge, sharedIds } = tableOf(table);
-  return merge.length > 0 && (op === 'update' || (op === 'insert' && sharedIds === true));
+  const { merge, idOf } = tableOf(table);
+  return merge.length > 0 && (op === 'update' || (op === 'insert' && idOf !== undefined));
 }
 
 function partsWritten({ table, payload }: Entry, current: Row | undefined, row: Row): string[] {

@@ -91,7 +91,7 @@ export interface Table<Stored extends { id: string }> {
    * Devices work out the same id on their own, so `insert` is shown a row that is already there.
    * In other tables a second insert changes nothing.
    */
-  sharedIds?: true;
+  idOf?(payload: never, userId: string): string;
   /** Writes in one lane apply in the order of their taps. A lane is otherwise one id. */
   lane?: FieldOf<Stored>;
   /** Set where a row follows from its insert alone, which spares sending it back to its author. */

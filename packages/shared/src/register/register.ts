@@ -33,10 +33,7 @@ export function emptyRegister(eventId: string): Register {
   return { id: eventId, eventId, roll: [], marks: [], answers: [] };
 }
 
-const changeSchema = listsSchema
-  .partial()
-  .extend({ id, eventId: id })
-  .refine((register) => register.id === register.eventId);
+const changeSchema = listsSchema.partial().extend({ id, eventId: id });
 
 const playerOf = ({ playerId }: { playerId: string }): string => playerId;
 
@@ -79,7 +76,7 @@ export const registers = {
     dateOf: ({ eventId }, rows) => rows.get('events', eventId)?.end ?? 0,
     follows: 'eventId',
   },
-  sharedIds: true,
+  idOf: ({ eventId }: Register) => eventId,
   insert: rule(changeSchema, (change, _, current: Register | undefined) =>
     apply({ table: 'registers', row: { ...(current ?? emptyRegister(change.id)), ...change } }),
   ),

@@ -23,10 +23,8 @@ export const feeds = {
     describe: ({ id, slug }: Pick<Feed, 'id' | 'slug'>, rows) =>
       words([slug ? 'New calendar link' : 'Calendar feed off', rows.get('teams', id)?.name], []),
   },
-  insert: rule(
-    feedSchema.refine(({ id, teamId }) => id === teamId),
-    (row) => apply({ table: 'feeds', row }),
-  ),
+  idOf: ({ teamId }: Feed) => teamId,
+  insert: rule(feedSchema, (row) => apply({ table: 'feeds', row })),
   update: rule(feedSchema.pick({ id: true, slug: true }), ({ slug }, _, feed: Feed) =>
     apply({ table: 'feeds', row: { ...feed, slug } }),
   ),

@@ -33,13 +33,11 @@ export const libraryDrills = {
     describe: ({ name, removed }: LibraryDrill) =>
       words([removed ? 'Remove from the library' : 'Library drill', name]),
   },
-  sharedIds: true,
-  insert: rule(
-    entrySchema.refine(({ id, name }) => id === libraryId(name)),
-    (drill, { stamp }, current: LibraryDrill | undefined) =>
-      current && current.updatedAt > stamp
-        ? apply()
-        : apply({ table: 'libraryDrills', row: { ...drill, updatedAt: stamp } }),
+  idOf: ({ name }: LibraryDrill) => libraryId(name),
+  insert: rule(entrySchema, (drill, { stamp }, current: LibraryDrill | undefined) =>
+    current && current.updatedAt > stamp
+      ? apply()
+      : apply({ table: 'libraryDrills', row: { ...drill, updatedAt: stamp } }),
   ),
 } satisfies Table<LibraryDrill>;
 

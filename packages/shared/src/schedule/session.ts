@@ -65,15 +65,13 @@ export const sessions = {
           ]),
       ),
   },
-  sharedIds: true,
+  idOf: ({ eventId }: Session) => eventId,
   history: {
     dateOf: (session, rows) => rows.get('events', session.eventId)?.end ?? session.updatedAt,
     follows: 'eventId',
   },
-  insert: rule(
-    planSchema.refine((plan) => plan.id === plan.eventId),
-    (plan, context, current: Session | undefined) =>
-      apply({ table: 'sessions', row: { ...plan, ...lastEdit(context, current) } }),
+  insert: rule(planSchema, (plan, context, current: Session | undefined) =>
+    apply({ table: 'sessions', row: { ...plan, ...lastEdit(context, current) } }),
   ),
 } satisfies Table<Session>;
 

@@ -74,9 +74,7 @@ function save(row: WelfareRecord, context: RuleContext): Outcome {
   return problem ? refuse('invalid', problem) : apply({ table: 'welfareRecords', row });
 }
 
-const newRecordSchema = welfareDetailsSchema
-  .extend({ id, playerId: id })
-  .refine((record) => record.id === welfareId(record));
+const newRecordSchema = welfareDetailsSchema.extend({ id, playerId: id });
 
 const changeSchema = welfareRecordSchema
   .pick({ until: true, clearedOn: true, clearedBy: true, withdrawnBy: true })
@@ -123,7 +121,7 @@ export const welfareRecords = {
       );
     },
   },
-  sharedIds: true,
+  idOf: welfareId,
   insert: rule(newRecordSchema, (details, context, current: WelfareRecord | undefined) => {
     const record = newWelfareRecord(details, context);
     const { recordedBy, createdAt } = current ?? record;
