@@ -15,6 +15,7 @@ import { createLibraryDrills } from './migrations/0013-library-drills';
 import { addMatchRecord } from './migrations/0014-match-record';
 import { addSquadSeason } from './migrations/0015-squad-season';
 import { createFeeds } from './migrations/0016-feeds';
+import { mendText } from './migrations/0017-well-formed-text';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { indexReferences } from './reference-indexes';
@@ -38,6 +39,7 @@ const migrations: Migration[] = [
   addMatchRecord,
   addSquadSeason,
   createFeeds,
+  mendText,
 ];
 
 const MIGRATION_LOCK = 1823;
