@@ -1,6 +1,7 @@
 import { editDraft } from '@gainline/shared/evaluation/score-commands';
 import { COMMENT_LIMIT } from '@gainline/shared/evaluation/score-sheet';
 import { commentOn, writeComments } from '@gainline/shared/evaluation/sheet-edits';
+import { evaluatedName } from '@gainline/shared/evaluation/write-wording';
 import type { Engine } from '@gainline/sync/engine';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
@@ -35,6 +36,12 @@ export function useFoldComments(): (windowIds: readonly string[]) => Promise<boo
   const fold = async (windowId: string): Promise<void> => {
     const typed = typedIn(engine, windowId);
     if (Object.keys(typed).length === 0) return;
+    if (overlongComment(engine, windowId) !== undefined) {
+      const name = evaluatedName(engine.rows, windowId);
+      throw new Error(
+        `Your comment on ${name} is too long. Use at most ${COMMENT_LIMIT} characters.`,
+      );
+    }
     await save(editDraft(windowId, writeComments(typed)));
     const since = Object.entries(typedIn(engine, windowId)).filter(
       ([key, text]) => text !== typed[key],

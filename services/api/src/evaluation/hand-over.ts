@@ -65,7 +65,9 @@ function handedOver(
       leadCoachId,
       raterIds: ratersFor(rows, window, player, hasMoved, now),
     };
-    return sameValue(next, window) ? [] : { ...next, updatedAt: Math.max(now, window.updatedAt) };
+    // Phones read recently updated rows first, and an old seal is not one of those.
+    const updatedAt = Math.max(isUnderWay(window) ? now : 0, window.updatedAt);
+    return sameValue(next, window) ? [] : { ...next, updatedAt };
   });
 }
 

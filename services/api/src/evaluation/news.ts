@@ -2,6 +2,7 @@ import { duplicateOf } from '@gainline/shared/evaluation/duplicates';
 import { coachName } from '@gainline/shared/evaluation/staff-names';
 import type { SetAsideReason } from '@gainline/shared/evaluation/staff-score';
 import { isFinished, statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
+import { dutyOf } from '@gainline/shared/evaluation/workload';
 import type { Message } from '@gainline/shared/notifications/message';
 import { subjectOf } from '@gainline/shared/notifications/subject';
 import type { RowReader } from '@gainline/shared/protocol/rows';
@@ -77,6 +78,7 @@ function ofSteering(
   rows: RowReader,
   window: EvaluationWindow,
   { before, after, cause }: WindowChange,
+  now: number,
 ): Message[] {
   if (!before) return [];
   const { leadCoachId, raterIds, closesAt, updatedAt } = after;
@@ -97,12 +99,14 @@ function ofSteering(
     return tell(raterIds, `extended/${closesAt}`, isAlike, (name) => `${name} was extended`);
   }
   if (leadCoachId === before.leadCoachId) return [];
+  // Children's seals are often never published, and a move hands over every season's.
+  const heirs = dutyOf(rows, window, leadCoachId, now) === 'done' ? [] : [leadCoachId];
   const isAlike = (other: EvaluationWindow) => other.leadCoachId === leadCoachId;
   const key = `lead/${leadCoachId}/${cause?.entry.stamp ?? updatedAt}`;
   const [was, is] = [coachName(rows, before.leadCoachId), coachName(rows, leadCoachId)];
   return [
     ...tell([before.leadCoachId], key, isAlike, (name) => `${name}: ${is} has taken over as lead`),
-    ...tell([leadCoachId], key, isAlike, (name) => `${name}: you now lead in place of ${was}`),
+    ...tell(heirs, key, isAlike, (name) => `${name}: you now lead in place of ${was}`),
   ];
 }
 
@@ -124,7 +128,7 @@ function ofDuplicate(rows: RowReader, window: EvaluationWindow): Message[] {
 export function newsOfWindow(rows: RowReader, change: WindowChange, now: number): Message[] {
   // Work done offline arrives in one go, so the window may already have moved on.
   const window = rows.get('windows', change.after.id) ?? change.after;
-  const news = [...ofProgress(rows, window, change, now), ...ofSteering(rows, window, change)];
+  const news = [...ofProgress(rows, window, change, now), ...ofSteering(rows, window, change, now)];
   return [
     ...news.filter(({ recipientId }) => recipientId !== change.cause?.userId),
     ...(change.before ? [] : ofDuplicate(rows, window)),

@@ -260,6 +260,17 @@ describe('the lead', () => {
     expect(phone.rows.all('staffScores')).toEqual([]);
   });
 
+  test('of a seal that no longer asks to be published is replaced without a word', async () => {
+    const { club, alex, id, playerIds, asAdmin, newsFor, windows } = await openedRound();
+    const teamId = await club.addTeam('Seniors');
+    const sam = await club.addCoach('Sam Price', [teamId]);
+    for (const step of [submitting(id, [3]), closeWindows([id]), sealingAsSeen(id)])
+      await club.run(alex, step);
+    club.clock.time += 200 * DAY;
+    await asAdmin((tx) => movePlayers(tx, { playerIds: [playerIds[0]], teamId }));
+    expect([(await windows())[0].leadCoachId, await newsFor(sam)]).toEqual([sam.userId, []]);
+  });
+
   test('from a second team gives way to the home team when the player stops playing there', async () => {
     const club = await openClub();
     const teamId = await club.addTeam('Seniors');
