@@ -85,7 +85,14 @@ test('goals are accepted, declined, added, edited and achieved with no signal', 
   await press('Edit: Bronco under five minutes');
   await page.getByLabel('Due date (optional)').fill('2020-03-01');
   await press('Save goal');
-  await expect(page.getByText(/^Was due 1 Mar 2020/)).toBeVisible();
+  await expect(page.getByText('Choose today or a later day.')).toBeVisible();
+  const dueDate = `${new Date().getFullYear() + 1}-03-01`;
+  await page.getByLabel('Due date (optional)').fill(dueDate);
+  await press('Save goal');
+  await press('Remove: Bronco under five minutes');
+  await expect(page.getByText(/^Due 1 Mar/)).toHaveCount(0);
+  await press('Undo');
+  await expect(page.getByText(/^Due 1 Mar/)).toBeVisible();
   await expectAccessible(page);
 
   await goOnline(page);
@@ -100,7 +107,7 @@ test('goals are accepted, declined, added, edited and achieved with no signal', 
   await expect
     .poll(stored)
     .toEqual([
-      'Bronco under five minutes: active 2020-03-01',
+      `Bronco under five minutes: active ${dueDate}`,
       'Kick off both feet: achieved null',
       'Play prop: declined null',
       'Request: declined',
@@ -127,8 +134,8 @@ test('an evaluation that is already open is linked, and can answer a request', a
   phoneOf,
 }) => {
   const id = await club.addPlayer('Noor Haddad', adult);
-  await addAsks(club, id, [], 'Before the trials, please');
   const windowId = await addWindow(club, id);
+  await addAsks(club, id, [], 'Before the trials, please');
   const page = await phoneOf(club.admin, `/players/${id}?tab=goals`);
   await page.getByRole('button', { name: 'Use the open one' }).tap();
   await expect
