@@ -42,7 +42,7 @@ function gridSize(xml: string): number {
   if (!xml.includes('sheetData')) return 0;
   let rows = xml.match(/[<:]row\b/g)?.length ?? 0;
   let columns = 1;
-  for (const [, address = ''] of xml.matchAll(/[\s:]r\s*=\s*["']([^"'<]*)/g)) {
+  for (const [, address = ''] of xml.matchAll(/(?:\s|(?<!xmlns):)r\s*=\s*["']([^"'<]*)/g)) {
     const [, letters = '', row = Infinity] = /^([A-Z]{0,3})(\d+)$/.exec(address) ?? [];
     let column = 0;
     for (const letter of letters) column = column * 26 + parseInt(letter, 36) - 9;

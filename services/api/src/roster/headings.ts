@@ -133,7 +133,11 @@ function askForName(sources: NameSource[], answer: string | undefined, preview: 
 /** Where a list is about a child but filled in by an adult, a plain "Email" is the adult's. */
 function mayBeAnAdults(email: Heading, headings: Heading[], names: number): boolean {
   if (email.owner !== 'unsaid' || /personal|own/i.test(email.text)) return false;
-  const family = headings.filter(({ text }) => FAMILY.test(text));
+  const family = headings.filter(
+    ({ text, field }) =>
+      FAMILY.test(text) ||
+      (!field && /(first|last).?name/i.test(text) && !STRANGER.test(text) && !/prefer/i.test(text)),
+  );
   if (family.some(({ text }) => /mail/i.test(text))) return false;
   const before = headings[email.index - 1]?.text ?? '';
   const isForm = /^timestamp$/i.test(headings[0]!.text);

@@ -206,6 +206,7 @@ describe('whose details a column holds', () => {
     'Name,DOB,Contact 1,Email\nKit Rao,23/11/2010,Ann Rao,ann@example.com',
     "Child's name,DOB,Email\nKit Rao,23/11/2010,ann@example.com",
     "Timestamp,Email address,What is the player's name?,Date of birth?\n1/9/2026 9:00,ann@example.com,Kit Rao,23/11/2010",
+    'Player,DOB,Account first name,Email\nKit Rao,23/11/2010,Ann,ann@example.com',
     'Name,DOB,Email,E-mail\nKit Rao,23/11/2010,ann@example.com,kit@example.com',
     'Name,DOB,Email\nKit Rao,23/11/2010,ann@example.com\nJai Rao,14/01/2013,ann@example.com',
   ])("never makes a parent's address the player's: %j", async (file) => {

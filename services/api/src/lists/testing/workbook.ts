@@ -34,7 +34,7 @@ export function workbook(
     ...Object.fromEntries(
       names.map((name) => [
         `xl/${name}.xml`,
-        `<worksheet><sheetData>${sheets[name]!.map(row).join('')}</sheetData></worksheet>`,
+        `<worksheet xmlns:r="${TYPES}"><sheetData>${sheets[name]!.map(row).join('')}</sheetData></worksheet>`,
       ]),
     ),
   };
