@@ -62,9 +62,13 @@ export class WebKit {
   }
 
   private act(xpath: string, action: string, body: object): Promise<void> {
-    return vi.waitFor(async () => {
-      const element = await call(`${this.session}/element`, { using: 'xpath', value: xpath });
-      await call(`${this.session}/element/${element[ELEMENT_ID]}/${action}`, body);
-    }, patiently);
+    return vi
+      .waitFor(async () => {
+        const element = await call(`${this.session}/element`, { using: 'xpath', value: xpath });
+        await call(`${this.session}/element/${element[ELEMENT_ID]}/${action}`, body);
+      }, patiently)
+      .catch(async (cause) => {
+        throw new Error(`Cannot use ${xpath} on a page that says: ${await this.text()}`, { cause });
+      });
   }
 }

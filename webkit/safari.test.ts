@@ -18,6 +18,16 @@ const leaveDuringWrite = `
     return put.call(this, value, key);
   };`;
 
+/** The app's files are cached, and the first download is stored: rows are shown before that. */
+const isReadyForOffline = `return (async () => {
+  const resultOf = (request) => new Promise((done) => (request.onsuccess = () => done(request.result)));
+  const db = await resultOf(indexedDB.open('gainline'));
+  const values = await resultOf(db.transaction('values').objectStore('values').getAll());
+  db.close();
+  const registration = await navigator.serviceWorker.getRegistration();
+  return Boolean(registration?.active) && values.some((value) => JSON.parse(value)?.cursor);
+})()`;
+
 test('a coach signs in, leaves during the first download, and scores with the server stopped', async () => {
   const club = await openClub({ webFolder, startAt: Date.now() });
   club.services.now = Date.now;
@@ -40,9 +50,7 @@ test('a coach signs in, leaves during the first download, and scores with the se
 
   const score = () =>
     Promise.all(['us', 'them'].map((side) => safari.text(`[data-testid=score-${side}]`)));
-  await expect
-    .poll(() => safari.run('return navigator.serviceWorker.controller?.state'))
-    .toBe('activated');
+  await expect.poll(() => safari.run(isReadyForOffline)).toBe(true);
   await club.app.close();
   await safari.go(`${url}/match/${matchId}`);
   await safari.press('Try for us');
