@@ -1,4 +1,4 @@
-import type { MatchAction } from '../match/match-action';
+import type { MatchAction } from '../match/action';
 import { matchStateOf, type MatchStatus } from '../match/match-state';
 import type { RowReader } from '../protocol/rows';
 import type { CalendarEvent } from '../schedule/event';

@@ -21,8 +21,6 @@ import { subFault, subFaults } from './substitution';
 import { MAX_SHEET_PLAYERS } from './team-sheet';
 import { tapName } from './wording';
 
-export type { MatchAction };
-
 /** Some twenty times a real match, and small enough for one value in a phone's storage. */
 export const MAX_ACTIONS_IN_MATCH = 2_000;
 

@@ -127,6 +127,7 @@ export function SubSheet({ day, onClose }: PanelProps): ReactElement {
           ))}
           <Button
             {...tool}
+            variant="quiet"
             label={last && !waiting ? 'Save' : 'Nobody on'}
             disabled={!last}
             onPress={() => finish(subs)}
