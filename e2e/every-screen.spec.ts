@@ -114,7 +114,7 @@ const coachTours: Record<string, (demo: Demo) => Visit[]> = {
   squad: ({ registerId, stoodDownId, player }) => [
     [`/register/${registerId}`, 'Availability'],
     [`/players/${stoodDownId}?tab=season`, 'Update', 'Close', 'Set status'],
-    [`/players/season?team=${player.teamId}`, 'Results'],
+    [`/players/season?team=${player.teamId}`, 'Totals'],
     [`/testing?team=${player.teamId}`, /^Yo-Yo/],
     ['/admin/season'],
   ],

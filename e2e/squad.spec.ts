@@ -137,7 +137,7 @@ test('a head injury and a red card keep both players out of the next team, offli
 
   await page.goto('/players');
   await press(page, /^Kai Rees.*Stood down/, 'See dates');
-  await expect(shown(page, /Playing: not before/)).toBeVisible();
+  await expect(shown(page, 'Earliest return')).toBeVisible();
   await press(page, 'Update', 'Entered by mistake', 'Withdraw');
   await expect(button(page, /^Stood down.*Withdrawn by Alex Reid/)).toBeVisible();
 });
@@ -192,9 +192,11 @@ test('a season sorts and exports offline, and keeps its totals once the next has
     return lines[tops.indexOf(Math.min(...tops))]?.getAttribute('aria-label');
   };
 
-  await press(page, 'Season', /^Pts/);
+  await press(page, 'Season');
+  await expect(page.getByRole('img', { name: 'won' }).first()).toBeVisible();
+  await tab(page, 'Totals').tap();
+  await press(page, /^Pts/);
   await expect.poll(topLine).toMatch(/^Sam Stone: Appearances 1, Minutes 0, Tries 1, Points 5/);
-  await expect(page.getByRole('img', { name: 'won' })).toBeVisible();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     press(page, 'Export as CSV'),

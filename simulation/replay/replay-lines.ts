@@ -8,13 +8,13 @@ import type { Roll } from './schedule';
 /** Every new phone pulls all of its program's coaches, so a fresh server keeps that short. */
 const MATCHES_A_SERVER = 25;
 
-interface Output {
+export interface Output {
   result(line: string): void;
   note(line: string): void;
 }
 
 /** Seeded by the match's id, so that a match plays out the same alone as in a file. */
-function rollFor({ id }: RecordedMatch): Roll {
+export function rollFor({ id }: RecordedMatch): Roll {
   const random = xoroshiro128plus(createHash('sha256').update(String(id)).digest().readInt32BE());
   return (min, max) => unsafeUniformIntDistribution(min, max, random);
 }

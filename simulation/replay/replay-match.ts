@@ -24,7 +24,13 @@ export interface Replayed {
   fromTimeline: number;
 }
 
-/** Two coaches of a new team record one match. */
+/** A team that plays several matches, with the same player in each shirt. */
+export interface Side {
+  teamId: string;
+  playerIds: Map<number, string>;
+}
+
+/** Two new coaches record one match, of a new team unless one is given. */
 export class MatchReplay {
   private readonly matchId = randomUUID();
   private readonly playerIds: Map<number, string>;
@@ -34,8 +40,12 @@ export class MatchReplay {
     private readonly club: TestClub,
     private readonly recorded: RecordedMatch,
     private readonly roll: Roll,
+    private readonly side?: Side,
   ) {
-    this.playerIds = new Map(shirtsIn(recorded).map((shirt) => [shirt, randomUUID()]));
+    this.playerIds = new Map(
+      shirtsIn(recorded).map((shirt) => [shirt, side?.playerIds.get(shirt) ?? randomUUID()]),
+    );
+    for (const [shirt, id] of this.playerIds) side?.playerIds.set(shirt, id);
     this.play = inOrderOfPlay(recorded.events);
   }
 
@@ -59,7 +69,7 @@ export class MatchReplay {
 
   private async prepare(start: number): Promise<[ReplayPhone, ReplayPhone]> {
     const { club, matchId, playerIds, recorded } = this;
-    const teamId = await club.addTeam('First XV');
+    const teamId = this.side?.teamId ?? (await club.addTeam('First XV'));
     const newPhone = async (): Promise<ReplayPhone> =>
       ReplayPhone.of(club, await club.addCoach(`Coach ${randomUUID()}`, [teamId]));
     const first = await newPhone();

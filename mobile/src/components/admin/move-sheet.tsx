@@ -59,7 +59,11 @@ export function MoveSheet({ players, teams, onMoved, onClose }: Props): ReactEle
       onClose={onClose}
     >
       <RadioChips label="Change" options={changes} {...form.field('change')} />
-      <RadioChips label="Team" options={choicesOf(teams)} {...form.field('teamId')} />
+      <RadioChips
+        label="Team"
+        options={choicesOf(teams.filter(({ archived }) => !archived))}
+        {...form.field('teamId')}
+      />
     </ConfirmSheet>
   );
 }

@@ -8,7 +8,7 @@ import {
   staying,
   type TeamMove,
 } from '@gainline/shared/season/new-season';
-import { seasonsOf } from '@gainline/shared/season/season';
+import { seasonsOf, type Season } from '@gainline/shared/season/season';
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -41,14 +41,26 @@ const NOWHERE = 'nowhere';
 const formSchema = seasonNamesSchema.extend({ startsOn: day });
 
 export function NewSeasonScreen(): ReactElement {
-  return <AdminPage title={TITLE}>{(program) => <NewSeasonForm program={program} />}</AdminPage>;
+  const [latest] = seasonsOf(useRows());
+  // The form starts again if another admin gets there first.
+  return (
+    <AdminPage title={TITLE}>
+      {(program) => <NewSeasonForm key={latest.id} program={program} latest={latest} />}
+    </AdminPage>
+  );
 }
 
-function NewSeasonForm({ program }: { program: ProgramOverview }): ReactElement {
+function NewSeasonForm({
+  program,
+  latest,
+}: {
+  program: ProgramOverview;
+  latest: Season;
+}): ReactElement {
   const start = useStartSeason();
   const today = useToday();
-  const [latest] = seasonsOf(useRows());
-  const [{ id, follows }] = useState(() => ({ id: newId(), follows: latest.id || null }));
+  const [id] = useState(newId);
+  const follows = latest.id || null;
   const [chosen, setChosen] = useState<Record<string, TeamMove>>({});
   const [previewing, setPreviewing] = useState(false);
   const endingName = follows ? latest.name : '';

@@ -111,7 +111,6 @@ function ResultRow({ player, test, date, onNext, ...input }: RowProps): ReactEle
             enterKeyHint="next"
             submitBehavior="submit"
             blurOnSubmit={false}
-            selectTextOnFocus
             error={wasLeft && isWrong ? `Enter ${hint}.` : undefined}
             value={typed ?? (current ? write(current.value) : '')}
             onChange={(text) => {

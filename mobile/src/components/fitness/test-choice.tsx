@@ -4,7 +4,7 @@ import {
   type Direction,
   type FitnessTest,
 } from '@gainline/shared/fitness/fitness-test';
-import { MINUTES } from '@gainline/shared/fitness/notation';
+import { MINUTES, notationOf } from '@gainline/shared/fitness/notation';
 import { defineTest } from '@gainline/shared/fitness/test-commands';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/card';
@@ -43,7 +43,7 @@ export function TestChoice({ tests, onChoose }: Props): ReactElement {
           <Row
             key={testKey(test)}
             title={test.name}
-            caption={dotted(test.unit, directionInWords(test))}
+            caption={dotted(notationOf(test).measure, directionInWords(test))}
             onPress={() => onChoose(test)}
           />
         ))}

@@ -33,8 +33,8 @@ import { TableHeadings, TableLine } from './season-table';
 const FORM_LENGTH = 5;
 
 const views = [
-  { value: 'players', label: 'Players' },
   { value: 'results', label: 'Results' },
+  { value: 'totals', label: 'Totals' },
 ];
 
 export function TeamSeasonScreen(): ReactElement {
@@ -43,7 +43,7 @@ export function TeamSeasonScreen(): ReactElement {
   const teams = useMyTeams({ archivedToo: true });
   const mayArrive = useMayArrive();
   const [season, picker] = useSeasonPicker();
-  const [view, setView] = useState('players');
+  const [view, setView] = useState('results');
   const [order, setOrder] = useState<Order>();
 
   const teamId = (teams.find(({ id }) => id === params.team) ?? teams[0])?.id ?? '';
@@ -53,9 +53,12 @@ export function TeamSeasonScreen(): ReactElement {
   const exportCsv = () =>
     shareCsv(`${name} ${season.name}`, seasonCsv(season.name, name, sorted)).catch(showNotSaved);
 
+  const loading = mayArrive && (
+    <Banner message="Earlier matches are still loading, so totals may rise." />
+  );
   const header = (
     <>
-      {mayArrive && <Banner message="Earlier matches are still loading, so totals may rise." />}
+      {loading}
       {picker}
       {teamId !== '' && <RecordCard name={name} season={season} matches={matches} />}
     </>
@@ -68,7 +71,7 @@ export function TeamSeasonScreen(): ReactElement {
 
   return (
     <Screen
-      title="Season"
+      title={season.id ? `Season ${season.name}` : 'Season'}
       body="list"
       right={
         lines.length > 0 && !mayArrive
@@ -86,14 +89,14 @@ export function TeamSeasonScreen(): ReactElement {
             />
           )}
           <Pills snug label="Season" options={views} value={view} onChange={setView} />
-          {view === 'players' && <TableHeadings order={order} onOrder={setOrder} />}
+          {view === 'totals' && <TableHeadings order={order} onOrder={setOrder} />}
         </>
       }
     >
-      {view === 'players' ? (
+      {view === 'totals' ? (
         <CardList
-          key="players"
-          header={header}
+          key="totals"
+          header={loading}
           items={sorted}
           keyOf={({ playerId }) => playerId}
           renderItem={(line) => (

@@ -1,7 +1,7 @@
 import { playerName } from '@gainline/shared/people/squad';
 import { breachesIn, matchDayOf } from '@gainline/shared/welfare/selection';
 import { statusOn } from '@gainline/shared/welfare/status';
-import type { WelfareRecord } from '@gainline/shared/welfare/welfare-record';
+import { welfareLabels, type WelfareRecord } from '@gainline/shared/welfare/welfare-record';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Banner } from '@/components/ui/banner';
@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/players/use-today';
 import { useNote } from '@/hooks/store/use-note';
 import { NewRecordSheet } from './new-record-sheet';
 import { RecordSheet } from './record-sheet';
+import { welfareTones } from './status-badge';
 
 const dismissedSchema = z.array(z.string());
 
@@ -19,7 +20,7 @@ interface Props {
   touchline?: boolean;
 }
 
-/** Warns of a stood-down player who is in the side, and asks what follows a red card. */
+/** Warns of a stood-down player in the side, says who was hurt, and asks what follows a red card. */
 export function MatchPrompts({ day: { rows, match, state }, touchline }: Props): ReactElement {
   const today = useToday();
   const [dismissed = [], dismiss] = useNote(`no-suspension/${match.id}`, dismissedSchema);
@@ -36,6 +37,11 @@ export function MatchPrompts({ day: { rows, match, state }, touchline }: Props):
   const picked = touchline
     ? []
     : state.sheet.flatMap((it) => breachesIn(rows, match.id, it.playerId));
+  const warned = [...new Set([...onPitch, ...picked])];
+  const hurt = (touchline ? [] : state.injuries).flatMap(({ playerId }) => {
+    const status = statusOn(rows, playerId, today);
+    return status?.startedOn === matchDay && !warned.includes(status) ? status : [];
+  });
   const unsettled = state.sentOff.filter(
     (playerId) =>
       rows.get('players', playerId) &&
@@ -47,12 +53,20 @@ export function MatchPrompts({ day: { rows, match, state }, touchline }: Props):
 
   return (
     <>
-      {[...new Set([...onPitch, ...picked])].map((record) => (
+      {warned.map((record) => (
         <Banner
           key={record.id}
           large={touchline}
           tone="danger"
           message={`${playerName(rows, record.playerId)} ${isOver ? 'was picked while stood down' : 'is stood down and must not play'}.`}
+          action={{ label: 'Review', onPress: () => review(record) }}
+        />
+      ))}
+      {[...new Set(hurt)].map((record) => (
+        <Banner
+          key={record.id}
+          tone={welfareTones[record.kind]}
+          message={`${playerName(rows, record.playerId)} is ${welfareLabels[record.kind].toLowerCase()}.`}
           action={{ label: 'Review', onPress: () => review(record) }}
         />
       ))}

@@ -3,7 +3,6 @@ import { earliestDates } from '@gainline/shared/welfare/stand-down';
 import { recordWelfare } from '@gainline/shared/welfare/welfare-commands';
 import { welfareDetailsSchema, type WelfareKind } from '@gainline/shared/welfare/welfare-record';
 import type { ReactElement } from 'react';
-import { Banner } from '@/components/ui/banner';
 import { DateField } from '@/components/ui/date-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { RadioChips } from '@/components/ui/pills';
@@ -11,7 +10,7 @@ import { blankAsNull, useForm } from '@/components/ui/use-form';
 import { useToday } from '@/hooks/players/use-today';
 import { useSave } from '@/hooks/store/use-record';
 import { useRows } from '@/hooks/store/use-rows';
-import { earliestInWords, NOT_ADVICE } from './status-banner';
+import { EarliestReturn } from './status-banner';
 
 const kinds = [
   { value: 'injured', label: 'Injured' },
@@ -69,11 +68,7 @@ export function NewRecordSheet({ playerId, onClose, ...given }: Props): ReactEle
         />
       )}
       {kind === 'stoodDown' && formSchema.shape.startedOn.safeParse(startedOn).success && (
-        <Banner
-          tone="warning"
-          title="They play no more that day"
-          message={`${earliestInWords(earliestDates(rows, startedOn))}\n${NOT_ADVICE}`}
-        />
+        <EarliestReturn earliest={earliestDates(rows, startedOn)} />
       )}
     </FormSheet>
   );

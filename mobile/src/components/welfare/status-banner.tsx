@@ -3,14 +3,23 @@ import { welfareLabels, type WelfareDetails } from '@gainline/shared/welfare/wel
 import type { ComponentProps, ReactElement } from 'react';
 import { dateInFull } from '@/components/progress/dates';
 import { Banner } from '@/components/ui/banner';
+import { HStack, VStack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
 import { welfareTones } from './status-badge';
 
-export const NOT_ADVICE = 'These are the program’s minimums, not medical advice.';
-
-export function earliestInWords(earliest: EarliestDates): string {
-  return (['nonContact', 'contact', 'play'] as const)
-    .map((stage) => `${stageLabels[stage]}: not before ${dateInFull(earliest[stage])}`)
-    .join('\n');
+export function EarliestReturn({ earliest }: { earliest: EarliestDates }): ReactElement {
+  return (
+    <VStack gap="xs">
+      <Text variant="overline">Earliest return</Text>
+      {(['nonContact', 'contact', 'play'] as const).map((stage) => (
+        <HStack key={stage} wrap justify="space-between">
+          <Text>{stageLabels[stage]}</Text>
+          <Text variant="value">{dateInFull(earliest[stage])}</Text>
+        </HStack>
+      ))}
+      <Text variant="caption">These are the program’s minimums, not medical advice.</Text>
+    </VStack>
+  );
 }
 
 interface Props extends Pick<ComponentProps<typeof Banner>, 'action'> {
@@ -21,13 +30,16 @@ interface Props extends Pick<ComponentProps<typeof Banner>, 'action'> {
 /** What keeps a player out. Coach and player see the same words. */
 export function StatusBanner({ record, earliest, action }: Props): ReactElement {
   const { kind, startedOn, until } = record;
-  const ending = until ? `Up to and including ${dateInFull(until)}.` : 'Until a coach ends it.';
+  const ending = until ? `, last day ${dateInFull(until)}` : '';
   return (
-    <Banner
-      tone={welfareTones[kind]}
-      title={`${welfareLabels[kind]} since ${dateInFull(startedOn)}`}
-      message={kind === 'stoodDown' ? `${earliestInWords(earliest)}\n${NOT_ADVICE}` : ending}
-      action={action}
-    />
+    <>
+      <Banner
+        tone={welfareTones[kind]}
+        title={welfareLabels[kind]}
+        message={`Since ${dateInFull(startedOn)}${ending}`}
+        action={action}
+      />
+      {kind === 'stoodDown' && <EarliestReturn earliest={earliest} />}
+    </>
   );
 }

@@ -2,6 +2,8 @@ import { isSeconds, testKey, type Named } from './fitness-test';
 
 /** How a test's results are typed and shown. Times are stored in seconds, and the Yo-Yo in metres. */
 interface Notation {
+  /** What a result is measured in. */
+  measure: string;
   /** Says what to type. */
   hint: string;
   /** Undefined for text that is not a result. */
@@ -37,11 +39,19 @@ function writeTime(value: number): string {
 
 function plain(unit: string): Notation {
   const show = (value: number): string => `${value} ${unit}`;
-  return { hint: 'a number, like 5.4', read: readNumber, write: String, show, showGap: show };
+  return {
+    measure: `In ${unit}`,
+    hint: 'a number, like 5.4',
+    read: readNumber,
+    write: String,
+    show,
+    showGap: show,
+  };
 }
 
 const seconds: Notation = {
   ...plain('s'),
+  measure: 'Seconds',
   hint: 'seconds, like 5.4',
   read: (typed) => readTime(typed) ?? readNumber(typed),
   show: (value) => (value < 60 ? `${value} s` : writeTime(value)),
@@ -49,6 +59,7 @@ const seconds: Notation = {
 
 const minutes: Notation = {
   ...seconds,
+  measure: 'Minutes and seconds',
   hint: 'minutes and seconds, like 4:55 or 4.55',
   // A number pad has no colon. Bare digits are refused, as 455 may mean 4:55 or 7:35.
   read: (typed) => readTime(typed.replace(/^(\d{1,2})[.,](\d\d)$/, '$1:$2')),
@@ -67,6 +78,7 @@ const stageAt = (metres: number): string | undefined => yoYoStages[metres / SHUT
 
 const yoYo: Notation = {
   ...plain('m'),
+  measure: 'Level and shuttle',
   hint: 'level and shuttle, like 16.4',
   read(typed) {
     const shuttles = yoYoStages.indexOf(typed.replace(/[,:]/, '.')) + 1;

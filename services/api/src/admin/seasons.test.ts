@@ -51,6 +51,10 @@ test('a new season moves every team at the same moment, and only once', async ()
 
   expect((await start({ moves })).status).toBe(200);
   expect((await start({ moves, id: randomUUID() })).body.message).toMatch(/just been started/);
+  const back = { playerIds: [kai], teamId: u17 };
+  expect((await club.call('POST', '/api/admin/players/move', club.admin.token, back)).status).toBe(
+    409,
+  );
   expect(await everything()).toEqual(started);
 });
 

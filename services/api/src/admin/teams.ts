@@ -61,6 +61,7 @@ export async function movePlayers(tx: Transaction, { playerIds, teamId }: Move):
   const team = await requireTeam(tx, teamId);
   for (const player of await requirePlayers(tx, playerIds)) {
     if (player.teamId === teamId) continue;
+    if (team.archived) throw new Problem(409, 'invalid', `${team.name} is archived.`);
     const windows = await tx.read((rows) => rows.where('windows', 'playerId', player.id));
     if (team.coachIds.length === 0 && windows.some(isUnderWay)) {
       const message = `Give ${team.name} a coach first, to finish the evaluations that are under way.`;
