@@ -17,7 +17,7 @@ const coachCases: Cases = {
   '(coach)/(tabs)/players/[id]': [`/players/${ids.player}`, /Noor Haddad/],
   '(coach)/(tabs)/players/grid': ['/players/grid', /Noor Haddad/],
   '(coach)/(tabs)/players/index': ['/players', /Noor Haddad/],
-  '(coach)/(tabs)/players/season': ['/players/season', /Noor Haddad/],
+  '(coach)/(tabs)/players/season': ['/players/season', /Played \d/],
   '(coach)/(tabs)/standard/index': ['/standard', /Game sense/],
   '(coach)/admin/import': ['/admin/import', /gainline.example.org\/admin/],
   '(coach)/admin/index': ['/admin', /gainline.example.org\/admin/],

@@ -3,6 +3,7 @@ import { addSharedPlayer } from '@gainline/api/pathway/testing/pathway-club';
 import { recordClock, recordSub, recordSubs } from '@gainline/shared/match/live-commands';
 import { lastTeamSheet, pickPlayer } from '@gainline/shared/match/setup-commands';
 import { setAlsoPlaysFor } from '@gainline/shared/people/player-commands';
+import { feedPath, newFeedLink } from '@gainline/shared/schedule/feed';
 import { doubtsAbout } from '@gainline/shared/welfare/selection';
 import { earliestDates } from '@gainline/shared/welfare/stand-down';
 import { statusOn } from '@gainline/shared/welfare/status';
@@ -162,6 +163,7 @@ test('welfare reaches the player and their coaches, and nobody and nothing else'
   await day.tap(alex, pickPlayer(matchId, noor.id, 'starter'));
   await day.tap(alex, recordClock(matchId, 'start'));
   await day.tap(alex, recordSubs(matchId, [{ playerOffId: noor.id, reason: 'head' }]));
+  await day.tap(alex, newFeedLink(club.teamId));
   // A lost edit and a breach both become alerts.
   const ban = { kind: 'suspended', startedOn: TODAY } as const;
   await day.tap(alex, recordWelfare(noor.id, { ...ban, until: '2027-02-01' }));
@@ -183,6 +185,7 @@ test('welfare reaches the player and their coaches, and nobody and nothing else'
     pat.replies.map(({ rows }) => ({ ...rows, standards: [] })),
     await get(`/api/live/${slug}`),
     await get(`/live/${slug}`),
+    await get(feedPath(club.programId, alex.rows.all('feeds')[0])),
     (await get('/api/pathway', mate.token)).welfare,
   ];
   expect(JSON.stringify(outside)).not.toMatch(/stood|concuss|suspend|injur|"head"|2027-0[23]-01/i);

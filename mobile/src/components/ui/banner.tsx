@@ -61,7 +61,9 @@ export function Banner({
           </Text>
         </Touchable>
       )}
-      {onDismiss && <IconButton icon="close" label="Dismiss" color={ink} onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton icon="close" label="Dismiss" large={large} color={ink} onPress={onDismiss} />
+      )}
     </Box>
   );
 }

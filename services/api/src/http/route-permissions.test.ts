@@ -83,6 +83,11 @@ const routes: Record<string, [Statuses, Aim?]> = {
     forPlayers(409),
     ({ rows }) => ({ body: { id: rows.requests[0].id, note: null } }),
   ],
+  // The outsider is a team-mate, so this is their own answer, and it takes back none.
+  'POST /api/pathway/answers': [
+    forPlayers(),
+    ({ matchId }) => ({ body: { eventId: matchId, available: null } }),
+  ],
   'POST /api/pathway/read': [
     forPlayers(),
     ({ rows }) => ({ body: { ids: rows.notifications.map(({ id }) => id) } }),
@@ -117,6 +122,23 @@ const routes: Record<string, [Statuses, Aim?]> = {
   'POST /api/admin/import': [
     forAdmins(404),
     ({ club }) => ({ body: { ...squad, teamId: club.teamId } }),
+  ],
+  'POST /api/admin/seasons': [
+    forAdmins(404),
+    ({ club, rival }) => ({
+      body: {
+        id: randomUUID(),
+        follows: null,
+        name: 'Mine',
+        endingName: 'Old',
+        startsAt: 1,
+        moves: [{ teamId: club.teamId, playersTo: rival.teamId, coachesTo: null, archive: true }],
+      },
+    }),
+  ],
+  'PATCH /api/admin/seasons/{id}': [
+    forAdmins(404),
+    ({ rows }) => ({ id: rows.seasons[0].id, body: { name: 'Mine' } }),
   ],
   'POST /api/admin/standard': [forAdmins(200), sending({ basedOn: 1, pillars: renamedPillars })],
   'POST /api/admin/players/also-plays-for': [
