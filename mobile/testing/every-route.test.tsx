@@ -14,6 +14,7 @@ const coachCases: Cases = {
   '(coach)/(tabs)/(home)/index': ['/', /Contact skills/],
   '(coach)/(tabs)/calendar/index': ['/calendar', /^Month$/i],
   '(coach)/(tabs)/evaluate/index': ['/evaluate', /Winter round/],
+  '(coach)/(tabs)/(home)/player/[id]': [`/player/${ids.player}`, /Noor Haddad/],
   '(coach)/(tabs)/players/[id]': [`/players/${ids.player}`, /Noor Haddad/],
   '(coach)/(tabs)/players/grid': ['/players/grid', /Noor Haddad/],
   '(coach)/(tabs)/players/index': ['/players', /Noor Haddad/],
