@@ -1,6 +1,6 @@
 import { addTestMatch } from '@gainline/api/testing/test-match';
 import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/fixtures';
-import { press } from './support/labelled';
+import { button, press } from './support/labelled';
 import { restart } from './support/restart';
 
 /** Every key and value in the browser's storage. */
@@ -77,9 +77,11 @@ test('signing out with no signal ends the sign-in, even if the app is then close
     (await club.services.db.selectFrom('signIns').selectAll().execute()).length;
   const before = await signIns();
   const signOutOffline = async () => {
-    const page = await phoneOf(club.admin, '/settings');
+    const page = await phoneOf(club.admin);
+    await restart(page, '/settings');
+    await expect(button(page, /Sign out/)).toBeVisible();
     await goOffline(page);
-    await press(page, 'Sign out');
+    await press(page, /Sign out/);
     await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
     await expect(page.getByRole('textbox', { name: 'Password' })).toBeVisible();
     return page;

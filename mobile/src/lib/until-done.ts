@@ -1,15 +1,15 @@
 import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
 
-const RETRY_MS = 15_000;
-
-/** Tries `job` now, whenever the network changes and on a timer, until it resolves or is stopped. */
+/** Tries `job` now, and whenever the network or the app's state changes, until it resolves. */
 export function untilDone(job: () => Promise<unknown>): () => void {
   const attempt = (): void => void job().then(stop, () => {});
-  const timer = setInterval(attempt, RETRY_MS);
-  const network = addNetworkStateListener(attempt);
+  const listeners = [
+    addNetworkStateListener(attempt),
+    AppState.addEventListener('change', attempt),
+  ];
   function stop(): void {
-    clearInterval(timer);
-    network.remove();
+    for (const listener of listeners.splice(0)) listener.remove();
   }
   attempt();
   return stop;

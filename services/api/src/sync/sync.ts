@@ -1,4 +1,5 @@
 import { withheldLanes } from '@gainline/shared/protocol/lane';
+import { syncLimits } from '@gainline/shared/protocol/limits';
 import type { SyncReply, SyncRequest, Verdict } from '@gainline/shared/protocol/sync';
 import type { Viewer } from '@gainline/shared/protocol/table';
 import type { Coach } from '../accounts/sign-ins';
@@ -17,6 +18,8 @@ import { readGroups, type Group } from './groups';
 import { pull, usableCursor } from './pull';
 import { push } from './push';
 import { headOf, rollbackSeenBy } from './rollback';
+
+const SMALLEST_PAGE = 1_000;
 
 /** For tables whose rows come into a coach's view by a change that the sync itself must make. */
 export interface PullPolicy {
@@ -104,7 +107,9 @@ export async function sync(
 
   const ledger = await ledgerOnceReleased(services, viewer, request);
   const cursor = usableCursor(request.cursor, ledger);
-  const { pageSize } = request;
+  // One request does not carry both a full push and a full page.
+  const room = Math.max(SMALLEST_PAGE, syncLimits.rowsInPage - verdicts.length);
+  const pageSize = Math.min(request.pageSize, room);
   const pulled = await pull(services, { viewer, ledger, cursor, pageSize, ownWrites });
   // A pull can meet rows that were committed while it ran.
   const hasRows = Object.keys(pulled.rows).length > 0;
