@@ -127,7 +127,7 @@ test('a player is told of a publication, and their take survives a lost reply', 
   await field.fill('That is fair.');
   await page.route('**/takes', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Send').tap();
-  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await expect(page.getByText(/is not answering/)).toBeVisible();
   await expect(field).toHaveValue('That is fair.');
   await button(page, 'Send').tap();
   await expect(field).toBeHidden();

@@ -91,22 +91,19 @@ export function EvidenceSheet({ window, pillar, onClose }: Props): ReactElement 
           aside: notationOf({ name, unit }).show(value),
         }))}
       />
-      {lastBand &&
-        (showsBand ? (
-          <Facts
-            title="Last sealed band"
-            facts={[
-              { id: 'band', text: `${lastBand.level} · ${lastBand.label}`, aside: day(since) },
-            ]}
-          />
-        ) : (
-          <Button
-            variant="outline"
-            icon="eye-off-outline"
-            label="Show the last sealed band"
-            onPress={() => setShowsBand(true)}
-          />
-        ))}
+      {lastBand && showsBand && (
+        <Facts
+          title="Last sealed band"
+          facts={[{ id: 'band', text: `${lastBand.level} · ${lastBand.label}`, aside: day(since) }]}
+        />
+      )}
+      {lastBand && (
+        <Button
+          variant="outline"
+          label={`${showsBand ? 'Hide' : 'Show'} the last sealed band`}
+          onPress={() => setShowsBand(!showsBand)}
+        />
+      )}
     </Sheet>
   );
 }

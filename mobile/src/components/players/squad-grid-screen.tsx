@@ -62,6 +62,8 @@ export function SquadGridScreen(): ReactElement {
       }
     >
       <CardList
+        // A new order starts from the top, and a screen reader follows it.
+        key={`${team?.id}/${sortBy}`}
         items={lines}
         keyOf={({ player }) => player.id}
         renderItem={(line) => <GridRow line={line} pillars={pillars} />}

@@ -115,7 +115,7 @@ test('a player is told of a reply to their take, which only its author can take 
   const news = pathway.notifications.find(
     ({ title }) => title === 'Your coach replied to your take',
   );
-  expect(pathToNews(pathway, news.refId)).toBe(`/pathway/evaluation/${evaluationId}`);
+  expect(pathToNews(pathway, news)).toBe(`/pathway/evaluation/${evaluationId}`);
 
   await expect(club.run(club.admin, setReplyRemoved(reply.id, true))).rejects.toThrow(
     'not your reply',
