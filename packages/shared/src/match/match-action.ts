@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { playerName } from '../people/squad';
 import { id } from '../protocol/fields';
 import { apply, refuse, waitFor, type Outcome } from '../protocol/outcome';
+import { ancestryOf } from '../protocol/revision';
 import type { RowReader } from '../protocol/rows';
 import { rule, type Authorship, type RuleContext, type Table } from '../protocol/table';
 import { words, type WorkInWords } from '../protocol/wording';
@@ -62,7 +63,10 @@ function append(row: MatchAction, context: RuleContext): Outcome {
   if (match.format) return apply({ table: 'matchActions', row }, ...welfare);
 
   // From here on, a change to the team's format must not rewrite this match's clock or minutes.
-  const pinned = { ...match, format: formatOf(rows, match) };
+  // Nobody chose this one, so its revision is earlier than any coach's that is still on its way.
+  const revision = { part: 'format', at: 0, by: null, ids: ancestryOf(context.entryId) };
+  const revisions = [...(match.revisions ?? []), revision];
+  const pinned = { ...match, format: formatOf(rows, match), revisions };
   return apply({ table: 'matches', row: pinned }, { table: 'matchActions', row }, ...welfare);
 }
 

@@ -1,4 +1,5 @@
 import { playerName, teamIdsOf } from '../people/squad';
+import { changedFields } from '../protocol/changed-fields';
 import { Refusal, type Command, type TapContext, type Write } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
 import { isOn } from '../schedule/team-events';
@@ -155,15 +156,27 @@ export function lastTeamSheet(
   return last && { opponent: last.opponent, sheet, leftOut };
 }
 
-/** It changes this match alone, unless it is also to be what the team's other fixtures start from. */
+/**
+ * It changes this match alone, unless it is also to be what the team's other fixtures start from.
+ * `opened` is the format that the form began with. A colleague's change to the rest of it stays.
+ */
 export function setMatchFormat(
   matchId: string,
-  format: MatchFormat,
-  { asTeamDefault = false } = {},
+  edited: MatchFormat,
+  { asTeamDefault = false, opened }: { asTeamDefault?: boolean; opened?: MatchFormat } = {},
 ): Command {
   return ({ rows }) => {
+    const current = stateIn({ rows }, matchId).format;
+    const seen = opened ?? current;
+    const format = { ...current, ...changedFields(seen, edited) };
+    const replacesUnseen = (Object.keys(format) as (keyof MatchFormat)[]).some(
+      (field) => current[field] !== seen[field] && current[field] !== format[field],
+    );
     const teamId = rows.get('events', matchId)?.teamId;
-    const writes: Write[] = [{ table: 'matches', op: 'update', payload: { id: matchId, format } }];
+    const payload = { id: matchId, format };
+    const writes: Write[] = [
+      { table: 'matches', op: 'update', payload, opened: replacesUnseen ? null : undefined },
+    ];
     if (asTeamDefault && teamId)
       writes.push({ table: 'teams', op: 'update', payload: { id: teamId, format } });
     return [writes];

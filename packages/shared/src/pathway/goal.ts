@@ -52,12 +52,20 @@ export const goals = {
         [goal.text, goal.dueDate && `Due ${goal.dueDate}`, goal.status && `Marked ${goal.status}`],
       ),
   },
-  insert: rule(newGoalSchema, (goal, { stamp }) =>
-    apply({
+  // A goal that is made from a next step has the same id on every device.
+  idOf: ({ id }: Goal) => id,
+  insert: rule(newGoalSchema, (goal, { stamp }, current: Goal | undefined) => {
+    const { text, dueDate } = goal;
+    const made: Omit<Goal, 'status' | 'removed'> = current ?? {
+      ...goal,
+      proposedBy: 'coach',
+      createdAt: stamp,
+    };
+    return apply({
       table: 'goals',
-      row: { ...goal, status: 'active', proposedBy: 'coach', createdAt: stamp, removed: false },
-    }),
-  ),
+      row: { ...made, text, dueDate, status: 'active', removed: false },
+    });
+  }),
   update: rule(goalChangeSchema, (change, _, goal: Goal) =>
     apply({ table: 'goals', row: { ...goal, ...change } }),
   ),

@@ -74,7 +74,9 @@ function nameOfChange({ start, cancelled, deleted }: z.input<typeof eventChangeS
 export const events = {
   row: eventSchema,
   version: 2,
-  upgrade: withFirstRevision,
+  // Only version 1 lacks `deleted`. A later event has no revision until it is edited.
+  upgrade: (event: CalendarEvent) =>
+    event.deleted === undefined ? withFirstRevision(event) : event,
   references: { teamId: { table: 'teams', onErase: 'cascade' } },
   scope: { through: ['teamId'] },
   merge: [whole(...wholeEventFields), byField('cancelled', 'deleted')],

@@ -3,7 +3,7 @@ import type { RowReader } from '../protocol/rows';
 import type { CalendarEvent } from './event';
 import { recentSessions } from './library';
 import { drillsOf } from './plan';
-import type { Plan } from './session';
+import type { Plan, Session } from './session';
 import { saveSession } from './session-commands';
 import { eventsOf, isOn } from './team-events';
 
@@ -47,26 +47,38 @@ export function unplannedAfter(rows: RowReader, { teamId, start }: CalendarEvent
     .slice(0, MOST_TARGETS);
 }
 
+/** Passes over a training whose plan is not to be replaced, such as one that has just arrived. */
 function planEach(
   trainings: readonly CalendarEvent[],
+  mayReplace: (session: Session, userId: string) => boolean,
   planOf: (to: CalendarEvent) => Plan,
 ): Command {
   return (context) =>
     trainings.flatMap((to) => {
-      const basedOn = context.rows.get('sessions', to.id)?.updatedAt ?? 0;
-      return saveSession(to.id, planOf(to), basedOn)(context);
+      const session = context.rows.get('sessions', to.id);
+      if (session && !mayReplace(session, context.userId)) return [];
+      return saveSession(to.id, planOf(to), session?.updatedAt ?? 0)(context);
     });
 }
 
-/** Gives each training its own copy of the plan. */
+/** Gives each training that has no plan its own copy of this one. */
 export function copyPlan(
   from: CalendarEvent,
   plan: Plan,
   trainings: readonly CalendarEvent[],
 ): Command {
-  return planEach(trainings, (to) => planFor(to, from, plan));
+  return planEach(
+    trainings,
+    ({ blocks }) => blocks.length === 0,
+    (to) => planFor(to, from, plan),
+  );
 }
 
+/** Undoes a copy. */
 export function clearPlans(trainings: readonly CalendarEvent[]): Command {
-  return planEach(trainings, ({ title }) => ({ title, blocks: [] }));
+  return planEach(
+    trainings,
+    ({ updatedBy }, userId) => updatedBy === userId,
+    ({ title }) => ({ title, blocks: [] }),
+  );
 }

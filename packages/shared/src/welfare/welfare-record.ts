@@ -3,7 +3,7 @@ import { programDay } from '../people/player';
 import { playerName } from '../people/squad';
 import { derivedId } from '../protocol/derived-id';
 import { day, id, instant, requiredText } from '../protocol/fields';
-import { byField, whole } from '../protocol/merge';
+import { byField, whole, type Merge } from '../protocol/merge';
 import { apply, refuse, type Outcome } from '../protocol/outcome';
 import { rule, type Authorship, type RuleContext, type Table } from '../protocol/table';
 import { words } from '../protocol/wording';
@@ -94,6 +94,16 @@ function change(
   return save({ ...current, ...edit, ...signed }, context);
 }
 
+/** False and not null while it stands, so that a fresh entry meets a colleague's withdrawal. */
+const byWithdrawal: Merge<WelfareRecord> = {
+  fields: ['withdrawnBy'],
+  split: ({ withdrawnBy }) => ({ withdrawnBy: withdrawnBy ?? false }),
+  join: (record, parts) => ({
+    ...record,
+    withdrawnBy: id.safeParse(parts.withdrawnBy).data ?? null,
+  }),
+};
+
 export const welfareRecords = {
   row: welfareRecordSchema,
   version: 1,
@@ -103,7 +113,7 @@ export const welfareRecords = {
     withdrawnBy: { table: 'users', onErase: 'keep' },
   },
   scope: { through: ['playerId'] },
-  merge: [whole('clearedOn', 'clearedBy'), byField('until', 'withdrawnBy')],
+  merge: [whole('clearedOn', 'clearedBy'), byField('until'), byWithdrawal],
   wording: {
     noun: 'Player record',
     // The title can reach a lock screen, in the notice of a lost edit, so it gives nothing away.

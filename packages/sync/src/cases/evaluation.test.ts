@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { closeWindows, takeOverWindows } from '@gainline/shared/evaluation/window-commands';
+import {
+  cancelWindows,
+  closeWindows,
+  takeOverWindows,
+} from '@gainline/shared/evaluation/window-commands';
+import { writing } from '@gainline/shared/protocol/command';
 import { recordScore, recordSub } from '@gainline/shared/match/live-commands';
 import { expect, test } from 'vitest';
 import { addEvent, MINUTE, syncAll } from '../testing/match-day';
@@ -191,4 +196,21 @@ test('a score that arrives after the seal is kept beside it, and both coaches he
   for (const { rows } of [lead, jo]) {
     expect(JSON.stringify(rows.all('notifications'))).toContain('arrived after the seal');
   }
+});
+
+test("a player's export shows an admin no score of a cancelled duplicate while they can score", async () => {
+  const { club, lead, jo, id } = await scoringDay();
+  const twin = { ...lead.rows.get('windows', id), id: randomUUID() };
+  await club.run(club.admin, writing({ table: 'windows', op: 'insert', payload: twin }));
+  await jo.tap(submit(id, 4));
+  await jo.sync();
+  await club.run(club.admin, cancelWindows([id]));
+
+  const { body } = await club.call(
+    'GET',
+    `/api/admin/players/${twin.playerId}/record`,
+    club.admin.token,
+  );
+  expect(body.evaluations).toHaveLength(2);
+  expect(JSON.stringify(body)).not.toContain('A 4 all round');
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { erasePlayer } from '@gainline/api/admin/erase-player';
+import { removeAccount } from '@gainline/api/admin/remove-account';
 import { afterRestore } from '@gainline/api/backup/after-restore';
 import { connectSqlite } from '@gainline/api/db/open-database';
 import { write } from '@gainline/api/ledger/ledger';
@@ -8,6 +9,7 @@ import { closeWindows, openWindow } from '@gainline/shared/evaluation/window-com
 import { recordScore } from '@gainline/shared/match/live-commands';
 import { matchStateOf } from '@gainline/shared/match/match-state';
 import { pickPlayer } from '@gainline/shared/match/setup-commands';
+import { editEvent } from '@gainline/shared/schedule/event-commands';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { addEvent, MatchDay, MINUTE, syncAll } from '../testing/match-day';
 import { scoringDay, seal, storedScore, submit } from '../testing/scoring-day';
@@ -93,4 +95,30 @@ test('rows that were stored without their parents do not hold those parents back
 
   expect(alex.engine.status.pending).toBe(0);
   expect((await storedScore(alex, id)).submission.sheet.comment).toBe('A 4 all round');
+});
+
+test('a device keeps the work of an account that a restore lost, unless it was removed', async () => {
+  const { club, alex } = await MatchDay.open();
+  const restore = backUp(club);
+  const [sam, kim] = [await club.addCoach('Sam Okafor'), await club.addCoach('Kim Lowe')];
+  await write(club.services, club.programId, (tx) => removeAccount(tx, kim.userId));
+  await alex.sync();
+  await restore(alex);
+  await alex.sync();
+
+  const userIds = [sam.userId, kim.userId];
+  const { body } = await club.call('POST', '/api/removed-coaches', undefined, { userIds });
+  expect(body).toEqual({ userIds: [kim.userId] });
+});
+
+test('a copy of an event from before its first edit raises no notice', async () => {
+  const day = await MatchDay.open();
+  const { club, alex, jo, matchId } = day;
+  await day.tap(jo, editEvent(jo.rows.get('events', matchId), { location: 'Gym' }));
+  await jo.sync();
+  await backUp(club)(alex, jo);
+  await syncAll(alex, jo);
+
+  expect(alex.rows.get('events', matchId).location).toBe('Gym');
+  expect(await club.read((rows) => rows.all('conflicts'))).toEqual([]);
 });

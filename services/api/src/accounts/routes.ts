@@ -11,7 +11,6 @@ import {
 } from '@gainline/shared/people/account';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { inBatches } from '../db/batches';
 import type { Routes } from '../http/routes';
 import { write } from '../ledger/ledger';
 import {
@@ -27,6 +26,7 @@ import { coachOf } from './guards';
 import { checkLink, redeemLink } from './one-time-links';
 import { hashPassword } from './passwords';
 import { recoveryRoutes } from './recovery-routes';
+import { removedAmong } from './removed-among';
 import { endSignIn, findCoach, startSignIn } from './sign-ins';
 import { handOverToken, takeBackToken, tokenOf } from './token-carriers';
 
@@ -153,13 +153,7 @@ export const accountRoutes: Routes = async (app, services, io) => {
         response: { 200: coachIdsSchema },
       },
     },
-    async ({ body }) => {
-      const removed = db.selectFrom('users').select('id').where('removed', '=', 1);
-      const users = await inBatches(body.userIds, (ids) =>
-        removed.where('id', 'in', ids).execute(),
-      );
-      return { userIds: users.map(({ id }) => id) };
-    },
+    async ({ body }) => ({ userIds: await removedAmong(services.db, body.userIds) }),
   );
 
   app.post(

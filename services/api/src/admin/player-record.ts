@@ -1,3 +1,4 @@
+import { overlapping } from '@gainline/shared/evaluation/duplicates';
 import { isUnderWay, type EvaluationWindow } from '@gainline/shared/evaluation/window';
 import { programOf } from '@gainline/shared/people/program';
 import { idsIn, linksFrom, linksTo, rowsNaming } from '@gainline/shared/protocol/references';
@@ -12,10 +13,11 @@ import { rowsOfPlayer } from './erase-player';
 const WITHHELD = 'Withheld until the evaluation is sealed.';
 
 /** An admin may be a rater, and a late score counts until the seal. Drafts go to nobody. */
-function staffScoresOf(rows: RowReader, { id, status }: EvaluationWindow): object[] | string {
-  if (status === 'open' || status === 'closed') return WITHHELD;
+function staffScoresOf(rows: RowReader, window: EvaluationWindow): object[] | string {
+  // A duplicate holds the same coaches' scores of the same player.
+  if ([window, ...overlapping(rows, window)].some(isUnderWay)) return WITHHELD;
   return rows
-    .where('staffScores', 'windowId', id)
+    .where('staffScores', 'windowId', window.id)
     .filter(({ submission, setAside }) => submission ?? setAside)
     .map(({ coachId, submission, setAside }) => ({
       coach: rows.get('users', coachId)?.name,

@@ -1,6 +1,7 @@
-import type { Outcome } from '@gainline/shared/protocol/outcome';
+import type { Outcome, RefusalCode } from '@gainline/shared/protocol/outcome';
 import type { Loss } from '@gainline/shared/protocol/revise';
 import type { Entry, Verdict } from '@gainline/shared/protocol/sync';
+import { tableOf } from '@gainline/shared/protocol/tables';
 import type { Transaction } from '../ledger/transaction';
 import { erased, erasedFrom, markAbsent, orphaned, refuseIfAbsent } from './absent-rows';
 import { judge } from './judge';
@@ -16,6 +17,23 @@ async function outcomeOf(tx: Transaction, userId: string, entry: Entry): Promise
   const { missing } = outcome;
   const lacksOwnRow = missing.table === table && missing.id === payload.id;
   return (await refuseIfAbsent(tx, missing)) ?? (lacksOwnRow ? orphaned : outcome);
+}
+
+/** Spares whatever builds on the group's new rows from waiting for them. */
+async function markRefused(
+  tx: Transaction,
+  group: Entry[],
+  atFault: Entry,
+  code: RefusalCode,
+): Promise<void> {
+  for (const entry of group) {
+    const { op, table, payload } = entry;
+    // The other entries may not have been judged, so their ids could be anyone's rows.
+    const isErased = entry === atFault && code === 'erased' && op !== 'update';
+    // A copy that one phone cannot vouch for may still come back from another.
+    const isFinal = isErased || (op === 'insert' && tableOf(table).insert);
+    if (isFinal) await markAbsent(tx, { table, id: payload.id }, isErased ? code : 'orphaned');
+  }
 }
 
 /** Stages every entry of a group, or none of them. */
@@ -40,13 +58,7 @@ export async function applyGroup(
 
     tx.keepChanges(changesBefore);
     if (outcome.status === 'later') return group.map(({ id }) => ({ id, status: 'later' }));
-    if (outcome.status === 'refused') {
-      for (const { op, table, payload } of group) {
-        // A copy that one phone cannot vouch for may still come back from another.
-        const isFinal = op === 'insert' || (op === 'restore' && outcome.code === 'erased');
-        if (isFinal) await markAbsent(tx, { table, id: payload.id }, outcome.code);
-      }
-    }
+    if (outcome.status === 'refused') await markRefused(tx, group, entry, outcome.code);
     return group.map(({ id }) => ({ id, ...outcome }));
   }
   if (losses.length > 0) await recordConflicts(tx, losses);

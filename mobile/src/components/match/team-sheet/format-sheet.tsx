@@ -6,7 +6,7 @@ import {
 } from '@gainline/shared/match/format';
 import { setMatchFormat } from '@gainline/shared/match/setup-commands';
 import { formatText } from '@gainline/shared/match/wording';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { ToggleRow } from '@/components/ui/check-row';
 import { ChoiceField } from '@/components/ui/choice-field';
@@ -56,13 +56,14 @@ const presets = Object.entries(formatPresets).map(([name, format]) => ({
 export function FormatSheet({ day, onClose }: MatchProps & { onClose: () => void }): ReactElement {
   const { match, team, state } = day;
   const tap = useTap('select');
-  const form = useForm(schema, { ...fieldsOf(state.format), asTeamDefault: false });
+  const [opened] = useState(state.format);
+  const form = useForm(schema, { ...fieldsOf(opened), asTeamDefault: false });
   const values: Record<string, unknown> = form.values;
   const preset = presets.find(({ fields }) =>
     Object.entries(fields).every(([name, value]) => values[name] === value),
   );
   const save = form.submit(({ asTeamDefault, ...format }) =>
-    tap(setMatchFormat(match.id, format, { asTeamDefault }), onClose),
+    tap(setMatchFormat(match.id, format, { asTeamDefault, opened }), onClose),
   );
   return (
     <FormSheet title="Match format" saveLabel="Save" form={form} onSave={save} onClose={onClose}>
