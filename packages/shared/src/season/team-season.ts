@@ -84,7 +84,7 @@ export const columns: readonly Column[] = [
     name: 'Band change',
     heading: 'Band',
     rank: ({ bandChange }) => bandChange,
-    show({ bandChange: change }) {
+    show({ bandChange: change }: Totals): string {
       if (change === undefined) return NONE;
       return `${change > 0 ? '+' : change < 0 ? '−' : ''}${Math.abs(change).toFixed(1)}`;
     },
