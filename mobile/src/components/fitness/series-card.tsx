@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { dotted } from '@/components/ui/dotted';
 import { Row, Rows } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { TrendChart } from './trend-chart';
+import { ResultsChart } from './results-chart';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -42,7 +42,7 @@ export function SeriesCard({ series, action, onOpen }: Props): ReactElement {
   const shown = all ? results : results.slice(0, SHOWN_AT_FIRST);
   return (
     <Card title={name} action={action}>
-      <TrendChart series={series} />
+      <ResultsChart series={series} />
       <Rows>
         {shown.map(({ id, value, date, change }) => (
           <Row

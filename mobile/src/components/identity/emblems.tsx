@@ -45,18 +45,18 @@ function Emblem({ drawing, letters, colour }: Props): ReactElement {
   );
 }
 
-function initialsOf(name: string): string {
+function monogram(name: string): string {
   const initials = name.split(/\s+/).flatMap((word) => [...word][0] ?? []);
   return `${initials[0] ?? ''}${initials.slice(1).at(-1) ?? ''}`;
 }
 
 export function Shirt({ name, colour }: { name: string; colour?: ProgramColour }): ReactElement {
-  return <Emblem drawing="shirt" letters={initialsOf(name)} colour={colour} />;
+  return <Emblem drawing="shirt" letters={monogram(name)} colour={colour} />;
 }
 
 /** It bears the age grade, such as U14, or else the team's initials. */
 export function Shield({ name }: { name: string }): ReactElement {
-  return <Emblem drawing="shield" letters={/\bU\d\d?\b/i.exec(name)?.[0] ?? initialsOf(name)} />;
+  return <Emblem drawing="shield" letters={/\bU\d\d?\b/i.exec(name)?.[0] ?? monogram(name)} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import { outcomeOf } from '@gainline/shared/season/team-season';
 import type { PlayedMatch } from '@gainline/shared/season/totals';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FormCircles } from '@/components/identity/form-circles';
+import { OutcomeDiscs } from '@/components/identity/outcome-discs';
 import { dateInFull } from '@/components/progress/dates';
 import { dotted } from '@/components/ui/dotted';
 import { Row } from '@/components/ui/row';
@@ -17,7 +17,7 @@ export function ResultRow({
   const { event, opponent, score } = match;
   return (
     <Row
-      leading={<FormCircles outcomes={[outcomeOf(match)]} />}
+      leading={<OutcomeDiscs outcomes={[outcomeOf(match)]} />}
       title={`v ${opponent}`}
       caption={dotted(dateInFull(event.start), detail)}
       value={`${score.us}–${score.them}`}

@@ -11,7 +11,7 @@ import type { PlayedMatch } from '@gainline/shared/season/totals';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Shield } from '@/components/identity/emblems';
-import { FormCircles } from '@/components/identity/form-circles';
+import { OutcomeDiscs } from '@/components/identity/outcome-discs';
 import { OnceLoaded } from '@/components/sync/once-loaded';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
@@ -148,7 +148,7 @@ function RecordCard({ name, season, matches }: RecordProps): ReactElement {
       </HStack>
       {matches.length > 0 && (
         <HStack wrap justify="space-between">
-          <FormCircles outcomes={outcomes.slice(0, FORM_LENGTH).reverse()} />
+          <OutcomeDiscs outcomes={outcomes.slice(0, FORM_LENGTH).reverse()} />
           <Text variant="caption">{`Points ${points('us')}–${points('them')}`}</Text>
         </HStack>
       )}

@@ -10,7 +10,7 @@ import { radius } from '@/constants/metrics';
 const fills = { won: 'brand', drawn: 'muted', lost: 'danger' } as const;
 
 /** A lettered circle for each result, oldest first. */
-export function FormCircles({ outcomes }: { outcomes: readonly Outcome[] }): ReactElement {
+export function OutcomeDiscs({ outcomes }: { outcomes: readonly Outcome[] }): ReactElement {
   return (
     <HStack gap="xs" accessible role="img" aria-label={outcomes.join(', ')}>
       {outcomes.map((outcome, index) => (

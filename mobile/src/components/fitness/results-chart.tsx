@@ -12,7 +12,7 @@ const HEIGHT = 96;
 const INSET = 8;
 
 /** Results by date, with the better ones always higher up. It takes two to draw one. */
-export function TrendChart({ series }: { series: TestSeries }): ReactElement | null {
+export function ResultsChart({ series }: { series: TestSeries }): ReactElement | null {
   const results = [...series.results].reverse();
   const [first, last] = [results[0], results.at(-1)];
   if (!first || !last || first === last) return null;
