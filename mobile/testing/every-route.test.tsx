@@ -31,7 +31,7 @@ const coachCases: Cases = {
   '(coach)/import-fixtures': ['/import-fixtures', /gainline.example.org\/import-fixtures/],
   '(coach)/match/[id]/index': [`/match/${ids.match}`, /Conversion/i],
   '(coach)/match/[id]/summary': [`/match/${ids.match}/summary`, /Oakmere/],
-  '(coach)/match/[id]/team-sheet': [`/match/${ids.match}/team-sheet`, /Noor Haddad/],
+  '(coach)/match/[id]/team-sheet': [`/match/${ids.match}/team-sheet`, /Loosehead prop/],
   '(coach)/match/[id]/timeline': [`/match/${ids.match}/timeline`, /Kick.?off/i],
   '(coach)/notifications': ['/notifications', /Notifications/],
   '(coach)/register/[id]': [`/register/${ids.training}`, /All here/],

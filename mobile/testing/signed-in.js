@@ -1,5 +1,6 @@
 /* global jest */
 // Import this before the app's own modules, so that its stand-ins are in place when they load.
+import { defaultMatchFormat } from '@gainline/shared/match/format';
 import { beginSession, useSession } from '@/lib/session';
 
 jest.mock('@/lib/socket', () => ({ openSocket: () => () => {} }));
@@ -15,10 +16,9 @@ export const coachId = newId();
 export const teamId = newId();
 
 const epoch = newId();
-const format = { playersASide: 15, halfMinutes: 40, sinBinMinutes: 10 };
 const club = {
   programs: [{ id: epoch, name: 'Harbour', timeZone: 'UTC', standardVersion: 1, demo: false }],
-  teams: [{ id: teamId, name: 'U18', coachIds: [coachId], format }],
+  teams: [{ id: teamId, name: 'U18', coachIds: [coachId], format: defaultMatchFormat }],
 };
 
 let counter = 0;

@@ -100,6 +100,7 @@ test("a player sees their team's events and their own minutes, with no teammate 
     );
     await club.clock.advance(HOUR / 6);
   }
+  await club.clock.advance(HOUR);
 
   const pathway = await pathwayOf(club, player);
   expect(pathway.schedule.map(({ title }) => title)).toEqual(['Next week']);
