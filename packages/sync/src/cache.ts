@@ -4,7 +4,7 @@ import { cursorSchema, type Cursor } from '@gainline/shared/protocol/sync';
 import { tableVersions } from '@gainline/shared/protocol/tables';
 import { z } from 'zod';
 import type { Folder } from './folder';
-import { answersRoll, rollOf, rollSchema } from './roll';
+import { matchesChecksum, checksumOf, checksumSchema } from './checksum';
 import { Shards, tableOfShard } from './shards';
 
 /** History older than this is loaded after the first screen, and evicted first. */
@@ -16,7 +16,7 @@ const MOST_CHARACTERS_IN_SHARD = 600_000;
 const listingSchema = z.object({
   version: z.number(),
   touchedAt: z.number().optional(),
-  roll: rollSchema.optional(),
+  checksum: checksumSchema.optional(),
 });
 
 /** Stored after the shards it lists, so its cursor never runs ahead of their rows. */
@@ -73,11 +73,11 @@ export class Cache {
     const values = await this.files.readMany(names);
     return names.map((name, index) => {
       const shard = shardSchema.safeParse(values[index]).data;
-      const { version = 0, roll } = this.listed[name] ?? {};
+      const { version = 0, checksum } = this.listed[name] ?? {};
       // A version is the server's counter. An older one was written over ours by another tab.
       if (shard && shard.version < version) this.cursor = null;
       // Another tab keeps one of our rows elsewhere, and we may have written over that shard.
-      if (shard && roll && !answersRoll(shard.rows, roll)) this.cursor = null;
+      if (shard && checksum && !matchesChecksum(shard.rows, checksum)) this.cursor = null;
       const rows = this.shards.load(name, shard?.rows ?? []);
       // Two tabs can each store a row in a shard of their own choice, and one copy may be stale.
       if (rows.length !== shard?.rows.length) {
@@ -173,7 +173,11 @@ export class Cache {
         return await this.saveShard(name, version);
       }
       await this.files.writeJson(name, json);
-      this.listed[name] = { version, touchedAt: this.shards.dateOf(name), roll: rollOf(rows) };
+      this.listed[name] = {
+        version,
+        touchedAt: this.shards.dateOf(name),
+        checksum: checksumOf(rows),
+      };
     } catch (error) {
       this.unsaved.add(name);
       throw error;

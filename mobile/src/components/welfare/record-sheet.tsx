@@ -95,8 +95,9 @@ const suspensionSchema = z.object({ until: blankAsNull(day.nullable()) });
 
 function Suspension({ record, save, children, ...sheet }: PartProps): ReactElement {
   const today = useToday();
-  const form = useForm(suspensionSchema, { until: record.until ?? '' });
-  const submit = form.submit(({ until }) => save(setSuspensionEnd(record.id, until)));
+  const [opened] = useState(record);
+  const form = useForm(suspensionSchema, { until: opened.until ?? '' });
+  const submit = form.submit(({ until }) => save(setSuspensionEnd(opened, until)));
   const lift = form.submit(() => save(setCleared(record.id, today, null)));
   return (
     <FormSheet {...sheet} saveLabel="Save last day" form={form} onSave={submit}>

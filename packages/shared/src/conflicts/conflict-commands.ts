@@ -1,24 +1,11 @@
 import { groupBy } from '../collections/group-by';
 import { Refusal, writing, type Command, type Write } from '../protocol/command';
 import { describeWork } from '../protocol/describe-work';
-import { pick, type Parts } from '../protocol/merge';
-import { partsOf, withParts } from '../protocol/revise';
-import type { Row, RowReader, TableName } from '../protocol/rows';
-import { tableNames, tableOf } from '../protocol/tables';
+import type { RowReader } from '../protocol/rows';
+import { tableNames } from '../protocol/tables';
 import type { WorkInWords } from '../protocol/wording';
+import { writeOfParts } from '../protocol/write-of-parts';
 import type { Conflict } from './conflict';
-
-function writeOf(table: TableName, current: Row, values: Parts): Write {
-  const { merge, update, payloadFor } = tableOf(table);
-  const row = withParts(table, current, { ...partsOf(table, current), ...values });
-  const isLost = (part: string): boolean => part in values;
-  const fields = merge.flatMap(({ fields, split }) => {
-    const parts = Object.keys({ ...split(current), ...split(row) });
-    return fields.filter((field) => (parts.includes(field) ? isLost(field) : parts.some(isLost)));
-  });
-  const payload = payloadFor?.(row) ?? (update ? pick(row, ['id', ...fields]) : row);
-  return { table, op: update ? 'update' : 'insert', payload } as Write;
-}
 
 /** The ordinary writes that would bring the coach's version back. */
 function writesToPutBack(rows: RowReader, { rowId, lost }: Conflict): Write[] {
@@ -31,7 +18,7 @@ function writesToPutBack(rows: RowReader, { rowId, lost }: Conflict): Write[] {
     const current = edits && rows.get(table, rowId);
     if (!current) return [];
     const values = edits.map(({ part, json }) => [part, JSON.parse(json ?? '')]);
-    return writeOf(table, current, Object.fromEntries(values));
+    return writeOfParts(table, current, Object.fromEntries(values));
   });
 }
 

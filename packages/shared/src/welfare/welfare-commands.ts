@@ -1,5 +1,5 @@
 import { writing, type Command } from '../protocol/command';
-import { welfareId, type WelfareDetails } from './welfare-record';
+import { welfareId, type WelfareDetails, type WelfareRecord } from './welfare-record';
 
 export function recordWelfare(playerId: string, details: WelfareDetails): Command {
   const payload = { ...details, playerId, id: welfareId({ ...details, playerId }) };
@@ -15,8 +15,14 @@ export function setCleared(
   return writing({ table: 'welfareRecords', op: 'update', payload: { id, clearedOn, clearedBy } });
 }
 
-export function setSuspensionEnd(id: string, until: string | null): Command {
-  return writing({ table: 'welfareRecords', op: 'update', payload: { id, until } });
+export function setSuspensionEnd(opened: WelfareRecord, until: string | null): Command {
+  if (until === opened.until) return () => [];
+  return writing({
+    table: 'welfareRecords',
+    op: 'update',
+    payload: { id: opened.id, until },
+    opened,
+  });
 }
 
 export function setWithdrawn(id: string, withdrawn: boolean): Command {

@@ -8,7 +8,11 @@ import { makeGoals } from '@gainline/shared/progress/next-step';
 import { clearPlans, copyPlan } from '@gainline/shared/schedule/reuse';
 import { saveSession } from '@gainline/shared/schedule/session-commands';
 import { statusOn } from '@gainline/shared/welfare/status';
-import { recordWelfare, setWithdrawn } from '@gainline/shared/welfare/welfare-commands';
+import {
+  recordWelfare,
+  setSuspensionEnd,
+  setWithdrawn,
+} from '@gainline/shared/welfare/welfare-commands';
 import { describe, expect, test } from 'vitest';
 import { addEvent, MatchDay, syncAll } from '../testing/match-day';
 
@@ -110,4 +114,22 @@ test("neither a copy nor its undo replaces a colleague's plan that arrived meanw
   await day.tap(alex, clearPlans([early, late]));
 
   expect(alex.rows.all('sessions').map(({ title }) => title)).toEqual(['Mauls', 'Mauls']);
+});
+
+test("a suspension's form that was left open replaces no last day in silence", async () => {
+  const day = await MatchDay.open();
+  const { alex, jo, shirts } = day;
+  const ban = { kind: 'suspended', startedOn: '2027-01-02', until: null };
+  const id = await day.tap(alex, recordWelfare(shirts[7], ban));
+  await syncAll(alex, jo);
+  const opened = alex.rows.get('welfareRecords', id);
+  const save = async (phone, until) => {
+    await day.tap(phone, setSuspensionEnd(opened, until));
+    await syncAll(phone, alex, jo);
+    return [jo.rows.get('welfareRecords', id).until, conflictsOn(jo).length];
+  };
+
+  await save(jo, '2027-02-01');
+  expect(await save(alex, null)).toEqual(['2027-02-01', 0]);
+  expect(await save(alex, '2027-01-20')).toEqual(['2027-01-20', 1]);
 });

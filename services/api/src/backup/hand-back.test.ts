@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { recordScore } from '@gainline/shared/match/live-commands';
+import { pickPlayer } from '@gainline/shared/match/setup-commands';
 import { editPlayer, setAlsoPlaysFor } from '@gainline/shared/people/player-commands';
-import { addGoal } from '@gainline/shared/progress/development-commands';
+import { addGoal, setGoalStatus } from '@gainline/shared/progress/development-commands';
 import { standardId } from '@gainline/shared/standard/standard';
 import { MatchDay, syncAll } from '@gainline/sync/testing/match-day';
 import { TestPhone } from '@gainline/sync/testing/test-phone';
@@ -163,4 +164,27 @@ test('without its journal a restore is refused, unless the operator says that it
 
   await afterRestore(club.services, { withoutJournal: true });
   expect((await club.call('GET', '/api/admin/overview', club.admin.token)).status).toBe(401);
+});
+
+test('an unsigned match comes back with its team sheet, and a goal with its status', async () => {
+  const club = await openClub();
+  const playerId = await club.addPlayer('Kit Rao');
+  const restore = await backUp(club);
+  const matchId = await addMatch(club);
+  await club.run(club.admin, pickPlayer(matchId, playerId, 'starter'));
+  await club.run(club.admin, addGoal(playerId, { text: 'Pass', dueDate: null }));
+  const [goal] = await club.read((rows) => rows.all('goals'));
+  await club.run(club.admin, setGoalStatus(goal.id, 'achieved'));
+  const phone = await TestPhone.of(club, club.admin);
+  for (const [key, json] of phone.storage.values) {
+    phone.storage.values.set(key, json.replaceAll(/,"signature":"[^"]*"/g, ''));
+  }
+  await phone.restart();
+
+  await restore();
+  await signInAgain(phone);
+
+  expect(phone.rows.get('matches', matchId).sheet).toMatchObject([{ playerId }]);
+  expect(phone.rows.get('goals', goal.id).status).toBe('achieved');
+  expect(phone.engine.status).toMatchObject({ pending: 0, notices: [] });
 });

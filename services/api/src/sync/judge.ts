@@ -1,9 +1,13 @@
+import { entryFor } from '@gainline/shared/protocol/command';
 import { decide, ownRowIn } from '@gainline/shared/protocol/decide';
+import { derivedId } from '@gainline/shared/protocol/derived-id';
+import { pick } from '@gainline/shared/protocol/merge';
 import { apply, refuse, supersede, type Outcome } from '@gainline/shared/protocol/outcome';
 import { changedParts, partsOf } from '@gainline/shared/protocol/revise';
-import type { RowReader } from '@gainline/shared/protocol/rows';
+import type { Row, RowReader } from '@gainline/shared/protocol/rows';
 import type { Entry } from '@gainline/shared/protocol/sync';
 import { readRow, tableOf } from '@gainline/shared/protocol/tables';
+import { writeOfParts } from '@gainline/shared/protocol/write-of-parts';
 import type { Transaction } from '../ledger/transaction';
 import { checkNames, forbid, newlyNamed, refuseOutOfScope } from './access';
 import { wasHeld } from './signatures';
@@ -20,7 +24,34 @@ function checked(outcome: Outcome, entry: Entry, rows: RowReader, userId?: strin
   );
 }
 
-/** A copy that the server cannot vouch for gives its holder no more than an ordinary insert. */
+/** An insert lacks what only edits set, such as a match's team sheet, so one edit follows it. */
+function insertThenEdit(
+  insert: Entry,
+  held: Row,
+  rows: RowReader,
+  userId: string,
+  now: number,
+): Outcome {
+  const { table } = insert;
+  const inserted = decide(insert, rows, userId, now);
+  const row = inserted.status === 'applied' && ownRowIn(inserted.changes, insert);
+  if (!row) return inserted;
+  const parts = partsOf(table, held);
+  const lacking = changedParts(partsOf(table, row), parts);
+  if (lacking.length === 0) return inserted;
+
+  const get: RowReader['get'] = (name, id) =>
+    (name === table && id === row.id ? row : rows.get(name, id)) as never;
+  const author = { rows: { ...rows, get }, userId, stamp: insert.stamp };
+  const edit = entryFor(
+    writeOfParts(table, row, pick(parts, lacking)),
+    derivedId(insert.id),
+    author,
+  );
+  return decide(edit, author.rows, userId, now);
+}
+
+/** A copy that the server cannot vouch for gives its holder no more than ordinary writes. */
 function judgeUnsigned(entry: Entry, rows: RowReader, userId: string, now: number): Outcome {
   const { table } = entry;
   const { insert, payloadFor, rowFromInsert, history, scope } = tableOf(table);
@@ -36,7 +67,7 @@ function judgeUnsigned(entry: Entry, rows: RowReader, userId: string, now: numbe
   const madeAt = (rowFromInsert && history?.dateOf(held, rows)) ?? Infinity;
   const payload = { ...(payloadFor?.(held) ?? held), id: held.id };
   const again: Entry = { ...entry, op: 'insert', payload, stamp: Math.min(madeAt, entry.stamp) };
-  return checked(decide(again, rows, userId, now), again, rows, userId);
+  return checked(insertThenEdit(again, held, rows, userId, now), again, rows, userId);
 }
 
 /** What the server makes of one entry: its author's permissions, and then its table's rule. */
