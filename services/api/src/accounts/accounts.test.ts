@@ -137,8 +137,9 @@ describe('signing in', () => {
       const reply = await signIn({ client: 'web' });
 
       expect(reply.json()).not.toHaveProperty('token');
-      expect(reply.cookies).toMatchObject([{ httpOnly: true, sameSite: 'Strict', path: '/' }]);
-      expect(reply.cookies[0].secure).toBe(secure);
+      const cookies = reply.cookies.filter(({ value }) => value);
+      expect(cookies).toMatchObject([{ httpOnly: true, sameSite: 'Strict', path: '/' }]);
+      expect(cookies[0].secure).toBe(secure);
       expect(reply.headers['cache-control']).toBe('no-store');
     },
   );
@@ -147,12 +148,13 @@ describe('signing in', () => {
 describe('a sign-in ends', () => {
   test('at sign-out, on that device alone', async () => {
     const { club, jo, signIn } = await clubWithJo();
-    const [{ name, value }] = (await signIn({ client: 'web' })).cookies;
+    const { name, value } = (await signIn({ client: 'web' })).cookies.find((it) => it.value);
     const asBrowser = (url: string, payload: object) =>
       club.app.inject({ method: 'POST', url, payload, cookies: { [name]: value } });
     expect((await asBrowser('/api/sync', syncRequest(jo.userId))).statusCode).toBe(200);
 
-    expect((await asBrowser('/api/sign-out', {})).cookies).toMatchObject([{ name, value: '' }]);
+    const { cookies } = await asBrowser('/api/sign-out', {});
+    expect(cookies).toContainEqual(expect.objectContaining({ name, value: '' }));
 
     expect((await asBrowser('/api/sync', syncRequest(jo.userId))).statusCode).toBe(401);
     expect(await syncStatus(club, jo)).toBe(200);
