@@ -1,25 +1,31 @@
 import type { TestClub, TestCoach } from '@gainline/api/testing/test-club';
 import type { Page } from '@playwright/test';
+import { middayZone } from './support/coach-week';
 import { centreOf, fingerOn, mouseOn, slide, swipe } from './support/dragging';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
 import { button, errorBeside, field } from './support/labelled';
 import { restart } from './support/restart';
 import { addEvent } from './support/schedule';
 
-/** Next month, whose middle is always on one page. The browser is in London. */
-const today = new Date(new Date().toLocaleString('en-US', { timeZone: 'Europe/London' }));
-const nextMonth = (date: number) =>
-  new Date(Date.UTC(today.getFullYear(), today.getMonth() + 1, date)).toISOString().slice(0, 10);
-const inLondon = (instant: number) =>
-  new Date(instant).toLocaleString('sv', { timeZone: 'Europe/London' }).slice(0, 16);
+const midday = middayZone();
+const london = { timezoneId: 'Europe/London' };
+test.use(midday);
+
+const localTime = (instant: number, zone = midday) =>
+  new Date(instant).toLocaleString('sv', { timeZone: zone.timezoneId }).slice(0, 16);
+
+/** Next month, whose middle is always on one page. */
+const today = new Date();
+const inNextMonth = (date: number) => new Date(today).setUTCMonth(today.getUTCMonth() + 1, date);
+const nextMonth = (date: number) => localTime(inNextMonth(date)).slice(0, 10);
 
 const training = (page: Page) => button(page, /^U18 training/);
 const shownDays = (page: Page) => page.getByTestId(/^day-/);
-const starts = (club: TestClub) =>
+const starts = (club: TestClub, zone = midday) =>
   club.read((rows) =>
     rows
       .all('events')
-      .map(({ start }) => inLondon(start))
+      .map(({ start }) => localTime(start, zone))
       .sort(),
   );
 
@@ -76,10 +82,10 @@ for (const view of ['Month', 'Week']) {
       await slide(pointer, from, to);
       await pointer.up();
 
-      await expect.poll(() => starts(club)).toEqual([`${date} ${inLondon(start).slice(11)}`]);
+      await expect.poll(() => starts(club)).toEqual([`${date} ${localTime(start).slice(11)}`]);
       await expect(page).toHaveURL('/calendar');
       await button(page, 'Undo').tap();
-      await expect.poll(() => starts(club)).toEqual([inLondon(start)]);
+      await expect.poll(() => starts(club)).toEqual([localTime(start)]);
     });
   }
 }
@@ -118,8 +124,8 @@ test('quick moves work from a long press and from the event, and wait out a lost
   club,
   phoneOf,
 }) => {
-  const start = Date.parse(`${nextMonth(10)}T15:00Z`);
-  const time = inLondon(start).slice(11);
+  const start = inNextMonth(10);
+  const time = localTime(start).slice(11);
   await addEvent(club, { start });
   const page = await phoneOf(club.admin, '/calendar');
   await button(page, 'Next month').tap();
@@ -190,14 +196,14 @@ test('a weekly repeat keeps its local time over a clock change, and changes from
   club,
   phoneOf,
 }) => {
-  const page = await phoneOf(club.admin, '/event/new?day=2040-03-13');
+  const page = await phoneOf(club.admin, '/event/new?day=2040-03-13', london);
   await page.getByRole('checkbox', { name: 'Repeat weekly' }).tap();
   await field(page, 'Repeat weekly until').fill('2040-03-27');
   await expect(page.getByText('Adds 3 events.')).toBeVisible();
   await button(page, 'Save event').tap();
 
   await expect
-    .poll(() => starts(club))
+    .poll(() => starts(club, london))
     .toEqual(['2040-03-13 18:00', '2040-03-20 18:00', '2040-03-27 18:00']);
 
   const inOrder = () =>
@@ -209,7 +215,7 @@ test('a weekly repeat keeps its local time over a clock change, and changes from
   await field(page, 'Start').fill('18:30');
   await button(page, 'Save changes').tap();
   await expect
-    .poll(() => starts(club))
+    .poll(() => starts(club, london))
     .toEqual(['2040-03-13 18:00', '2040-03-20 18:30', '2040-03-27 18:30']);
 
   const deleted = async () => (await inOrder()).map((event) => event.deleted);

@@ -1,5 +1,6 @@
 import { evaluate } from '@gainline/api/pathway/testing/pathway-club';
 import type { Locator, Page } from '@playwright/test';
+import { middayZone } from './support/coach-week';
 import { expect, expectAccessible, goOffline, goOnline, test } from './support/fixtures';
 import { button, field } from './support/labelled';
 import { addEvent } from './support/schedule';
@@ -11,7 +12,7 @@ test('six weeks come from one plan in under 30 taps, and its drills reach anothe
   club,
   phoneOf,
 }) => {
-  const page = await phoneOf(club.admin, '/calendar');
+  const page = await phoneOf(club.admin, '/calendar', middayZone());
   let taps = 0;
   const tap = (target: Locator) => (taps++, target.tap());
   const type = (label: string, text: string) => (taps++, field(page, label).fill(text));

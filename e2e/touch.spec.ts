@@ -1,4 +1,5 @@
 import { openWindowFor } from '@gainline/api/testing/evaluation-steps';
+import { middayZone } from './support/coach-week';
 import { centreOf, fingerOn, swipe } from './support/dragging';
 import { expect, test } from './support/fixtures';
 import { button } from './support/labelled';
@@ -49,7 +50,7 @@ test('a double tap acts once, and not on the screen or sheet that it opens', asy
 }) => {
   const start = Date.now() + 600_000;
   const id = await addEvent(club, { start });
-  const page = await phoneOf(club.admin, '/calendar');
+  const page = await phoneOf(club.admin, '/calendar', middayZone());
   const daysMoved = async () => {
     const event = await club.services.db
       .selectFrom('events')

@@ -74,7 +74,7 @@ export function DrillSheet({ item, onDone, ...sheet }: Props<Drill>): ReactEleme
       <TextField label="Minutes" kind="integer" selectTextOnFocus {...form.field('minutes')} />
       <TextField
         label="Coaching points"
-        hint="Optional. One a line. Every coach in the program can reuse them, so name no player."
+        hint="Optional. One a line. Other teams can reuse any that name no player."
         multiline
         {...form.field('points')}
       />

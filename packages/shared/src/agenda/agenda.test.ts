@@ -178,6 +178,7 @@ test('what a player sent ranks 70 until it is answered or the player is archived
   const { request, goal, agenda, rows } = club();
   request({ status: 'declined' });
   goal({ status: 'active' });
+  goal({ removed: true });
   request({ createdAt: NOON });
   goal({});
   expect(agenda()).toMatchObject([

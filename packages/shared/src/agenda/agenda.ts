@@ -12,7 +12,7 @@ const wording = {
 function playerItems(rows: RowReader, now: number): AgendaItem[] {
   const waiting = {
     request: rows.all('requests').filter(({ status }) => status === 'pending'),
-    goal: rows.all('goals').filter(({ status }) => status === 'proposed'),
+    goal: rows.all('goals').filter(({ status, removed }) => status === 'proposed' && !removed),
   };
   return (['request', 'goal'] as const).flatMap((type) =>
     waiting[type].flatMap(({ id, playerId, createdAt }) => {

@@ -19,12 +19,16 @@ test.each([
   ['roundToSeal', 'windows', { ...inRound, status: 'closed' }, { leadCoachId: 'jo' }],
   ['request', 'requests', { playerId: 'it', status: 'pending' }, { status: 'declined' }],
   ['goalProposed', 'goals', { playerId: 'it', status: 'proposed' }, { status: 'active' }],
+  ['goalProposed', 'goals', { playerId: 'it', status: 'proposed' }, { removed: true }],
+  // What the player sends later has a notification of its own.
+  ['goalProposed', 'goals', { playerId: 'it', status: 'proposed' }, { createdAt: NOW }],
+  ['request', 'requests', { playerId: 'it', status: 'pending' }, { createdAt: NOW }],
   ['matchStarting', 'events', { start: NOW + 1 }, { start: NOW }],
 ])('%s counts as read once it has been dealt with', (kind, table, waiting, dealtWith) => {
   const isUnreadWith = (fields, read = false) => {
-    const [rows, row] = [new RowSet(), { id: 'it', ...fields }];
+    const [rows, row] = [new RowSet(), { id: 'it', createdAt: 1, ...fields }];
     rows.set(table, row.id, row);
-    return isUnread(rows, { kind, refId: 'it', recipientId: 'me', read }, NOW);
+    return isUnread(rows, { kind, refId: 'it', recipientId: 'me', read, createdAt: 1 }, NOW);
   };
   expect(isUnreadWith(waiting)).toBe(true);
   expect(isUnreadWith(waiting, true)).toBe(false);

@@ -1,4 +1,5 @@
 import { isSealed, statusAt, type EvaluationWindow } from '../evaluation/window';
+import { goalsOf } from '../progress/goals';
 import type { RowReader } from '../protocol/rows';
 import type { NotificationKind } from './kinds';
 import type { Notification } from './notification';
@@ -36,10 +37,12 @@ const stillAsks: Partial<Record<string, Check>> = {
   roundClosing: needsScores,
   windowToSeal: needsSeal,
   roundToSeal: needsSeal,
-  request: (rows, { refId }) =>
-    rows.where('requests', 'playerId', refId).some(({ status }) => status === 'pending'),
-  goalProposed: (rows, { refId }) =>
-    rows.where('goals', 'playerId', refId).some(({ status }) => status === 'proposed'),
+  request: (rows, { refId, createdAt }) =>
+    rows
+      .where('requests', 'playerId', refId)
+      .some((request) => request.status === 'pending' && request.createdAt <= createdAt),
+  goalProposed: (rows, { refId, createdAt }) =>
+    goalsOf(rows, refId).some((goal) => goal.status === 'proposed' && goal.createdAt <= createdAt),
   matchStarting: isAhead,
   sessionStarting: isAhead,
 } satisfies Partial<Record<NotificationKind, Check>>;

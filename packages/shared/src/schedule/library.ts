@@ -1,4 +1,7 @@
+import { nameFinder } from '../people/name-finder';
+import type { Player } from '../people/player';
 import { byName } from '../people/player-search';
+import { squadOf } from '../people/squad';
 import type { Command, Write } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
 import { sameValue } from '../protocol/same-value';
@@ -66,17 +69,46 @@ function entryFor(drill: Drill, removed: boolean): Write[] {
   return [{ table: 'libraryDrills', op: 'insert', payload }];
 }
 
+/** Other teams' coaches read the library, so whatever names one of the squad stays in the plan. */
+function withoutPlayers(drills: readonly Drill[], squad: readonly Player[]): Drill[] {
+  const namesPlayer = nameFinder(squad);
+  // Without its capital, "ball" or "mark" is no name.
+  const isPrivate = (text: string): boolean =>
+    namesPlayer(text, 'surely') ||
+    namesPlayer((text.match(/\p{Lu}[\p{L}'’]*/gu) ?? []).join(' '), 'loosely');
+  return drills
+    .filter(({ name }) => !isPrivate(name))
+    .map(({ points, equipment, ...drill }) => ({
+      ...drill,
+      points: points
+        .split('\n')
+        .filter((point) => !isPrivate(point))
+        .join('\n'),
+      equipment: equipment && isPrivate(equipment) ? null : equipment,
+    }));
+}
+
 /**
  * Goes with saving a plan, and files the drills that are new or changed in it. What a coach left
  * blank keeps what the library has.
  */
 export function fileDrills(eventId: string, blocks: readonly Block[]): Command {
   return ({ rows }) => {
-    const saved = drillsOf(rows.get('sessions', eventId)?.blocks ?? []).map(contentOf);
-    const distinct = new Map(drillsOf(blocks).map((drill) => [libraryId(drill.name), drill]));
+    // A copied plan keeps its drills' ids, and must not undo what the library has learnt since.
+    const saved = [rows.get('sessions', eventId), ...recentSessions(rows)].flatMap((session) =>
+      drillsOf(session?.blocks ?? []),
+    );
+    const isFiled = (drill: Drill): boolean =>
+      saved.some((each) => each.id === drill.id && sameValue(contentOf(each), contentOf(drill))) &&
+      rows.get('libraryDrills', libraryId(drill.name)) !== undefined;
+    const teamId = rows.get('events', eventId)?.teamId;
+    const drills = withoutPlayers(
+      drillsOf(blocks).filter((drill) => !isFiled(drill)),
+      teamId ? squadOf(rows, teamId) : [],
+    );
+    const distinct = new Map(drills.map((drill) => [libraryId(drill.name), drill]));
     return [...distinct].flatMap(([id, drill]) => {
       const filed = rows.get('libraryDrills', id);
-      if (filed && saved.some((each) => sameValue(each, contentOf(drill)))) return [];
       if (!filed || filed.removed) return [entryFor(drill, false)];
       const filled = {
         ...drill,

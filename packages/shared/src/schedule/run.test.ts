@@ -39,6 +39,14 @@ test('Previous takes a drill up where it was left', () => {
 });
 
 test.each([
+  ['a Previous by mistake takes the drill up again', 17, 18, 8],
+  ['a Next by mistake gives the drill its whole time', 6, 9, 20],
+])('Next after %s', (_, backAt, onAt, left) => {
+  const run = next(movedBack(next(startedAt(0), 5), jog, backAt * MINUTE), onAt);
+  expect(timeLeft(run, game, onAt * MINUTE).leftMs).toBe(left * MINUTE);
+});
+
+test.each([
   ['the next', [jog, stretch], 'stretch'],
   ['its replacement', [jog, { id: 'touch', minutes: 9 }, stretch], 'touch'],
   ['the next, when earlier ones went too', [stretch], 'stretch'],

@@ -17,6 +17,8 @@ export const runSchema = progressSchema.extend({
   pausedAt: z.number().optional(),
   /** The drills that are behind, each as it was left. */
   passed: z.array(progressSchema).default([]),
+  /** The drill that Previous left, and when. */
+  ahead: progressSchema.extend({ leftAt: z.number() }).optional(),
 });
 export type Run = z.infer<typeof runSchema>;
 
@@ -61,17 +63,25 @@ export interface RunPlace {
   count: number;
 }
 
+function progressOf(run: Run, now: number): Run['passed'][number] {
+  return { drillId: run.drillId, addedMinutes: run.addedMinutes, spentMs: spentAt(run, now) };
+}
+
+/** After a Previous by mistake, which was the shorter stay, the drill goes on where it was left. */
 export function movedOn({ run, next }: RunPlace, now: number): Run {
-  const { drillId, addedMinutes, spentMs } = paused(run, now);
-  const others = run.passed.filter((each) => each.drillId !== drillId);
-  return resumed(waitingAt(next, [...others, { drillId, addedMinutes, spentMs }]), now);
+  const others = run.passed.filter(({ drillId }) => drillId !== run.drillId);
+  const fresh = waitingAt(next, [...others, progressOf(run, now)]);
+  if (run.ahead?.drillId !== fresh.drillId) return resumed(fresh, now);
+  const { leftAt, ...left } = run.ahead;
+  return resumed(now - leftAt < left.spentMs ? { ...fresh, ...left } : fresh, now);
 }
 
 /** Takes an earlier drill up where it was left, so that a Next by mistake costs nothing. */
-export function movedBack({ passed }: Run, drill: Drill, now: number): Run {
-  const left = passed.find(({ drillId }) => drillId === drill.id);
-  const others = passed.filter((each) => each !== left);
-  return resumed({ ...waitingAt(drill, others), ...left }, now);
+export function movedBack(run: Run, drill: Drill, now: number): Run {
+  const left = run.passed.find(({ drillId }) => drillId === drill.id);
+  const others = run.passed.filter((each) => each !== left);
+  const ahead = { ...progressOf(run, now), leftAt: now };
+  return resumed({ ...waitingAt(drill, others), ...left, ahead }, now);
 }
 
 function isAbandoned(run: Run, drill: Drill | undefined, now: number): boolean {

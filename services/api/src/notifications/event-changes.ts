@@ -41,10 +41,14 @@ function newsOf(rows: RowReader, { before, after }: EventChange): string | undef
 
 function messagesOf(rows: RowReader, change: EventChange, now: number): Message[] {
   const { before, after, authorId, occasion: key } = change;
-  const isNear = [before, after].some(
-    ({ start, end }) => end > now && start < now + millisecondsInWeek,
+  // Those who have had news of it would otherwise be left believing that.
+  const wasNews = rows
+    .where('notifications', 'refId', after.id)
+    .some(({ kind }) => kind === 'eventChanged' || kind === 'scheduleChanged');
+  const matters = [before, after].some(
+    ({ start, end }) => end > now && (wasNews || start < now + millisecondsInWeek),
   );
-  const title = isNear && newsOf(rows, change);
+  const title = matters && newsOf(rows, change);
   if (!title) return [];
   const news = { title, key, refId: after.id };
   const coachIds = rows.get('teams', after.teamId)?.coachIds.filter((id) => id !== authorId) ?? [];
@@ -65,15 +69,10 @@ function messagesOf(rows: RowReader, change: EventChange, now: number): Message[
   ];
 }
 
-/** The reminders, and the news that nobody has read yet, which this change has made untrue. */
+/** The reminders that this change has made untrue. Earlier news stays, as later news builds on it. */
 function outdatedBy(rows: RowReader, { before, after }: EventChange): Notification[] {
   if (after.start === before.start && isOn(rows, after) === isOn(rows, before)) return [];
-  return rows
-    .where('notifications', 'refId', after.id)
-    .filter(
-      ({ kind, read }) =>
-        isReminder(kind) || (!read && ['eventChanged', 'scheduleChanged'].includes(kind)),
-    );
+  return rows.where('notifications', 'refId', after.id).filter(({ kind }) => isReminder(kind));
 }
 
 /** Work done offline arrives in one go, so a move and its Undo come to nothing. */
@@ -93,8 +92,8 @@ export const announceEventChanges: Reaction = async (tx, changes) => {
   const net = netChanges(changes, tx.newId);
   if (net.length === 0) return;
   const outdated = await tx.read((rows) => net.flatMap((change) => outdatedBy(rows, change)));
-  for (const { id, recipientId, aboutPlayerId } of outdated) {
-    if (recipientId !== aboutPlayerId) tx.withdraw({ table: 'notifications', id }, [recipientId]);
+  for (const { id, recipientId } of outdated) {
+    tx.withdraw({ table: 'notifications', id }, [recipientId]);
   }
   await tx.delete(outdated.map(({ id }) => ({ table: 'notifications', id })));
   const messages = await tx.read((rows) => net.flatMap((each) => messagesOf(rows, each, tx.now)));

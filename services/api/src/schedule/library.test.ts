@@ -62,4 +62,20 @@ test('saved plans fill one library for the program, and keep their own copies', 
   const { blocks } = alex.rows.get('sessions', first);
   expect(blocks[0].drills).toMatchObject([{ name: 'Pirate ship' }, rats]);
   expect(fileDrills(first, blocks)(alex)).toEqual([]);
+  const copy = await plan(alex, club.teamId);
+  expect(fileDrills(copy, blocks)(alex)).toEqual([]);
+
+  for (const name of ['Noor Haddad', 'Tom Ball']) await club.addPlayer(name);
+  await syncBoth();
+  const points = 'Two hands on the ball\nNoor sits out\nwatch tom’s shoulder';
+  const named = await plan(
+    alex,
+    club.teamId,
+    { ...rats, name: 'Ruck race', points, equipment: 'Tee for Tom' },
+    { ...rats, name: 'Rehab with Noor' },
+  );
+  await syncBoth();
+  expect(JSON.stringify(jo.rows.all('libraryDrills'))).not.toMatch(/noor|tom/i);
+  expect(drillsNamed(drillLibrary(jo.rows), 'ruck')[0].points).toBe('Two hands on the ball');
+  expect(alex.rows.get('sessions', named).blocks[0].drills[0].points).toBe(points);
 });
