@@ -1,4 +1,5 @@
 import type { TestClub, TestCoach } from '@gainline/api/testing/test-club';
+import { recordScore } from '@gainline/shared/match/live-commands';
 import type { Page } from '@playwright/test';
 import { middayZone } from './support/coach-week';
 import { centreOf, fingerOn, mouseOn, slide, swipe } from './support/dragging';
@@ -265,4 +266,27 @@ test('a match is created, edited, cancelled and reinstated, and leads to Match C
   await button(page, 'Yes, reinstate it').tap();
   await button(page, 'Open match command').tap();
   await expect(page).toHaveURL(/\/match\//);
+});
+
+test('a match in play is moved or cancelled only after a question, and keeps its score', async ({
+  club,
+  phoneOf,
+}) => {
+  const id = await addEvent(club, { type: 'match', opponent: 'Oakmere', start: Date.now() });
+  await club.run(club.admin, recordScore(id, 'try', 'us'));
+  const page = await phoneOf(club.admin, `/event/${id}`);
+
+  await button(page, 'Edit').tap();
+  await field(page, 'Date').fill('2040-07-04');
+  await expect(page.getByText('This match has kicked off')).toBeVisible();
+  await button(page, 'Move it anyway').tap();
+  await button(page, 'Cancel event').tap();
+  await expect(page.getByRole('dialog')).toContainText('Cancel a match in play?');
+  await button(page, 'Yes, cancel it').tap();
+  await expect(button(page, 'Reinstate')).toBeVisible();
+  await expect(button(page, 'Delete event')).toHaveCount(0);
+
+  await page.goto('/');
+  await button(page, /Open match command/).tap();
+  await expect(page.getByTestId('score-us')).toHaveText('5');
 });

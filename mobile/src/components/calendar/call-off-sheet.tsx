@@ -31,7 +31,7 @@ const changes = {
     value: true,
     verb: 'Delete',
     done: 'Deleted',
-    effect: 'will leave everyone’s calendar',
+    effect: 'will leave everyone’s calendar, with any plan or team sheet',
   },
   restore: {
     flag: 'deleted',

@@ -1,15 +1,17 @@
 import { isInPlay } from '@gainline/shared/agenda/fixtures';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
-import { editEvent } from '@gainline/shared/schedule/event-commands';
+import { editEvent, moveBack } from '@gainline/shared/schedule/event-commands';
 import { eventFormSchema, fieldsOf, usualTitle } from '@gainline/shared/schedule/event-form';
 import { dayOf, timeOf } from '@gainline/shared/schedule/local-time';
 import { editFromHereOn, laterInSeries } from '@gainline/shared/schedule/series';
 import { useState, type ReactElement } from 'react';
 import { FormSheet } from '@/components/ui/form-sheet';
+import { showToast } from '@/components/ui/toast';
 import { useForm } from '@/components/ui/use-form';
-import { useSave } from '@/hooks/store/use-record';
+import { useRecord, useSave } from '@/hooks/store/use-record';
 import { useRows } from '@/hooks/store/use-rows';
 import { EventInputs } from './event-inputs';
+import { slotText } from './event-wording';
 import { SeriesChoice, type Reach } from './series-choice';
 
 interface Props {
@@ -18,7 +20,7 @@ interface Props {
 }
 
 export function EditEventSheet({ event, onClose }: Props): ReactElement {
-  const save = useSave();
+  const [record, save] = [useRecord(), useSave()];
   const rows = useRows();
   const teamName = rows.get('teams', event.teamId)?.name ?? '';
   // The form shows the event as it was on opening, whatever arrives meanwhile.
@@ -34,6 +36,9 @@ export function EditEventSheet({ event, onClose }: Props): ReactElement {
     const title = edited.title || usualTitle({ type, ...edited }, teamName);
     await save((reach === 'one' ? editEvent : editFromHereOn)(seen, { ...edited, title }));
     onClose();
+    if (!isMoved) return;
+    const moved = reach === 'one' ? [event] : [event, ...later];
+    showToast(`Moved to ${slotText(edited)}`, 'success', () => record(moveBack(moved)));
   });
 
   return (

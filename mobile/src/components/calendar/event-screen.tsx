@@ -6,7 +6,6 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { RegisterCard } from '@/components/register/register-card';
 import { EquipmentCard } from '@/components/session/plan-advice';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { dotted } from '@/components/ui/dotted';
@@ -21,6 +20,7 @@ import { EditEventSheet } from './edit-event-sheet';
 import { FixtureCard, PlanCard } from './event-cards';
 import { eventKinds, meetText, placeText, slotText } from './event-wording';
 import { MissingEvent } from './missing-event';
+import { OffBanner } from './off-banner';
 import { openEvent } from './open-event';
 import { QuickMoves } from './quick-moves';
 
@@ -63,22 +63,7 @@ function EventDetail({ event }: { event: CalendarEvent }): ReactElement {
       }
       bottomBar={leadsOn && <WaysOn event={event} played={played} />}
     >
-      {deleted && (
-        <Banner
-          tone="danger"
-          title="Deleted"
-          message="It is no longer on the calendar."
-          action={{ label: 'Restore', onPress: () => setSheet('restore') }}
-        />
-      )}
-      {event.cancelled && !deleted && (
-        <Banner
-          tone="danger"
-          title="Cancelled"
-          message="It stays on the calendar, struck out."
-          action={{ label: 'Reinstate', onPress: () => setSheet('reinstate') }}
-        />
-      )}
+      <OffBanner event={event} />
       {event.notes ? (
         <Card title="Notes">
           <Text>{event.notes}</Text>

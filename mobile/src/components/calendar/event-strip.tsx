@@ -36,6 +36,7 @@ export function EventStrip({ event, shape }: Props): ReactElement {
     theme !== event.title && theme,
     placeText(event),
     !news && meetText(event),
+    event.cancelled && score,
   );
   const struck = event.cancelled && styles.struck;
 
@@ -62,7 +63,7 @@ export function EventStrip({ event, shape }: Props): ReactElement {
   return (
     <Movable event={event}>
       <Touchable
-        aria-label={dotted(spokenEvent(event), score, details)}
+        aria-label={dotted(spokenEvent(event), !event.cancelled && score, details)}
         onPress={() => openEvent(event.id, match?.status)}
         style={[styles[shape], filled(fill)]}
       >

@@ -7,6 +7,7 @@ import type { Plan } from '@gainline/shared/schedule/session';
 import { useState, type ReactElement } from 'react';
 import { hoursText } from '@/components/calendar/event-wording';
 import { MissingEvent } from '@/components/calendar/missing-event';
+import { OffBanner } from '@/components/calendar/off-banner';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -84,6 +85,7 @@ function Builder({ event }: { event: CalendarEvent }): ReactElement {
       pinned={
         <>
           <SlotTotal planned={planned} slot={minutesIn(event)} />
+          <OffBanner event={event} />
           {draft.overtaken && (
             <Banner
               tone="warning"

@@ -1,7 +1,6 @@
 import { isInPlay } from '@gainline/shared/agenda/fixtures';
-import type { Command } from '@gainline/shared/protocol/command';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
-import { moveEventToDay, moveEventToStart } from '@gainline/shared/schedule/event-commands';
+import { moveBack, moveEventToDay } from '@gainline/shared/schedule/event-commands';
 import { dayOf, timeOf } from '@gainline/shared/schedule/local-time';
 import { useState, type ReactNode } from 'react';
 import { dayText, nearDayText } from '@/components/calendar/event-wording';
@@ -10,12 +9,6 @@ import { showToast } from '@/components/ui/toast';
 import { haptic } from '@/lib/haptics';
 import { useEngine } from '../store/use-engine';
 import { useRecord } from '../store/use-record';
-
-/** Only the time goes back, so that whatever else has changed since stays. */
-function moveBack(before: CalendarEvent): Command {
-  return (context) =>
-    moveEventToStart(context.rows.get('events', before.id) ?? before, before.start)(context);
-}
 
 /**
  * `move` takes an event to the same time on another day, with Undo. For a match in play it first
@@ -34,7 +27,7 @@ export function useMoveEvent(): {
     if (!(await record(moveEventToDay(event, day)))) return;
     haptic('success');
     const news = `Moved to ${nearDayText(day, dayOf(engine.now()))}, ${timeOf(event.start)}`;
-    showToast(news, 'success', () => record(moveBack(event)));
+    showToast(news, 'success', () => record(moveBack([event])));
   };
 
   return {

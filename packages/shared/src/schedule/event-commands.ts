@@ -93,6 +93,15 @@ export function moveEventToStart(seen: CalendarEvent, start: number): Command {
   return editEvent(seen, { start, end: start + seen.end - seen.start });
 }
 
+/** Undoes a move. Only the times go back, so that whatever else has changed since stays. */
+export function moveBack(before: readonly CalendarEvent[]): Command {
+  return (context) =>
+    before.flatMap((event) => {
+      const current = context.rows.get('events', event.id) ?? event;
+      return editEvent(current, pick(event, ['start', 'end']))(context);
+    });
+}
+
 type Named = Pick<CalendarEvent, 'id'>;
 
 /** Cancels or deletes the events, or takes that back. Each stands or falls alone. */

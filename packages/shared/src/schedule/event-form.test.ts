@@ -49,3 +49,9 @@ test.each([
   const { issues } = eventFormSchema.safeParse({ ...filled, ...changes }).error;
   expect(new Set(issues.map(({ path }) => path[0]))).toEqual(new Set([name]));
 });
+
+test('a kick-off that was to be confirmed no longer says so once it is set', () => {
+  const blank = blankFields({ teamId: 'u18', type: 'match' }, 0, '2027-03-07');
+  const fields = { ...blank, title: 'U18 v Oakmere (time TBC)' };
+  expect(withStart(fields, '14:00').title).toBe('U18 v Oakmere');
+});

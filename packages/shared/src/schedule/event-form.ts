@@ -51,7 +51,10 @@ function meetMinutesOf({ startTime, meetTime }: EventFields): number | null {
   return isTime(meetTime) ? withinDay(minutesOf(startTime) - minutesOf(meetTime)) : null;
 }
 
-/** The end and the meet time keep their distance from a new start. */
+/** Ends the title of a fixture that was imported without a kick-off. */
+export const UNTIMED = ' (time TBC)';
+
+/** The end and the meet time keep their distance from a new start, which settles an open one. */
 export function withStart(fields: EventFields, startTime: string): Partial<EventFields> {
   const { endTime, extraDays, meetTime } = fields;
   if (![startTime, fields.startTime].every(isTime)) return { startTime };
@@ -59,6 +62,7 @@ export function withStart(fields: EventFields, startTime: string): Partial<Event
   const end = minutesOf(endTime) + extraDays * DAY_MINUTES + shift;
   return {
     startTime,
+    ...(fields.title.endsWith(UNTIMED) && { title: fields.title.slice(0, -UNTIMED.length) }),
     ...(isTime(endTime) &&
       end > minutesOf(startTime) && {
         endTime: timeAt(end),

@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { recordScore } from '../match/live-commands';
 import { at, matchId, teamId, Touchline } from '../match/testing/touchline';
 import { derivedId } from '../protocol/derived-id';
-import { createEvent, editEvent, setFlag } from './event-commands';
+import { createEvent, editEvent, moveBack, setFlag } from './event-commands';
 import { dayOf, instantAt, timeOf } from './local-time';
 import { editFromHereOn, laterInSeries } from './series';
 import { eventsOf } from './team-events';
@@ -52,6 +52,13 @@ test('new hours and a new place reach every later event', () => {
     '2027-03-30 18:00-19:30 B',
     '2027-04-06 18:00-19:30 B',
   ]);
+});
+
+test('a move of the series is undone in one tap, and a new place stays', () => {
+  const before = weeks().slice(2);
+  tap(editFromHereOn(before[0], { location: 'B', ...slot('2027-03-31', '19:00', '21:00') }));
+  tap(moveBack(before));
+  expect(diary().slice(2)).toEqual(['2027-03-30 18:00-19:00 B', '2027-04-06 17:00-18:00 B']);
 });
 
 test('a wrong repeat is deleted in one tap, and restored in one', () => {

@@ -36,7 +36,11 @@ export function MatchSummary({ day, opensOn }: MatchProps & { opensOn?: string }
         <>
           <ScoreLine day={day} />
           <Text variant="caption" align="center">
-            {dotted(format(event.start, 'EEE d MMM yyyy'), event.location)}
+            {dotted(
+              event.cancelled && 'Cancelled',
+              format(event.start, 'EEE d MMM yyyy'),
+              event.location,
+            )}
           </Text>
           <Pills label="Match" options={tabs} value={tab} onChange={setTab} />
         </>
