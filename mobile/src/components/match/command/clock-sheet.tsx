@@ -76,7 +76,7 @@ export function ResetClockSheet({ day: { match }, onClose }: PanelProps): ReactE
   );
 }
 
-export function EndMatchButton({ onOpen }: Pick<PanelProps, 'onOpen'>): ReactElement {
+function EndMatchButton({ onOpen }: Pick<PanelProps, 'onOpen'>): ReactElement {
   return (
     <Button
       size="large"
