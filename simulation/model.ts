@@ -101,11 +101,3 @@ export function modelMatch(
 export function modelDefaultBand(bands: number[]): number {
   return Math.floor(bands.reduce((sum, band) => sum + band) / bands.length + 0.5);
 }
-
-/** The refusals that the rules allow an honest coach to meet. Every other write must be taken. */
-export const allowedRefusals: Record<string, string[]> = {
-  'windows update': ['forbidden', 'outOfDate', 'sealed', 'invalid'],
-  'seals insert': ['forbidden', 'outOfDate', 'sealed', 'invalid'],
-  'seals update': ['forbidden', 'orphaned'],
-  'seals restore': ['sealed'],
-};

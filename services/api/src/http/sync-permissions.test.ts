@@ -127,7 +127,9 @@ test.for([
       for (const { heard } of insiders) expect(heard[0]?.[0]).toBe('changed');
       expect(follower.heard.at(-1)).toMatchObject(['report', { score }]);
     }, 20_000);
-    expect(sockets.flatMap(({ heard }) => heard)).toEqual([]);
+    // A team-mate's pathway shows the score, so the try nudges them. Another player's edit does not.
+    const nudges = path === '/pathway' ? [['changed']] : [];
+    await vi.waitFor(() => expect(sockets.flatMap(({ heard }) => heard)).toEqual(nudges), 20_000);
     expect(club.faults).toEqual([]);
   },
 );
