@@ -1,4 +1,5 @@
 import { Refusal, type Command, type Write } from '../protocol/command';
+import { derivedId } from '../protocol/derived-id';
 import type { RowReader } from '../protocol/rows';
 import { createEvent } from '../schedule/event-commands';
 import { MINUTE_MS } from '../schedule/local-time';
@@ -33,13 +34,23 @@ export function bringSquad(matchId: string, nextId: string): Command {
     stateIn({ rows }, nextId).sheet.length > 0 ? [] : [[squadWrite(rows, matchId, nextId)]];
 }
 
+/** The same on every phone, so two coaches who both add the next game record one match. */
+export function nextGameId(rows: RowReader, matchId: string, opponent: string): string {
+  const onToday = gamesOfDay(rows, matchId).map(({ event }) => event.id);
+  let id = derivedId('nextGame', matchId, opponent.trim().toLowerCase());
+  // One that has since been called off or moved to another day is not this game.
+  while (rows.get('events', id) && !onToday.includes(id)) id = derivedId('nextGame', id);
+  return id;
+}
+
 /** Adds a game that starts now, at the same ground. */
-export function addNextGame(matchId: string, nextId: string, opponent: string): Command {
+export function addNextGame(matchId: string, opponent: string): Command {
   return (context) => {
     const { rows, stamp } = context;
     const event = rows.get('events', matchId);
     const team = event && rows.get('teams', event.teamId);
     if (!event || !team) throw new Refusal(NO_SUCH_MATCH);
+    const nextId = nextGameId(rows, matchId, opponent);
     if (rows.get('matches', nextId)) return [];
 
     const { periods, halfMinutes } = stateIn(context, matchId).format;

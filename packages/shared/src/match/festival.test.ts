@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { derivedId } from '../protocol/derived-id';
+import { writing } from '../protocol/command';
 import { instantAt } from '../schedule/local-time';
 import { gamesOfDay } from './festival';
-import { addNextGame, bringSquad, laterGame } from './festival-commands';
+import { addNextGame, bringSquad, laterGame, nextGameId } from './festival-commands';
 import { formatPresets } from './format';
 import { minutesNeeded } from './half-game';
 import { recordCard, recordClock, recordSub, recordSubs } from './live-commands';
@@ -64,9 +65,21 @@ it('counts the games still to come, until the day is over', () => {
   phone.tap(at(15), recordClock(first, 'halfTime'));
   phone.tap(at(15.1), recordClock(first, 'resume'));
   phone.tap(at(30.1), recordClock(first, 'end'));
-  phone.tap(at(31), addNextGame(first, second, 'Fenwick'));
+  phone.tap(at(31), addNextGame(first, 'Fenwick'));
   expect(needs(phone, at(32))).toEqual({ 8: 30, 9: 30 });
   expect(needs(phone, at(2000))).toEqual({ 8: 15, 9: 15 });
+});
+
+it('gives two phones that add the next game one match, unless the opponents differ or it is off', () => {
+  const [a, b] = [atFestival(), atFestival()];
+  const id = a.tap(at(31), addNextGame(first, 'Fenwick'));
+  expect(b.tap(at(32), addNextGame(first, 'fenwick'))).toBe(id);
+  expect(nextGameId(a.rows, first, 'Fenwick')).toBe(id);
+  expect(nextGameId(a.rows, first, 'Ashdown')).not.toBe(id);
+
+  a.tap(at(33), writing({ table: 'events', op: 'update', payload: { id, cancelled: true } }));
+  a.tap(at(34), addNextGame(first, 'Fenwick'));
+  expect(laterGame(a.rows, first)?.event).toMatchObject({ cancelled: false, start: at(34) });
 });
 
 it('brings the squad and format to the next game, without a player who hurt their head', () => {

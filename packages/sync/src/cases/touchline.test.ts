@@ -1,4 +1,6 @@
-import { recordClock, recordSub } from '@gainline/shared/match/live-commands';
+import { gamesOfDay } from '@gainline/shared/match/festival';
+import { addNextGame, nextGameId } from '@gainline/shared/match/festival-commands';
+import { recordClock, recordScore, recordSub } from '@gainline/shared/match/live-commands';
 import { undoPlay } from '@gainline/shared/match/timeline-commands';
 import { expect, test } from 'vitest';
 import { MatchDay, MINUTE, SECOND, syncAll } from '../testing/match-day';
@@ -36,6 +38,25 @@ test.each([2, 3])('one try on %i phones counts once though a clock began late', 
   await syncAll(...phones);
 
   for (const phone of phones) expect(day.on(phone).score).toEqual({ us: 7, them: 0 });
+});
+
+test('two offline phones that both add the next game record one match', async () => {
+  const day = await MatchDay.open();
+  const { alex, jo, matchId } = day;
+  for (const phone of [alex, jo]) {
+    await day.tap(phone, addNextGame(matchId, 'Fenwick'));
+    await day.tap(phone, recordScore(nextGameId(phone.rows, matchId, 'Fenwick'), 'try', 'us'));
+  }
+  await syncAll(alex, jo);
+
+  const [games, josGames] = [alex, jo].map(({ rows }) => gamesOfDay(rows, matchId));
+  expect(games.map(({ state }) => [state.score.us, state.sheet.length])).toEqual([
+    [0, 3],
+    [5, 3],
+  ]);
+  expect(josGames).toEqual(games);
+  expect(jo.rows.all('matches')).toEqual(alex.rows.all('matches'));
+  expect([...alex.rows.all('conflicts'), ...jo.rows.all('conflicts')]).toEqual([]);
 });
 
 test('a try stands when the second coach to record it undoes their own', async () => {

@@ -1,4 +1,9 @@
-import { addNextGame, bringSquad, laterGame } from '@gainline/shared/match/festival-commands';
+import {
+  addNextGame,
+  bringSquad,
+  laterGame,
+  nextGameId,
+} from '@gainline/shared/match/festival-commands';
 import { opponentSchema } from '@gainline/shared/match/match';
 import { dayOf } from '@gainline/shared/schedule/local-time';
 import { router } from 'expo-router';
@@ -9,7 +14,6 @@ import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/components/ui/use-form';
 import { useTap } from '@/hooks/match/use-tap';
-import { newId } from '@/lib/ids';
 import type { MatchProps } from '../match-route';
 
 const schema = z.object({ opponent: opponentSchema });
@@ -37,10 +41,11 @@ export function NextGameButton({ day, now }: MatchProps & { now: number }): Reac
 
 function NextGameSheet({ day, onClose }: MatchProps & { onClose: () => void }): ReactElement {
   const tap = useTap();
-  const [nextId] = useState(() => newId());
   const form = useForm(schema, { opponent: '' });
   const save = form.submit(({ opponent }) =>
-    tap(addNextGame(day.match.id, nextId, opponent), () => open(nextId)),
+    tap(addNextGame(day.match.id, opponent), () =>
+      open(nextGameId(day.rows, day.match.id, opponent)),
+    ),
   );
   return (
     <FormSheet
