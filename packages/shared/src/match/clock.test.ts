@@ -12,6 +12,7 @@ import {
 import { sinBin } from './countdowns';
 import { defaultMatchFormat } from './format';
 import { recordCard, recordClock, recordScore, recordSub } from './live-commands';
+import { linkExpiresAt } from './live-link';
 import { playerLines } from './player-lines';
 import { openQuestions } from './questions';
 import { setMatchFormat } from './setup-commands';
@@ -241,6 +242,26 @@ it('asks whether the next period has started after a score in the break', () => 
   phone.tap(at(56), startPeriodAtScore(matchId));
   phone.tap(at(57), correct(47));
   expect(story(phone).slice(4, 6)).toEqual(['40:00 2nd half starts', '45:00 Try']);
+});
+
+it('asks still after full time, and then counts the half that nobody started', () => {
+  const phone = tapped([0, start], [40, halfTime], [55, ourTry], [90, end]);
+  expect([minutes(phone), questions(phone)]).toEqual([40, ['periodStarted']]);
+  phone.tap(at(200), startPeriodAtScore(matchId));
+  expect([minutes(phone), questions(phone), phone.state.status]).toEqual([75, [], 'finished']);
+  phone.tap(at(201), movePeriodStart(matchId, 2, -5 * 60));
+  expect(minutes(phone)).toBe(80);
+  expect(story(phone).slice(2, 5)).toContain('45:00 Try');
+
+  const abandoned = tapped([0, start], [40, halfTime], [45, end], [46, ourTry]);
+  expect(questions(abandoned)).toEqual([]);
+});
+
+it('does not reopen the live link when a period is put right a week later', () => {
+  const phone = tapped([0, start], [40, halfTime], [50, resume], [99, end]);
+  const expiry = () => linkExpiresAt(phone.state, { end: at(100) });
+  phone.tap(at(7 * 24 * 60), setPeriodEnd(matchId, { period: 2, atSec: 82 * 60 }));
+  expect([expiry(), shown(phone, at(99_999))]).toEqual([at(99 + 24 * 60), '82:00']);
 });
 
 it('keeps running when the score that started it is undone, until it is reset', () => {

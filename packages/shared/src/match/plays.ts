@@ -1,5 +1,5 @@
 import { entryOf } from '../collections/group-by';
-import type { MatchAction, Tap } from './action';
+import { isKickAfterTry, type MatchAction, type Tap } from './action';
 import { byStamp, isAdded, isLegacy, type Log } from './log';
 import { isCard } from './scoring';
 
@@ -40,6 +40,18 @@ export function couldBeOne(a: MatchAction, b: MatchAction, log: Log): boolean {
   return first === second || ((!first || !second) && !(isLegacy(a) && isLegacy(b)));
 }
 
+/** Whether the kick's phone knew of the try that the other kick names, and named another. */
+function namesAnotherTry(
+  kick: MatchAction,
+  other: MatchAction,
+  tries: ReadonlyMap<string, Play>,
+  log: Log,
+): boolean {
+  const [own, theirs] = [kick, other].map(({ targetActionId = '' }) => tries.get(targetActionId));
+  if (!own?.standing.length || !theirs || own === theirs) return false;
+  return theirs.standing.some((tap) => byStamp(tap, kick) < 0 && log.hadSeen(tap, kick));
+}
+
 /** Pairs the taps of one likeness. Each group's first tap is the one that the others must be near. */
 class Pairing {
   readonly groups: [MatchAction, ...MatchAction[]][] = [];
@@ -49,6 +61,8 @@ class Pairing {
   constructor(
     private readonly log: Log,
     private readonly timeOf: (tap: MatchAction) => number,
+    /** The play of each tap that a conversion can name. */
+    private readonly tries: ReadonlyMap<string, Play>,
   ) {}
 
   /** Joining the earliest group that will have it leaves the fewest taps over. */
@@ -107,7 +121,7 @@ class Pairing {
   }
 
   private accepts(group: [MatchAction, ...MatchAction[]], tap: MatchAction): boolean {
-    const { log } = this;
+    const { log, tries } = this;
     const [first] = group;
     const gap = Math.abs(this.timeOf(tap) - this.timeOf(first));
     if (gap > UNSEEN_WITHIN_MS || group.length >= MAX_PHONES_IN_PLAY) return false;
@@ -116,6 +130,9 @@ class Pairing {
     if (isApart(tap) || (isApart(first) && !log.stands(tap))) return false;
     const isOld = isLegacy(tap) && isLegacy(first);
     if (isOld && (isAdded(tap) || isAdded(first))) return false;
+    const isOfAnotherTry = (other: MatchAction): boolean =>
+      namesAnotherTry(tap, other, tries, log) || namesAnotherTry(other, tap, tries, log);
+    if (!isOld && isKickAfterTry(tap) && group.some(isOfAnotherTry)) return false;
     const isNear = gap <= SAME_WITHIN_MS || !log.hadSeen(first, tap);
     return isNear && group.every((other) => couldBeOne(other, tap, log));
   }
@@ -137,8 +154,12 @@ export function pairTaps(
   const alike = new Map<string, MatchAction[]>();
   for (const tap of [...taps].sort(inOrder)) entryOf(alike, likenessOf(tap), () => []).push(tap);
 
-  return [...alike.values()].flatMap((like) => {
-    const pairing = new Pairing(log, timeOf);
+  const tries = new Map<string, Play>();
+  const kicksLast = [...alike.values()].sort(
+    (a, b) => Number(a.some(isKickAfterTry)) - Number(b.some(isKickAfterTry)),
+  );
+  return kicksLast.flatMap((like) => {
+    const pairing = new Pairing(log, timeOf, tries);
     for (const tap of like) if (log.stands(tap)) pairing.add(tap);
     pairing.refine();
     for (const tap of like) if (!log.stands(tap)) pairing.add(tap);
@@ -147,7 +168,9 @@ export function pairTaps(
       group.sort(inOrder);
       const standing = group.filter((tap) => log.stands(tap));
       const undone = group.filter((tap) => !log.stands(tap));
-      return { action: standing[0] ?? group[0], standing, undone };
+      const play = { action: standing[0] ?? group[0], standing, undone };
+      for (const { id, type } of group) if (type === 'try') tries.set(id, play);
+      return play;
     });
   });
 }

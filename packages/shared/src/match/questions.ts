@@ -11,13 +11,15 @@ export type Question =
   | { kind: 'periodStarted'; score: TimelineEntry }
   | { kind: 'periodEnded'; period: number };
 
-/** The first score, other than a conversion, that was tapped in the break that the match is in. */
+/** The first score, other than a conversion, tapped in the break that the match is in or ended in. */
 export function scoreInBreak({ clock, periods, timeline }: MatchState): TimelineEntry | undefined {
   const endedAt = periods[periods.length - 1]?.to ?? Infinity;
-  if (clock.phase !== 'break') return undefined;
+  const endedShort = clock.phase === 'finished' && periods.length < clock.periodCount;
+  if (clock.phase !== 'break' && !endedShort) return undefined;
+  const until = endedShort ? clock.since : Infinity;
   return timeline.find(
     ({ action, at, fault }) =>
-      at > endedAt && isScore(action.type) && !isKickAfterTry(action) && !fault,
+      at > endedAt && at < until && isScore(action.type) && !isKickAfterTry(action) && !fault,
   );
 }
 

@@ -306,6 +306,17 @@ describe('several phones with no signal', () => {
     expect(faultsOf(merged(a, b))).toEqual(['conversion: alreadyConverted']);
   });
 
+  it('counts the kicks of two quick tries, where each phone caught only one of them', () => {
+    const [a, b] = twoPhones();
+    a.tap(at(1), ourTry);
+    b.tap(at(1, 4), ourTry);
+    a.tap(at(1, 30), ourConversion);
+    a.tap(at(2, 30), ourTry);
+    b.tap(at(2, 33), ourTry);
+    b.tap(at(3), ourConversion);
+    expect(merged(a, b).state.score.us).toBe(14);
+  });
+
   it('takes 3 points off once when both undo the same penalty', () => {
     const [a, b] = twoPhones();
     a.tap(at(1), ourTry);

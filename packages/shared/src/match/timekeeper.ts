@@ -46,8 +46,10 @@ export class Timekeeper {
         // Undoing the score that started the clock leaves the clock running.
         if (this.phase === 'scheduled' && (stands || !isLegacy(tap))) this.open(tap.createdAt);
       } else if (tap.clockKind && stands) {
-        if (this.step(tap.clockKind, tap)) this.since = tap.createdAt;
-        else this.idle.add(tap.id);
+        const wasOver = this.isOver();
+        if (!this.step(tap.clockKind, tap)) this.idle.add(tap.id);
+        // A later repair does not move full time, which the live link's expiry counts from.
+        else if (!(wasOver && this.isOver())) this.since = tap.createdAt;
       }
     }
   }
@@ -68,6 +70,10 @@ export class Timekeeper {
 
   private get current(): Period | undefined {
     return this.periods[this.periods.length - 1];
+  }
+
+  private isOver(): boolean {
+    return this.phase === 'finished';
   }
 
   private step(kind: ClockKind, tap: MatchAction): boolean {
@@ -123,10 +129,14 @@ export class Timekeeper {
 
   private startNext({ id, period, createdAt, startedAt }: MatchAction, last: Period): boolean {
     const next = this.periods.length + 1;
-    const isExtraTime =
-      this.phase === 'finished' && period !== undefined && next > this.format.periods;
-    if ((this.phase !== 'break' && !isExtraTime) || (period ?? next) !== next) return false;
-    return this.open(Math.max(last.to, Math.min(startedAt ?? createdAt, createdAt)), id);
+    if ((period ?? next) !== next) return false;
+    const from = Math.max(last.to, Math.min(startedAt ?? createdAt, createdAt));
+    if (this.phase === 'break') return this.open(from, id);
+    if (!this.isOver() || period === undefined) return false;
+    if (next > this.format.periods) return this.open(from, id);
+    if (startedAt === undefined) return false;
+    // The match was ended in what its clock took for a break, so this period ran until then.
+    return from < this.since && this.open(from, id) && this.close('finished', this.since);
   }
 
   /** Nobody who knew of the pause ended it, and a colleague who did not went on recording. */

@@ -16,6 +16,21 @@ import { RepairSheet } from '../repair-sheet';
 import { provenance } from '../timeline/provenance';
 import { questionTitle } from './question-words';
 
+const restartWords = {
+  during: {
+    follows:
+      'If play has restarted, the clock runs from that score, and you can correct it under Clock.',
+    yes: 'It has started',
+    no: 'Not yet',
+  },
+  after: {
+    follows:
+      'If play had restarted, minutes count from that score to full time. Use Fix a period to move its start earlier.',
+    yes: 'It was played',
+    no: 'Not now',
+  },
+};
+
 /** The match's most pressing question. It goes when a colleague answers first. */
 export function QuestionSheet({
   day,
@@ -29,13 +44,14 @@ export function QuestionSheet({
 
   const title = questionTitle(day, question);
   if (question.kind === 'periodStarted') {
+    const { follows, yes, no } = restartWords[state.status === 'finished' ? 'after' : 'during'];
     return (
       <ConfirmSheet
         large
         title={title}
-        message={`${playTitle(day, question.score)} was recorded in the break, and counts. If play has restarted, the clock runs from that score, and you can correct it under Clock.`}
-        confirmLabel="It has started"
-        cancelLabel="Not yet"
+        message={`${playTitle(day, question.score)} was recorded in the break, and counts. ${follows}`}
+        confirmLabel={yes}
+        cancelLabel={no}
         onConfirm={() => tap(startPeriodAtScore(match.id), onClose)}
         onClose={onClose}
       />

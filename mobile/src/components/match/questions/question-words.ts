@@ -7,8 +7,10 @@ export function questionTitle({ state }: MatchDay, question: Question): string {
   switch (question.kind) {
     case 'samePlay':
       return `Same ${tapName(question.doubt.later.action).toLowerCase()}?`;
-    case 'periodStarted':
-      return `Has the ${periodName(state.clock.period + 1, periods)} started?`;
+    case 'periodStarted': {
+      const name = periodName(state.clock.period + 1, periods);
+      return state.status === 'finished' ? `Was the ${name} played?` : `Has the ${name} started?`;
+    }
     case 'periodEnded':
       return `When did the ${periodName(question.period, periods)} end?`;
   }
