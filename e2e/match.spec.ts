@@ -23,6 +23,12 @@ async function expectScore(page, us, them) {
   await expect(page.getByTestId('score-them')).toHaveText(String(them));
 }
 
+/** A festival is one day, so its test must not run across the phone's midnight. */
+function zoneAtMidday() {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
 /** Five start and three are on the bench. */
 async function matchWithSheet(club, options = {}) {
   const playerIds = [];
@@ -89,8 +95,10 @@ test('every button is at least 64 pt, and neither four cards nor naming a scorer
     opponent: 'Old Wimbledonians Development XV',
   });
   await club.run(club.admin, recordClock(match.id, 'start'));
-  for (const id of playerIds.slice(0, 4))
-    await club.run(club.admin, recordCard(match.id, 'yellowCard', 'us', id));
+  for (const [index, type] of (
+    ['yellowCard', 'yellowCard', 'redCard', 'redCard'] as const
+  ).entries())
+    await club.run(club.admin, recordCard(match.id, type, 'us', playerIds[index]));
   const viewport = { width: 360, height: 640 };
   const page = await phoneOf(club.admin, `/match/${match.id}`, { viewport });
   await press(page, 'Try for us');
@@ -229,7 +237,7 @@ test('five festival games with rolling subs take three taps between games', asyn
 }) => {
   const match = await matchWithSheet(club, { starters: 6 });
   await club.run(club.admin, setMatchFormat(match.id, formatPresets.U8));
-  const page = await phoneOf(club.admin, `/match/${match.id}`);
+  const page = await phoneOf(club.admin, `/match/${match.id}`, { timezoneId: zoneAtMidday() });
   await press(page, 'Start');
   await expect(button(page, 'Penalty for us')).toHaveCount(0);
 

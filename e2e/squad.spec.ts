@@ -118,6 +118,8 @@ test('a head injury and a red card keep both players out of the next team, offli
   await expect(page.getByTestId('toast')).toContainText('Kai Rees is stood down');
   await press(page, 'More', 'Red card');
   await press(page.getByRole('dialog'), /Sam Stone/);
+  await press(page, 'Clock', 'End match');
+  await press(page.getByRole('dialog', { name: 'End the match?' }), 'End match');
   await press(page, 'Suspend', 'Save status');
   await expect(button(page, 'Suspend')).toHaveCount(0);
 

@@ -42,7 +42,8 @@ export function MatchPrompts({ day: { rows, match, state }, touchline }: Props):
     const status = statusOn(rows, playerId, today);
     return status?.startedOn === matchDay && !warned.includes(status) ? status : [];
   });
-  const unsettled = state.sentOff.filter(
+  // During play this would push the buttons off a small screen, and it can wait.
+  const unsettled = (touchline && !isOver ? [] : state.sentOff).filter(
     (playerId) =>
       rows.get('players', playerId) &&
       !dismissed.includes(playerId) &&
