@@ -1,5 +1,7 @@
 import { id } from '@gainline/shared/protocol/fields';
 import { syncLimits } from '@gainline/shared/protocol/limits';
+import { idsIn, linksFrom } from '@gainline/shared/protocol/references';
+import type { Entry } from '@gainline/shared/protocol/sync';
 import { z } from 'zod';
 import type { Notes } from './notes';
 import type { Notices } from './notices';
@@ -25,6 +27,11 @@ export class Traces {
     if (erasedIds.length === 0) return;
     const namesOne = (text: string): boolean => erasedIds.some((erased) => text.includes(erased));
     for (const name of this.notes.names().filter(namesOne)) await this.notes.set(name, undefined);
-    await this.notices.dropWork((entries) => namesOne(JSON.stringify(entries)));
+    // A team sheet or a sub that merely names them is about others too, and stays.
+    const goesWithOne = ({ table, payload }: Entry): boolean => {
+      const cascades = linksFrom(table).filter(({ onErase }) => onErase === 'cascade');
+      return [payload.id, ...cascades.flatMap((link) => idsIn(payload, link))].some(namesOne);
+    };
+    await this.notices.dropWork((entries) => entries.some(goesWithOne));
   }
 }

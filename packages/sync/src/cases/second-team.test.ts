@@ -89,3 +89,18 @@ test('an admin sets it without coaching either team', async () => {
 
   expect(squadOf(jo.rows, seniors)).toMatchObject([{ name: 'Kit Rao' }]);
 });
+
+test('a refused team sheet stays in sight when one of its players is erased', async () => {
+  const { club, seniors, matchId, noor, jo, lend } = await twoTeams();
+  const { token } = club.admin;
+  await lend(true);
+  await jo.sync();
+  await jo.tap(pickPlayer(matchId, noor, 'starter'));
+  await club.call('PATCH', `/api/admin/teams/${seniors}`, token, { remove: [jo.coach.userId] });
+  await jo.sync();
+
+  await club.call('DELETE', `/api/admin/players/${noor}`, token);
+  await jo.sync();
+
+  expect(jo.engine.status.notices).toMatchObject([{ entries: [{ table: 'matches' }] }]);
+});
