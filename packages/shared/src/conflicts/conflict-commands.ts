@@ -5,7 +5,7 @@ import type { RowReader } from '../protocol/rows';
 import { tableNames } from '../protocol/tables';
 import type { WorkInWords } from '../protocol/wording';
 import { writeOfParts } from '../protocol/write-of-parts';
-import type { Conflict } from './conflict';
+import { keyOf, type Conflict } from './conflict';
 
 /** The ordinary writes that would bring the coach's version back. */
 function writesToPutBack(rows: RowReader, { rowId, lost }: Conflict): Write[] {
@@ -34,8 +34,7 @@ export function describeConflict(
 }
 
 function dismissal({ id, lost }: Conflict): Write {
-  const editIds = [...new Set(lost.flatMap(({ ids }) => ids[0] ?? []))];
-  return { table: 'conflicts', op: 'update', payload: { id, editIds } };
+  return { table: 'conflicts', op: 'update', payload: { id, edits: lost.map(keyOf) } };
 }
 
 export function dismissConflict(conflict: Conflict): Command {

@@ -32,6 +32,8 @@ const conflictSchema = z.object({
 });
 export type Conflict = z.infer<typeof conflictSchema>;
 
+export const keyOf = ({ table, part, ids }: LostEdit): string => `${table}/${part}/${ids[0]}`;
+
 export const isOpen = ({ lost }: Conflict): boolean => lost.some(({ json }) => json !== null);
 
 export function without(conflict: Conflict, isSettled: (edit: LostEdit) => boolean): Conflict {
@@ -41,7 +43,6 @@ export function without(conflict: Conflict, isSettled: (edit: LostEdit) => boole
 
 /** Edits are only ever added and settled, so two copies join as all of both. */
 function joined(one: Conflict, other: Conflict): Conflict {
-  const keyOf = ({ table, part, ids }: LostEdit): string => table + part + ids[0];
   const both = [...one.lost, ...other.lost];
   const settled = new Set(both.filter(({ json }) => json === null).map(keyOf));
   const lost = [...new Map(both.map((edit) => [keyOf(edit), edit])).values()];
@@ -49,7 +50,7 @@ function joined(one: Conflict, other: Conflict): Conflict {
 }
 
 /** It names what the coach read, since more may have been added while they were offline. */
-const dismissalSchema = z.object({ id, editIds: z.array(ancestry.element).max(MOST_PARTS) });
+const dismissalSchema = z.object({ id, edits: z.array(z.string().max(128)).max(MOST_PARTS) });
 
 export const conflicts = {
   row: conflictSchema,
@@ -64,10 +65,10 @@ export const conflicts = {
   wording: { noun: 'Notice of a replaced edit' },
   unexported: true,
   history: { dateOf: (conflict) => conflict.createdAt, isUnfinished: isOpen },
-  update: rule(dismissalSchema, ({ editIds }, _, conflict: Conflict) =>
+  update: rule(dismissalSchema, ({ edits }, _, conflict: Conflict) =>
     apply({
       table: 'conflicts',
-      row: without(conflict, ({ ids }) => editIds.includes(ids[0] ?? '')),
+      row: without(conflict, (edit) => edits.includes(keyOf(edit))),
     }),
   ),
   restore: (_, { held, current }) =>

@@ -229,3 +229,19 @@ test('whole rows that version 0.2.0 left unsent change only what their coach cha
   expect(alex.rows.get('matches', id).sheet).toHaveLength(2);
   expect(alex.rows.get('events', id)).toMatchObject({ cancelled: true, location: 'Gym' });
 });
+
+test('dismissing a notice offline leaves what was added to it meanwhile', async () => {
+  const day = await MatchDay.open();
+  const { alex, jo } = day;
+  const opened = alex.rows.get('players', day.shirts[7]);
+  const edit = (phone, changes) => day.tap(phone, editPlayer(opened, { ...opened, ...changes }));
+  await edit(alex, { position: 'Wing', dob: '2011-01-01' });
+  await edit(jo, { position: 'Lock' });
+  await syncAll(alex, jo);
+  await day.tap(alex, dismissConflict(conflictsOn(alex)[0]));
+  await edit(jo, { dob: '2012-02-02' });
+
+  await syncAll(jo, alex);
+
+  expect(toldTo(alex)).toMatchObject([{ details: ['2011-01-01'] }]);
+});
