@@ -72,11 +72,15 @@ export class Sender {
         if (unjudged.length < batch.length) deferred.clear();
         else for (const group of unjudged) deferred.add(group);
         // First, since the server does not say it again once the cursor has moved on.
-        await this.traces.forget(reply.erased ?? []);
+        await this.traces.forgetErased(reply.erased ?? []);
         await this.absorbWithProgress(reply);
       }
       batch = this.nextBatch(deferred);
-      if (this.stopped || (batch.length === 0 && reply.remaining === 0)) return { state: 'online' };
+      if (this.stopped) return { state: 'online' };
+      if (batch.length === 0 && reply.remaining === 0) {
+        await this.traces.dropOrphanedNotes(this.replica.view.rows);
+        return { state: 'online' };
+      }
     }
   }
 

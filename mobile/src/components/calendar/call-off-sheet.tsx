@@ -3,6 +3,7 @@ import { counted } from '@gainline/shared/agenda/when';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { setFlag, type EventFlag } from '@gainline/shared/schedule/event-commands';
 import { laterInSeries } from '@gainline/shared/schedule/series';
+import { isDeleted } from '@gainline/shared/schedule/team-events';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { showToast } from '@/components/ui/toast';
@@ -56,8 +57,10 @@ export function CallOffSheet({ event, change, onClose }: Props): ReactElement {
   const rows = useRows();
   const [reach, setReach] = useState<Reach>('one');
   const { flag, value, verb, done, effect } = changes[change];
-  const later = laterInSeries(rows, event).filter(
-    (each) => each[flag] !== value && (flag === 'deleted' || !each.deleted),
+  const later = laterInSeries(rows, event).filter((each) =>
+    flag === 'deleted'
+      ? isDeleted(rows, each) !== value
+      : each.cancelled !== value && !isDeleted(rows, each),
   );
   const stopsPlay = change === 'cancel' && isInPlay(rows, event);
 

@@ -4,6 +4,7 @@ import { editEvent, moveBack } from '@gainline/shared/schedule/event-commands';
 import { eventFormSchema, fieldsOf, usualTitle } from '@gainline/shared/schedule/event-form';
 import { dayOf, timeOf } from '@gainline/shared/schedule/local-time';
 import { editFromHereOn, laterInSeries } from '@gainline/shared/schedule/series';
+import { isDeleted } from '@gainline/shared/schedule/team-events';
 import { useState, type ReactElement } from 'react';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { showToast } from '@/components/ui/toast';
@@ -27,7 +28,7 @@ export function EditEventSheet({ event, onClose }: Props): ReactElement {
   const [seen] = useState({ ...event, opponent: rows.get('matches', event.id)?.opponent });
   const [reach, setReach] = useState<Reach>('one');
   const form = useForm(eventFormSchema, fieldsOf(seen, teamName));
-  const later = laterInSeries(rows, seen).filter(({ deleted }) => !deleted);
+  const later = laterInSeries(rows, seen).filter((each) => !isDeleted(rows, each));
   const { day, startTime } = form.values;
   const isMoved = day !== dayOf(seen.start) || startTime !== timeOf(seen.start);
   const movesPlay = isMoved && isInPlay(rows, event);

@@ -1,3 +1,5 @@
+import { follows, revisionOf, type Revision } from '../protocol/revision';
+
 export const ADULT_AGE = 18;
 
 function dateIn(timeZone: string, time: number): string {
@@ -22,6 +24,24 @@ export function ageOn(today: string, dob: string): number {
   return today.slice(5) < dob.slice(5) ? years - 1 : years;
 }
 
-export function isAdult(dob: string, timeZone: string, now: number): boolean {
-  return ageOn(dayIn(timeZone, now), dob) >= ADULT_AGE;
+interface Born {
+  dob: string;
+  lostDobEdit?: Revision;
+  revisions?: Revision[];
+}
+
+/** Whether a restore lost a correction of the date that has not come back or been replaced. */
+export function isDobInDoubt(player: Born): boolean {
+  const [lost, held] = [player.lostDobEdit, revisionOf(player, 'dob')];
+  if (!lost || (held && follows(held, lost))) return false;
+  return !held || follows(lost, held) || held.at <= lost.at;
+}
+
+/** A player whose date of birth is in doubt counts as a child. */
+export function isAdultOn(day: string, player: Born): boolean {
+  return !isDobInDoubt(player) && ageOn(day, player.dob) >= ADULT_AGE;
+}
+
+export function isAdult(player: Born, timeZone: string, now: number): boolean {
+  return isAdultOn(dayIn(timeZone, now), player);
 }

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { day, email, id, instant, requiredText, text } from '../protocol/fields';
 import { byField, byItem } from '../protocol/merge';
 import { apply, refuse, supersede, type Outcome } from '../protocol/outcome';
+import { revisionSchema } from '../protocol/revision';
 import type { RowReader } from '../protocol/rows';
 import { rule, type RuleContext, type Table } from '../protocol/table';
 import { words } from '../protocol/wording';
-import { ADULT_AGE, ageOn, dayIn } from './age';
+import { dayIn, isAdultOn, isDobInDoubt } from './age';
 import { programOf } from './program';
 import { playerName } from './squad';
 
@@ -27,6 +28,8 @@ const playerSchema = playerDetailsSchema.extend({
   pathwayShared: z.boolean(),
   /** A request to share that was made before this is stale. */
   unsharedAt: instant,
+  /** The last edit of `dob` that a restore lost. Read it through `isDobInDoubt`. */
+  lostDobEdit: revisionSchema.optional(),
 });
 export type Player = z.infer<typeof playerSchema>;
 
@@ -65,7 +68,10 @@ function save(player: Player, { rows, now }: RuleContext): Outcome {
 
 /** Why this player's pathway cannot be shared, if it cannot. */
 export function sharingObstacle(player: Player, today: string): string | undefined {
-  if (ageOn(today, player.dob) < ADULT_AGE) {
+  if (isDobInDoubt(player)) {
+    return 'A correction to the date of birth was lost in a restore. Correct it again first.';
+  }
+  if (!isAdultOn(today, player)) {
     return 'A pathway can be shared only with a player who is 18 or over.';
   }
   if (player.archived) return 'A pathway cannot be shared with an archived player.';
@@ -145,8 +151,9 @@ export const players = {
   update: rule(playerChangeSchema, change),
   restore(merged, { current }, { stamp }) {
     if (!current) return apply({ table: 'players', row: unshared(merged, stamp) });
-    const { pathwayShared, unsharedAt } = current;
-    const player = withDetails(current, { ...merged, pathwayShared, unsharedAt }, stamp);
+    const { pathwayShared, unsharedAt, lostDobEdit } = current;
+    const kept = { pathwayShared, unsharedAt, ...(lostDobEdit && { lostDobEdit }) };
+    const player = withDetails(current, { ...merged, ...kept }, stamp);
     return apply({ table: 'players', row: player });
   },
 } satisfies Table<Player>;

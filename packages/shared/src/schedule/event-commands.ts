@@ -2,8 +2,10 @@ import { newMatchWrite } from '../match/setup-commands';
 import { changedFields } from '../protocol/changed-fields';
 import { Refusal, type Command, type Write } from '../protocol/command';
 import { pick } from '../protocol/merge';
+import type { RowReader } from '../protocol/rows';
 import { wholeEventFields, type CalendarEvent, type EventDetails } from './event';
 import { dayOf, daysBetween, slotAfter } from './local-time';
+import { isDeleted, planningEdits } from './team-events';
 
 export interface NewEvent
   extends
@@ -104,8 +106,17 @@ export function moveBack(before: readonly CalendarEvent[]): Command {
 
 type Named = Pick<CalendarEvent, 'id'>;
 
+/** It names the planning that goes with the event, so that any other brings the event back. */
+function deletion(rows: RowReader, { id }: Named): Write[][] {
+  const event = rows.get('events', id);
+  if (event && isDeleted(rows, event)) return [];
+  const deletedPlanning = [...new Set(planningEdits(rows, id).flatMap(({ ids }) => ids))];
+  return [[{ table: 'events', op: 'update', payload: { id, deleted: true, deletedPlanning } }]];
+}
+
 /** Cancels or deletes the events, or takes that back. Each stands or falls alone. */
 export function setFlag(events: readonly Named[], flag: EventFlag, value: boolean): Command {
+  if (flag === 'deleted' && value) return ({ rows }) => events.flatMap((it) => deletion(rows, it));
   return ({ rows }) =>
     events
       .filter(({ id }) => rows.get('events', id)?.[flag] !== value)

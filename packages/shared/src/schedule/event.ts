@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { id, instant, requiredText, text } from '../protocol/fields';
 import { byField, whole } from '../protocol/merge';
 import { apply, refuse, type Outcome } from '../protocol/outcome';
+import { ancestry, MOST_PARTS } from '../protocol/revision';
 import { rule, type Table } from '../protocol/table';
 import { words } from '../protocol/wording';
 import { editedFields, lastEdit, withFirstRevision } from './last-edit';
@@ -42,7 +43,10 @@ const newEventSchema = eventDetailsSchema.extend({
   seriesId: id.nullable().default(null),
 });
 
-const eventSchema = newEventSchema.extend(editedFields);
+/** The ids of the edits to its plan and team sheet that whoever deleted the event had seen. */
+const deletedPlanning = z.array(ancestry.element).max(MOST_PARTS).optional();
+
+const eventSchema = newEventSchema.extend({ ...editedFields, deletedPlanning });
 export type CalendarEvent = z.infer<typeof eventSchema>;
 
 export const END_BEFORE_START = 'The end must be after the start.';
@@ -64,7 +68,18 @@ export const wholeEventFields = [
   'notes',
 ] as const;
 
-const eventChangeSchema = eventDetailsSchema.partial().extend({ id });
+const eventChangeSchema = eventDetailsSchema.partial().extend({ id, deletedPlanning });
+
+/** Two coaches may delete one event, each in sight of other work. */
+function withChange(
+  event: CalendarEvent,
+  change: z.infer<typeof eventChangeSchema>,
+): CalendarEvent {
+  const { deletedPlanning: seen, ...details } = change;
+  if (!seen?.length) return { ...event, ...details };
+  const ids = [...new Set([...seen, ...(event.deletedPlanning ?? [])])];
+  return { ...event, ...details, deletedPlanning: ids.slice(0, MOST_PARTS) };
+}
 
 function nameOfChange({ start, cancelled, deleted }: z.input<typeof eventChangeSchema>): string {
   if (deleted !== undefined) return deleted ? 'Delete event' : 'Restore event';
@@ -95,7 +110,7 @@ export const events = {
   update: rule(eventChangeSchema, (change, context, current: CalendarEvent) =>
     change.deleted && hasRecord(context.rows, current)
       ? refuse('invalid', 'Something has been recorded at this event. Cancel it instead.')
-      : save({ ...current, ...change, ...lastEdit(context, current) }),
+      : save({ ...withChange(current, change), ...lastEdit(context, current) }),
   ),
 } satisfies Table<CalendarEvent>;
 

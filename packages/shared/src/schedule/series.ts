@@ -4,7 +4,7 @@ import type { RowReader } from '../protocol/rows';
 import type { CalendarEvent } from './event';
 import { editEvent, type EventChanges } from './event-commands';
 import { dayOf, daysBetween, slotAfter, timeOf, type Slot } from './local-time';
-import { hasRecord } from './team-events';
+import { hasRecord, isDeleted } from './team-events';
 
 /** The rest of the event's weekly series, earliest first, but for any that has been recorded. */
 export function laterInSeries(
@@ -37,7 +37,7 @@ export function editFromHereOn(
         ? slotAfter(event, daysApart(seen, slot))
         : slotAfter(slot, daysApart(seen, event));
     const later = laterInSeries(context.rows, seen)
-      .filter(({ deleted }) => !deleted)
+      .filter((event) => !isDeleted(context.rows, event))
       .map((event) => editEvent(event, { ...details, ...slotFor(event) }));
     return inOneTap([editEvent(seen, edited), ...later])(context);
   };

@@ -1,3 +1,5 @@
+import { WHOLE } from '../protocol/merge';
+import { revisionOf, type Revision } from '../protocol/revision';
 import type { RowReader } from '../protocol/rows';
 import type { CalendarEvent } from './event';
 
@@ -7,9 +9,18 @@ export function hasRecord(rows: RowReader, { id }: Pick<CalendarEvent, 'id'>): b
   return roll.length + marks.length + rows.where('matchActions', 'matchId', id).length > 0;
 }
 
-/** A deleted event comes back by itself if a colleague's offline phone recorded something at it. */
+/** The last edits to the event's plan and team sheet, where those hold anything. */
+export function planningEdits(rows: RowReader, eventId: string): Revision[] {
+  const [plan, match] = [rows.get('sessions', eventId), rows.get('matches', eventId)];
+  const ofPlan = plan?.blocks.length ? revisionOf(plan, WHOLE) : undefined;
+  const ofMatch = (match?.sheet.length && match.revisions) || [];
+  return ofMatch.filter(({ part }) => part.startsWith('sheet.')).concat(ofPlan ?? []);
+}
+
+/** A deleted event comes back by itself with a record, or with planning that its deleter had not seen. */
 export function isDeleted(rows: RowReader, event: CalendarEvent): boolean {
-  return event.deleted && !hasRecord(rows, event);
+  const wasSeen = ({ ids: [id = ''] }: Revision): boolean => !!event.deletedPlanning?.includes(id);
+  return event.deleted && !hasRecord(rows, event) && planningEdits(rows, event.id).every(wasSeen);
 }
 
 /** Neither cancelled nor deleted. */

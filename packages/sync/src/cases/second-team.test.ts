@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { write } from '@gainline/api/ledger/ledger';
 import { submitting, termsFor } from '@gainline/api/testing/evaluation-steps';
 import { openClub } from '@gainline/api/testing/open-club';
 import { openWindow } from '@gainline/shared/evaluation/window-commands';
 import { pickPlayer } from '@gainline/shared/match/setup-commands';
-import { setAlsoPlaysFor } from '@gainline/shared/people/player-commands';
+import { setAlsoPlaysFor, setArchived } from '@gainline/shared/people/player-commands';
 import { playerName, squadOf } from '@gainline/shared/people/squad';
 import { addGoal } from '@gainline/shared/progress/development-commands';
 import { tableNames } from '@gainline/shared/protocol/tables';
@@ -104,3 +105,35 @@ test('a refused team sheet stays in sight when one of its players is erased', as
 
   expect(jo.engine.status.notices).toMatchObject([{ entries: [{ table: 'matches' }] }]);
 });
+
+test.for(['is lent no longer', 'moves'])(
+  'what was typed about a player who %s leaves the phone, and refused work stays',
+  async (how) => {
+    const { club, seniors, matchId, noor, jo, lend } = await twoTeams();
+    const moveTo = (teamId) =>
+      write(club.services, club.programId, async (tx) => {
+        const player = await tx.read((rows) => rows.get('players', noor));
+        tx.put({ table: 'players', row: { ...player, teamId } });
+      });
+    await (how === 'moves' ? moveTo(seniors) : lend(true));
+    await jo.sync();
+    const windowId = randomUUID();
+    await jo.tap(openWindow({ id: windowId, playerId: noor, ...termsFor(club, [jo.coach]) }));
+    const { notes } = jo.engine;
+    await notes.set(`typed-comments-${windowId}`, { overall: 'Flinches' });
+    await notes.set(`seal-choices-${windowId}`, { summary: 'Not ready' });
+    await notes.set(`no-suspension/${matchId}`, []);
+    await notes.set('calendar-view', 'month');
+    await jo.sync();
+    expect(notes.names()).toHaveLength(4);
+
+    await jo.tap(setArchived(noor, true));
+    await (how === 'moves' ? moveTo(club.teamId) : lend(false));
+    await jo.sync();
+    await jo.restart();
+
+    expect([...jo.storage.values.values()].join()).not.toMatch(/Flinches|Not ready/);
+    expect(jo.engine.notes.names().sort()).toEqual(['calendar-view', `no-suspension/${matchId}`]);
+    expect(jo.engine.status.notices).toMatchObject([{ code: 'forbidden' }]);
+  },
+);

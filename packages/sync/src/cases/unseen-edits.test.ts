@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { isOpen } from '@gainline/shared/conflicts/conflict';
 import { defaultMatchFormat, formatPresets } from '@gainline/shared/match/format';
-import { setMatchFormat } from '@gainline/shared/match/setup-commands';
+import { pickPlayer, setMatchFormat } from '@gainline/shared/match/setup-commands';
 import { programDay } from '@gainline/shared/people/player';
 import { setGoalsRemoved, setGoalStatus } from '@gainline/shared/progress/development-commands';
 import { makeGoals } from '@gainline/shared/progress/next-step';
+import { setFlag } from '@gainline/shared/schedule/event-commands';
 import { clearPlans, copyPlan } from '@gainline/shared/schedule/reuse';
 import { saveSession } from '@gainline/shared/schedule/session-commands';
+import { isDeleted } from '@gainline/shared/schedule/team-events';
 import { statusOn } from '@gainline/shared/welfare/status';
 import {
   recordWelfare,
@@ -35,6 +37,35 @@ describe.for(['alex', 'jo'])("when %s's phone syncs first", (first) => {
     }
     expect([conflictsOn(alex).length, conflictsOn(jo).length]).toEqual([1, 0]);
   });
+
+  test.for(['training', 'match'])(
+    'a %s stays in sight until someone who has seen its planning deletes it',
+    async (type) => {
+      const day = await MatchDay.open();
+      const { club, alex, jo, shirts } = day;
+      const id = randomUUID();
+      const blocks = [{ id: randomUUID(), name: 'Warm-up', drills: [] }];
+      const planning = (shirt) =>
+        type === 'match'
+          ? pickPlayer(id, shirts[shirt], 'starter')
+          : saveSession(id, { title: `Plan ${shirt}`, blocks }, 0);
+      const hidden = () => [alex, jo].map(({ rows }) => isDeleted(rows, rows.get('events', id)));
+      await day.tap(alex, addEvent(club, id, type));
+      await day.tap(alex, planning(7));
+      await syncAll(alex, jo);
+
+      await day.tap(jo, planning(20));
+      await day.tap(alex, setFlag([{ id }], 'deleted', true));
+      expect(hidden()).toEqual([true, false]);
+      await deliver(day);
+      expect(hidden()).toEqual([false, false]);
+
+      await day.tap(alex, planning(21));
+      await day.tap(alex, setFlag([{ id }], 'deleted', true));
+      await deliver(day);
+      expect(hidden()).toEqual([true, true]);
+    },
+  );
 
   test("a chosen format outranks the team's, which a colleague's kick-off pinned", async () => {
     const day = await MatchDay.open();

@@ -1,6 +1,7 @@
+import { isDobInDoubt } from '@gainline/shared/people/age';
 import { changedParts, partsOf, withParts } from '@gainline/shared/protocol/revise';
 import { revisionOf } from '@gainline/shared/protocol/revision';
-import { tableRow, type TableName } from '@gainline/shared/protocol/rows';
+import { tableRow, type Row, type TableName } from '@gainline/shared/protocol/rows';
 import { sameValue } from '@gainline/shared/protocol/same-value';
 import { tableOf } from '@gainline/shared/protocol/tables';
 import { inBatches } from '../db/batches';
@@ -13,9 +14,24 @@ function isLasting(table: TableName, part: string): boolean {
   return fields.includes(part.split('.')[0] ?? '');
 }
 
+/** The journal outlives an erasure, so it learns that the date was edited and not what it is. */
+function journalDobEdit(tx: Transaction, before: Row<'players'>, after: Row<'players'>): void {
+  const revision = revisionOf(after, 'dob');
+  // An earlier edit that is handed back must not take the place of the lost one.
+  if (sameValue(revision, revisionOf(before, 'dob')) || isDobInDoubt(after)) return;
+  const edit = { table: 'players', id: after.id, part: 'dob', value: null, revision } as const;
+  noteInJournal(tx, { kind: 'edited', ...edit });
+}
+
+function doubtDob(tx: Transaction, player: Row<'players'>, { revision }: LastingEdit): void {
+  const row = { ...player, lostDobEdit: revision };
+  if (isDobInDoubt(row) && !sameValue(row, player)) tx.put({ table: 'players', row });
+}
+
 export const journalLastingEdits: Reaction = async (tx, changes) => {
   for (const { table, before, after } of changes) {
     if (!before || !tableOf(table).lasting) continue;
+    if (table === 'players') journalDobEdit(tx, before, after);
     const parts = partsOf(table, after);
     for (const part of changedParts(partsOf(table, before), parts)) {
       if (!isLasting(table, part)) continue;
@@ -38,6 +54,7 @@ export async function reapplyEdit(tx: Transaction, edit: LastingEdit): Promise<v
       .execute();
     return;
   }
+  if (table === 'players' && part === 'dob') return doubtDob(tx, row as Row<'players'>, edit);
   const edited = withParts(table, row, { ...partsOf(table, row), [part]: value });
   if (revision) {
     edited.revisions = [...(row.revisions ?? []).filter((it) => it.part !== part), revision];

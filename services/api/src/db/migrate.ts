@@ -16,6 +16,7 @@ import { addMatchRecord } from './migrations/0014-match-record';
 import { addSquadSeason } from './migrations/0015-squad-season';
 import { createFeeds } from './migrations/0016-feeds';
 import { mendText } from './migrations/0017-well-formed-text';
+import { addUnseenEdits } from './migrations/0018-unseen-edits';
 import type { Migration } from './migrations/migration';
 import type { Database } from './open-database';
 import { indexReferences } from './reference-indexes';
@@ -40,6 +41,7 @@ const migrations: Migration[] = [
   addSquadSeason,
   createFeeds,
   mendText,
+  addUnseenEdits,
 ];
 
 const MIGRATION_LOCK = 1823;

@@ -46,7 +46,7 @@ export function liveViewOf(rows: RowReader, matchId: string, now: number): LiveV
       shirt &&
       player &&
       teamIdsOf(player).includes(team.id) &&
-      isAdult(player.dob, program.timeZone, now);
+      isAdult(player, program.timeZone, now);
     return named ? `${number} ${player.name}` : number;
   };
 

@@ -9,7 +9,7 @@ import { Problem } from '../http/problem';
 export function sharedPlayer(rows: RowReader, playerId: string, now: number): Player | undefined {
   const [player, program] = [rows.get('players', playerId), programOf(rows)];
   if (!player?.pathwayShared || player.archived || !program) return undefined;
-  return isAdult(player.dob, program.timeZone, now) ? player : undefined;
+  return isAdult(player, program.timeZone, now) ? player : undefined;
 }
 
 export function requireShared(rows: RowReader, playerId: string, now: number): Player {

@@ -1,6 +1,6 @@
 import { slotsOf } from '@gainline/shared/match/positions';
 import type { SheetPlace } from '@gainline/shared/match/team-sheet';
-import { ADULT_AGE, ageOn } from '@gainline/shared/people/age';
+import { isAdultOn } from '@gainline/shared/people/age';
 import { dayOf } from '@gainline/shared/schedule/local-time';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
@@ -44,9 +44,9 @@ function headingOf({ team, match, event }: MatchDay): [string, string] {
 
 /** A message can be passed on, so it gives a child's first name and initial only. */
 function nameInMessage(day: MatchDay, playerId: string): string {
-  const dob = day.rows.get('players', playerId)?.dob;
+  const player = day.rows.get('players', playerId);
   const name = playerName(day, playerId);
-  if (dob && ageOn(dayOf(day.event.start), dob) >= ADULT_AGE) return name;
+  if (player && isAdultOn(dayOf(day.event.start), player)) return name;
   const [first = '', ...rest] = name.split(' ');
   const [initial] = rest.pop() ?? '';
   return initial ? `${first} ${initial}.` : first;
