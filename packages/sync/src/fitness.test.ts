@@ -48,13 +48,38 @@ test('results of one day are in the order in which they were entered', async () 
 
 test('a result is corrected in place, removed and brought back, and never dated ahead', async () => {
   const { club, noor, jo, add, series } = await noorAndJo();
-  for (const value of [1000, 100]) await jo.tap(enterResult(noor.id, squat, TODAY, value));
+  for (const value of [1000, 100, null]) {
+    await jo.tap(enterResult(noor.id, squat, TODAY, value, jo.rows.all('testResults')[0]));
+  }
   const [{ id }] = jo.rows.all('testResults');
-  await jo.tap(enterResult(noor.id, squat, TODAY, null));
   await jo.sync();
   expect((await club.call('GET', '/api/pathway', noor.token)).body.tests).toEqual([]);
 
   await jo.tap(setResultRemoved(id, false));
   expect(series()).toMatchObject([{ results: [{ value: 100 }] }]);
   await expect(add(squat.name, 100, squat.unit, '2027-01-10')).rejects.toThrow(/future/);
+});
+
+test('a value that is still being typed silently replaces none that arrives meanwhile', async () => {
+  const { club, noor, jo, series } = await noorAndJo();
+  const sam = await TestPhone.of(club, await club.addCoach('Sam Okoro'));
+  const enter = async (phone, value, opened?) => {
+    await phone.tap(enterResult(noor.id, squat, TODAY, value, opened));
+    for (const each of [phone, jo, sam]) await each.sync();
+  };
+  const values = () => series()[0].results.map(({ value }) => value);
+
+  await enter(sam, 100);
+  const [opened] = jo.rows.all('testResults');
+  await enter(jo, null);
+  await enter(sam, 105, opened);
+  await enter(jo, 100, opened);
+  expect(values()).toEqual([105]);
+
+  await enter(jo, 110, opened);
+  expect(values()).toEqual([110]);
+  expect(sam.rows.all('conflicts')).toMatchObject([{ lost: [{ part: 'value', json: '105' }] }]);
+
+  await enter(jo, 120);
+  expect(values()).toEqual([120, 110]);
 });

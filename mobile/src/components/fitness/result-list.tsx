@@ -15,7 +15,7 @@ import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { StatusBadge } from '@/components/welfare/status-badge';
 import { space } from '@/constants/metrics';
-import { useRecord } from '@/hooks/store/use-record';
+import { showNotSaved, useSave } from '@/hooks/store/use-record';
 import { useRows } from '@/hooks/store/use-rows';
 import { Change } from './series-card';
 
@@ -65,10 +65,11 @@ interface RowProps extends Omit<Props, 'players'> {
 }
 
 function ResultRow({ player, test, date, onNext, ...input }: RowProps): ReactElement {
-  const record = useRecord();
+  const save = useSave();
   const { current, previous } = resultsAround(useRows(), player.id, test, date);
   const { read, write, show, hint } = notationOf(test);
   const [typed, setTyped] = useState<string>();
+  const [opened, setOpened] = useState(current);
   const [wasLeft, setWasLeft] = useState(false);
   const value = typed?.trim() ? read(typed.trim()) : null;
   const isWrong = value === undefined;
@@ -76,10 +77,10 @@ function ResultRow({ player, test, date, onNext, ...input }: RowProps): ReactEle
   const commit = async () => {
     setWasLeft(true);
     if (typed === undefined || value === undefined) return;
-    const isStored = value === (current?.value ?? null);
-    if (isStored || (await record(enterResult(player.id, test, date, value)))) {
-      setTyped((latest) => (latest === typed ? undefined : latest));
-    }
+    await save(enterResult(player.id, test, date, value, opened)).then(
+      () => setTyped((latest) => (latest === typed ? undefined : latest)),
+      showNotSaved,
+    );
   };
 
   // Going back, or on to another test, need not take the focus from the field first.
@@ -114,6 +115,7 @@ function ResultRow({ player, test, date, onNext, ...input }: RowProps): ReactEle
             error={wasLeft && isWrong ? `Enter ${hint}.` : undefined}
             value={typed ?? (current ? write(current.value) : '')}
             onChange={(text) => {
+              if (typed === undefined) setOpened(current);
               setTyped(text);
               setWasLeft(false);
             }}

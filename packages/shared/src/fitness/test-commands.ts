@@ -21,19 +21,27 @@ export function setResultRemoved(id: string, removed: boolean): Command {
   return writing({ table: 'testResults', op: 'update', payload: { id, removed } });
 }
 
-/** Adds the player's result of that day, corrects it, or with null removes it. */
+/**
+ * Corrects the result that the field showed when typing began, or with null removes it. Where it
+ * showed none this adds one, so a result that has arrived meanwhile stays beside it.
+ */
 export function enterResult(
   playerId: string,
   { name, unit }: Named,
   date: string,
   value: number | null,
+  opened?: TestResult,
 ): Command {
   return (context) => {
     const { current } = resultsAround(context.rows, playerId, { name, unit }, date);
-    if (value === null) return current ? setResultRemoved(current.id, true)(context) : [];
-    if (!current) return addTestResult(playerId, { name, unit, value, date })(context);
-    if (current.value === value) return [];
-    return [[{ table: 'testResults', op: 'update', payload: { id: current.id, value } }]];
+    if ([opened, current].some((result) => (result?.value ?? null) === value)) return [];
+    if (!opened) {
+      return value === null ? [] : addTestResult(playerId, { name, unit, value, date })(context);
+    }
+    const change = value === null ? { removed: true } : { value, removed: false };
+    return [
+      [{ table: 'testResults', op: 'update', payload: { ...change, id: opened.id }, opened }],
+    ];
   };
 }
 
