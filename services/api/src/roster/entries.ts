@@ -18,7 +18,7 @@ const LABEL =
 const STAFF =
   /coach|manager|parent|guardian|volunteer|physio|medic|first aid|referee|official|admin|staff|director|secretary|trainer|social|non.?play/i;
 const PLAYS =
-  /(?<!non.?)play|athlete|captain|forward|back|prop|hooker|lock|row|flank|eight|half|centre|center|wing/i;
+  /play|athlete|captain|forward|back|prop|hooker|lock|row|flank|eight|half|centre|center|wing/i;
 /** A captain's mark or a footnote, as a page puts them after a name. */
 const NAME_MARKS = /\s*(\((v?c|cc|(co-|vice.)?capt(ain|\.)?)\)|\[\w{1,4}\]|[†‡]+$)|\*+/gi;
 
@@ -37,6 +37,12 @@ export function isBlank({
   return !(name || firstName || lastName || dob || email);
 }
 
+/** "Parent of player" and "Backs coach" speak of players, and are none. */
+function plays(role: string): boolean {
+  const isBoth = /^(social )?play(er|ing)([ -](coach|manager))?$/i.test(role.trim());
+  return isBoth || (PLAYS.test(role) && !STAFF.test(role));
+}
+
 /** Why a row is taken not to be a player. `usualRole` is the one that most rows have. */
 export function whyNotAPlayer(
   { cells, values }: SquadEntry,
@@ -52,7 +58,7 @@ export function whyNotAPlayer(
   const post = role || (STAFF.test(position) ? position : '');
   if (
     post &&
-    !PLAYS.test(post.replace(/(forward|back)s? coach/i, '')) &&
+    !post.split(/[/,;&+]| and /).some(plays) &&
     (STAFF.test(post) || post !== usualRole)
   ) {
     return `${nameOf(values) || 'This row'} is listed as ${quote(post)}, not as a player, and is left out.`;

@@ -95,20 +95,26 @@ function nameSources(headings: Heading[], { lines }: Table): NameSource[] {
     const last = nearest(first, lasts);
     return last ? [[first, last]] : [];
   });
-  const others = headings.filter(
-    ({ field, text, index }) =>
-      !field &&
-      /name/i.test(text) &&
-      !isSomeoneElses(text) &&
-      !NOT_A_PERSON.test(text) &&
-      mostly((cells) => /^\D+ \D+$/.test(cells[index] ?? '')),
-  );
   const known = [...pairs, ...wholes.filter((each) => !firsts.includes(each)).map(alone)];
   if (known.length === 0) return [];
 
-  const sources = [...known, ...others.map(alone)].slice(0, 10);
   const keysIn = (source: NameSource, cells: string[]): string[] =>
     source.flatMap(({ index }) => (cells[index] ?? '').split(/[ ,]+/)).map(nameKey);
+  // Whatever its heading says, a column that shares the surnames names a relative.
+  const sharesNames = (heading: Heading): boolean =>
+    mostly((cells) => {
+      const words = keysIn(known[0]!, cells);
+      return keysIn([heading], cells).some((word) => word && words.includes(word));
+    });
+  const others = headings.filter(
+    (heading) =>
+      !heading.field &&
+      !isSomeoneElses(heading.text) &&
+      !NOT_A_PERSON.test(heading.text) &&
+      mostly((cells) => /^\D+ \D+$/.test(cells[heading.index] ?? '')) &&
+      (/name/i.test(heading.text) || sharesNames(heading)),
+  );
+  const sources = [...known, ...others.map(alone)].slice(0, 10);
   const agree = (a: NameSource, b: NameSource): boolean =>
     mostly((cells) => keysIn(a, cells).every((word) => keysIn(b, cells).includes(word)));
   const named = sources.filter(([{ index }]) =>

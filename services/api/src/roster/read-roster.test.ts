@@ -182,6 +182,7 @@ describe('whose details a column holds', () => {
 
   it.each([
     ['Name,Email,Child,DOB\nAnn Rao,ann@example.com,Kit Rao,23/11/2010', '2'],
+    ['Name,Email,Junior,DOB\nAnn Rao,ann@example.com,Kit Rao,23/11/2010', '2'],
     ["Name,Email,Child's name,DOB\nAnn Rao,ann@example.com,Kit Rao,23/11/2010", '2'],
     ['Name,Email,Name of mini,DOB\nAnn Rao,ann@example.com,Kit Rao,23/11/2010', '2'],
     [
@@ -197,7 +198,8 @@ describe('whose details a column holds', () => {
   });
 
   it('is not asked where both name the same person', async () => {
-    const file = 'Name,First name,Last name,Club name,DOB\n"Rao, Kit",Kit,Rao,Old Boys,23/11/2010';
+    const file =
+      'Name,First name,Last name,Club name,Town,DOB\n"Rao, Kit",Kit,Rao,Old Boys,Port Ellen,23/11/2010';
     expect(await read(file)).toMatchObject({ players: [kit], problems: [] });
   });
 
@@ -236,8 +238,11 @@ describe('a row', () => {
       'Bénévole',
       '',
       'Player',
+      'Parent of player',
+      'Scrum-half coach',
+      'Non-player',
     ];
-    const lines = roles.map((role, at) => `Kit ${'ABCDEFGH'[at]} (c),2001-05-02,${role}`);
+    const lines = roles.map((role, at) => `Kit ${'ABCDEFGHIJK'[at]} (c),2001-05-02,${role}`);
     const { players, notes } = await read(['Name,DOB,Role', ...lines].join('\n'));
     expect(players.map(({ name }) => name)).toEqual(['Kit A', 'Kit C', 'Kit D', 'Kit G', 'Kit H']);
     expect(notes).toContainEqual(saying(3, /"Head coach"/));
