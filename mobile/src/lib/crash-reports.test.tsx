@@ -1,5 +1,6 @@
 import { newId, signInWith, teamId } from '../../testing/signed-in';
 import { createServer, request } from 'node:http';
+import { newWelfareRecord } from '@gainline/shared/welfare/welfare-record';
 import * as Sentry from '@sentry/react-native';
 import { act, render, screen } from '@testing-library/react-native';
 import { Try } from 'expo-router/build/views/Try';
@@ -22,16 +23,22 @@ const secrets = {
   dob: '2008-03-04',
   comment: 'Flinches in the tackle',
   token: 'secret-token',
+  status: 'stoodDown',
+  statusInWords: 'Stood down',
+  injuredOn: '2025-11-22',
 };
 
 /** The worst case: a fault that quotes everything in every place that a report draws on. */
 jest.mock('@/components/players/progress-tab', () => ({
   ProgressTab({ player }) {
-    const quoted = `${JSON.stringify(player)} Flinches in the tackle secret-token`;
+    const { useRows } = jest.requireActual('@/hooks/store/use-rows');
+    const [record] = useRows().where('welfareRecords', 'playerId', player.id);
+    const quoted = `${JSON.stringify([player, record])} Stood down. Flinches in the tackle secret-token`;
     console.log(quoted);
     const fakeFrames = `\n    at ${player.name} (${player.email}:1:1)\n${player.email}/${player.dob}`;
-    const fault = new TypeError(quoted + fakeFrames, { cause: new Error(quoted) });
-    throw Object.assign(fault, { player });
+    const cause = Object.assign(new Error(quoted), { name: record.kind });
+    const fault = new TypeError(quoted + fakeFrames, { cause });
+    throw Object.assign(fault, { player, record });
   },
 }));
 
@@ -66,11 +73,15 @@ test('without a DSN, Sentry is never started', () => {
   expect(Sentry.getClient()).toBeUndefined();
 });
 
-test('a crash on a profile is reported with no name, e-mail, birth date, comment or token', async () => {
+test('a crash on a profile is reported with no name, e-mail, birth date, comment, welfare or token', async () => {
   const { name, email, dob, token } = secrets;
   const flags = { archived: false, pathwayShared: false, unsharedAt: 0 };
   const player = { id: newId(), teamId, name, email, dob, position: null, ...flags };
-  const engine = await signInWith({ players: [player] }, token);
+  const record = newWelfareRecord(
+    { playerId: player.id, kind: secrets.status, startedOn: secrets.injuredOn, until: null },
+    { userId: newId(), stamp: 0 },
+  );
+  const engine = await signInWith({ players: [player], welfareRecords: [record] }, token);
   const fetchFromServer = globalThis.fetch;
   globalThis.fetch = (url, init) =>
     (url.startsWith('http://127.0.0.1:') ? fetchOverLoopback : fetchFromServer)(url, init);

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { addSharedPlayer } from '@gainline/api/pathway/testing/pathway-club';
+import { putBack } from '@gainline/shared/conflicts/conflict-commands';
 import { recordClock, recordSub, recordSubs } from '@gainline/shared/match/live-commands';
 import { lastTeamSheet, pickPlayer } from '@gainline/shared/match/setup-commands';
+import { addMissed } from '@gainline/shared/match/timeline-commands';
 import { setAlsoPlaysFor } from '@gainline/shared/people/player-commands';
+import { createEvent } from '@gainline/shared/schedule/event-commands';
 import { feedPath, newFeedLink } from '@gainline/shared/schedule/feed';
-import { doubtsAbout } from '@gainline/shared/welfare/selection';
+import { dayPlayed, doubtsAbout } from '@gainline/shared/welfare/selection';
 import { earliestDates } from '@gainline/shared/welfare/stand-down';
 import { statusOn } from '@gainline/shared/welfare/status';
 import { recordWelfare, setCleared, setWithdrawn } from '@gainline/shared/welfare/welfare-commands';
@@ -49,6 +52,49 @@ test('a head injury keeps the player out of the next team, copied or picked', as
     await expect(phone.tap(pickPlayer(nextId, shirts[7], 'bench'))).rejects.toThrow(/stood down/);
     expect(warningsOn(phone)).toEqual([]);
   }
+});
+
+test('a stood-down player does not start from the bench, nor come on by the timeline', async () => {
+  const day = await MatchDay.open();
+  const { alex, matchId, shirts } = day;
+  await day.tap(alex, recordClock(matchId, 'start'));
+  day.wait(5 * MINUTE);
+  await day.tap(alex, standDown(shirts[20]));
+  day.wait(5 * MINUTE);
+  await expect(alex.tap(pickPlayer(matchId, shirts[20], 'starter'))).rejects.toThrow(/stood down/);
+
+  const sub = { type: 'sub', side: 'us', playerOffId: shirts[7], playerOnId: shirts[20] } as const;
+  const addAt = (atSec: number) => alex.tap(addMissed(matchId, sub, { period: 1, atSec }));
+  await expect(addAt(480)).rejects.toThrow(/stood down/);
+  await addAt(120);
+  expect(day.on(alex)?.lineup).toEqual([shirts[20]]);
+});
+
+test('a replaced pick cannot be put back once its player is stood down', async () => {
+  const day = await MatchDay.open();
+  const { alex, jo, matchId, shirts } = day;
+  await day.tap(alex, pickPlayer(matchId, shirts[20], 'starter'));
+  await day.tap(jo, pickPlayer(matchId, shirts[20], 'out'));
+  await day.tap(jo, standDown(shirts[20]));
+  await syncAll(alex, jo);
+  const [conflict] = alex.rows.all('conflicts');
+  await expect(alex.tap(putBack(conflict))).rejects.toThrow(/stood down/);
+
+  await day.tap(alex, setWithdrawn(alex.rows.all('welfareRecords')[0].id, true));
+  await day.tap(alex, putBack(conflict));
+  expect(day.on(alex)?.lineup).toContain(shirts[20]);
+});
+
+test('a match that is played before its date counts from the day of its play', async () => {
+  const { club, alex } = await MatchDay.open();
+  const [matchId, start] = [randomUUID(), club.services.now() + 2 * DAY];
+  const slot = { start, end: start + 80 * MINUTE, location: null, opponent: 'Thornby' };
+  await alex.tap(
+    createEvent({ ...slot, id: matchId, teamId: club.teamId, type: 'match', title: 'Cup' }),
+  );
+  expect(dayPlayed(alex.rows, matchId)).toBe('2027-01-11');
+  await alex.tap(recordClock(matchId, 'start'));
+  expect(dayPlayed(alex.rows, matchId)).toBe(TODAY);
 });
 
 test('a stand-down ends only when its days have passed and somebody has cleared the player', async () => {

@@ -1,5 +1,5 @@
 import { playerName } from '@gainline/shared/people/squad';
-import { breachesIn, matchDayOf } from '@gainline/shared/welfare/selection';
+import { breachesIn, dayPlayed } from '@gainline/shared/welfare/selection';
 import { statusOn } from '@gainline/shared/welfare/status';
 import { welfareLabels, type WelfareRecord } from '@gainline/shared/welfare/welfare-record';
 import { useState, type ReactElement } from 'react';
@@ -26,7 +26,7 @@ export function MatchPrompts({ day: { rows, match, state }, touchline }: Props):
   const [dismissed = [], dismiss] = useNote(`no-suspension/${match.id}`, dismissedSchema);
   const [reviewed, review] = useState<WelfareRecord>();
   const [suspended, suspend] = useState<string>();
-  const matchDay = matchDayOf(rows, match.id);
+  const matchDay = dayPlayed(rows, match.id);
   const isOver = state.status === 'finished';
 
   // Undoing a head injury's sub puts the player back on, and leaves the stand-down to be withdrawn.

@@ -1,4 +1,5 @@
 import { groupBy } from '../collections/group-by';
+import { checkTeamSheet } from '../match/setup-commands';
 import { Refusal, writing, type Command, type Write } from '../protocol/command';
 import { describeWork } from '../protocol/describe-work';
 import type { RowReader } from '../protocol/rows';
@@ -45,6 +46,11 @@ export function putBack(conflict: Conflict): Command {
   return ({ rows }) => {
     const writes = writesToPutBack(rows, conflict);
     if (writes.length === 0) throw new Refusal('This is no longer on this device.');
+    for (const write of writes) {
+      if (write.table === 'matches' && write.op === 'update' && write.payload.sheet) {
+        checkTeamSheet(rows, write.payload.id, write.payload.sheet);
+      }
+    }
     return [[...writes, dismissal(conflict)]];
   };
 }

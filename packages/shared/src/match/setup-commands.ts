@@ -50,24 +50,31 @@ function checkAgainstRecord(rows: RowReader, state: MatchState, sheet: TeamSheet
   }
 }
 
+/** Refuses a sheet that may not take the place of the match's present one. */
+export function checkTeamSheet(rows: RowReader, matchId: string, sheet: TeamSheet): void {
+  const state = stateIn({ rows }, matchId);
+  const { sheet: old, format } = state;
+  // A sheet picked before the format shrank can be over the limit, and must stay editable.
+  if (startersOf(sheet).length > Math.max(format.playersASide, startersOf(old).length)) {
+    throw new Refusal(`Only ${format.playersASide} players can start this match.`);
+  }
+  for (const { playerId, starts } of sheet) {
+    const before = old.find((place) => place.playerId === playerId);
+    if (!before || (starts && !before.starts)) checkMayBePicked(rows, matchId, playerId);
+  }
+  checkAgainstRecord(rows, state, sheet);
+}
+
 function editingSheet(
   matchId: string,
   edit: (sheet: TeamSheet, slots: Slot[], format: MatchFormat, rows: RowReader) => TeamSheet,
 ): Command {
   return ({ rows }) => {
-    const state = stateIn({ rows }, matchId);
-    const { sheet: old, format } = state;
+    const { sheet: old, format } = stateIn({ rows }, matchId);
     const sheet = [...edit(old, slotsOf(old, format.playersASide), format, rows)];
     if (sheet.length === old.length && sheet.every((place, index) => place === old[index]))
       return [];
-    // A sheet picked before the format shrank can be over the limit, and must stay editable.
-    if (startersOf(sheet).length > Math.max(format.playersASide, startersOf(old).length)) {
-      throw new Refusal(`Only ${format.playersASide} players can start this match.`);
-    }
-    for (const { playerId } of sheet) {
-      if (!shirtOf(old, playerId)) checkMayBePicked(rows, matchId, playerId);
-    }
-    checkAgainstRecord(rows, state, sheet);
+    checkTeamSheet(rows, matchId, sheet);
     return [[{ table: 'matches', op: 'update', payload: { id: matchId, sheet } }]];
   };
 }

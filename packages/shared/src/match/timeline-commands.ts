@@ -1,4 +1,5 @@
 import { Refusal, type Command } from '../protocol/command';
+import { checkMayHaveComeOn } from '../welfare/selection';
 import { canNamePlayer, isKickAfterTry, type ActionType, type MatchAction } from './action';
 import { clockText, displaySeconds } from './clock';
 import { clockTimeProblem, type MatchTime } from './clock-commands';
@@ -176,6 +177,8 @@ export function addMissed(matchId: string, incident: Incident, time: MatchTime):
       playersASide: state.format.playersASide,
       headInjured: headInjuredIn(gamesOfDay(rows, matchId), at),
     };
-    return { ...checkedIncident(incident, state, pitch), ...time };
+    const tap = checkedIncident(incident, state, pitch);
+    if (tap.playerOnId) checkMayHaveComeOn(rows, matchId, tap.playerOnId, at);
+    return { ...tap, ...time };
   });
 }

@@ -12,6 +12,12 @@ export function matchDayOf(rows: RowReader, matchId: string): string {
   return programDay(rows, rows.get('events', matchId)?.start ?? 0);
 }
 
+/** A match that was brought forward may still have its old date in the calendar. */
+export function dayPlayed(rows: RowReader, matchId: string): string {
+  const firstPlay = matchStateOf(rows, matchId)?.timeline[0]?.at ?? Infinity;
+  return programDay(rows, Math.min(rows.get('events', matchId)?.start ?? 0, firstPlay));
+}
+
 function refuse(rows: RowReader, playerId: string): never {
   const name = playerName(rows, playerId) ?? 'That player';
   throw new Refusal(`${name} is stood down, and cannot play until they have been cleared.`);
@@ -27,6 +33,30 @@ export function checkMayBePicked(rows: RowReader, matchId: string, playerId: str
 
 export function checkMayComeOn(rows: RowReader, playerId: string, now: number): void {
   if (statusOn(rows, playerId, programDay(rows, now))?.kind === 'stoodDown') refuse(rows, playerId);
+}
+
+/** The stand-downs of the match's day that were known by that time, or date from an earlier day. */
+function standDownsBy(
+  rows: RowReader,
+  matchId: string,
+  playerId: string,
+  time: number,
+): WelfareRecord[] {
+  const day = matchDayOf(rows, matchId);
+  return recordsInForce(rows, playerId, day).filter(
+    ({ kind, startedOn, createdAt }) =>
+      kind === 'stoodDown' && (startedOn < day || createdAt < time),
+  );
+}
+
+/** For a sub that is added afterwards, which may lie before the player's knock. */
+export function checkMayHaveComeOn(
+  rows: RowReader,
+  matchId: string,
+  playerId: string,
+  time: number,
+): void {
+  if (standDownsBy(rows, matchId, playerId, time).length > 0) refuse(rows, playerId);
 }
 
 /** Most of an under-18 side are 18 by the spring, so it takes half of a side's own to be older. */
@@ -65,15 +95,11 @@ export function breachesIn(rows: RowReader, matchId: string, playerId: string): 
   const isPicked = rows.get('matches', matchId)?.sheet.some((place) => place.playerId === playerId);
   if (!event || !isPicked || event.cancelled) return [];
 
-  const day = matchDayOf(rows, matchId);
   const actions = rows.where('matchActions', 'matchId', matchId);
   // A knock during or after the match is no fault of its selection.
   const entries = [
     Math.min(event.start, ...actions.map(({ createdAt }) => createdAt)),
     ...actions.flatMap((it) => (it.playerOnId === playerId && !it.period ? it.createdAt : [])),
   ];
-  return recordsInForce(rows, playerId, day).filter(
-    ({ kind, startedOn, createdAt }) =>
-      kind === 'stoodDown' && (startedOn < day || entries.some((time) => time > createdAt)),
-  );
+  return standDownsBy(rows, matchId, playerId, Math.max(...entries));
 }
