@@ -2,7 +2,7 @@ import { forgetErased } from './admin/erase-player';
 import { saveJournal } from './backup/journal';
 import { applyAwaitedEdits, journalLastingEdits } from './backup/lasting-edits';
 import { handOverEvaluations } from './evaluation/hand-over';
-import { resendRevealedScores } from './evaluation/reveal';
+import { resendRevealedScores, revisitDuplicates } from './evaluation/reveal';
 import type { Reaction } from './ledger/ledger';
 import { claimSlugs } from './live/live-links';
 import { announceEventChanges } from './notifications/event-changes';
@@ -18,6 +18,7 @@ export const reactions: Reaction[] = [
   keepFormerPlayersNames,
   handOverEvaluations,
   resendRevealedScores,
+  revisitDuplicates,
   claimSlugs,
   notifyCoaches,
   announceEventChanges,

@@ -21,14 +21,14 @@ export function EvaluationScreen({ windowId }: { windowId: string }): ReactEleme
   const player = useRow('players', window?.playerId);
   const pillars = usePillars(window?.standardVersion);
   const hasMyScore = useFromEngine(({ rows }) => scoreOf(rows, windowId, userId) !== undefined);
+  const [isCorrecting, setCorrecting] = useState(false);
   const isScoring = useFromEngine(
     ({ rows }) =>
       window !== undefined &&
-      (statusAt(window, now) === 'open'
-        ? mayScore(window, userId, now)
+      (isCorrecting || statusAt(window, now) === 'open'
+        ? mayScore(rows, window, userId)
         : owesScore(rows, window, userId, now)),
   );
-  const [isCorrecting, setCorrecting] = useState(false);
   const mayArrive = useMayArrive();
   const missing = (
     <NotHere
@@ -40,7 +40,7 @@ export function EvaluationScreen({ windowId }: { windowId: string }): ReactEleme
 
   const subject = { window, player, pillars };
   if (seal) return <SealedScreen {...subject} seal={seal} />;
-  if (isScoring || (isCorrecting && mayScore(window, userId, now))) {
+  if (isScoring) {
     // A comment typed on a blank sheet would replace the saved one.
     if (mayArrive && !hasMyScore) return missing;
     return <ScoringScreen {...subject} onSubmitted={() => setCorrecting(false)} />;

@@ -1,11 +1,10 @@
-import { mayScore } from '@gainline/shared/evaluation/may-score';
+import { isScoringDuplicate, mayScore } from '@gainline/shared/evaluation/may-score';
 import type { Review } from '@gainline/shared/evaluation/review';
 import { coachName, namesInWords } from '@gainline/shared/evaluation/staff-names';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { useSealWasRefused } from '@/hooks/evaluation/use-seal-choices';
-import { useWindowClock } from '@/hooks/evaluation/use-window-rows';
 import { useEngine } from '@/hooks/store/use-engine';
 import { useRows } from '@/hooks/store/use-rows';
 
@@ -21,7 +20,7 @@ export function ReviewBanners({
 }): ReactElement {
   const { userId } = useEngine();
   const rows = useRows();
-  const isBlind = mayScore(window, userId, useWindowClock());
+  const isBlind = mayScore(rows, window, userId);
   const wasRefused = useSealWasRefused(window.id);
   const { awaitedIds, unsubmittedIds } = review;
   const leads = window.leadCoachId === userId;
@@ -47,7 +46,7 @@ export function ReviewBanners({
           }
         />
       )}
-      {mayRead && awaitedIds.length > 0 && (
+      {mayRead && awaitedIds.length > 0 && !isScoringDuplicate(rows, window, userId) && (
         <Banner
           tone="warning"
           icon="cloud-download-outline"

@@ -1,4 +1,4 @@
-import { owesScore } from '@gainline/shared/evaluation/may-score';
+import { mayScore, owesScore } from '@gainline/shared/evaluation/may-score';
 import { progressOf, scoreOf } from '@gainline/shared/evaluation/my-score';
 import { concernOf, reviewOf } from '@gainline/shared/evaluation/review';
 import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
@@ -35,7 +35,7 @@ function entryFor(
   const count = submittedCount(window);
   switch (statusAt(window, now)) {
     case 'open': {
-      if (!window.raterIds.includes(userId)) return { window, section: 'Open', caption: count };
+      if (!mayScore(rows, window, userId)) return { window, section: 'Open', caption: count };
       const progress = progressOf(rows, window, userId);
       const [warns, submitted] = [progress.stage === 'edited', progress.stage === 'submitted'];
       return { window, section: 'Open', caption: progressInWords(progress), warns, submitted };

@@ -21,13 +21,18 @@ export function RoundScreen({ roundId }: { roundId: string }): ReactElement {
   const pillars = usePillars(all[0]?.standardVersion);
   const [byPillar, setByPillar] = useState<boolean>();
   // Ids, so that a tap on a band does not redraw the whole round.
-  const owedIds = useFromEngine(
-    useShallow(({ rows }) => idsOf(windows.filter((each) => owesScore(rows, each, userId, now)))),
+  const scorableIds = useFromEngine(
+    useShallow(({ rows }) =>
+      idsOf(
+        windows.filter((each) =>
+          statusAt(each, now) === 'open'
+            ? mayScore(rows, each, userId)
+            : owesScore(rows, each, userId, now),
+        ),
+      ),
+    ),
   );
-  const scorable = windows.filter(
-    (each) =>
-      owedIds.includes(each.id) || (statusAt(each, now) === 'open' && mayScore(each, userId, now)),
-  );
+  const scorable = windows.filter(({ id }) => scorableIds.includes(id));
   // A band tapped on a blank sheet would replace a draft that is still on its way.
   const mayArrive = useMayArrive();
   const awaitsDraft = useFromEngine(

@@ -1,7 +1,7 @@
 import { counted } from '@gainline/shared/agenda/when';
 import { copyFor, copyScoresInto } from '@gainline/shared/evaluation/copy-scores';
 import { duplicateOf } from '@gainline/shared/evaluation/duplicates';
-import { owesScore } from '@gainline/shared/evaluation/may-score';
+import { isScoringDuplicate, owesScore } from '@gainline/shared/evaluation/may-score';
 import { idsOf } from '@gainline/shared/evaluation/round';
 import { coachName } from '@gainline/shared/evaluation/staff-names';
 import {
@@ -33,7 +33,7 @@ export function ScoringBanners({ windows }: Props): ReactElement {
     <>
       <DuplicateBanner windows={windows} />
       <CopyBanner windows={windows} />
-      <LateBanner windows={windows} />
+      <BlindBanner windows={windows} />
     </>
   );
 }
@@ -62,10 +62,9 @@ function DuplicateBanner({ windows }: Props): ReactElement | null {
 }
 
 function CopyBanner({ windows }: Props): ReactElement | null {
-  const now = useWindowClock();
   const record = useRecord();
   const ids = useFromEngine(
-    useShallow(({ rows, userId }) => idsOf(windows.filter((it) => copyFor(rows, it, userId, now)))),
+    useShallow(({ rows, userId }) => idsOf(windows.filter((it) => copyFor(rows, it, userId)))),
   );
   if (ids.length === 0) return null;
   const copy = async () => {
@@ -81,7 +80,8 @@ function CopyBanner({ windows }: Props): ReactElement | null {
   );
 }
 
-function LateBanner({ windows }: Props): ReactElement | null {
+/** Closed windows whose scores are held back, so that this coach's own can still count. */
+function BlindBanner({ windows }: Props): ReactElement | null {
   const { userId } = useEngine();
   const now = useWindowClock();
   const record = useRecord();
@@ -91,9 +91,19 @@ function LateBanner({ windows }: Props): ReactElement | null {
       windows.filter((it) => statusAt(it, now) === 'closed' && owesScore(rows, it, userId, now)),
     ),
   );
-  if (late.length === 0) return null;
+  const twice = useFromEngine(
+    useShallow(({ rows }) =>
+      windows.filter(
+        (it) =>
+          statusAt(it, now) === 'closed' &&
+          mayAskForScores(it, userId) &&
+          isScoringDuplicate(rows, it, userId),
+      ),
+    ),
+  );
+  if (late.length + twice.length === 0) return null;
 
-  const withheld = late.filter((window) => mayAskForScores(window, userId));
+  const withheld = [...new Set([...late, ...twice])].filter((it) => mayAskForScores(it, userId));
   const show = async () => {
     await record(revealScores(idsOf(withheld)));
     setAsking(false);
@@ -104,11 +114,17 @@ function LateBanner({ windows }: Props): ReactElement | null {
         tone="warning"
         icon="time-outline"
         title={
-          late.length < windows.length
-            ? `Scoring has closed for ${counted(late.length, 'player')}`
-            : 'Scoring has closed'
+          late.length === 0
+            ? "The staff's scores are held back"
+            : late.length < windows.length
+              ? `Scoring has closed for ${counted(late.length, 'player')}`
+              : 'Scoring has closed'
         }
-        message="You have not seen the others' scores, so yours still count if you submit before the seal. They are marked late."
+        message={
+          late.length === 0
+            ? 'They come once you have submitted in the other evaluation, or it is cancelled.'
+            : "You have not seen the others' scores, so yours still count if you submit before the seal. They are marked late."
+        }
         action={
           withheld.length > 0 ? { label: 'See theirs', onPress: () => setAsking(true) } : undefined
         }

@@ -4,12 +4,13 @@ import { idsOf } from '@gainline/shared/evaluation/round';
 import { submitComplete } from '@gainline/shared/evaluation/score-commands';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
 import { playerName } from '@gainline/shared/notifications/subject';
+import { overlongComment } from '@gainline/sync/typed-comments';
 import { router } from 'expo-router';
 import { showToast } from '@/components/ui/toast';
 import { haptic } from '@/lib/haptics';
 import { useEngine } from '../store/use-engine';
 import { useRecord } from '../store/use-record';
-import { overlongComment, useFoldComments } from './use-typed-comments';
+import { useFoldComments } from './use-typed-comments';
 
 /**
  * Submits every complete sheet. One with a comment that is too long stays behind, and that comment

@@ -44,6 +44,7 @@ function club() {
       leadCoachId: 'jo',
       raterIds: [ME, 'jo'],
       submittedBy: [],
+      revealedTo: [],
     })),
     request: adding('requests', () => ({ ...fromNoor, status: 'pending' })),
     goal: adding('goals', () => ({ ...fromNoor, status: 'proposed' })),
@@ -152,6 +153,15 @@ describe('evaluations', () => {
     const { window, ranks } = club();
     window(fields);
     expect(ranks()).toEqual(expected);
+  });
+
+  test('a coach who has seen the scores of a duplicate is not asked to score', () => {
+    const { window, ranks } = club();
+    const both = { opensAt: NOON - DAY, submittedBy: ['jo'] };
+    window({ ...both, closesAt: NOON + HOUR });
+    expect(ranks()).toEqual([90]);
+    window({ ...both, closesAt: NOON - HOUR, status: 'closed', revealedTo: [ME] });
+    expect(ranks()).toEqual([]);
   });
 
   test('a round has one row at each priority', () => {

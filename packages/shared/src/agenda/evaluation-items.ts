@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { groupBy } from '../collections/group-by';
+import { mayScore } from '../evaluation/may-score';
 import { roundInWords, windowsOfRound } from '../evaluation/round';
 import { isSealed, statusAt, type EvaluationWindow } from '../evaluation/window';
 import { playerName } from '../notifications/subject';
@@ -33,7 +34,7 @@ export function itemsToScore(rows: RowReader, userId: string, now: number): Agen
   const due = rows
     .all('windows')
     .filter((each) => statusAt(each, now) === 'open' && each.closesAt <= now + millisecondsInDay)
-    .filter((each) => isMine(each) && !isDone(each));
+    .filter((each) => !isDone(each) && mayScore(rows, each, userId));
 
   return oneForEachRound(due).map((window) => {
     const mine = window.roundId ? windowsOfRound(rows, window.roundId).filter(isMine) : undefined;

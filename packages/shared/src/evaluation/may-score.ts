@@ -1,13 +1,12 @@
 import type { RowReader } from '../protocol/rows';
+import { hasSeenOthers, overlapping } from './duplicates';
 import { progressOf } from './my-score';
-import { isSealed, mayAskForScores, statusAt, type EvaluationWindow } from './window';
+import { isSealed, isUnderWay, mayAskForScores, statusAt, type EvaluationWindow } from './window';
 
 /** A score counts if it was made blind: until the seal, unless the coach has seen the others. */
-export function mayScore(window: EvaluationWindow, userId: string, now: number): boolean {
-  const status = statusAt(window, now);
+export function mayScore(rows: RowReader, window: EvaluationWindow, userId: string): boolean {
   return (
-    window.raterIds.includes(userId) &&
-    (status === 'open' || (status === 'closed' && !window.revealedTo.includes(userId)))
+    isUnderWay(window) && window.raterIds.includes(userId) && !hasSeenOthers(rows, window, userId)
   );
 }
 
@@ -18,7 +17,7 @@ export function owesScore(
   userId: string,
   now: number,
 ): boolean {
-  if (!mayScore(window, userId, now)) return false;
+  if (!mayScore(rows, window, userId)) return false;
   return statusAt(window, now) === 'closed' && window.leadCoachId === userId
     ? hasUnsubmittedWork(rows, window, userId)
     : progressOf(rows, window, userId).stage !== 'submitted';
@@ -34,12 +33,30 @@ export function hasUnsubmittedWork(
   return stage !== 'untouched' && stage !== 'submitted';
 }
 
+/** Whether being shown this window's scores would cost the coach their score in a duplicate. */
+export function isScoringDuplicate(
+  rows: RowReader,
+  window: EvaluationWindow,
+  userId: string,
+): boolean {
+  return overlapping(rows, window).some(
+    (other) =>
+      mayScore(rows, other, userId) &&
+      (hasUnsubmittedWork(rows, other, userId) ||
+        (other.status === 'open' && !other.submittedBy.includes(userId))),
+  );
+}
+
 /** Whether the server should send this coach the staff's scores without being asked. */
 export function isDueScores(rows: RowReader, window: EvaluationWindow, userId: string): boolean {
   if (window.revealedTo.includes(userId)) return true;
+  return isEntitled(rows, window, userId) && !isScoringDuplicate(rows, window, userId);
+}
+
+function isEntitled(rows: RowReader, window: EvaluationWindow, userId: string): boolean {
   if (window.status === 'closed') {
     const isScoring = () =>
-      window.raterIds.includes(userId) && hasUnsubmittedWork(rows, window, userId);
+      hasUnsubmittedWork(rows, window, userId) && mayScore(rows, window, userId);
     return mayAskForScores(window, userId) && !isScoring();
   }
   // Not whoever leads now, or taking over after the seal would be a way to read them.

@@ -3,10 +3,12 @@ import { derivedId } from '../protocol/derived-id';
 import { id, instant } from '../protocol/fields';
 import { apply, refuse, supersede, waitFor, type Outcome } from '../protocol/outcome';
 import type { Row, RowReader } from '../protocol/rows';
+import { sameValue } from '../protocol/same-value';
 import { rule, type RuleContext, type Table, type Viewer } from '../protocol/table';
 import { words, type WorkInWords } from '../protocol/wording';
 import { standardId, standardOf } from '../standard/standard';
 import { byBandAndComment, withDraft } from './draft-merge';
+import { hasSeenOthers, submittedInDuplicate } from './duplicates';
 import { sameSheet, workingSheet } from './my-score';
 import { fitsStandard, scoreSheetSchema, unscoredPillars, type ScoreSheet } from './score-sheet';
 import { isSealed, isUnderWay, statusAt, type EvaluationWindow } from './window';
@@ -40,12 +42,14 @@ export function staffScoreId(windowId: string, coachId: string): string {
 
 function reasonToSetAside(
   window: EvaluationWindow,
-  score: StaffScore,
-  now: number,
+  sheet: ScoreSheet,
+  { rows, userId }: RuleContext,
 ): SetAsideReason | undefined {
   if (isSealed(window)) return 'afterSeal';
   if (window.status === 'cancelled') return 'cancelled';
-  const isBlind = statusAt(window, now) === 'open' || !window.revealedTo.includes(score.coachId);
+  const isBlind =
+    !hasSeenOthers(rows, window, userId) ||
+    sameValue(sheet.pillars, submittedInDuplicate(rows, window, userId)?.pillars);
   return isBlind ? undefined : 'afterReveal';
 }
 
@@ -74,7 +78,7 @@ function submit(
     const submission = { id: entryId, sheet, at, late: false };
     return save(asSealed(score, [entryId], [submission]), window);
   }
-  const reason = reasonToSetAside(window, score, now);
+  const reason = reasonToSetAside(window, sheet, context);
   if (at < Math.max(score.submission?.at ?? 0, (reason && score.setAside?.at) || 0)) {
     return supersede('You submitted later scores on another device.');
   }

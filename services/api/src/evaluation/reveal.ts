@@ -1,3 +1,4 @@
+import { overlapping } from '@gainline/shared/evaluation/duplicates';
 import { isDueScores } from '@gainline/shared/evaluation/may-score';
 import { idsOf } from '@gainline/shared/evaluation/round';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
@@ -20,7 +21,8 @@ function revealable(
   return workspace.read((rows) =>
     ids
       .flatMap((id) => rows.get('windows', id) ?? [])
-      .filter((it) => !viewer.unsent.includes(it.id) && isDueScores(rows, it, viewer.userId)),
+      .filter((it) => isDueScores(rows, it, viewer.userId))
+      .filter((it) => ![it, ...overlapping(rows, it)].some(({ id }) => viewer.unsent.includes(id))),
   );
 }
 
@@ -78,7 +80,12 @@ export const blindScoring: PullPolicy = {
   async afterPush(services, viewer, scoredWindowIds) {
     await closeDueWindows(services, viewer.programId);
     // An earlier pull may have passed these by, while the device still held its own scores.
-    await reveal(services, viewer, scoredWindowIds);
+    const duplicates = await new Workspace(services.db, viewer.programId).read((rows) =>
+      scoredWindowIds
+        .flatMap((id) => rows.get('windows', id) ?? [])
+        .flatMap((window) => overlapping(rows, window)),
+    );
+    await reveal(services, viewer, [...new Set([...scoredWindowIds, ...idsOf(duplicates)])]);
   },
   async release(services, viewer, since, { tableSeqs, counter }) {
     if ((tableSeqs.windows ?? 0) <= since) return false;
@@ -96,4 +103,13 @@ export const resendRevealedScores: Reaction = async (tx, changes) => {
     const scores = await tx.read((rows) => rows.where('staffScores', 'windowId', after.id));
     for (const row of scores) tx.touch({ table: 'staffScores', row });
   }
+};
+
+/** Scores that were held back for a duplicate's sake may be due once it has moved on. */
+export const revisitDuplicates: Reaction = async (tx, changes) => {
+  const movedOn = changes.flatMap(({ table, before, after }) =>
+    table === 'windows' && before && before.status !== after.status ? after : [],
+  );
+  const duplicates = await tx.read((rows) => movedOn.flatMap((it) => overlapping(rows, it)));
+  for (const row of duplicates) tx.touch({ table: 'windows', row });
 };
