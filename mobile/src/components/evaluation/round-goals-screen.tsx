@@ -47,8 +47,9 @@ export function RoundGoalsScreen({ roundId }: { roundId: string }): ReactElement
     const step = picks[playerId]?.step ?? steps.find((each) => isGoal(rows, each)) ?? steps[0];
     if (!step) return [];
     const isMade = isGoal(rows, step);
-    const ticked = picks[playerId]?.ticked ?? !rows.get('players', playerId)?.archived;
-    return { steps, step, isMade, ticked: ticked && !isMade, name: playerName(rows, playerId) };
+    const isArchived = rows.get('players', playerId)?.archived;
+    const ticked = (picks[playerId]?.ticked ?? !isArchived) && !isMade;
+    return { steps, step, isMade, isArchived, ticked, name: playerName(rows, playerId) };
   });
   // Which step comes first depends on the evaluation before.
   if (!historyLoaded || !windows.some(isSealed)) {
@@ -110,12 +111,12 @@ export function RoundGoalsScreen({ roundId }: { roundId: string }): ReactElement
             </Card>
           </>
         }
-        renderItem={({ steps, step, isMade, ticked, name }) => (
+        renderItem={({ steps, step, isMade, isArchived, ticked, name }) => (
           <HStack gap="xs">
             <VStack grow>
               <CheckRow
                 title={name}
-                caption={`${isMade ? 'Already a goal. ' : ''}${step.title}: ${step.text}`}
+                caption={`${isMade ? 'Already a goal. ' : isArchived ? 'Archived. ' : ''}${step.title}: ${step.text}`}
                 disabled={isMade}
                 value={ticked || isMade}
                 onChange={(value) => pick(step, value)}

@@ -1,6 +1,6 @@
 import { counted } from '@gainline/shared/agenda/when';
 import { copyFor, copyScoresInto } from '@gainline/shared/evaluation/copy-scores';
-import { duplicateOf } from '@gainline/shared/evaluation/duplicates';
+import { duplicateOf, hasSeenOthers } from '@gainline/shared/evaluation/duplicates';
 import { isScoringDuplicate, owesScore } from '@gainline/shared/evaluation/may-score';
 import { idsOf } from '@gainline/shared/evaluation/round';
 import { coachName } from '@gainline/shared/evaluation/staff-names';
@@ -66,7 +66,13 @@ function CopyBanner({ windows }: Props): ReactElement | null {
   const ids = useFromEngine(
     useShallow(({ rows, userId }) => idsOf(windows.filter((it) => copyFor(rows, it, userId)))),
   );
+  const replaces = useFromEngine(({ rows, userId }) =>
+    windows.some((it) => ids.includes(it.id) && hasSeenOthers(rows, it, userId)),
+  );
   if (ids.length === 0) return null;
+  const effect = replaces
+    ? 'What you submitted there replaces any draft here.'
+    : 'Copying keeps any band that you gave here.';
   const copy = async () => {
     if (await record(copyScoresInto(ids)))
       showToast(`Copied for ${counted(ids.length, 'player')}`, 'success');
@@ -74,7 +80,7 @@ function CopyBanner({ windows }: Props): ReactElement | null {
   return (
     <Banner
       icon="copy-outline"
-      message={`You scored ${counted(ids.length, 'player')} in another evaluation. Copying keeps any band that you gave here.`}
+      message={`You scored ${counted(ids.length, 'player')} in another evaluation. ${effect}`}
       action={{ label: 'Copy here', onPress: copy }}
     />
   );

@@ -20,7 +20,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { Tile } from '@/components/ui/tile';
-import { useForgetChoicesOnce } from '@/hooks/evaluation/use-seal-choices';
+import { useForgetChoicesOnce, useSealChoices } from '@/hooks/evaluation/use-seal-choices';
 import { useTakes } from '@/hooks/evaluation/use-takes';
 import { useUnsentSeals } from '@/hooks/progress/use-unsent-seals';
 import { useEngine } from '@/hooks/store/use-engine';
@@ -48,7 +48,9 @@ export function SealedScreen({
   const progress = progressAt(rows, seal);
   const takes = useTakes(seal);
   const [publishing, setPublishing] = useState(false);
-  useForgetChoicesOnce(!isPending, seal.id);
+  const [{ summary }, changeChoices] = useSealChoices(seal.id);
+  const unusedSummary = summary.trim() === seal.summary ? '' : summary.trim();
+  useForgetChoicesOnce(!isPending && !unusedSummary, seal.id);
 
   const caption = dotted(
     dateInFull(seal.sealedAt),
@@ -93,6 +95,14 @@ export function SealedScreen({
           tone="warning"
           icon="cloud-upload-outline"
           message="Saved on this device, and final once it syncs. If the staff scores have changed by then, you will be asked to look again."
+        />
+      )}
+      {unusedSummary !== '' && (
+        <Banner
+          tone="warning"
+          title="Sealed on another device, without your summary"
+          message={unusedSummary}
+          action={{ label: 'Discard', onPress: () => changeChoices(() => ({ summary: '' })) }}
         />
       )}
       <Card>
