@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { issueLink } from '@gainline/api/accounts/one-time-links';
 import { takeMailedCode } from '@gainline/api/pathway/testing/pathway-club';
 import type { Page } from '@playwright/test';
 import { addDemoClub, type Demo } from './support/demo';
@@ -151,8 +152,9 @@ test('guest and player screens are accessible and fit', async ({ club, newDevice
   const page = await newDevice();
   await tour(page, [
     [`/live/${liveMatch.liveSlug}`],
-    ['/set-up?token=any', 'Create program'],
-    ['/choose-password?token=any'],
+    [await issueLink(club.services, null), 'Create program'],
+    [await issueLink(club.services, club.admin.userId)],
+    ['/choose-password?token=used'],
     ['/invite'],
     ['/sign-in', 'Are you a player?'],
   ]);

@@ -113,7 +113,7 @@ test('closing a sheet leaves the page where it was', async ({ club, phoneOf }) =
   const page = await phoneOf(club.admin, `/evaluation/${windowId}`);
   await band(page, 'Skills', 3).focus();
 
-  const compare = page.getByRole('button', { name: /^Compare the five bands/ }).last();
+  const compare = page.getByRole('button', { name: /^Compare bands/ }).last();
   await compare.scrollIntoViewIfNeeded();
   await compare.tap();
   await button(page, 'Close').tap();

@@ -22,8 +22,15 @@ type ModelEvent = [ModelTap, ...ModelTap[]];
 
 const gap = (a: ModelTap, b: ModelTap): number => Math.abs(a.at - b.at);
 
-/** Like taps from different phones, close together, are one event. Undone taps join last. */
-function eventsOf(taps: ModelTap[], isUndone: (tap: ModelTap) => boolean): ModelTap[][] {
+/**
+ * Like taps from different phones, close together, are one event. Undone taps join last. Given the
+ * tries, two kicks are not one if either coach knew of the other's try and named another.
+ */
+function eventsOf(
+  taps: ModelTap[],
+  isUndone: (tap: ModelTap) => boolean,
+  tries: ModelTap[][] = [],
+): ModelTap[][] {
   const wasSeen = (a: ModelTap, b: ModelTap): boolean => {
     const [first, second] = a.at < b.at ? [a, b] : [b, a];
     const held = taps.filter(({ id }) => second.seenIds?.includes(id));
@@ -35,9 +42,21 @@ function eventsOf(taps: ModelTap[], isUndone: (tap: ModelTap) => boolean): Model
     );
   const hasPhone = (event: ModelEvent, tap: ModelTap): boolean =>
     event.some(({ deviceId }) => deviceId === tap.deviceId);
+  const tryOf = ({ targetActionId }: ModelTap): ModelTap[] =>
+    tries
+      .find((event) => event.some(({ id }) => id === targetActionId))
+      ?.filter((tap) => !isUndone(tap)) ?? [];
+  const namesAnotherTry = (kick: ModelTap, other: ModelTap): boolean =>
+    kick.type === 'conversion' &&
+    tryOf(kick).length > 0 &&
+    tryOf(kick)[0] !== tryOf(other)[0] &&
+    tryOf(other).some(
+      (tap) => tap.at < kick.at && (tap.deviceId === kick.deviceId || wasSeen(tap, kick)),
+    );
   const canJoin = (event: ModelEvent, tap: ModelTap): boolean =>
     isLike(event, tap) &&
     !hasPhone(event, tap) &&
+    !event.some((other) => namesAnotherTry(tap, other) || namesAnotherTry(other, tap)) &&
     gap(event[0], tap) <= (wasSeen(event[0], tap) ? TWINS_WITHIN_MS : UNSEEN_WITHIN_MS);
 
   const events: ModelEvent[] = [];
@@ -73,7 +92,9 @@ export function modelMatch(
     type === 'undo' ? [targetActionId, ...twinIds] : [],
   );
   const isUndone = ({ id }: ModelTap): boolean => undoneIds.includes(id);
-  const events = eventsOf(taps, isUndone).filter((event) => !event.every(isUndone));
+  const events = eventsOf(taps, isUndone, eventsOf(taps, isUndone)).filter(
+    (event) => !event.every(isUndone),
+  );
 
   const score = { us: 0, them: 0 };
   const lineup = [...starters];
