@@ -23,7 +23,11 @@ export function ChoosePasswordScreen(): ReactElement {
   if (isUsed) {
     return (
       <UsedLink advice="If you have chosen a password, sign in with it.">
-        <Button variant="link" label="Get a new link" onPress={() => router.replace('/forgot-password')} />
+        <Button
+          variant="link"
+          label="Get a new link"
+          onPress={() => router.replace('/forgot-password')}
+        />
       </UsedLink>
     );
   }
