@@ -162,4 +162,7 @@ test("unsaved edits outlast Back and a restart, and warn of a colleague's versio
   await expect.poll(() => savedOrder(club)).toEqual(['Warm-up: Jog']);
   await button(page, 'Back').tap();
   await expect(page.getByText(/^Wed 4 Jul/)).toBeVisible();
+  await button(page, 'Undo').tap();
+  await expect(page.getByText(/^Wed 4 Jul/)).toHaveCount(0);
+  expect(await savedOrder(club)).toEqual(['Warm-up: Jog']);
 });

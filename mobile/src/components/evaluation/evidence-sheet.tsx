@@ -2,7 +2,7 @@ import { observationsOf, recentMinutes, sealBefore } from '@gainline/shared/eval
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
 import { notationOf } from '@gainline/shared/fitness/notation';
 import { joinedResultsOf, seriesOf } from '@gainline/shared/fitness/test-series';
-import { playerName } from '@gainline/shared/notifications/subject';
+import { displayName } from '@gainline/shared/people/squad';
 import { goalsWorkedOn } from '@gainline/shared/progress/goals';
 import { attendanceOf, percentOf } from '@gainline/shared/register/attendance';
 import type { Pillar } from '@gainline/shared/standard/pillar';
@@ -54,7 +54,7 @@ export function EvidenceSheet({ window, pillar, onClose }: Props): ReactElement 
 
   return (
     <Sheet
-      title={`${playerName(rows, playerId)}: ${pillar.name}`}
+      title={`${displayName(rows, playerId)}: ${pillar.name}`}
       onClose={onClose}
       footer={<Button grow label="Back to scoring" onPress={onClose} />}
     >

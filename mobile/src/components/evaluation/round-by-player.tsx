@@ -2,7 +2,7 @@ import { counted } from '@gainline/shared/agenda/when';
 import { owesScore } from '@gainline/shared/evaluation/may-score';
 import { nextDeadline } from '@gainline/shared/evaluation/round';
 import { isSealed, statusAt } from '@gainline/shared/evaluation/window';
-import { playerName } from '@gainline/shared/notifications/subject';
+import { displayName } from '@gainline/shared/people/squad';
 import { pillarAverage } from '@gainline/shared/progress/record';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -174,7 +174,7 @@ function PlayerLine({ window, caption, warns, submitted }: RoundEntry): ReactEle
   const isArchived = rows.get('players', window.playerId)?.archived;
   return (
     <Row
-      title={playerName(rows, window.playerId)}
+      title={displayName(rows, window.playerId)}
       caption={dotted(isArchived && 'Archived', isPending ? 'Seal pending' : caption)}
       captionColor={warns || isPending ? 'warning' : undefined}
       value={seal && pillarAverage(seal).toFixed(1)}

@@ -1,7 +1,7 @@
 import { counted } from '@gainline/shared/agenda/when';
 import { windowsOfRound } from '@gainline/shared/evaluation/round';
 import { isSealed } from '@gainline/shared/evaluation/window';
-import { playerName } from '@gainline/shared/notifications/subject';
+import { displayName } from '@gainline/shared/people/squad';
 import { setGoalsRemoved } from '@gainline/shared/progress/development-commands';
 import { dueDateProblem } from '@gainline/shared/progress/goals';
 import { isGoal, makeGoals, nextStepsOf, type NextStep } from '@gainline/shared/progress/next-step';
@@ -49,7 +49,7 @@ export function RoundGoalsScreen({ roundId }: { roundId: string }): ReactElement
     const isMade = isGoal(rows, step);
     const isArchived = rows.get('players', playerId)?.archived;
     const ticked = (picks[playerId]?.ticked ?? !isArchived) && !isMade;
-    return { steps, step, isMade, isArchived, ticked, name: playerName(rows, playerId) };
+    return { steps, step, isMade, isArchived, ticked, name: displayName(rows, playerId) };
   });
   // Which step comes first depends on the evaluation before.
   if (!historyLoaded || !windows.some(isSealed)) {
@@ -132,7 +132,7 @@ export function RoundGoalsScreen({ roundId }: { roundId: string }): ReactElement
       />
       {changing && (
         <Sheet
-          title={`Next step for ${playerName(rows, changing[0]?.playerId ?? '')}`}
+          title={`Next step for ${displayName(rows, changing[0]?.playerId ?? '')}`}
           onClose={() => setChanging(undefined)}
         >
           <Rows>

@@ -1,7 +1,7 @@
 import { reviewOf } from '@gainline/shared/evaluation/review';
 import { idsOf, windowsOfRound } from '@gainline/shared/evaluation/round';
 import { statusAt, type EvaluationWindow } from '@gainline/shared/evaluation/window';
-import { playerName } from '@gainline/shared/notifications/subject';
+import { displayName } from '@gainline/shared/people/squad';
 import type { ReactElement } from 'react';
 import { OnceLoaded } from '@/components/sync/once-loaded';
 import { BelowTheFold } from '@/components/ui/below-the-fold';
@@ -63,7 +63,7 @@ function SummaryCard({ window }: { window: EvaluationWindow }): ReactElement {
   const rows = useRows();
   const review = reviewOf(rows, window, useEngine().userId);
   const [{ overrides }] = useSealChoices(window.id);
-  const name = playerName(rows, window.playerId);
+  const name = displayName(rows, window.playerId);
   const bands = review.pillars.map(
     ({ pillar, defaultBand }) =>
       `${pillar.name}\u00a0${overrides[pillar.key] ?? defaultBand ?? '–'}`,

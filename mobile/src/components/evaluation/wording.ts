@@ -2,7 +2,7 @@ import { daysUntil } from '@gainline/shared/agenda/when';
 import type { ScoreProgress } from '@gainline/shared/evaluation/my-score';
 import type { Mark } from '@gainline/shared/evaluation/sheet-edits';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
-import { playerName } from '@gainline/shared/notifications/subject';
+import { displayName } from '@gainline/shared/people/squad';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import { PILLAR_COUNT } from '@gainline/shared/standard/pillar';
 import { format } from 'date-fns/format';
@@ -17,7 +17,7 @@ export function closingTime(closesAt: number, now: number): string {
 }
 
 export function playerNames(rows: RowReader, windows: readonly EvaluationWindow[]): string {
-  return windows.map(({ playerId }) => playerName(rows, playerId)).join(', ');
+  return windows.map(({ playerId }) => displayName(rows, playerId)).join(', ');
 }
 
 export function submittedCount({ submittedBy, raterIds }: EvaluationWindow): string {

@@ -1,6 +1,8 @@
 import { counted } from '@gainline/shared/agenda/when';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
+import { moveBack } from '@gainline/shared/schedule/event-commands';
 import { minutesIn } from '@gainline/shared/schedule/local-time';
+import { dayOf } from '@gainline/shared/schedule/local-time';
 import { plannedMinutes } from '@gainline/shared/schedule/plan';
 import { clearPlans, copyPlan, unplannedAfter } from '@gainline/shared/schedule/reuse';
 import type { Plan } from '@gainline/shared/schedule/session';
@@ -58,6 +60,11 @@ function Builder({ event }: { event: CalendarEvent }): ReactElement {
   const saveThen = (afterSave: () => void) =>
     draft.overtaken ? setReplacing({ afterSave }) : save(afterSave);
 
+  const saySaved = () =>
+    draft.day === dayOf(event.start)
+      ? showToast('Session saved', 'success')
+      : showToast('Session saved, and moved', 'success', () => record(moveBack([event])));
+
   const copyFrom = (plan: Plan) => {
     const { title, blocks } = draft;
     const undo = draft.unsaved ? () => draft.change({ title, blocks }) : draft.discard;
@@ -103,7 +110,7 @@ function Builder({ event }: { event: CalendarEvent }): ReactElement {
             icon={isSaved ? 'checkmark' : undefined}
             label={isSaved ? 'Saved' : 'Save session'}
             disabled={isSaved}
-            onPress={() => saveThen(() => showToast('Session saved', 'success'))}
+            onPress={() => saveThen(saySaved)}
           />
           <Button
             grow

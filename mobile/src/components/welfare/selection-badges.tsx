@@ -1,5 +1,5 @@
 import { answerOf } from '@gainline/shared/register/attendance';
-import { matchDayOf } from '@gainline/shared/welfare/selection';
+import { matchDate } from '@gainline/shared/welfare/selection';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { HStack } from '@/components/ui/layout';
@@ -18,7 +18,7 @@ export function SelectionBadges({
   const available = answerOf(rows.get('registers', matchId), playerId);
   return (
     <HStack wrap gap="xs">
-      <StatusBadge playerId={playerId} day={matchDayOf(rows, matchId)} />
+      <StatusBadge playerId={playerId} day={matchDate(rows, matchId)} />
       {available !== undefined && (
         <Badge
           tone={available ? 'success' : 'neutral'}

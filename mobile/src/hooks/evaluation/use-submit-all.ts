@@ -3,7 +3,7 @@ import { progressOf } from '@gainline/shared/evaluation/my-score';
 import { idsOf } from '@gainline/shared/evaluation/round';
 import { submitComplete } from '@gainline/shared/evaluation/score-commands';
 import type { EvaluationWindow } from '@gainline/shared/evaluation/window';
-import { playerName } from '@gainline/shared/notifications/subject';
+import { displayName } from '@gainline/shared/people/squad';
 import { overlongComment } from '@gainline/sync/typed-comments';
 import { router } from 'expo-router';
 import { showToast } from '@/components/ui/toast';
@@ -36,7 +36,7 @@ export function useSubmitAll(): (windows: readonly EvaluationWindow[]) => Promis
       return true;
     }
     showToast(
-      `${news}. Your comment on ${playerName(rows, left.playerId)} is too long.`,
+      `${news}. Your comment on ${displayName(rows, left.playerId)} is too long.`,
       'warning',
     );
     const params = { id: left.id, comment: overlongComment(engine, left.id) };

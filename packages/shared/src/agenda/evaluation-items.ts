@@ -3,7 +3,7 @@ import { groupBy } from '../collections/group-by';
 import { mayScore } from '../evaluation/may-score';
 import { roundInWords, windowsOfRound } from '../evaluation/round';
 import { isSealed, statusAt, type EvaluationWindow } from '../evaluation/window';
-import { playerName } from '../notifications/subject';
+import { displayName } from '../people/squad';
 import type { RowReader } from '../protocol/rows';
 import { priorities, type AgendaItem } from './agenda-item';
 import { counted, daysUntil } from './when';
@@ -22,7 +22,7 @@ function rowFor(
 ): Pick<AgendaItem, 'refId' | 'title' | 'dueAt' | 'path'> {
   return {
     refId: roundId ?? id,
-    title: `${verb} ${roundName ? roundInWords(roundName) : playerName(rows, playerId)}`,
+    title: `${verb} ${roundName ? roundInWords(roundName) : displayName(rows, playerId)}`,
     dueAt: closesAt,
     path: roundId ? `/round/${roundId}` : `/evaluation/${id}`,
   };

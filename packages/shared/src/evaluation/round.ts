@@ -1,5 +1,5 @@
-import { playerName } from '../notifications/subject';
 import { byName } from '../people/player-search';
+import { displayName } from '../people/squad';
 import type { RowReader } from '../protocol/rows';
 import type { Rating } from './agreement';
 import { statusAt, type EvaluationWindow } from './window';
@@ -8,7 +8,7 @@ import { statusAt, type EvaluationWindow } from './window';
 export function allWindowsOfRound(rows: RowReader, roundId: string): EvaluationWindow[] {
   return rows
     .where('windows', 'roundId', roundId)
-    .map((window) => ({ window, name: playerName(rows, window.playerId) }))
+    .map((window) => ({ window, name: displayName(rows, window.playerId) }))
     .sort(byName)
     .map(({ window }) => window);
 }

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { groupBy } from '../collections/group-by';
-import { playerName } from '../notifications/subject';
+import { displayName } from '../people/squad';
 import type { RowReader } from '../protocol/rows';
 import { owesScore } from './may-score';
 import { nextDeadline, tallyOf } from './round';
@@ -62,7 +62,7 @@ export function workloadOf(rows: RowReader, userId: string, now: number): Job[] 
       return due.slice(0, 1).map(({ roundId, roundName, playerId, teamName }) => ({
         id,
         isRound: roundId !== null,
-        title: roundName ?? playerName(rows, playerId),
+        title: roundName ?? displayName(rows, playerId),
         teamName,
         duty,
         windows,

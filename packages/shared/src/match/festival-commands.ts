@@ -3,7 +3,7 @@ import { derivedId } from '../protocol/derived-id';
 import type { RowReader } from '../protocol/rows';
 import { createEvent } from '../schedule/event-commands';
 import { MINUTE_MS } from '../schedule/local-time';
-import { matchDayOf } from '../welfare/selection';
+import { matchDate } from '../welfare/selection';
 import { statusOn } from '../welfare/status';
 import { gamesOfDay, headInjuredIn, type Game } from './festival';
 import { NO_SUCH_MATCH, stateIn } from './tap';
@@ -20,7 +20,7 @@ function squadWrite(rows: RowReader, matchId: string, nextId: string): Write {
   const { sheet, format } = stateIn({ rows }, matchId);
   const games = gamesOfDay(rows, matchId);
   const out = [...headInjuredIn(games), ...games.flatMap(({ state }) => state.sentOff)];
-  const day = matchDayOf(rows, matchId);
+  const day = matchDate(rows, matchId);
   const fit = sheet.filter(
     ({ playerId }) => !out.includes(playerId) && !statusOn(rows, playerId, day),
   );

@@ -3,7 +3,7 @@ import { changedFields } from '../protocol/changed-fields';
 import { Refusal, type Command, type TapContext, type Write } from '../protocol/command';
 import type { RowReader } from '../protocol/rows';
 import { isOn } from '../schedule/team-events';
-import { checkMayBePicked, matchDayOf } from '../welfare/selection';
+import { checkMayBePicked, matchDate } from '../welfare/selection';
 import { statusOn } from '../welfare/status';
 import type { WelfareRecord } from '../welfare/welfare-record';
 import { clockText, displaySeconds } from './clock';
@@ -156,7 +156,7 @@ export function lastTeamSheet(
     const player = rows.get('players', playerId);
     return player?.archived === false && teamIdsOf(player).includes(event.teamId);
   };
-  const day = matchDayOf(rows, matchId);
+  const day = matchDate(rows, matchId);
   const places = last?.sheet.filter(isInSquad) ?? [];
   const leftOut = places.flatMap(({ playerId }) => statusOn(rows, playerId, day) ?? []);
   const sheet = places.filter(({ playerId }) => !statusOn(rows, playerId, day));

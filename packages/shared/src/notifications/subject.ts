@@ -1,4 +1,5 @@
 import type { EvaluationWindow } from '../evaluation/window';
+import { displayName } from '../people/squad';
 import type { RowReader } from '../protocol/rows';
 
 /** What a coach is told about: a whole round or, outside one, a single player's window. */
@@ -15,10 +16,6 @@ export function subjectOf(rows: RowReader, window: EvaluationWindow): Subject {
   if (roundId) {
     return { scope: 'round', refId: roundId, name: roundName ?? 'Round', aboutPlayerId: null };
   }
-  const name = `${playerName(rows, playerId)}’s evaluation`;
+  const name = `${displayName(rows, playerId)}’s evaluation`;
   return { scope: 'window', refId: id, name, aboutPlayerId: playerId };
-}
-
-export function playerName(rows: RowReader, playerId: string): string {
-  return rows.get('players', playerId)?.name ?? 'A player';
 }

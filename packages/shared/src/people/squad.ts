@@ -26,3 +26,7 @@ export function playerName(rows: RowReader, id: string | undefined): string | un
   if (!id) return undefined;
   return (rows.get('players', id) ?? rows.where('formerPlayers', 'playerId', id)[0])?.name;
 }
+
+export function displayName(rows: RowReader, id: string): string {
+  return playerName(rows, id) ?? 'A player';
+}

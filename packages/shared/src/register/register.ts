@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { playerName } from '../people/squad';
+import { displayName } from '../people/squad';
 import { id } from '../protocol/fields';
 import { byItem } from '../protocol/merge';
 import { apply } from '../protocol/outcome';
@@ -49,7 +49,7 @@ function withoutPlayer(register: Register, erasedId: string): Register {
 function describe(change: z.input<typeof changeSchema>, rows: RowReader): WorkInWords {
   const { id, roll, marks = [], answers = [] } = change;
   const line = (playerId: string, word: string): string =>
-    `${playerName(rows, playerId) ?? 'A player'}: ${word}`;
+    `${displayName(rows, playerId)}: ${word}`;
   return words(
     [change.answers ? 'Availability' : 'Register', rows.get('events', id)?.title],
     [

@@ -8,7 +8,7 @@ import { activeSquadOf } from '../register/attendance';
 import { recordsInForce, statusOn } from './status';
 import { welfareLabels, type WelfareRecord } from './welfare-record';
 
-export function matchDayOf(rows: RowReader, matchId: string): string {
+export function matchDate(rows: RowReader, matchId: string): string {
   return programDay(rows, rows.get('events', matchId)?.start ?? 0);
 }
 
@@ -25,7 +25,7 @@ function refuse(rows: RowReader, playerId: string): never {
 
 /** Once a match is over, whoever was hurt that day can still be put on its record. */
 export function checkMayBePicked(rows: RowReader, matchId: string, playerId: string): void {
-  const day = matchDayOf(rows, matchId);
+  const day = matchDate(rows, matchId);
   const bars = ({ kind, startedOn }: WelfareRecord): boolean =>
     kind === 'stoodDown' && (startedOn < day || matchStateOf(rows, matchId)?.status !== 'finished');
   if (recordsInForce(rows, playerId, day).some(bars)) refuse(rows, playerId);
@@ -42,7 +42,7 @@ function standDownsBy(
   playerId: string,
   time: number,
 ): WelfareRecord[] {
-  const day = matchDayOf(rows, matchId);
+  const day = matchDate(rows, matchId);
   return recordsInForce(rows, playerId, day).filter(
     ({ kind, startedOn, createdAt }) =>
       kind === 'stoodDown' && (startedOn < day || createdAt < time),
@@ -71,7 +71,7 @@ function isAdultSide(rows: RowReader, teamId: string, day: string): boolean {
 export function doubtsAbout(rows: RowReader, matchId: string, playerId: string): string[] {
   const [player, event] = [rows.get('players', playerId), rows.get('events', matchId)];
   if (!player || !event) return [];
-  const day = matchDayOf(rows, matchId);
+  const day = matchDate(rows, matchId);
   const kinds = new Set(recordsInForce(rows, playerId, day).map(({ kind }) => kind));
   // No answer could allow it, and the pick itself says why.
   if (kinds.has('stoodDown')) return [];

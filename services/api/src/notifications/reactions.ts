@@ -1,6 +1,6 @@
 import { describeConflict } from '@gainline/shared/conflicts/conflict-commands';
 import type { Message } from '@gainline/shared/notifications/message';
-import { playerName } from '@gainline/shared/notifications/subject';
+import { displayName } from '@gainline/shared/people/squad';
 import type { RowReader } from '@gainline/shared/protocol/rows';
 import { ownersOf } from '@gainline/shared/protocol/scope';
 import { newsOfScore, newsOfWindow } from '../evaluation/news';
@@ -23,7 +23,7 @@ function ofPlayer(
       kind,
       key: before ? `${after.id}/${cause?.entry.id}` : after.id,
       refId,
-      title: `${playerName(rows, after.playerId)} ${deed}`,
+      title: `${displayName(rows, after.playerId)} ${deed}`,
       aboutPlayerId: after.playerId,
     }));
 }
