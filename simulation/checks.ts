@@ -47,7 +47,14 @@ const sealsStand: Check = function* (ending) {
       const kept = deed && rows.get('staffScores', deed.payload.id)?.setAside;
       return witness.unsealedByRestore.has(id) && !!kept && kept.sheet.comment !== deed.label;
     };
-    if (countedIds.some((entryId) => !basedOn.includes(entryId)) || !missing.every(wasReplaced)) {
+    const wasOnNoPhone = (entryId: string): boolean =>
+      witness.forgotten.has(entryId) &&
+      witness.heldAtRollbacks.some(
+        (held) =>
+          !held.some(({ table, row }) => table === 'staffScores' && row.submission?.id === entryId),
+      );
+    const isExcused = (entryId: string): boolean => wasReplaced(entryId) || wasOnNoPhone(entryId);
+    if (countedIds.some((entryId) => !basedOn.includes(entryId)) || !missing.every(isExcused)) {
       yield `${summary} rests on other scores than those that count`;
       continue;
     }

@@ -97,18 +97,20 @@ export function mergeCopies(
   return { row: isLater ? withRevisions(row, row.revisions, [rest]) : row, losses };
 }
 
-/** Gives a revision to whatever a change altered without one, so that copies can be ordered. */
+/**
+ * Gives a revision to whatever a change altered without one, so that copies can be ordered. A part
+ * that a merge only mended, such as a shirt given out twice, stays its author's.
+ */
 export function revised(
   table: TableName,
   before: Row,
   after: Row,
-  at: number,
-  newId: () => string,
+  { at, newId, isMerge }: { at: number; newId: () => string; isMerge: boolean },
 ): Row {
   const parts = partsOf(table, before);
   const rest = { ...withParts(table, after, parts), revisions: before.revisions };
   const added = [
-    ...changedParts(parts, partsOf(table, after)),
+    ...(isMerge ? [] : changedParts(parts, partsOf(table, after))),
     ...(sameValue(rest, before) ? [] : [REST]),
   ].flatMap((part) => {
     const [old, given] = [revisionOf(before, part), revisionOf(after, part)];

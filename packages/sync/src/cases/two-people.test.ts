@@ -9,7 +9,7 @@ import { scoreOf, workingSheet } from '@gainline/shared/evaluation/my-score';
 import { editDraft } from '@gainline/shared/evaluation/score-commands';
 import { markPillar, OVERALL, writeComments } from '@gainline/shared/evaluation/sheet-edits';
 import { recordScore, recordSub } from '@gainline/shared/match/live-commands';
-import { pickPlayer, replaceLiveLink } from '@gainline/shared/match/setup-commands';
+import { changeShirt, pickPlayer, replaceLiveLink } from '@gainline/shared/match/setup-commands';
 import { editPlayer } from '@gainline/shared/people/player-commands';
 import { cancelEvent, editEvent } from '@gainline/shared/schedule/event-commands';
 import { saveSession } from '@gainline/shared/schedule/session-commands';
@@ -244,4 +244,17 @@ test('dismissing a notice offline leaves what was added to it meanwhile', async 
   await syncAll(jo, alex);
 
   expect(toldTo(alex)).toMatchObject([{ details: ['2011-01-01'] }]);
+});
+
+test('a pick that was given another shirt is still its coach’s to be told of', async () => {
+  const day = await MatchDay.open();
+  const { alex, jo, matchId, club } = day;
+  const tablet = await TestPhone.of(club, club.admin);
+  await day.tap(jo, changeShirt(matchId, day.shirts[21], 9));
+  await day.tap(alex, changeShirt(matchId, day.shirts[20], 9));
+  await day.tap(tablet, pickPlayer(matchId, day.shirts[21], 'out'));
+
+  await syncAll(jo, alex, tablet);
+
+  expect(toldTo(jo)).toHaveLength(1);
 });

@@ -56,7 +56,9 @@ export class Transaction extends Workspace {
   override put({ table, row }: TableRow, cause?: Cause): void {
     const before = this.rows.get(table, row.id);
     const at = cause && cause.entry.op !== 'restore' ? cause.entry.stamp : this.now;
-    super.put(tableRow(table, before ? revised(table, before, row, at, this.newId) : row), cause);
+    const isMerge = cause?.entry.table === table && cause.entry.payload.id === row.id;
+    const stamping = { at, newId: this.newId, isMerge };
+    super.put(tableRow(table, before ? revised(table, before, row, stamping) : row), cause);
   }
 
   /** Makes the next pull send an unchanged row again. */
