@@ -1,9 +1,8 @@
 import { chunks } from '@gainline/shared/collections/chunks';
 import { matchesUnderWay } from '@gainline/shared/match/under-way';
 import { isLog } from '@gainline/shared/protocol/is-log';
-import { descendantsOf } from '@gainline/shared/protocol/references';
 import type { RowSet } from '@gainline/shared/protocol/row-set';
-import type { Row, TableName } from '@gainline/shared/protocol/rows';
+import type { Row, TableName, TableRow } from '@gainline/shared/protocol/rows';
 import type { SyncReply, Verdict } from '@gainline/shared/protocol/sync';
 import { readRow, schemaOf, tableNames, tableOf } from '@gainline/shared/protocol/tables';
 import { z } from 'zod';
@@ -14,6 +13,7 @@ import { Notices } from './notices';
 import { Outbox, type Entries, type Group } from './outbox';
 import type { Clock } from './ports';
 import { rowsToHandBack } from './recovery';
+import { orphansAfter, removedRows } from './removals';
 import { clockReadingSchema, StampClock } from './stamp-clock';
 import { View } from './view';
 
@@ -106,9 +106,10 @@ export class Replica {
     const caughtUp = reply.remaining === 0;
     if (reply.fresh) this.refetched = new Set();
     const ownRows = this.ownRows(reply.verdicts);
+    let orphans: TableRow[] = [];
     this.rebase((rows) => {
       for (const { table, row } of ownRows) this.keep(rows, table, row);
-      this.dropRemoved(rows, reply.removed);
+      for (const { table, row } of removedRows(rows, reply.removed)) this.drop(rows, table, row);
       for (const table of tableNames) {
         const schema = schemaOf(table);
         for (const row of reply.rows[table] ?? []) {
@@ -116,10 +117,13 @@ export class Replica {
           else this.skippedRows++;
         }
       }
+      orphans = orphansAfter(rows, reply.removed);
+      for (const { table, row } of orphans) this.drop(rows, table, row);
       if (caughtUp) this.dropRowsNotRefetched(rows);
     }, caughtUp);
     if (this.holdsFutureTaps(reply)) this.stamps.catchUp();
-    this.cache.cursor = reply.cursor;
+    // An orphan may have been the user's after all, and only a fresh pull can tell.
+    this.cache.cursor = orphans.length > 0 ? null : reply.cursor;
     this.head = reply.head;
     if (caughtUp) this.syncedAt = reply.time;
 
@@ -230,17 +234,6 @@ export class Replica {
   private drop(rows: RowSet, table: TableName, row: Row): void {
     this.cache.remove(table, row);
     rows.set(table, row.id, undefined);
-  }
-
-  private dropRemoved(rows: RowSet, removed: SyncReply['removed']): void {
-    for (const { table: name, id } of removed) {
-      const table = tableNames.find((known) => known === name);
-      if (!table) continue;
-      const row = rows.get(table, id);
-      const going = descendantsOf(rows, { table, id }, ({ inScope }) => inScope);
-      for (const each of going) this.drop(rows, each.table, each.row);
-      if (row) this.drop(rows, table, row);
-    }
   }
 
   private dropRowsNotRefetched(rows: RowSet): void {

@@ -137,3 +137,24 @@ test.for(['is lent no longer', 'moves'])(
     expect(jo.engine.status.notices).toMatchObject([{ code: 'forbidden' }]);
   },
 );
+
+test('a score leaves with its player, although a kill came before its window was stored', async () => {
+  const { club, noor, jo, lend } = await twoTeams();
+  await lend(true);
+  await jo.sync();
+  const id = randomUUID();
+  await jo.tap(openWindow({ id, playerId: noor, ...termsFor(club, [jo.coach]) }));
+  await jo.tap(submitting(id, [4]));
+  jo.storage.before = (call, [key]) => {
+    if (call === 'set' && key.includes('cache/windows')) throw new Error('Killed');
+  };
+  await jo.sync();
+  jo.storage.before = () => {};
+  await lend(false);
+
+  await jo.restart();
+  expect(jo.rows.all('staffScores')).toHaveLength(1);
+  await jo.sync();
+
+  expect(jo.rows.all('staffScores')).toEqual([]);
+});
