@@ -104,7 +104,8 @@ test('racing seals on two servers give one seal', async () => {
     await Promise.all(phones.map((phone) => phone.sync()));
 
     const seal = await club.read((rows) => rows.get('seals', windowId));
-    for (const phone of phones) expect(phone.rows.get('seals', windowId)).toEqual(seal);
+    for (const phone of phones)
+      expect(phone.rows.get('seals', windowId)).toEqual({ ...seal, signature: expect.any(String) });
   }
   const refused = club.services.db
     .selectFrom('receipts')

@@ -1,8 +1,7 @@
 import { counted } from '@gainline/shared/agenda/when';
 import type { CalendarEvent } from '@gainline/shared/schedule/event';
 import { moveBack } from '@gainline/shared/schedule/event-commands';
-import { minutesIn } from '@gainline/shared/schedule/local-time';
-import { dayOf } from '@gainline/shared/schedule/local-time';
+import { minutesIn, dayOf } from '@gainline/shared/schedule/local-time';
 import { plannedMinutes } from '@gainline/shared/schedule/plan';
 import { clearPlans, copyPlan, unplannedAfter } from '@gainline/shared/schedule/reuse';
 import type { Plan } from '@gainline/shared/schedule/session';
