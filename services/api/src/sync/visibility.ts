@@ -37,9 +37,13 @@ function namesOwnRow(is: Builder, link: Link, coach: Coach, start: Start): Expre
     .select(`${table}.id`)
     .where(`${table}.programId`, '=', coach.programId)
     .where((inner) => isOwnedBy(inner, table, coach, start));
-  return start === 'teams' && !isJson(from, field)
-    ? is(`${from}.${field}`, 'in', owned)
-    : is.exists(owned.where((inner) => names(inner, from, field, sql.ref(`${table}.id`))));
+  const column = `${from}.${field}`;
+  const isNamed = is.exists(
+    owned.where((inner) => names(inner, from, field, sql.ref(`${table}.id`))),
+  );
+  // Without statistics PostgreSQL may test every pair of rows, so no test may search the teams again.
+  if (isJson(from, field)) return is.and([is(column, '!=', '[]'), isNamed]);
+  return start === 'teams' || !tableOf(table).scope.through ? is(column, 'in', owned) : isNamed;
 }
 
 /** The table's scope in SQL, where `ownersOf` reads it for one row. */
